@@ -1,0 +1,62 @@
+import { accessRefusal, type Access } from '../access';
+import type { ErrorCode } from '../errors';
+import {
+  defectActionSchema,
+  type Defect,
+  type DefectAction,
+  type DefectEventWrite,
+  type DefectStatus,
+} from './schemas';
+
+export type DefectState = Pick<Defect, 'status' | 'reopenCount' | 'assigneeId' | 'dueDate'>;
+
+const steps: Record<DefectAction, { from: readonly DefectStatus[]; to?: DefectStatus }> = {
+  start: { from: ['open'], to: 'inProgress' },
+  resolve: { from: ['inProgress'], to: 'resolved' },
+  close: { from: ['resolved'], to: 'closed' },
+  reopen: { from: ['resolved', 'closed'], to: 'open' },
+  assign: { from: ['open', 'inProgress'] },
+  comment: { from: ['open', 'inProgress', 'resolved', 'closed'] },
+};
+
+export function defectActionRefusal(
+  access: Access | null,
+  defect: Pick<DefectState, 'assigneeId'>,
+  action: DefectAction,
+): ErrorCode | null {
+  const refusal = accessRefusal(access, {
+    module: 'defects',
+    supervisor: action === 'reopen' || action === 'assign',
+    grant: action === 'close' ? 'closeDefect' : undefined,
+  });
+  if (refusal) return refusal;
+  const assigneesOwn = action === 'start' || action === 'resolve';
+  return assigneesOwn && defect.assigneeId !== access?.userId ? 'not_assignee' : null;
+}
+
+/** The state after an event, or null when the defect has moved on since the person saw it. */
+export function defectAfter(defect: DefectState, event: DefectEventWrite): DefectState | null {
+  const { from, to } = steps[event.action];
+  const sawEveryReopen = (event.reopenCount ?? 0) === defect.reopenCount;
+  if (!from.includes(defect.status) || (to && !sawEveryReopen)) return null;
+  const { assigneeId = defect.assigneeId, dueDate = defect.dueDate } =
+    event.action === 'assign' ? event : defect;
+  return {
+    status: to ?? defect.status,
+    reopenCount: defect.reopenCount + (event.action === 'reopen' ? 1 : 0),
+    assigneeId,
+    dueDate,
+  };
+}
+
+export const defectActionsFor = (access: Access | null, defect: DefectState): DefectAction[] =>
+  defectActionSchema.options.filter(
+    (action) =>
+      steps[action].from.includes(defect.status) && !defectActionRefusal(access, defect, action),
+  );
+
+export const needsFixing = (status: string) => status === 'open' || status === 'inProgress';
+
+/** `today` is the day in the project's time zone. */
+export const isOverdue = (defect: { status: string; dueDate?: string | null }, today: string) =>
+  needsFixing(defect.status) && defect.dueDate != null && defect.dueDate < today;

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { kilobytes, limits, megabytes } from './limits';
+import { idSchema } from './primitives';
+
+export const errorCatalogue = {
+  invalid: [400, 'The request is not valid.'],
+  link_expired: [400, 'This link has expired or was already used. Ask for a new one.'],
+  unknown_template: [400, 'This version of the template does not exist.'],
+  unknown_asset: [400, 'This asset does not exist.'],
+  unknown_person: [400, 'This person is not on the project.'],
+  file_mismatch: [400, 'The file is not the one that was submitted.'],
+
+  wrong_credentials: [401, 'Wrong email or password.'],
+  token_expired: [401, 'The access token is missing or has expired.'],
+  signed_out: [401, 'This sign-in has ended. Enter your password again.'],
+
+  account_disabled: [403, 'Account disabled – contact your administrator.'],
+  not_member: [403, 'You are not assigned to this project.'],
+  module_off: [403, 'Your organisation has turned this module off.'],
+  supervisor_only: [403, 'Only a supervisor can do this.'],
+  grant_missing: [403, 'You do not have permission to do this on this project.'],
+  not_author: [403, 'Only the author can do this.'],
+  not_assignee: [403, 'Only the person this defect is assigned to can do this.'],
+
+  not_found: [404, 'Not found.'],
+  not_uploaded: [404, 'This file has not been uploaded yet.'],
+
+  record_approved: [409, 'The record was already approved. Your copy is kept.'],
+  record_changed: [409, 'A newer version of the record exists. Your copy is kept.'],
+  review_stale: [409, 'The record was changed or reviewed after you saw it.'],
+  defect_changed: [409, 'The defect changed after you saw it. Your note and photos are kept.'],
+  id_taken: [409, 'Something different is already stored under this id.'],
+
+  request_too_large: [413, `A request can hold at most ${megabytes(limits.listBytes)}.`],
+  list_too_long: [413, `A list can hold at most ${limits.listItems} items.`],
+  record_too_large: [413, `A record can hold at most ${kilobytes(limits.recordBytes)} of text.`],
+  file_too_large: [413, `A photo or signature can be at most ${megabytes(limits.mediaBytes)}.`],
+  unsupported_file: [415, 'A photo must be a JPEG, PNG or WebP image.'],
+
+  predecessor_missing: [424, 'Waiting for the earlier item that this one follows.'],
+  too_many_attempts: [429, 'Too many attempts. Wait a few minutes, then try again.'],
+  internal: [500, 'The server had a problem. Try again.'],
+  unavailable: [503, 'The server is not ready. Try again shortly.'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ErrorCode = keyof typeof errorCatalogue;
+
+export const errorCodeSchema = z.enum(Object.keys(errorCatalogue) as ErrorCode[]);
+
+export const statusOf = (code: ErrorCode): number => errorCatalogue[code][0];
+export const messageOf = (code: ErrorCode): string => errorCatalogue[code][1];
+
+export const errorBodySchema = z.object({
+  code: errorCodeSchema,
+  message: z.string(),
+  /** Comes with `account_disabled`. The token is good only for handing over unsent work. */
+  handover: z.object({ token: z.string(), userId: idSchema }).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

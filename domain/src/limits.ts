@@ -1,0 +1,27 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+export const limits = {
+  templateFields: 1_000,
+  nameCharacters: 200,
+  labelCharacters: 1_000,
+  textCharacters: 20_000,
+  recordBytes: 512 * KB,
+  attendees: 500,
+  dayworkLines: 500,
+  recordPhotos: 100,
+  defectPhotos: 10,
+  listItems: 200,
+  listBytes: 4 * MB,
+  mediaBytes: 10 * MB,
+  photoLongEdgePx: 1_600,
+  documentBytes: 250 * MB,
+  receiptsPerPull: 50,
+  pullPageItems: 1_000,
+  heldWrites: 10_000,
+  passwordMinCharacters: 10,
+  passwordMaxCharacters: 256,
+} as const;
+
+export const megabytes = (bytes: number) => `${bytes / MB} MB`;
+export const kilobytes = (bytes: number) => `${bytes / KB} kB`;

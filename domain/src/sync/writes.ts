@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { clockEventWriteSchema } from '../clock/schemas';
+import { defectEventWriteSchema, defectWriteSchema } from '../defects/schemas';
+import { errorCodeSchema, statusOf, type ErrorCode } from '../errors';
+import { idSchema, sha256Schema } from '../primitives';
+import { recordWriteSchema, reviewWriteSchema } from '../records/schemas';
+
+/** Everything that a phone can send. Each path takes one item, or a JSON array of them. */
+export const writeRoutes = {
+  record: { path: '/records', schema: recordWriteSchema },
+  defect: { path: '/defects', schema: defectWriteSchema },
+  clockEvent: { path: '/clock-events', schema: clockEventWriteSchema },
+  review: { path: '/reviews', schema: reviewWriteSchema },
+  defectEvent: { path: '/defect-events', schema: defectEventWriteSchema },
+} as const;
+
+export type WriteType = keyof typeof writeRoutes;
+export const writeTypeSchema = z.enum(Object.keys(writeRoutes) as WriteType[]);
+
+export type WriteBody<Type extends WriteType = WriteType> = z.infer<
+  (typeof writeRoutes)[Type]['schema']
+>;
+export type Write = { [Type in WriteType]: { type: Type; body: WriteBody<Type> } }[WriteType];
+
+/** The answer to one write. Alone, it is the body of a reply with that status. */
+export const writeResultSchema = z.object({
+  /** The id that was sent, or null when the item had no valid one. */
+  id: idSchema.nullable(),
+  /** 200 when accepted; otherwise the status of `code`. */
+  status: z.int(),
+  code: errorCodeSchema.optional(),
+  message: z.string().optional(),
+  /** The write's hash. This and what follows come when the server has stored the write. */
+  revision: sha256Schema.optional(),
+  reference: z.int().optional(),
+  /** The write's place in the journal, for a later pull to verify. */
+  receipt: z.string().optional(),
+  /** The write's files that the server does not hold yet. */
+  missingMedia: z.array(idSchema).optional(),
+});
+export type WriteResult = z.infer<typeof writeResultSchema>;
+
+/** The answer to a list: a result for each item, in the same order. */
+export const writeResultsSchema = z.array(writeResultSchema);
+
+export type WriteOutcome = 'accepted' | 'conflict' | 'refused' | 'retry';
+
+/** What one of our own codes means for a queued item. */
+export function outcomeOf(code: ErrorCode | undefined): WriteOutcome {
+  if (!code) return 'accepted';
+  const status = statusOf(code);
+  // After every other 409 the server keeps the losing copy; after this one only the phone has it.
+  if (code === 'id_taken') return 'refused';
+  if (status === 409) return 'conflict';
+  return [400, 403, 413, 415].includes(status) ? 'refused' : 'retry';
+}
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+const FIRST_BACKOFFS_MS = [5_000, 30_000, 120_000];
+const LAST_BACKOFF_MS = 600_000;
+
+export const backoffMs = (failures: number) => FIRST_BACKOFFS_MS[failures - 1] ?? LAST_BACKOFF_MS;
