@@ -1,0 +1,4 @@
+/** The API sits under a prefix on the app's origin, since both have a /records and a /documents. */
+export const API_PREFIX = '/api';
+export const PANEL_PATH = '/dev';
+export const MAIL_PATH = '/dev/mail';

@@ -1,0 +1,68 @@
+export const FIRST_PHONE = 'phone-1';
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+  accuracyM?: number;
+}
+
+/** The world around a browser phone. It outlives a restart of the app. */
+export interface Conditions {
+  airplaneMode: boolean;
+  position: Coordinates | 'noFix' | 'servicesOff';
+  cameraDenied: boolean;
+  locationDenied: boolean;
+}
+
+const USUAL_CONDITIONS: Conditions = {
+  airplaneMode: false,
+  position: { lat: 53.4794, lng: -2.2453 },
+  cameraDenied: false,
+  locationDenied: false,
+};
+
+function topic<Message>(name: string) {
+  const sender = new BroadcastChannel(name);
+  return {
+    send: (message: Message) => sender.postMessage(message),
+    listen: (listener: (message: Message) => void) => {
+      const receiver = new BroadcastChannel(name);
+      receiver.onmessage = (event: MessageEvent<Message>) => listener(event.data);
+      return () => receiver.close();
+    },
+  };
+}
+
+/** Joins the panel and the tests, which set a phone's conditions, to the stand-ins that obey them. */
+export function createControls(phoneName: string) {
+  const key = `${phoneName}/conditions`;
+  const changes = topic<Conditions>(key);
+  const scans = topic<string>(`${phoneName}/scans`);
+
+  const conditions = (): Conditions => ({
+    ...USUAL_CONDITIONS,
+    ...(JSON.parse(localStorage.getItem(key) ?? '{}') as Partial<Conditions>),
+  });
+  const change = (changed: Partial<Conditions>) => {
+    const next = { ...conditions(), ...changed };
+    localStorage.setItem(key, JSON.stringify(next));
+    changes.send(next);
+  };
+
+  return {
+    conditions,
+    change,
+    reset: () => change(USUAL_CONDITIONS),
+    onChange: changes.listen,
+    scan: scans.send,
+    onScan: scans.listen,
+  };
+}
+
+export type Controls = ReturnType<typeof createControls>;
+
+declare global {
+  interface Window {
+    phoneControls: Controls;
+  }
+}
