@@ -1,0 +1,101 @@
+import * as AlertDialog from '@rn-primitives/alert-dialog';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Button } from './button';
+import { IconBadge, type IconName } from './icon';
+import { Text } from './text';
+import type { Tone } from './tones';
+
+interface DialogProps {
+  open: boolean;
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  cancelLabel?: string;
+  /** Called by the last button and by the phone's back button. */
+  onCancel: () => void;
+  /** On a phone these render at the root, outside the contexts of the screen that opened them. */
+  children?: ReactNode;
+}
+
+export function Dialog({
+  open,
+  icon,
+  tone,
+  title,
+  message,
+  cancelLabel,
+  onCancel,
+  children,
+}: DialogProps) {
+  const { t } = useTranslation();
+  if (!open) return null;
+  return (
+    <AlertDialog.Root open onOpenChange={() => onCancel()} className="absolute">
+      <AlertDialog.Portal>
+        <AlertDialog.Overlay className="absolute inset-0 bg-foreground/60 web:fixed">
+          <KeyboardAvoidingView behavior="padding" className="flex-1">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow items-center justify-center px-5 py-14"
+            >
+              <AlertDialog.Content className="w-full max-w-sm gap-3 rounded-2xl bg-card p-5">
+                <View className="mb-2 gap-2">
+                  <IconBadge
+                    name={icon}
+                    tone={tone}
+                    size={64}
+                    className="my-1 self-center rounded-full"
+                  />
+                  <AlertDialog.Title asChild>
+                    <Text variant="heading" className="text-center">
+                      {title}
+                    </Text>
+                  </AlertDialog.Title>
+                  <AlertDialog.Description asChild>
+                    <Text tone="neutral" className="text-center">
+                      {message}
+                    </Text>
+                  </AlertDialog.Description>
+                </View>
+                {children}
+                <AlertDialog.Cancel asChild>
+                  <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} />
+                </AlertDialog.Cancel>
+              </AlertDialog.Content>
+            </ScrollView>
+          </KeyboardAvoidingView>
+        </AlertDialog.Overlay>
+      </AlertDialog.Portal>
+    </AlertDialog.Root>
+  );
+}
+
+interface ConfirmDialogProps extends DialogProps {
+  confirmLabel: string;
+  busy?: boolean;
+  /** The dialog stays until its owner closes it. */
+  onConfirm: () => void;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  busy,
+  onConfirm,
+  children,
+  ...dialog
+}: ConfirmDialogProps) {
+  return (
+    <Dialog {...dialog}>
+      {children}
+      <Button
+        variant={dialog.tone === 'destructive' ? 'destructive' : 'primary'}
+        label={confirmLabel}
+        busy={busy}
+        onPress={() => onConfirm()}
+      />
+    </Dialog>
+  );
+}

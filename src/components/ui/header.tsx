@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { goBack } from '~/lib/navigation';
+import { IconButton } from './button';
+import { Text } from './text';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Takes the place of the back button. Null leaves that place empty. */
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+export function Header({ title, subtitle, onBack = goBack, left, right }: HeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-16 flex-row items-center gap-3 px-5 py-2">
+      <View className="min-w-12">
+        {left === undefined ? (
+          <IconButton icon="arrow-left" label={t('common.back')} onPress={() => onBack()} />
+        ) : (
+          left
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="title" numberOfLines={subtitle ? 1 : 2} className="text-center">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" numberOfLines={1} className="text-center">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-w-12 flex-row justify-end gap-2">{right}</View>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type ViewProps } from 'react-native';
+import { cn } from '~/lib/cn';
+import { Icon, IconBadge, type IconName } from './icon';
+import { Text } from './text';
+import type { Tone } from './tones';
+
+export interface ListRowProps extends ViewProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Takes the place of the icon. */
+  leading?: ReactNode;
+  /** Takes the place of the chevron. In a row that can be pressed, it must not be a button. */
+  trailing?: ReactNode;
+  /** Draws its own card, for a row outside a RowGroup. */
+  card?: boolean;
+  onPress?: () => void;
+}
+
+/** Children, such as pills, go under the detail line. */
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone,
+  leading,
+  trailing,
+  card,
+  onPress,
+  className,
+  children,
+  ...props
+}: ListRowProps) {
+  const row = cn(
+    'min-h-16 flex-row items-center gap-3 px-4 py-3',
+    card && 'rounded-2xl border border-border bg-card',
+    onPress && 'active:bg-muted',
+    className,
+  );
+  const content = (
+    <>
+      {leading ?? (icon && <IconBadge name={icon} tone={tone} />)}
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? <Text variant="detail">{detail}</Text> : null}
+        {children ? <View className="mt-1.5 flex-row flex-wrap gap-1.5">{children}</View> : null}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-right" tone="neutral" className="-mr-1" />)}
+    </>
+  );
+  return onPress ? (
+    <Pressable role="button" onPress={onPress} className={row} {...props}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={row} {...props}>
+      {content}
+    </View>
+  );
+}

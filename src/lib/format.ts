@@ -1,0 +1,68 @@
+import { tz } from '@date-fns/tz';
+import { localDateOfDay, shiftDay } from '@toeboard/domain';
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { i18n } from './i18n';
+
+type Instant = string | number;
+
+const oneDecimal = (value: number) => Math.round(value * 10) / 10;
+
+/** "Thu 7 Jan 2027", from YYYY-MM-DD. It is the same day in every time zone. */
+export const formatDay = (day: string) => format(localDateOfDay(day), 'EEE d MMM yyyy');
+
+/** "Today", "Yesterday", "Tomorrow" or "Thu 7 Jan", with the year unless it is this one. */
+export function formatNearDay(day: string, today: string): string {
+  if (day === today) return i18n.t('common.today');
+  if (day === shiftDay(today, -1)) return i18n.t('common.yesterday');
+  if (day === shiftDay(today, 1)) return i18n.t('common.tomorrow');
+  const thisYear = day.slice(0, 4) === today.slice(0, 4);
+  return thisYear ? format(localDateOfDay(day), 'EEE d MMM') : formatDay(day);
+}
+
+/** "07:30", on the site's clock. */
+export const formatTime = (instant: Instant, timeZone: string) =>
+  format(instant, 'HH:mm', { in: tz(timeZone) });
+
+/** "7 Jan 2027, 07:30", on the site's clock. */
+export const formatDateTime = (instant: Instant, timeZone: string) =>
+  format(instant, 'd MMM yyyy, HH:mm', { in: tz(timeZone) });
+
+/** "just now", "5 min ago", "3 h ago" or "2 days ago". */
+export function formatAgo(instant: Instant, nowMs: number): string {
+  const minutes = Math.floor((nowMs - new Date(instant).getTime()) / millisecondsInMinute);
+  if (minutes < 1) return i18n.t('common.ago.now');
+  if (minutes < minutesInHour) return i18n.t('common.ago.minutes', { count: minutes });
+  return minutes < minutesInDay
+    ? i18n.t('common.ago.hours', { count: Math.floor(minutes / minutesInHour) })
+    : i18n.t('common.ago.days', { count: Math.floor(minutes / minutesInDay) });
+}
+
+/** "12 h 40 min", "7 h" or "5 min". */
+export function formatDuration(durationMs: number): string {
+  const total = Math.max(0, Math.floor(durationMs / millisecondsInMinute));
+  const hours = Math.floor(total / minutesInHour);
+  const minutes = total % minutesInHour;
+  if (hours === 0) return i18n.t('common.unit.minutes', { minutes });
+  if (minutes === 0) return i18n.t('common.unit.hours', { hours });
+  return i18n.t('common.unit.hoursMinutes', { hours, minutes });
+}
+
+/** "320 m" or "1.2 km". */
+export const formatDistance = (metres: number) =>
+  Math.round(metres) < 1000
+    ? i18n.t('common.unit.metres', { value: Math.round(metres) })
+    : i18n.t('common.unit.kilometres', { value: oneDecimal(metres / 1000) });
+
+/** "340 kB", "2.4 MB" or "1.1 GB". */
+export function formatSize(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  if (kilobytes < 1000) return i18n.t('common.unit.kilobytes', { value: kilobytes });
+  const megabytes = oneDecimal(kilobytes / 1024);
+  if (megabytes < 1000) return i18n.t('common.unit.megabytes', { value: megabytes });
+  return i18n.t('common.unit.gigabytes', { value: oneDecimal(megabytes / 1024) });
+}
+
+/** "Inspection · Today", leaving out what is absent. */
+export const joinDetails = (...details: (string | false | null | undefined)[]) =>
+  details.filter(Boolean).join(' · ');

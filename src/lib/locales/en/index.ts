@@ -1,0 +1,35 @@
+import assets from './assets.json';
+import auth from './auth.json';
+import briefing from './briefing.json';
+import capture from './capture.json';
+import clock from './clock.json';
+import common from './common.json';
+import daywork from './daywork.json';
+import defects from './defects.json';
+import diary from './diary.json';
+import documents from './documents.json';
+import errors from './errors.json';
+import forms from './forms.json';
+import me from './me.json';
+import projects from './projects.json';
+import records from './records.json';
+import sync from './sync.json';
+
+export const en = {
+  assets,
+  auth,
+  briefing,
+  capture,
+  clock,
+  common,
+  daywork,
+  defects,
+  diary,
+  documents,
+  errors,
+  forms,
+  me,
+  projects,
+  records,
+  sync,
+};
