@@ -60,12 +60,12 @@ export function startableTemplates(
   kinds: readonly TemplateKind[],
 ): Template[] {
   const newest = new Map<string, Template>();
-  for (const template of templates) {
+  for (const template of templates.filter(({ published }) => published)) {
     if (template.version > (newest.get(template.id)?.version ?? 0))
       newest.set(template.id, template);
   }
   return [...newest.values()]
-    .filter((template) => template.published && kinds.includes(template.kind))
+    .filter((template) => kinds.includes(template.kind))
     .sort((a, b) => a.title.localeCompare(b.title));
 }
 

@@ -1,0 +1,52 @@
+import type {
+  DefectStatus,
+  Project,
+  RecordKind,
+  RecordStatus,
+  Severity,
+  User,
+} from '@toeboard/domain';
+
+export interface Setup {
+  user: User;
+  /** Null until a pull has said, so that "no projects" is never a guess. */
+  projects: Project[] | null;
+  blocked: boolean;
+}
+
+export interface PullPosition {
+  cursor: string | null;
+  /** When each project was last pulled to its end. */
+  syncedAt: Record<string, string>;
+}
+
+export type SyncState = 'local' | 'pending' | 'synced' | 'conflict' | 'refused';
+
+/** One row of the Records list: a record or a defect. */
+export interface Summary {
+  id: string;
+  kind: RecordKind | 'defect';
+  /** Null until the server has numbered it. */
+  reference: number | null;
+  /** Empty where the kind's name says it all. */
+  title: string;
+  /** The start of its free text. */
+  excerpt: string;
+  status: RecordStatus | DefectStatus;
+  syncState: SyncState;
+  date: string;
+  at: string;
+  authorId: string;
+  authorName: string;
+  assetId?: string;
+  failedItems?: number;
+  aliases?: string[];
+  severity?: Severity;
+  assigneeId?: string;
+  assigneeName?: string;
+  dueDate?: string;
+  sourceRecordId?: string;
+  sourceFieldKey?: string;
+  /** This phone holds an unfinished edit of it, or note on it. */
+  hasDraft?: boolean;
+}

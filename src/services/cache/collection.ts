@@ -1,0 +1,116 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { failureCodeOf } from '~/api/failure';
+import type { Store } from '../storage/store';
+
+export interface Loaded<T> {
+  items: readonly T[];
+  /** `partial` has the newest items, while older ones are still being read. */
+  status: 'loading' | 'partial' | 'ready' | 'failed';
+}
+
+export interface CollectionRules<T> {
+  /** Worked out from what never changes about an item, so that it never moves between keys. */
+  bucketOf(item: T): string;
+  idOf?(item: T): string;
+  compare?(this: void, a: T, b: T): number;
+}
+
+export type Collection<T extends { id: string }> = ReturnType<typeof openCollection<T>>;
+
+const BUCKETS_PER_READ = 2;
+
+/** Many items in few keys. Nothing is read until something asks for it. */
+export function openCollection<T extends { id: string }>(
+  store: Store,
+  prefix: string,
+  rules: CollectionRules<T>,
+  onDamage: () => void,
+) {
+  const idOf = (item: T) => rules.idOf?.(item) ?? item.id;
+  const state = createStore<Loaded<T>>(() => ({ items: [], status: 'loading' }));
+  const inMemory = new Map<string, T[]>();
+  let loading: Promise<void> | null = null;
+
+  function publish(status = state.getState().status) {
+    const items = [...inMemory.values()].flat();
+    state.setState({ items: rules.compare ? items.sort(rules.compare) : items, status });
+  }
+
+  async function readKeys(keys: string[]) {
+    try {
+      const buckets = await store.getMany<T[]>(keys);
+      return new Map(keys.map((key, index) => [key, buckets[index] ?? []]));
+    } catch (error) {
+      if (failureCodeOf(error) === 'damaged') onDamage();
+      throw error;
+    }
+  }
+
+  async function readAll() {
+    const newestFirst = store.keys(prefix).reverse();
+    for (let from = 0; from < newestFirst.length; from += BUCKETS_PER_READ) {
+      if (from === BUCKETS_PER_READ) publish('partial');
+      const buckets = await readKeys(newestFirst.slice(from, from + BUCKETS_PER_READ));
+      for (const [key, items] of buckets) inMemory.set(key, items);
+    }
+    publish('ready');
+  }
+
+  const load = () =>
+    (loading ??= readAll().catch((error: unknown) => {
+      loading = null;
+      publish('failed');
+      throw error;
+    }));
+
+  // A failure shows in the state.
+  const reload = () => void load().catch(() => undefined);
+
+  async function rewrite(buckets: string[], edit: (items: Map<string, T>, key: string) => void) {
+    if (buckets.length === 0) return;
+    const stored = await readKeys([...new Set(buckets)].map((bucket) => prefix + bucket));
+    const edited = [...stored].map(([key, items]) => {
+      const byId = new Map(items.map((item) => [idOf(item), item]));
+      edit(byId, key.slice(prefix.length));
+      return [key, [...byId.values()]] as [string, T[]];
+    });
+    await store.setMany(edited);
+    if (!loading) return;
+    for (const [key, items] of edited) inMemory.set(key, items);
+    publish();
+  }
+
+  return {
+    /** The live list. Asking for it starts reading it. */
+    watch(): StoreApi<Loaded<T>> {
+      if (state.getState().status === 'loading') reload();
+      return state;
+    },
+    /** Tries again after `failed`. */
+    reload,
+    async all() {
+      await load();
+      return state.getState().items;
+    },
+    async read(buckets: string[]) {
+      return [...(await readKeys(buckets.map((bucket) => prefix + bucket))).values()].flat();
+    },
+    put(items: readonly T[]) {
+      const buckets = items.map((item) => rules.bucketOf(item));
+      return rewrite(buckets, (byId, bucket) =>
+        items.forEach((item, index) => buckets[index] === bucket && byId.set(idOf(item), item)),
+      );
+    },
+    remove: (gone: readonly { id: string; bucket: string }[]) =>
+      rewrite(
+        gone.map(({ bucket }) => bucket),
+        (byId) => gone.forEach(({ id }) => byId.delete(id)),
+      ),
+    async clear() {
+      await store.remove(store.keys(prefix));
+      inMemory.clear();
+      publish();
+      if (state.getState().status === 'failed') reload();
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type { FileDownload } from '~/api/client';
+import { failAs, Failure } from '~/api/failure';
+import type { Context } from './context';
+
+// A download must never take the room that the day's drafts and photos need.
+const RESERVED_BYTES = 50 * 1024 * 1024;
+
+interface Expected {
+  bytes: number;
+  matches(name: string): Promise<boolean>;
+}
+
+/** A file gets its name only once its size and hash are right. */
+export async function downloadVerified(
+  { device, api, authorise }: Context,
+  file: FileDownload,
+  expected: Expected,
+) {
+  const { files } = device;
+  const part = `${file.name}.part`;
+  if ((await files.freeBytes()) < expected.bytes + RESERVED_BYTES) throw new Failure('no_space');
+  try {
+    await authorise((token) => api.download(token, { ...file, name: part }));
+    const whole = (await files.size(part)) === expected.bytes && (await expected.matches(part));
+    if (!whole) throw new Failure('download_damaged');
+    await files.move(part, file.name).catch(failAs('not_saved'));
+  } finally {
+    await files.remove(part);
+  }
+}

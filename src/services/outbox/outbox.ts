@@ -1,0 +1,117 @@
+import { freeze, type Write } from '@toeboard/domain';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { failAs } from '~/api/failure';
+import type { Device } from '~/device/types';
+import { keys } from '~/models/keys';
+import type { Delivery, OutboxItem, QueuedWrite, Subject } from '~/models/outbox';
+import { nowIso } from '../ids';
+import type { ScopedStore } from '../storage/scoped-store';
+import { nullIfDamaged } from '../storage/store';
+import { queueOf, subjectOf, undelivered, type OutboxItems } from './delivery';
+import { openMirror } from './mirror';
+
+export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
+
+const keyOf = (id: string) => keys.items + id;
+const isEmpty = (item: OutboxItem) => !item.draft && item.writes.length === 0;
+
+/** Drafts and unsent work. What `state` shows has been saved; a change that fails shows nowhere. */
+export async function openOutbox(device: Device, store: ScopedStore, scope: string) {
+  const mirror = openMirror(device.files, scope);
+  const inTurn = pLimit(1);
+
+  async function load() {
+    const mirrored = new Set(await mirror.ids());
+    const storedIds = store.keys(keys.items).map((key) => key.slice(keys.items.length));
+    const ids = [...new Set([...storedIds, ...mirrored])];
+    const stored = await store.getMany<OutboxItem>(ids.map(keyOf)).catch(nullIfDamaged);
+    const items = new Map<string, OutboxItem>();
+    for (const [index, id] of ids.entries()) {
+      const read = stored ? Promise.resolve(stored[index]) : store.get<OutboxItem>(keyOf(id));
+      const item = mirrored.has(id)
+        ? ((await read.catch(nullIfDamaged)) ?? (await mirror.read(id)))
+        : await read;
+      if (item) items.set(id, item);
+    }
+    return items;
+  }
+
+  const loaded = await load().catch(failAs('unreadable'));
+  const state = createStore<{ items: OutboxItems }>(() => ({ items: loaded }));
+  const items = () => state.getState().items;
+  let lastOrder = queueOf(loaded).at(-1)?.write.order ?? 0;
+
+  async function commit(changed: OutboxItem[], { mirrored }: { mirrored: boolean }) {
+    if (changed.length === 0) return;
+    store.assertOpen();
+    const kept = changed.filter((item) => !isEmpty(item));
+    const emptied = changed.filter(isEmpty).map(({ id }) => id);
+    await store.setMany(kept.map((item) => [keyOf(item.id), item]));
+    // The mirror goes first, or a kill here would bring a deleted draft back.
+    for (const id of emptied) await mirror.remove(id).catch(failAs('not_saved'));
+    await store.remove(emptied.map(keyOf));
+
+    const next = new Map(items());
+    for (const item of kept) next.set(item.id, item);
+    for (const id of emptied) next.delete(id);
+    state.setState({ items: next });
+    // The work is saved by now, and saying otherwise would invite a duplicate.
+    if (mirrored) for (const item of kept) await mirror.write(item).catch(() => undefined);
+  }
+
+  type Change = (item: OutboxItem) => Partial<Pick<OutboxItem, 'draft' | 'writes'>> | null;
+
+  /** Changes what subjects hold. `onSaved` runs before any later change is worked out. */
+  const change = (subjects: readonly Subject[], changeOf: Change, onSaved?: () => void) =>
+    inTurn(async () => {
+      const changedAt = nowIso(device);
+      const distinct = new Map(subjects.map((subject) => [subject.id, subjectOf(subject)]));
+      const changed = [...distinct.values()].flatMap((subject) => {
+        const item = { draft: null, writes: [], ...items().get(subject.id), ...subject, changedAt };
+        const difference = changeOf(item);
+        return difference ? [{ ...item, ...difference }] : [];
+      });
+      await commit(changed, { mirrored: true });
+      onSaved?.();
+    });
+
+  return {
+    state,
+    items,
+    queue: () => queueOf(items()),
+    change,
+
+    /** Freezes a write at the back of the queue. Its body must be its schema's output. */
+    queued(write: Write): QueuedWrite {
+      const { hash, bytes } = freeze(write.body);
+      return {
+        ...write,
+        ...undelivered(write),
+        hash,
+        bytes,
+        order: ++lastOrder,
+        queuedAt: nowIso(device),
+      };
+    },
+
+    /** Notes how far writes have got. The mirror can lag in this, since a resend is harmless. */
+    mark: (progressOf: (write: QueuedWrite) => Partial<Delivery> | null | undefined | false) =>
+      inTurn(() => {
+        const changed = [...items().values()].flatMap((item) => {
+          const progress = item.writes.map(progressOf);
+          if (!progress.some(Boolean)) return [];
+          return [
+            {
+              ...item,
+              writes: item.writes.map((write, index) => ({ ...write, ...progress[index] })),
+            },
+          ];
+        });
+        return commit(changed, { mirrored: false });
+      }),
+
+    /** Resolves once every change asked for so far has finished. */
+    flush: () => inTurn(() => undefined),
+  };
+}

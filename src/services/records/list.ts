@@ -1,0 +1,116 @@
+import type { Template, User } from '@toeboard/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Summary } from '~/models/cache';
+import type { OutboxItem } from '~/models/outbox';
+import type { Loaded } from '../cache/collection';
+import { newestFirst, summariseDefect, summariseRecord } from '../cache/summaries';
+import type { Context } from '../context';
+import { readViews, type Views } from './lookup';
+
+/** A project's records and defects. The two parts are apart so that an autosave touches only one. */
+export interface RecordList {
+  status: Loaded<Summary>['status'];
+  /** Rows with a draft or unsent work on this phone, newest first. They replace their cached rows. */
+  local: readonly Summary[];
+  cached: readonly Summary[];
+}
+
+interface Surroundings {
+  views: Views;
+  templates: readonly Template[];
+  timeZone: string;
+  user: User;
+}
+
+function summariseItem(
+  { id, kind, draft, changedAt }: OutboxItem,
+  { views, templates, timeZone, user }: Surroundings,
+): Summary | null {
+  const unsubmitted = { reference: null, status: 'draft', syncState: 'local' } as const;
+  if (kind === 'defect') {
+    const defect =
+      views.defect(id) ??
+      (draft?.type === 'defect' && {
+        ...draft.value,
+        ...unsubmitted,
+        createdBy: user.id,
+        createdByName: user.name,
+      });
+    return defect ? summariseDefect(defect, timeZone) : null;
+  }
+  const record =
+    views.record(id) ??
+    (draft?.type === 'record' && {
+      ...draft.value,
+      ...unsubmitted,
+      submittedAt: changedAt,
+      authorId: user.id,
+      authorName: user.name,
+    });
+  return record ? summariseRecord(record, templates) : null;
+}
+
+function followList(context: Context, projectId: string): StoreApi<RecordList> {
+  const { cache, outbox } = context;
+  const list = createStore<RecordList>(() => ({ status: 'loading', local: [], cached: [] }));
+  const summaries = cache.project(projectId).summaries.watch();
+  let read: { cached: readonly Summary[]; ids: Set<string>; views: Views } | null = null;
+  let working = false;
+  let outdated = false;
+
+  async function build(): Promise<RecordList> {
+    const { items: cached, status } = summaries.getState();
+    const items = [...outbox.items().values()].filter(
+      (item) => item.projectId === projectId && item.kind !== 'clock',
+    );
+    if (items.length === 0) return { status, cached, local: [] };
+    const ids = items.map(({ id }) => id);
+    if (read?.cached !== cached || !ids.every((id) => read?.ids.has(id))) {
+      read = { cached, ids: new Set(ids), views: await readViews(context, projectId, ids, cached) };
+    }
+    const surroundings = {
+      views: read.views,
+      templates: await cache.templates.all(),
+      timeZone: cache.projectOf(projectId)?.timeZone ?? 'UTC',
+      user: cache.user(),
+    };
+    const local = new Map<string, Summary>();
+    for (const item of items) {
+      const summary = summariseItem(item, surroundings);
+      if (summary)
+        local.set(summary.id, {
+          ...summary,
+          hasDraft: Boolean(outbox.items().get(summary.id)?.draft),
+        });
+    }
+    return { status, cached, local: [...local.values()].sort(newestFirst) };
+  }
+
+  async function rebuild() {
+    outdated = true;
+    if (working) return;
+    working = true;
+    while (outdated) {
+      outdated = false;
+      const next = await build().catch(() => ({ status: 'failed' as const }));
+      // A list built across a change could miss an item on its way from the outbox to the cache.
+      if (!outdated) list.setState(next);
+    }
+    working = false;
+  }
+
+  summaries.subscribe(() => void rebuild());
+  outbox.state.subscribe(() => void rebuild());
+  void rebuild();
+  return list;
+}
+
+/** The live list of a project. It changes whenever any of its records or defects does. */
+export function createLists(context: Context) {
+  const lists = new Map<string, StoreApi<RecordList>>();
+  return (projectId: string) => {
+    const list = lists.get(projectId) ?? followList(context, projectId);
+    lists.set(projectId, list);
+    return list;
+  };
+}

@@ -1,0 +1,74 @@
+import { limits, type PullPage } from '@toeboard/domain';
+import { applyPage } from '../cache/apply-page';
+import { nowIso } from '../ids';
+import { isDelivered, isUnseenConflict } from '../outbox/delivery';
+import { expireSent } from '../outbox/sent';
+import { resendDelivered, retireWrites } from './retire';
+import { blameRequest, type Round } from './round';
+
+const changeCount = (page: PullPage) =>
+  [
+    page.templates,
+    page.assets,
+    page.documents,
+    page.records,
+    page.defects,
+    page.clockEvents,
+  ].reduce((count, list) => count + list.length, 0);
+
+/** Pulls pages, and remembers between rounds how large a page the link can carry. */
+export function createPuller(onPage: (page: PullPage) => void) {
+  let limit: number = limits.pullPageItems;
+
+  async function fetchPage(round: Round, since: string | undefined, receipts: string[]) {
+    for (;;) {
+      const query = { since, limit, receipts: receipts.join(',') || undefined };
+      try {
+        return await round.authorise((token) => round.api.pull(token, query));
+      } catch (error) {
+        const timedOut = (await blameRequest(round, error)) === 'unreachable';
+        limit = Math.ceil(limit / 2);
+        if (!timedOut || query.limit === 1) throw error;
+      }
+    }
+  }
+
+  async function pullPage(round: Round, receipts: string[]) {
+    const { cache } = round;
+    const since = (!cache.damage.found && cache.position.getState().cursor) || undefined;
+    const page = await fetchPage(round, since, receipts);
+    const fromNothing = page.restored || !since;
+    // Without a cursor a restore would go unnoticed, so that counts as one too.
+    if (fromNothing) await resendDelivered(round, page);
+    await applyPage(cache, page, { fromNothing, at: nowIso(round.device) });
+    if (changeCount(page) > 0) round.log.add({ event: 'received', count: changeCount(page) });
+    onPage(page);
+    return page;
+  }
+
+  /** Resolves false if there is more to do at once. */
+  return async function pull(round: Round): Promise<boolean> {
+    const unverified = [...new Set(round.outbox.queue().flatMap(({ write }) => write.receipts))];
+    const pending = () =>
+      round.outbox.queue().filter(({ write }) => write.state === 'pending').length;
+    const pendingBefore = pending();
+    for (;;) {
+      const page = await pullPage(round, unverified.splice(0, limits.receiptsPerPull));
+      if (page.restored || pending() > pendingBefore) return false;
+      if (page.more || unverified.length > 0) {
+        if (round.shouldYield()) return false;
+        continue;
+      }
+      // Everything acknowledged before this pull began is now both verified and cached.
+      limit = limits.pullPageItems;
+      await retireWrites(
+        round,
+        (write) => isDelivered(write) && !isUnseenConflict(write),
+        page.serverTime,
+      );
+      await round.outbox.mark(({ receipts }) => receipts.length > 0 && { receipts: [] });
+      await expireSent(round.store, page.serverTime);
+      return true;
+    }
+  };
+}

@@ -1,0 +1,65 @@
+import { openCache } from './cache/cache';
+import { createClock } from './clock';
+import type { Context } from './context';
+import { openCurrentProject } from './current-project';
+import { createDefects } from './defects/defects';
+import { openDocuments } from './documents/documents';
+import { createDrafts } from './drafts';
+import { locate } from './locate';
+import { createMediaFiles } from './media/media-files';
+import { createPhotos } from './media/photos';
+import { openOutbox } from './outbox/outbox';
+import { createLists } from './records/list';
+import { createRecords } from './records/records';
+import { createSyncEngine } from './sync/engine';
+import type { Account } from './sync/block';
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
+
+// Each of these chores runs again later, so failing now must not keep anyone from their work.
+const untilNextTime = () => undefined;
+
+/** Everything that one signed-in user has and can do on this phone. */
+export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, account: Account) {
+  const { device, store, scope } = base;
+  const cache = await openCache(device.files, store, scope);
+  const outbox = await openOutbox(device, store, scope);
+  const context = { ...base, cache, outbox };
+
+  const documents = await openDocuments(context);
+  const sync = await createSyncEngine(context, account, {
+    onSynced: () => void documents.refresh().catch(untilNextTime),
+    onBlocked: documents.refresh,
+  });
+  const drafts = createDrafts(context, () => void sync.tryAtOnce());
+  const media = createMediaFiles(context);
+  const photos = createPhotos(context, drafts, media);
+  const clock = createClock(context, drafts);
+
+  await photos.recover().catch(untilNextTime);
+  await clock.finishLastTap().catch(untilNextTime);
+  void media.sweep().catch(untilNextTime);
+
+  return {
+    cache,
+    outbox,
+    sync,
+    drafts,
+    media,
+    photos,
+    clock,
+    documents,
+    records: createRecords(context, drafts),
+    defects: createDefects(context, drafts),
+    listOf: createLists(context),
+    currentProject: await openCurrentProject(context),
+    locate: () => locate(device),
+
+    async close() {
+      sync.stop();
+      documents.cancelAll();
+      await outbox.flush();
+      store.close();
+    },
+  };
+}
