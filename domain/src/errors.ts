@@ -36,6 +36,7 @@ export const errorCatalogue = {
   record_too_large: [413, `A record can hold at most ${kilobytes(limits.recordBytes)} of text.`],
   file_too_large: [413, `A photo or signature can be at most ${megabytes(limits.mediaBytes)}.`],
   unsupported_file: [415, 'A photo must be a JPEG, PNG or WebP image.'],
+  range_outside_file: [416, 'The range starts after the end of the file.'],
 
   predecessor_missing: [424, 'Waiting for the earlier item that this one follows.'],
   too_many_attempts: [429, 'Too many attempts. Wait a few minutes, then try again.'],
