@@ -41,6 +41,8 @@ export interface Summary {
   assetId?: string;
   failedItems?: number;
   aliases?: string[];
+  /** The revisions of its losing copies. */
+  conflictRevisions?: string[];
   severity?: Severity;
   assigneeId?: string;
   assigneeName?: string;

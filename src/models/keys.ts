@@ -23,6 +23,7 @@ export const keys = {
   clockTap: 'clock-tap',
   photoTarget: 'photo-target',
   documentShelf: 'document-shelf',
+  seenConflicts: 'seen-conflicts',
   syncLog: 'sync-log',
 } as const;
 

@@ -11,6 +11,7 @@ import { createPhotos } from './media/photos';
 import { openOutbox } from './outbox/outbox';
 import { createLists } from './records/list';
 import { createRecords } from './records/records';
+import { openSeenConflicts } from './records/seen-conflicts';
 import { createSyncEngine } from './sync/engine';
 import type { Account } from './sync/block';
 
@@ -50,6 +51,7 @@ export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, acc
     clock,
     documents,
     records: createRecords(context, drafts),
+    seenConflicts: await openSeenConflicts(context, sync),
     defects: createDefects(context, drafts),
     listOf: createLists(context),
     currentProject: await openCurrentProject(context),

@@ -46,6 +46,7 @@ type RecordFacts = Progress & { answers: Answers } & Pick<
     | 'authorName'
     | 'assetId'
     | 'aliases'
+    | 'conflicts'
   >;
 
 export function summariseRecord(record: RecordFacts, templates: readonly Template[]): Summary {
@@ -70,6 +71,9 @@ export function summariseRecord(record: RecordFacts, templates: readonly Templat
     assetId: record.assetId ?? undefined,
     failedItems: failedFields(fields, answers).length || undefined,
     aliases: record.aliases?.length ? record.aliases : undefined,
+    conflictRevisions: record.conflicts?.length
+      ? record.conflicts.map(({ revision }) => revision)
+      : undefined,
   };
 }
 

@@ -16,6 +16,7 @@ export interface RecordFilter {
   /** Days, both inclusive. */
   from?: string;
   to?: string;
+  assetId?: string;
   mine?: boolean;
   assignedToMe?: boolean;
   overdue?: boolean;
@@ -83,6 +84,7 @@ export function filterRows(
         (row.hasDraft === true && statuses.includes('draft'))) &&
       (!from || row.date >= from) &&
       (!to || row.date <= to) &&
+      (!filter.assetId || row.assetId === filter.assetId) &&
       (!filter.mine || row.authorId === viewpoint.userId) &&
       (!filter.assignedToMe || row.assigneeId === viewpoint.userId) &&
       (!filter.overdue || isOverdue(row, viewpoint.today)) &&
