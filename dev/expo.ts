@@ -1,10 +1,12 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { execaNode, type Options } from 'execa';
+import getPort from 'get-port';
 
 export const REPOSITORY = path.resolve(import.meta.dirname, '..');
 /** A web command run from the repository's root would bundle the production entry instead. */
-export const WEB_ROOT = path.join(REPOSITORY, 'dev', 'web');
+const WEB_ROOT = path.join(REPOSITORY, 'dev', 'web');
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const EXPORT_TIME_LIMIT_MS = 15 * 60_000;
@@ -12,7 +14,8 @@ const EXPORT_TIME_LIMIT_MS = 15 * 60_000;
 /** Runs Expo's CLI without letting it call outside hosts or advertise itself on the network. */
 export function expo(args: string[], options: Options) {
   return execaNode(EXPO_CLI, args, {
-    nodeOptions: ['--dns-result-order=ipv4first'],
+    // It would otherwise inherit this process's TypeScript loader.
+    nodeOptions: [],
     stdin: 'ignore',
     ...options,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', ...options.env },
@@ -24,4 +27,25 @@ export async function exportBundles(root: string, folder: string, args: string[]
     cwd: root,
     timeout: EXPORT_TIME_LIMIT_MS,
   });
+}
+
+export const exportWebApp = (folder: string) =>
+  exportBundles(WEB_ROOT, folder, ['--platform', 'web']);
+
+async function untilAnswering(url: string) {
+  while (!(await fetch(url).catch(() => null))?.ok) await sleep(250);
+}
+
+export async function startWebMetro() {
+  const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
+  return {
+    url,
+    process: expo(['start', '--localhost', '--port', String(port)], {
+      cwd: WEB_ROOT,
+      stdout: 'inherit',
+      stderr: 'inherit',
+    }),
+    ready: untilAnswering(url),
+  };
 }

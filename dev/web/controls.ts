@@ -6,6 +6,16 @@ export interface Coordinates {
   accuracyM?: number;
 }
 
+const KM_IN_A_DEGREE_OF_LATITUDE = 111.195;
+
+export const kilometreNorthOf = ({ lat, lng }: Coordinates): Coordinates => ({
+  lat: lat + 1 / KM_IN_A_DEGREE_OF_LATITUDE,
+  lng,
+});
+
+/** The demo project that the worker and the supervisor share. */
+export const ON_SITE: Coordinates = { lat: 53.4794, lng: -2.2453 };
+
 /** The world around a browser phone. It outlives a restart of the app. */
 export interface Conditions {
   airplaneMode: boolean;
@@ -16,7 +26,7 @@ export interface Conditions {
 
 const USUAL_CONDITIONS: Conditions = {
   airplaneMode: false,
-  position: { lat: 53.4794, lng: -2.2453 },
+  position: ON_SITE,
   cameraDenied: false,
   locationDenied: false,
 };

@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser'].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+
+// Playwright empties its output folder, so each run has its own. Workers inherit the name.
+process.env.TOEBOARD_RUN ??= String(process.pid);
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '**/*.spec.ts',
+  globalSetup: './test/browser/support/global-setup.ts',
+  outputDir: `test-results/${process.env.TOEBOARD_RUN}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    ...(executablePath ? { launchOptions: { executablePath } } : { channel: 'chrome' }),
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,60 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Locator, type Page } from '@playwright/test';
+import logins from '../../../dev/logins.json' with { type: 'json' };
+import type { Conditions } from '../../../dev/web/controls';
+import { makePhoto, type Photo } from './photos';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+export type Phone = ReturnType<typeof phoneOn>;
+
+/** What a person can do to a phone, besides tapping on `page`. */
+export function phoneOn(page: Page) {
+  const change = (changed: Partial<Conditions>) =>
+    page.evaluate((conditions) => window.phoneControls.change(conditions), changed);
+
+  return {
+    page,
+
+    /** Ends at whatever follows the sign-in screen, or at its error. */
+    async signIn(who: keyof typeof logins | { email: string; password: string }) {
+      const { email, password } = typeof who === 'string' ? logins[who] : who;
+      await page.getByRole('textbox', { name: 'Email' }).fill(email);
+      await page.getByRole('textbox', { name: 'Password' }).fill(password);
+      await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    },
+
+    /** Kills the app and launches it from its icon. */
+    async restart() {
+      await page.goto('/');
+    },
+
+    setAirplaneMode: (airplaneMode: boolean) => change({ airplaneMode }),
+    setPosition: (position: Conditions['position']) => change({ position }),
+    deny: (permission: 'camera' | 'location') => change({ [`${permission}Denied`]: true }),
+    allow: (permission: 'camera' | 'location') => change({ [`${permission}Denied`]: false }),
+
+    async scan(tag: string) {
+      await page.getByTestId('scanner').waitFor();
+      await page.evaluate((text) => window.phoneControls.scan(text), tag);
+    },
+
+    /** Presses the button that opens the camera or the gallery, and answers it. */
+    async takePhoto(button: Locator, photos?: Photo | Photo[]) {
+      const [camera] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
+      await camera.setFiles(photos ?? (await makePhoto()));
+    },
+
+    async expectAccessible() {
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(WCAG_AA)
+        // The document viewer's page is only pictures, and admits no other script.
+        .exclude('iframe[sandbox]')
+        .analyze();
+      const faults = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+      );
+      expect(faults).toEqual([]);
+    },
+  };
+}

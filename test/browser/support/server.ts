@@ -1,0 +1,49 @@
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import path from 'node:path';
+import getPort from 'get-port';
+import { startBackend } from '../../../dev/backend';
+import { throwawayDatabase } from '../../../dev/database';
+import { startGateway } from '../../../dev/gateway';
+
+interface Stores {
+  databaseUrl: string;
+  filesFolder: string;
+}
+
+export interface Run {
+  folder: string;
+  webApp: string;
+  demo: Stores;
+}
+
+export async function startTestBackend(stores: Stores) {
+  return startBackend({
+    ...stores,
+    url: `http://127.0.0.1:${await getPort({ host: '127.0.0.1' })}`,
+  });
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** A real server on its own copy of the demo data, with the phone app in front of it. */
+export async function startTestServer() {
+  const run: Run = JSON.parse(process.env.TOEBOARD_RUN_DETAILS!);
+  const database = await throwawayDatabase(run.demo.databaseUrl);
+  const filesFolder = await mkdtemp(path.join(run.folder, 'files-'));
+  await cp(run.demo.filesFolder, filesFolder, { recursive: true });
+
+  const backend = await startTestBackend({ databaseUrl: database.url, filesFolder });
+  const gateway = await startGateway({ backend, webApp: run.webApp, port: 0 });
+
+  return {
+    ...backend,
+    appUrl: gateway.url,
+    rows: async (sql: string, values?: unknown[]) =>
+      (await backend.services.pool.query(sql, values)).rows,
+    async close() {
+      await gateway.close();
+      await backend.close();
+      await Promise.all([database.drop(), rm(filesFolder, { recursive: true })]);
+    },
+  };
+}
