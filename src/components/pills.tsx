@@ -1,5 +1,6 @@
 import type { DefectStatus, RecordStatus, Severity } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
+import type { SyncState } from '~/models/cache';
 import { Pill, type PillLook } from './ui/pill';
 
 export const statusLooks: Record<RecordStatus | DefectStatus, PillLook> = {
@@ -13,13 +14,13 @@ export const statusLooks: Record<RecordStatus | DefectStatus, PillLook> = {
   closed: { icon: 'lock-check-outline', tone: 'neutral' },
 };
 
-const syncLooks = {
+export const syncLooks: Record<SyncState, PillLook> = {
   local: { icon: 'cellphone', tone: 'neutral' },
   pending: { icon: 'cloud-upload-outline', tone: 'accent' },
   synced: { icon: 'cloud-check-outline', tone: 'success' },
   conflict: { icon: 'call-split', tone: 'warning' },
   refused: { icon: 'cancel', tone: 'destructive' },
-} satisfies Record<string, PillLook>;
+};
 
 export const severityLooks: Record<Severity, PillLook> = {
   low: { icon: 'chevron-down', tone: 'neutral' },
@@ -33,7 +34,7 @@ export function StatusPill({ status }: { status: RecordStatus | DefectStatus }) 
   return <Pill label={t(`common.status.${status}`)} {...statusLooks[status]} />;
 }
 
-export function SyncPill({ state }: { state: keyof typeof syncLooks }) {
+export function SyncPill({ state }: { state: SyncState }) {
   const { t } = useTranslation();
   return <Pill label={t(`common.syncState.${state}`)} {...syncLooks[state]} />;
 }

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { localDateOfDay, shiftDay } from '@toeboard/domain';
+import { localDateOfDay, shiftDay, type CaptureKind } from '@toeboard/domain';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { i18n } from './i18n';
@@ -66,3 +66,7 @@ export function formatSize(bytes: number): string {
 /** "Inspection · Today", leaving out what is absent. */
 export const joinDetails = (...details: (string | false | null | undefined)[]) =>
   details.filter(Boolean).join(' · ');
+
+/** A record's or a defect's own title or, lacking one, the name of its kind. */
+export const titleOf = ({ title, kind }: { title: string; kind: CaptureKind }) =>
+  title || i18n.t(`common.kind.${kind}`);

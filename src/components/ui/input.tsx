@@ -25,7 +25,7 @@ export function Input({ invalid, icon, trailing, multiline, className, ...props 
         textAlignVertical={multiline ? 'top' : 'center'}
         className={cn(
           controlStyle(invalid),
-          'text-[17px] text-foreground placeholder:text-muted-foreground focus:border-primary web:outline-primary',
+          'text-[17px] text-foreground placeholder:text-muted-foreground focus:border-primary web:outline-primary web:placeholder-shown:text-foreground',
           multiline && 'min-h-28 py-3.5',
           icon && 'pl-12',
           Boolean(trailing) && 'pr-14',

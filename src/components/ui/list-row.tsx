@@ -16,6 +16,8 @@ export interface ListRowProps extends ViewProps {
   trailing?: ReactNode;
   /** Draws its own card, for a row outside a RowGroup. */
   card?: boolean;
+  /** Cuts the title and the detail to one line each. */
+  compact?: boolean;
   onPress?: () => void;
 }
 
@@ -28,6 +30,7 @@ export function ListRow({
   leading,
   trailing,
   card,
+  compact,
   onPress,
   className,
   children,
@@ -36,17 +39,22 @@ export function ListRow({
   const row = cn(
     'min-h-16 flex-row items-center gap-3 px-4 py-3',
     card && 'rounded-2xl border border-border bg-card',
+    compact && 'min-h-14 py-2',
     onPress && 'active:bg-muted',
     className,
   );
   const content = (
     <>
-      {leading ?? (icon && <IconBadge name={icon} tone={tone} />)}
+      {leading ?? (icon && <IconBadge name={icon} tone={tone} size={compact ? 36 : 44} />)}
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={compact ? 1 : 2}>
           {title}
         </Text>
-        {detail ? <Text variant="detail">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="detail" numberOfLines={compact ? 1 : undefined}>
+            {detail}
+          </Text>
+        ) : null}
         {children ? <View className="mt-1.5 flex-row flex-wrap gap-1.5">{children}</View> : null}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-right" tone="neutral" className="-mr-1" />)}

@@ -48,21 +48,26 @@ export function syncStateOf(writes: readonly Delivery[]): SyncState {
   return writes.some(isUnseenConflict) ? 'conflict' : 'synced';
 }
 
-/** Counts subjects, not writes. `unsynced` is all that only this phone holds, drafts included. */
+/** Only this phone holds some of it. A draft counts. */
+export const isUnsynced = ({ draft, writes }: OutboxItem) =>
+  draft !== null || !writes.every(isDelivered);
+
+/** Counts subjects, not writes. */
 export function countOutbox(items: OutboxItems) {
   const counts = { drafts: 0, pending: 0, refused: 0, conflict: 0, unsynced: 0 };
-  for (const { draft, writes } of items.values()) {
-    const state = syncStateOf(writes);
-    if (draft) counts.drafts++;
+  for (const item of items.values()) {
+    const state = syncStateOf(item.writes);
+    if (item.draft) counts.drafts++;
     if (state === 'pending' || state === 'refused' || state === 'conflict') counts[state]++;
-    if (draft || !writes.every(isDelivered)) counts.unsynced++;
+    if (isUnsynced(item)) counts.unsynced++;
   }
   return counts;
 }
 
-/** For "1 of 3 photos". Signatures count too, since a record is not synced without them. */
-export function fileProgress(writes: readonly QueuedWrite[]) {
-  const all = new Set(writes.flatMap(mediaOf).map(({ id }) => id));
+/** For "1 of 3 photos". With no kind, it counts photos and signatures together. */
+export function fileProgress(writes: readonly QueuedWrite[], kind?: Media['kind']) {
+  const files = writes.flatMap(mediaOf).filter((file) => !kind || file.kind === kind);
+  const ids = [...new Set(files.map(({ id }) => id))];
   const unsent = new Set(writes.flatMap((write) => write.unsentFiles).map(({ id }) => id));
-  return { uploaded: all.size - unsent.size, total: all.size };
+  return { uploaded: ids.filter((id) => !unsent.has(id)).length, total: ids.length };
 }

@@ -1,0 +1,38 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { ZodType } from 'zod';
+import { wordsForError } from '~/lib/failure-words';
+import { useAction } from '~/lib/hooks/use-action';
+
+interface AuthForm<Values extends FieldValues> {
+  schema: ZodType<Values, Values>;
+  defaultValues: DefaultValues<Values>;
+  onSubmit: (values: Values) => Promise<unknown>;
+  explain?: (error: unknown) => string;
+}
+
+/** A short form whose one call can be refused. `refusal` holds the words until the next try. */
+export function useAuthForm<Values extends FieldValues>({
+  schema,
+  defaultValues,
+  onSubmit,
+  explain = wordsForError,
+}: AuthForm<Values>) {
+  const { control, formState, handleSubmit, setError, setFocus, getValues } = useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+  const { run, busy } = useAction(handleSubmit(onSubmit), (error) => {
+    Keyboard.dismiss();
+    setError('root', { message: explain(error) });
+  });
+  return {
+    control,
+    setFocus,
+    getValues,
+    busy,
+    submit: () => run(),
+    refusal: formState.errors.root?.message,
+  };
+}

@@ -1,0 +1,89 @@
+import { isOverdue } from '@toeboard/domain';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { titleOf } from '~/lib/format';
+import { useToday } from '~/lib/hooks/use-today';
+import { detailPath, draftPath } from '~/lib/navigation';
+import type { Summary } from '~/models/cache';
+import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
+import { forYou } from '~/services/records/filters';
+import { statusLooks } from '../pills';
+import { RowGroup, Section } from '../ui/card';
+import { ListRow } from '../ui/list-row';
+import { Pill, type PillLook } from '../ui/pill';
+
+const NAMED_TITLES = 3;
+
+interface Group extends PillLook {
+  name: keyof ReturnType<typeof forYou>;
+  /** Shows the same rows under Records. */
+  query: string;
+}
+
+const groups: Group[] = [
+  { name: 'drafts', query: 'status=draft', ...statusLooks.draft },
+  { name: 'returned', query: 'status=returned&mine=1', ...statusLooks.returned },
+  {
+    name: 'myDefects',
+    query: 'type=defect&status=open,inProgress&assignedToMe=1',
+    icon: 'wrench-outline',
+    tone: 'accent',
+  },
+  { name: 'toReview', query: 'status=submitted', icon: 'eye-check-outline', tone: 'primary' },
+];
+
+function GroupRow({ group, rows }: { group: Group; rows: Summary[] }) {
+  const { t } = useTranslation();
+  const { outbox } = useWorkspace();
+  const today = useToday();
+  const overdue =
+    group.name === 'myDefects' ? rows.filter((row) => isOverdue(row, today)).length : 0;
+
+  function open() {
+    const [only, another] = rows;
+    if (!only || another) return router.navigate(`/records?${group.query}`);
+    const draft = outbox.items().get(only.id)?.draft;
+    router.navigate(draft ? draftPath(draft) : detailPath(only));
+  }
+
+  return (
+    <ListRow
+      compact
+      icon={group.icon}
+      tone={group.tone}
+      title={t(`capture.forYou.${group.name}`, { count: rows.length })}
+      detail={[...new Set(rows.slice(0, NAMED_TITLES).map(titleOf))].join(', ')}
+      trailing={
+        overdue > 0 ? (
+          <Pill
+            icon="calendar-alert"
+            tone="destructive"
+            label={t('capture.forYou.overdue', { count: overdue })}
+          />
+        ) : undefined
+      }
+      onPress={open}
+    />
+  );
+}
+
+export function ForYou() {
+  const { t } = useTranslation();
+  const access = useAccess();
+  const list = useStore(useWorkspace().listOf(useProject().id));
+  const waiting = useMemo(() => forYou(list, access), [list, access]);
+  const shown = groups.filter(({ name }) => waiting[name].length > 0);
+  if (shown.length === 0) return null;
+
+  return (
+    <Section title={t('capture.forYou.title')}>
+      <RowGroup>
+        {shown.map((group) => (
+          <GroupRow key={group.name} group={group} rows={waiting[group.name]} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
