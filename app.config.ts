@@ -65,7 +65,6 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
   ],
-  experiments: { typedRoutes: true },
 };
 
 export default withRoomyStorage(config);

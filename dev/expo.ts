@@ -18,7 +18,14 @@ export function expo(args: string[], options: Options) {
     nodeOptions: [],
     stdin: 'ignore',
     ...options,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', ...options.env },
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // A lazy bundle has no address when its file lies above the web root.
+      EXPO_NO_METRO_LAZY: '1',
+      ...options.env,
+    },
   });
 }
 

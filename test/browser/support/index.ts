@@ -37,6 +37,8 @@ export const test = base.extend<Fixtures>({
         ...options,
       });
       contexts.push(context);
+      // Against a running Metro, saving a file would otherwise reload the app in mid-test.
+      await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaught.push(error.stack || error.message));
       await page.goto('/');
