@@ -78,6 +78,12 @@ export function createDrafts({ device, outbox, cache }: Context, onQueued: () =>
         endedEdits.has(draft.editId) ? null : { draft },
       ),
 
+    /** What would block Submit now. */
+    async problemsOf(draft: Draft): Promise<Problem[]> {
+      const checked = await toWrite(draft);
+      return checked.ok ? [] : checked.problems;
+    },
+
     /** Resolves with what blocks the draft, or with nothing once it is safely queued. */
     async submit(draft: Draft): Promise<Problem[]> {
       const checked = await toWrite(draft);

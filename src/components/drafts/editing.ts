@@ -1,0 +1,100 @@
+import type { Problem } from '@toeboard/domain';
+import { Keyboard } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { createStore } from 'zustand/vanilla';
+import type { Time } from '~/device/types';
+import type { Draft } from '~/models/outbox';
+import type { PhotoRequest } from '~/services/media/photos';
+import type { Workspace } from '~/services/workspace';
+import { createAnchors } from './anchors';
+import { createAutosave } from './autosave';
+
+export type Editing = ReturnType<typeof beginEditing>;
+
+type Problems = ReadonlyMap<string, Problem>;
+
+const byPath = (problems: Problem[]): Problems =>
+  new Map(problems.toReversed().map((problem) => [problem.path, problem]));
+
+/** One spell of editing a draft of any type. `current` gives the draft as it is on screen. */
+export function beginEditing(
+  { drafts, outbox, photos }: Workspace,
+  time: Time,
+  current: () => Draft,
+) {
+  const { subject } = current();
+  const isStored = Boolean(outbox.items().get(subject.id)?.draft);
+  const autosave = createAutosave(time, () => drafts.save(current()), isStored);
+  const anchors = createAnchors();
+  const problems = createStore<Problems>(() => new Map());
+  const arriving = new Set<Promise<unknown>>();
+  let openedCamera = false;
+
+  const findProblems = () => drafts.problemsOf(current());
+
+  function showProblems(found: Problem[]) {
+    Keyboard.dismiss();
+    problems.setState(byPath(found), true);
+    anchors.reveal(found.map(({ path }) => path));
+  }
+
+  /** New problems wait for the next Submit, so that a line just added is not already wrong. */
+  async function dropMendedProblems() {
+    const shown = problems.getState();
+    const left = (await findProblems()).flatMap((problem) => {
+      const before = shown.get(problem.path);
+      if (!before) return [];
+      return before.code === problem.code ? before : problem;
+    });
+    if (problems.getState() === shown && !shallow(shown, byPath(left)))
+      problems.setState(byPath(left), true);
+  }
+
+  /** Submit waits for an answer that is on its way, such as a photo being resized. */
+  function awaitAnswer<Result>(answer: Promise<Result>) {
+    arriving.add(answer);
+    return answer.finally(() => arriving.delete(answer));
+  }
+
+  return {
+    subject,
+    anchors,
+    problems,
+    saveState: autosave.state,
+    save: autosave.save,
+    flush: autosave.flush,
+    findProblems,
+    showProblems,
+    awaitAnswer,
+
+    noteChange() {
+      autosave.noteChange();
+      // Submit reports whatever keeps a draft from being checked.
+      if (problems.getState().size > 0) void dropMendedProblems().catch(() => undefined);
+    },
+
+    addPhotos(request: Omit<PhotoRequest, 'draft'>) {
+      openedCamera = true;
+      return awaitAnswer(photos.add({ ...request, draft: current() }));
+    },
+
+    /** Resolves true once it is queued, and false once its problems are shown. */
+    async submit() {
+      await Promise.allSettled(arriving);
+      const found = await drafts.submit(current());
+      showProblems(found);
+      return found.length === 0;
+    },
+
+    discard: () => drafts.discard(current()),
+
+    async close() {
+      autosave.stop();
+      await autosave.flush();
+      await Promise.allSettled(arriving);
+      // Opening the camera stores the draft, even if no photo is taken.
+      if (openedCamera && autosave.state.getState().phase === 'untouched')
+        await drafts.discard(current()).catch(() => undefined);
+    },
+  };
+}

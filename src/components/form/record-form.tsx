@@ -1,0 +1,91 @@
+import type { Field, RecordKind } from '@toeboard/domain';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDay } from '~/lib/format';
+import type { Draft } from '~/models/outbox';
+import { useWorkspace } from '~/providers/workspace';
+import { assetCheckParts } from '../assets/asset-check-parts';
+import { briefingParts } from '../briefing/briefing-parts';
+import { dayworkParts } from '../daywork/daywork-parts';
+import { diaryParts } from '../diary/diary-parts';
+import { DraftScreen } from '../drafts/draft-screen';
+import type { Editing } from '../drafts/editing';
+import { useDraftEditor } from '../drafts/use-draft-editor';
+import { useProblem } from '../drafts/use-draft-field';
+import { Notice } from '../ui/notice';
+import { AnswerField } from './answer-field';
+import { Batches } from './batches';
+import { FormProgress } from './form-progress';
+import type { KindParts, PartProps } from './kind-parts';
+import { ReturnedNotice } from './returned-notice';
+import { useLastQuestion } from './use-last-question';
+
+const partsOfKind: Record<RecordKind, KindParts> = {
+  form: {},
+  inspection: {},
+  briefing: briefingParts,
+  diary: diaryParts,
+  daywork: dayworkParts,
+  assetCheck: assetCheckParts,
+};
+
+/** A problem with the record as a whole, which no one field can show. */
+function RecordProblem({ editor, path }: { editor: Editing; path: string }) {
+  const { error, anchor } = useProblem(editor, path);
+  if (!error) return null;
+  return (
+    <View ref={anchor} collapsable={false}>
+      <Notice tone="destructive" message={error} />
+    </View>
+  );
+}
+
+interface RecordFormProps extends Omit<PartProps, 'editor'> {
+  draft: Draft<'record'>;
+  fields: readonly Field[];
+}
+
+/** The one page on which every kind of record is filled in. */
+export function RecordForm({ draft, fields, template }: RecordFormProps) {
+  const { t } = useTranslation();
+  const { cache } = useWorkspace();
+  const editor = useDraftEditor(draft);
+  const { kind, date, projectId, baseRevision } = draft.value;
+  const parts = partsOfKind[kind];
+  const lastQuestion = useLastQuestion(editor, parts);
+  const kindName = t(`common.kind.${kind}`);
+  // A briefing's topic is its first heading.
+  const title = (kind !== 'briefing' && template?.title) || kindName;
+  const context = kind === 'diary' ? formatDay(date) : cache.projectOf(projectId)?.name;
+
+  const renderField = useCallback(
+    (field: Field) => (
+      <View key={field.key} className="gap-2">
+        <AnswerField editor={editor} field={field} fields={fields} parts={parts} />
+        {parts.AfterField && <parts.AfterField editor={editor} field={field} fields={fields} />}
+      </View>
+    ),
+    [editor, fields, parts],
+  );
+
+  return (
+    <DraftScreen
+      editor={editor}
+      title={title}
+      subtitle={title === kindName ? context : undefined}
+      submittedTitle={t('forms.submitted', { kind: kindName })}
+      progress={fields.length > 0 && <FormProgress editor={editor} fields={fields} />}
+      beforeSubmit={lastQuestion.ask}
+    >
+      {baseRevision ? <ReturnedNotice subject={draft.subject} /> : null}
+      <RecordProblem editor={editor} path="answers" />
+      <RecordProblem editor={editor} path="media" />
+      {parts.Intro && <parts.Intro editor={editor} template={template} />}
+      <Batches items={fields} render={renderField} className="gap-6">
+        {parts.Outro && <parts.Outro editor={editor} template={template} />}
+      </Batches>
+      {lastQuestion.dialog}
+    </DraftScreen>
+  );
+}

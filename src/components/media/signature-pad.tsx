@@ -1,0 +1,128 @@
+import { isSignature, strokesToPath, type Media, type Stroke } from '@toeboard/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { wordsForError } from '~/lib/failure-words';
+import { useAction } from '~/lib/hooks/use-action';
+import { useWorkspace } from '~/providers/workspace';
+import { Button } from '../ui/button';
+import { FieldError } from '../ui/field';
+import { Ink } from '../ui/ink';
+import { ActionBar } from '../ui/screen';
+import { Text } from '../ui/text';
+
+interface PaperProps {
+  strokes: Stroke[];
+  onDraw: (extend: (strokes: Stroke[]) => Stroke[]) => void;
+  /** Shown under the line. */
+  children: ReactNode;
+}
+
+function Paper({ strokes, onDraw, children }: PaperProps) {
+  const { t } = useTranslation();
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const pointOf = ({ x, y }: { x: number; y: number }) =>
+    [clamp(x, 0, size.width), clamp(y, 0, size.height)] as const;
+
+  const pen = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin((touch) => onDraw((drawn) => [...drawn, [pointOf(touch)]]))
+    .onUpdate((touch) =>
+      onDraw((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), pointOf(touch)]]),
+    );
+
+  return (
+    <View className="flex-1 overflow-hidden rounded-2xl border border-input">
+      <View className="absolute inset-x-5 top-2/3 border-t border-input pt-2">{children}</View>
+      <GestureDetector gesture={pen}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('forms.signature.pad')}
+          collapsable={false}
+          className="absolute inset-0"
+          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        >
+          <Svg width={size.width} height={size.height}>
+            <Ink className="text-foreground">
+              <Path
+                d={strokesToPath(strokes)}
+                fill="none"
+                stroke="currentColor"
+                strokeWidth={3}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            </Ink>
+          </Svg>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+interface SignaturePadProps {
+  /** Who signs, or what for. */
+  heading: string;
+  statement?: string;
+  doneLabel: string;
+  /** Gets the signature once its file is stored. */
+  onSigned: (signature: Media) => void;
+}
+
+/** The body of a FullScreen. Key it by signer, so that each starts with an empty pad. */
+export function SignaturePad({ heading, statement, doneLabel, onSigned }: SignaturePadProps) {
+  const { t } = useTranslation();
+  const { media } = useWorkspace();
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const [error, setError] = useState<string | null>(null);
+  const keep = useAction(
+    async () => onSigned(await media.keepSignature(strokes)),
+    (failure) => setError(wordsForError(failure)),
+  );
+
+  const draw: PaperProps['onDraw'] = (extend) => {
+    setError(null);
+    setStrokes(extend);
+  };
+
+  const finish = () =>
+    isSignature(strokes) ? keep.run() : setError(t('forms.signature.tooSmall'));
+
+  return (
+    <>
+      <View className="flex-1 gap-3 px-5 pb-4 pt-1">
+        <View>
+          <Text variant={statement ? 'display' : 'heading'} numberOfLines={4}>
+            {heading}
+          </Text>
+          {statement ? <Text tone="neutral">{statement}</Text> : null}
+        </View>
+        <Paper strokes={strokes} onDraw={draw}>
+          {error ? (
+            <FieldError message={error} />
+          ) : (
+            <Text variant="detail">{t('forms.signature.here')}</Text>
+          )}
+        </Paper>
+      </View>
+      <ActionBar>
+        <View className="flex-row gap-3">
+          <Button
+            variant="secondary"
+            icon="eraser"
+            label={t('forms.signature.clear')}
+            disabled={strokes.length === 0}
+            onPress={() => draw(() => [])}
+          />
+          <Button label={doneLabel} busy={keep.busy} className="shrink grow" onPress={finish} />
+        </View>
+      </ActionBar>
+    </>
+  );
+}
