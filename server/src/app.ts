@@ -1,0 +1,87 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import { limits } from '@toeboard/domain';
+import fastify from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { createGuards } from './auth/guards';
+import { passwordPageRoutes } from './auth/password-page-routes';
+import { authRoutes } from './auth/routes';
+import { documentRoutes } from './documents/routes';
+import { minutes } from './durations';
+import { handoverRoutes } from './handover/routes';
+import { healthRoutes } from './health/routes';
+import { drainOnClose } from './http/draining';
+import { sendConnectionError, sendError } from './http/errors';
+import { loggingOptions } from './http/logging';
+import { serveOpenApi } from './http/openapi';
+import type { App } from './http/routes';
+import { secure } from './http/security';
+import { runJobs } from './jobs';
+import { mediaRoutes } from './media/routes';
+import { pullRoutes } from './pull/routes';
+import { recordRoutes } from './records/routes';
+import { parseOrRefuse, Refusal } from './refusal';
+import type { Services } from './services';
+import { fieldWriteRoutes } from './writes/routes';
+
+const subjects = [
+  healthRoutes,
+  authRoutes,
+  passwordPageRoutes,
+  pullRoutes,
+  fieldWriteRoutes,
+  recordRoutes,
+  mediaRoutes,
+  documentRoutes,
+  handoverRoutes,
+];
+
+/** The database must be migrated first. The caller listens, closes, and then ends the pool. */
+export async function createServer(services: Services): Promise<App> {
+  const { settings } = services;
+  const app: App = fastify({
+    ...loggingOptions(services),
+    https: settings.tls ?? null,
+    trustProxy: settings.trustedProxy ?? false,
+    bodyLimit: limits.listBytes,
+    // A slow upload may take as long as it needs, but a silent one is dropped.
+    connectionTimeout: minutes(2),
+    // Refusing these keys would fail a whole list for one item's sake.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => ({
+    value: parseOrRefuse(schema, input),
+  }));
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  secure(app, settings);
+  drainOnClose(app);
+  runJobs(app, services);
+
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 3 },
+  });
+  await serveOpenApi(app);
+
+  const guards = createGuards(app, services);
+  for (const routes of subjects) {
+    // Each has a scope of its own, so that a body parser which one adds reaches no other.
+    await app.register((scope: App, _options, done) => {
+      routes(scope, services, guards);
+      done();
+    });
+  }
+  return app;
+}

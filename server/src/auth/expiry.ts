@@ -1,0 +1,9 @@
+import type { Backend } from '../services';
+
+const EXPIRING_TABLES = ['bearer_tokens', 'sessions', 'password_links', 'throttles'];
+
+export async function deleteExpired({ pool, time }: Backend) {
+  for (const table of EXPIRING_TABLES) {
+    await pool.query(`delete from ${table} where expires_at <= $1`, [new Date(time.now())]);
+  }
+}

@@ -1,0 +1,56 @@
+import formBody from '@fastify/formbody';
+import { limits, newPasswordSchema, statusOf } from '@toeboard/domain';
+import type { FastifyError } from 'fastify';
+import { z } from 'zod';
+import { refusalOf } from '../http/errors';
+import { OPEN_BODY_BYTES, type Routes } from '../http/routes';
+import { ownerOfLink, PASSWORD_PAGE_PATH, setPasswordByLink } from './password-links';
+import {
+  EXPIRED_PAGE,
+  FAILED_PAGE,
+  formPage,
+  PAGE_HEADERS,
+  SAVED_PAGE,
+  type FormErrors,
+} from './password-page';
+
+const schema = { hide: true, querystring: z.object({ token: z.string().catch('') }) };
+const formSchema = z.object({ password: z.string(), repeat: z.string() });
+
+function errorsIn({ password, repeat }: z.infer<typeof formSchema>): FormErrors | null {
+  if (!newPasswordSchema.safeParse(password).success) {
+    const { passwordMinCharacters: min, passwordMaxCharacters: max } = limits;
+    return { password: `Use between ${min} and ${max} characters.` };
+  }
+  return password === repeat ? null : { repeat: 'The two passwords differ. Type both again.' };
+}
+
+/** The page that a reset link or an invitation opens. It needs no script. */
+export const passwordPageRoutes: Routes = (app, services) => {
+  void app.register(formBody);
+
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { code } = refusalOf(error, request);
+    const page = code === 'link_expired' ? EXPIRED_PAGE : FAILED_PAGE;
+    return reply.code(statusOf(code)).headers(PAGE_HEADERS).send(page);
+  });
+
+  app.get(PASSWORD_PAGE_PATH, { schema }, async ({ query }, reply) => {
+    const owner = await ownerOfLink(services, query.token);
+    return reply.headers(PAGE_HEADERS).send(formPage(owner));
+  });
+
+  app.post(
+    PASSWORD_PAGE_PATH,
+    { bodyLimit: OPEN_BODY_BYTES, schema: { ...schema, body: formSchema } },
+    async ({ query, body }, reply) => {
+      const errors = errorsIn(body);
+      if (errors) {
+        const owner = await ownerOfLink(services, query.token);
+        return reply.code(400).headers(PAGE_HEADERS).send(formPage(owner, errors));
+      }
+      await setPasswordByLink(services, query.token, body.password);
+      return reply.headers(PAGE_HEADERS).send(SAVED_PAGE);
+    },
+  );
+};

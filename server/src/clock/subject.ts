@@ -1,0 +1,40 @@
+import { captureRefusal, readFence, writeRoutes, type ClockEventWrite } from '@toeboard/domain';
+import { bulkInsert } from '../database/statements';
+import { inNamedProject, type Subject } from '../writes/subject';
+
+const insertEvents = bulkInsert('clock_events');
+
+/** Every event is kept, whatever came before it. Pairing them flags overlaps and lone Outs. */
+export const clockEventSubject: Subject<ClockEventWrite> = {
+  type: 'clockEvent',
+  schema: writeRoutes.clockEvent.schema,
+  singleUseTable: 'clock_events',
+  deviceTime: ({ at }) => at,
+  locate: inNamedProject,
+
+  open() {
+    const rows: object[] = [];
+    return {
+      refusal: (_body, access) => captureRefusal(access, 'clock'),
+      judge: ({ author, body, standing }) => ({
+        ownerId: body.id,
+        apply(position) {
+          const { distanceM, outsideFence } = readFence(standing, body);
+          rows.push({
+            id: body.id,
+            org_id: author.user.orgId,
+            project_id: body.projectId,
+            position,
+            user_id: author.user.id,
+            type: body.type,
+            at: new Date(body.at),
+            distance_m: distanceM,
+            outside_fence: outsideFence,
+          });
+          return null;
+        },
+      }),
+      save: (db) => insertEvents(db, rows),
+    };
+  },
+};

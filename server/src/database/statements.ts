@@ -1,0 +1,67 @@
+import type { ClientBase, Pool, QueryResultRow } from 'pg';
+import { sha256 } from '../hashing';
+
+export type Db = Pool | ClientBase;
+
+/** A query that each connection prepares once. */
+export function statement<Row extends QueryResultRow = never>(text: string) {
+  const name = sha256(text).slice(0, 16);
+  return async (db: Db, ...values: unknown[]): Promise<Row[]> =>
+    (await db.query<Row>({ name, text, values })).rows;
+}
+
+/**
+ * Runs `select` once for each of many keys, as one statement. It sees its key as `wanted`, whose
+ * columns are declared by `keyColumns`. `offset 0` keeps each to an index look-up, whatever size
+ * the table had when the statement was planned.
+ */
+export function lookup<Key extends object, Row extends QueryResultRow>(
+  keyColumns: string,
+  select: string,
+) {
+  const run = statement<Row>(`
+    select found.* from json_to_recordset($1) as wanted (${keyColumns})
+    cross join lateral (${select} offset 0) found`);
+  return async (db: Db, keys: readonly Key[]): Promise<Row[]> => {
+    const distinct = new Set(keys.map((key) => JSON.stringify(key)));
+    return distinct.size > 0 ? run(db, `[${[...distinct].join()}]`) : [];
+  };
+}
+
+export type MaybeIds = readonly (string | null | undefined)[];
+
+/** A `lookup` by `wanted.id` that finds at most one row for each. Absent ids are passed over. */
+export function lookupById<Row extends QueryResultRow>(select: string) {
+  const run = lookup<{ id: string }, Row & { wanted_id: string }>(
+    'id uuid',
+    `select wanted.id as wanted_id, one.* from (${select}) one`,
+  );
+  return async (db: Db, ids: MaybeIds): Promise<Map<string, Row>> => {
+    const keys = ids.flatMap((id) => (id ? { id } : []));
+    return new Map((await run(db, keys)).map((row) => [row.wanted_id, row]));
+  };
+}
+
+/** One statement for many rows shaped like `table`, which `sql` reads from `given`. */
+export function bulk<Row extends object>(table: string, sql: string) {
+  const run = statement(`
+    with given as (select * from json_populate_recordset(null::${table}, $1)) ${sql}`);
+  return async (db: Db, rows: readonly Row[]) => {
+    if (rows.length > 0) await run(db, JSON.stringify(rows));
+  };
+}
+
+/** Rows must hold every column that cannot be null, since defaults do not apply. */
+export const bulkInsert = <Row extends object>(table: string) =>
+  bulk<Row>(table, `insert into ${table} select * from given`);
+
+export function bulkUpdate<Row extends { id: string }>(
+  table: string,
+  columns: readonly (keyof Row & string)[],
+) {
+  return bulk<Row>(
+    table,
+    `update ${table} stored set ${columns.map((name) => `${name} = given.${name}`).join()}
+     from given where stored.id = given.id and stored.id = any (array (select id from given))`,
+  );
+}

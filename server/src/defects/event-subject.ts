@@ -1,0 +1,90 @@
+import {
+  defectActionRefusal,
+  defectAfter,
+  writeRoutes,
+  type DefectEventWrite,
+  type DefectState,
+} from '@toeboard/domain';
+import { findPeople } from '../people/sql';
+import { Refusal } from '../refusal';
+import { predecessor } from '../writes/references';
+import { inProjectOf, pulledBytes, type Subject } from '../writes/subject';
+import { assigneeOf } from './assignee';
+import { defectChanges, findDefects, insertDefectEvents, type DefectRow } from './sql';
+
+const stateOf = (row: DefectRow): DefectState => ({
+  status: row.status,
+  reopenCount: row.reopen_count,
+  assigneeId: row.assignee_id,
+  dueDate: row.due_date,
+});
+
+const followsMissingReopen = (event: DefectEventWrite, defect: DefectRow) =>
+  (event.reopenCount ?? 0) > defect.reopen_count;
+
+export const defectEventSubject: Subject<DefectEventWrite> = {
+  type: 'defectEvent',
+  schema: writeRoutes.defectEvent.schema,
+  singleUseTable: 'defect_events',
+  filesOf: 'defect',
+  deviceTime: ({ at }) => at,
+  locate: inProjectOf(findDefects, ({ defectId }) => defectId),
+
+  async open(db, items) {
+    const named = (key: 'defectId' | 'assigneeId') => items.map(({ body }) => body[key]);
+    const [known, people] = await Promise.all([
+      findDefects(db, named('defectId')),
+      findPeople(db, named('assigneeId')),
+    ]);
+    const defectOf = ({ defectId }: DefectEventWrite) => predecessor(known.get(defectId));
+    const defects = defectChanges();
+    const events: object[] = [];
+
+    return {
+      refusal(body, access, replay) {
+        const defect = defectOf(body);
+        const refusal = defectActionRefusal(access, stateOf(defect), body.action);
+        // Who has the defect now says nothing about a step from its past or its future.
+        const anotherTime = replay || followsMissingReopen(body, defect);
+        return refusal === 'not_assignee' && anotherTime ? null : refusal;
+      },
+
+      judge(item) {
+        const { body } = item;
+        const defect = defectOf(body);
+        if (followsMissingReopen(body, defect)) throw new Refusal('predecessor_missing');
+        const after = defectAfter(stateOf(defect), {
+          ...body,
+          assigneeId: assigneeOf(item, people),
+        });
+        return {
+          ownerId: defect.id,
+          conflict: after ? undefined : 'defect_changed',
+          apply(position) {
+            events.push({
+              id: body.id,
+              defect_id: defect.id,
+              project_id: defect.project_id,
+              position,
+              action: body.action,
+              assignee_id: body.assigneeId,
+              applied: after !== null,
+            });
+            const state = after ?? stateOf(defect);
+            defects.change(defect, {
+              status: state.status,
+              reopen_count: state.reopenCount,
+              assignee_id: state.assigneeId ?? null,
+              due_date: state.dueDate ?? null,
+              bytes: defect.bytes + pulledBytes(item),
+              position,
+            });
+            return defect.reference;
+          },
+        };
+      },
+
+      save: () => Promise.all([insertDefectEvents(db, events), defects.save(db)]),
+    };
+  },
+};

@@ -1,0 +1,36 @@
+import type { DefectStatus, Severity } from '@toeboard/domain';
+import { rowChanges } from '../database/row-changes';
+import { bulkInsert, bulkUpdate, lookupById } from '../database/statements';
+import type { FirstColumns } from '../writes/subject';
+
+export interface DefectRow extends FirstColumns {
+  asset_id: string | null;
+  severity: Severity;
+  status: DefectStatus;
+  reopen_count: number;
+  assignee_id: string | null;
+  due_date: string | null;
+  /** It never changes, so it is never read back. */
+  content?: string;
+  lists_media: boolean;
+}
+
+export const findDefects = lookupById<DefectRow>(`
+  select id, org_id, project_id, reference, author_id, asset_id, severity, status, reopen_count,
+    assignee_id, to_json(due_date) as due_date, lists_media, received_at, taken_in, bytes, position
+  from defects where id = wanted.id`);
+
+const insertDefects = bulkInsert<DefectRow>('defects');
+
+const updateDefects = bulkUpdate<DefectRow>('defects', [
+  'status',
+  'reopen_count',
+  'assignee_id',
+  'due_date',
+  'bytes',
+  'position',
+]);
+
+export const defectChanges = () => rowChanges(insertDefects, updateDefects);
+
+export const insertDefectEvents = bulkInsert('defect_events');

@@ -1,0 +1,40 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+import { kilobytes, limits, statusOf } from '@toeboard/domain';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '../refusal';
+
+export function refusalOf(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500, message } = error;
+  if (statusCode === 413) {
+    const { bodyLimit } = request.routeOptions;
+    const smaller = `This request can hold at most ${kilobytes(bodyLimit)}.`;
+    return new Refusal('request_too_large', bodyLimit < limits.listBytes ? smaller : undefined);
+  }
+  if (statusCode < 500) return new Refusal('invalid', message);
+  request.log.error({ err: error }, 'request failed');
+  return new Refusal('internal');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { code, body } = refusalOf(error, request);
+  void reply.code(statusOf(code)).type('application/json').send(body);
+}
+
+/** Answers what Node cannot read as HTTP. A request that was only slow or cut off gets no verdict. */
+export function sendConnectionError({ code }: ConnectionError, socket: Socket) {
+  if (socket.writable && code.startsWith('HPE_') && code !== 'HPE_INVALID_EOF_STATE') {
+    const refusal =
+      code === 'HPE_HEADER_OVERFLOW'
+        ? new Refusal('request_too_large', 'The address and headers are too long.')
+        : new Refusal('invalid');
+    const status = statusOf(refusal.code);
+    const body = JSON.stringify(refusal.body);
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n` +
+        `Content-Type: application/json\r\nContent-Length: ${Buffer.byteLength(body)}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
+}

@@ -1,0 +1,34 @@
+import { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { Services } from '../services';
+
+class OneLinePerRequest extends LogController {
+  override incomingRequest() {}
+
+  override requestCompleted(error: Error | null, request: FastifyRequest, reply: FastifyReply) {
+    const line = {
+      req: request,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+      userId: request.caller?.user.id,
+    };
+    if (error) request.log.error({ ...line, err: error }, 'reply failed');
+    else request.log.info(line, 'request');
+  }
+}
+
+// Only what is named here is logged. A query string can hold a password link's token, and a
+// database error's detail can hold a whole row.
+const serializers = {
+  req: ({ method, url, ip }: FastifyRequest) => ({ method, path: url.split(/[?#;%]/, 1)[0], ip }),
+  err: ({ name, code, message, stack = '' }: FastifyError) => ({
+    type: name,
+    code,
+    message,
+    stack,
+  }),
+};
+
+export const loggingOptions = ({ settings, logStream }: Services) => ({
+  logger: { level: settings.logLevel, stream: logStream, serializers },
+  logController: new OneLinePerRequest(),
+});

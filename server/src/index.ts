@@ -1,0 +1,13 @@
+export { createServer } from './app';
+export type { Author } from './auth/callers';
+export { migrate } from './database/migrate';
+export { connectionOf, createPool } from './database/pool';
+export { diskFileStore } from './files/disk-file-store';
+export type { FileStore } from './files/file-store';
+export type { Actor } from './journal/set-up-change';
+export { smtpMailer, type Mail, type Mailer } from './mail/mailer';
+export { receiveMedia } from './media/receive';
+export { attachMedia } from './media/attach';
+export { systemTime, type FileBackend, type Services, type Settings, type Time } from './services';
+export * as setUp from './set-up';
+export { createWriters } from './writes/writers';

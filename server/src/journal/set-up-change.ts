@@ -1,0 +1,60 @@
+import pg from 'pg';
+import type { Db } from '../database/statements';
+import { transaction } from '../database/transactions';
+import { freezeNatively } from '../hashing';
+import { Refusal } from '../refusal';
+import type { Backend } from '../services';
+import { lockedJournal, lockJournals, saveJournals } from './journal';
+
+/** Who changes an organisation's set-up. Checking that they may is the caller's job. */
+export interface Actor {
+  orgId: string;
+  /** Null for the server's operator. */
+  id: string | null;
+}
+
+/** Appends an entry to a locked journal, and returns its position. */
+export type Log = (journalId: string, action: string, subjectId: string, content: object) => number;
+
+export interface SetUpScope {
+  db: Db;
+  log: Log;
+}
+
+const refusalOfConstraint: Record<string, ConstructorParameters<typeof Refusal>> = {
+  users_email_unique: ['id_taken', 'Someone already has this email address.'],
+  projects_code_unique: ['id_taken', 'Another project already has this code.'],
+  assets_tag_unique: ['id_taken', 'Another asset already has this tag.'],
+  members_person_known: ['not_found'],
+  handover_person_known: ['not_found'],
+};
+
+/** Runs `work` with the journals of the organisation and of these, its projects, locked. */
+export async function changeSetUp<Result>(
+  { pool, time }: Backend,
+  by: Actor,
+  projectIds: readonly string[],
+  work: (scope: SetUpScope) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await transaction(pool, async (db) => {
+      const journals = await lockJournals(db, [by.orgId, ...projectIds], [by.orgId], time.now());
+      if (projectIds.some((id) => id === by.orgId || !journals.has(id))) {
+        throw new Refusal('not_found');
+      }
+      const log: Log = (journalId, action, subjectId, content) =>
+        lockedJournal(journals, journalId).append({
+          actorId: by.id,
+          action,
+          subjectId,
+          contentHash: freezeNatively(content).hash,
+        }).position;
+      const result = await work({ db, log });
+      await saveJournals(db, journals);
+      return result;
+    });
+  } catch (error) {
+    const known = error instanceof pg.DatabaseError && refusalOfConstraint[error.constraint ?? ''];
+    throw known ? new Refusal(...known) : error;
+  }
+}

@@ -1,0 +1,89 @@
+import type { CaptureKind, Media, MediaMime } from '@toeboard/domain';
+import { rowChanges } from '../database/row-changes';
+import { bulkInsert, bulkUpdate, lookupById, statement } from '../database/statements';
+import type { Place } from '../journal/journal';
+import { placeSql } from '../journal/places';
+import { recordIdSql } from '../records/sql';
+
+export type OwnerType = 'record' | 'defect';
+
+export interface MediaRow {
+  id: string;
+  org_id: string;
+  project_id: string;
+  record_id: string | null;
+  defect_id: string | null;
+  author_id: string;
+  kind: Media['kind'];
+  sha256: string;
+  declared: boolean;
+  shared: boolean;
+  /** This and what follows come with the upload. */
+  remote_key?: string | null;
+  mime?: MediaMime | null;
+  bytes?: number | null;
+  position?: number | null;
+}
+
+export const ownerColumns = (type: OwnerType, id: string) => ({
+  record_id: type === 'record' ? id : null,
+  defect_id: type === 'defect' ? id : null,
+});
+
+const COLUMNS = `id, org_id, project_id, record_id, defect_id, author_id, kind, sha256, declared,
+  shared, remote_key, mime, bytes, position`;
+
+export const findMedia = lookupById<MediaRow>(`select ${COLUMNS} from media where id = wanted.id`);
+
+const insertMedia = bulkInsert<MediaRow>('media');
+const updateMedia = bulkUpdate<MediaRow>('media', [
+  'shared',
+  'remote_key',
+  'mime',
+  'bytes',
+  'position',
+]);
+
+export const mediaChanges = () => rowChanges(insertMedia, updateMedia);
+
+export const selectMedia = statement<MediaRow & { owner_kind: CaptureKind; place: Place | null }>(`
+  select ${COLUMNS}, ${placeSql('m')} as place,
+    coalesce((select kind from records where id = m.record_id), 'defect') as owner_kind
+  from media m where m.id = $1`);
+
+export interface Owner {
+  type: OwnerType;
+  id: string;
+  project_id: string;
+  author_id: string;
+  kind: CaptureKind;
+  lists_media: boolean;
+  approved: boolean;
+}
+
+/** Takes the owner's id and the file's, which decides it if a record and a defect share an id. */
+export const selectOwner = statement<Owner>(`
+  select 'record' as type, id, project_id, author_id, kind, lists_media,
+    status = 'approved' as approved
+  from records where id = ${recordIdSql('$1')}
+    and not exists (select from media where id = $2 and defect_id = $1)
+  union all
+  select 'defect', id, project_id, author_id, 'defect', lists_media, false
+  from defects where id = $1`);
+
+/** Takes the author, the owner and the file. It finds a write that an admin took in with it. */
+export const selectTakenWrite = statement(`
+  select from writes w
+  join handover_decisions d on d.user_id = w.author_id and d.hash = w.hash and d.decision = 'take'
+  where w.author_id = $1 and w.owner_id = $2
+    and w.body::jsonb -> 'media' @> jsonb_build_array(jsonb_build_object('id', $3::text))
+  limit 1`);
+
+/** SQL for `e.content`, with the uploaded files as its `media` where the client sent no list. */
+export const contentWithMediaSql = (ownerColumn: 'record_id' | 'defect_id') => `
+  case when e.lists_media then e.content else join_objects(e.content, (
+    select json_build_object('media', coalesce(json_agg(json_build_object(
+      'id', id, 'kind', kind, 'mime', mime, 'bytes', bytes, 'sha256', sha256
+    ) order by position), '[]'))
+    from media where ${ownerColumn} = e.id and not declared))
+  end`;

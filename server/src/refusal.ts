@@ -1,0 +1,40 @@
+import { messageOf, type ErrorBody, type ErrorCode } from '@toeboard/domain';
+import type { z } from 'zod';
+
+/** An answer from the error catalogue. Any other error is the server's own fault. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message = messageOf(code),
+    readonly handover?: ErrorBody['handover'],
+  ) {
+    super(message);
+  }
+
+  get body(): ErrorBody {
+    return { code: this.code, message: this.message, handover: this.handover };
+  }
+}
+
+export function refuseIf(code: ErrorCode | null) {
+  if (code) throw new Refusal(code);
+}
+
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new Refusal('not_found');
+  return row;
+}
+
+const ISSUES_SHOWN = 5;
+const PATH_CHARACTERS = 100;
+
+export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown) {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const lines = parsed.error.issues
+    .slice(0, ISSUES_SHOWN)
+    .map(({ path, message }) =>
+      path.length > 0 ? `${path.join('.').slice(0, PATH_CHARACTERS)}: ${message}` : message,
+    );
+  throw new Refusal('invalid', lines.join('; '));
+}

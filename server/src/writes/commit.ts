@@ -1,0 +1,135 @@
+import { trustedTime, type WriteResult } from '@toeboard/domain';
+import { lookupById, type Db } from '../database/statements';
+import { transaction } from '../database/transactions';
+import { accountRefusal } from '../handover/admission';
+import { lockedJournal, lockJournals, saveJournals } from '../journal/journal';
+import { openClaims } from '../media/claims';
+import { findStandings } from '../projects/sql';
+import { Refusal, refuseIf } from '../refusal';
+import type { Backend } from '../services';
+import { refusedResult, storedResult } from './results';
+import { findPasts, identityOf, insertWrites, type Outcome, type WriteRow } from './sql';
+import type { Admitted, AnyBody, Item, Subject, Verdict } from './subject';
+
+function actionOf(type: string, { takenIn }: Admitted, { conflict }: Verdict) {
+  if (conflict) return `${type}.conflicted`;
+  return takenIn ? `${type}.takenIn` : `${type}.accepted`;
+}
+
+/**
+ * Judges and stores any number of writes, from any number of people, in three round trips: lock
+ * and read, write, commit.
+ */
+export function createCommitter<Body extends AnyBody>(backend: Backend, subject: Subject<Body>) {
+  const { type, singleUseTable } = subject;
+  const findUsedIds = singleUseTable
+    ? lookupById(`select from ${singleUseTable} where id = wanted.id`)
+    : null;
+
+  async function settleAll(
+    db: Db,
+    items: Item<Body>[],
+    projectIds: (string | undefined)[],
+    alsoLock: string[],
+  ): Promise<WriteResult[]> {
+    const pairs = items.flatMap(({ author }, index) => {
+      const project_id = projectIds[index];
+      return project_id ? { user_id: author.user.id, project_id } : [];
+    });
+    const toLock = [...pairs.map((pair) => pair.project_id), ...alsoLock];
+    const orgIds = items.map(({ author }) => author.user.orgId);
+    const ids = items.map(({ body }) => body.id);
+    // These run in order, so everything is read under the locks.
+    const [journals, standingOf, pasts, usedIds, claims, batch] = await Promise.all([
+      lockJournals(db, toLock, orgIds, backend.time.now()),
+      findStandings(db, pairs),
+      findPasts(db, items),
+      findUsedIds?.(db, ids).then((used) => new Set(used.keys())),
+      openClaims(db, items),
+      subject.open(db, items),
+    ]);
+    const writes: WriteRow[] = [];
+
+    function store(item: Admitted<Body>): Outcome {
+      const { author, body, frozen } = item;
+      if (usedIds?.has(body.id)) throw new Refusal('id_taken');
+      const verdict = batch.judge(item);
+      // This is the last step that can refuse, and the first that changes anything.
+      if (subject.filesOf) claims.claim(item, subject.filesOf, verdict);
+
+      const place = item.journal.append({
+        actorId: author.user.id,
+        action: actionOf(type, item, verdict),
+        subjectId: verdict.ownerId,
+        contentHash: frozen.hash,
+      });
+      const reference = verdict.apply(place.position, journals);
+      const conflict = verdict.conflict ?? null;
+      writes.push({
+        project_id: item.projectId,
+        position: place.position,
+        author_id: author.user.id,
+        id: body.id,
+        hash: frozen.hash,
+        type,
+        owner_id: verdict.ownerId,
+        reference,
+        conflict,
+        taken_in: item.takenIn,
+        acted_at: item.actedAt,
+        received_at: item.receivedAt,
+        clock_error_ms: item.arrival.clockErrorMs,
+        body: frozen.json,
+      });
+      usedIds?.add(body.id);
+      return { conflict, reference, place };
+    }
+
+    function settle(item: Item<Body>, projectId: string | undefined): Outcome {
+      const { author, body, arrival } = item;
+      const { outcome: earlier = null, taken = false } = pasts.get(identityOf(item)) ?? {};
+      const standing = projectId ? standingOf(author.user.id, projectId) : undefined;
+      const barred = accountRefusal(author, standing);
+      if (!taken) refuseIf(barred);
+      if (!projectId) throw new Refusal('predecessor_missing');
+      if (!standing) throw new Refusal('not_member');
+      const refusal = barred ?? batch.refusal(body, standing.access, earlier !== null);
+      if (!taken) refuseIf(refusal);
+      if (earlier) return earlier;
+
+      const deviceTime = subject.deviceTime(body);
+      const outcome = store({
+        ...item,
+        projectId,
+        standing,
+        journal: lockedJournal(journals, projectId),
+        actedAt: new Date(deviceTime ? trustedTime(deviceTime, arrival) : arrival.receivedAtMs),
+        receivedAt: new Date(arrival.receivedAtMs),
+        takenIn: refusal !== null,
+      });
+      pasts.set(identityOf(item), { outcome, taken });
+      return outcome;
+    }
+
+    const results = items.map((item, index) => {
+      try {
+        return storedResult(item, settle(item, projectIds[index]), claims.missing(item));
+      } catch (error) {
+        return refusedResult(item.body.id, error);
+      }
+    });
+    await Promise.all([
+      saveJournals(db, journals),
+      insertWrites(db, writes),
+      batch.save(db),
+      claims.save(db),
+    ]);
+    return results;
+  }
+
+  return async (items: Item<Body>[]): Promise<WriteResult[]> => {
+    const bodies = items.map(({ body }) => body);
+    const { projectIds, alsoLock = [] } = await subject.locate(backend.pool, bodies);
+    return transaction(backend.pool, (db) => settleAll(db, items, projectIds, alsoLock));
+  };
+}

@@ -1,0 +1,24 @@
+import { messageOf, statusOf, type WriteResult } from '@toeboard/domain';
+import { receiptOf } from '../journal/places';
+import { Refusal } from '../refusal';
+import type { Outcome } from './sql';
+import type { Item } from './subject';
+
+/** Any error but a `Refusal` is thrown again. */
+export function refusedResult(id: string | null, error: unknown): WriteResult {
+  if (!(error instanceof Refusal)) throw error;
+  return { id, status: statusOf(error.code), code: error.code, message: error.message };
+}
+
+export function storedResult(item: Item, outcome: Outcome, missingMedia: string[]): WriteResult {
+  const { conflict, reference, place } = outcome;
+  return {
+    id: item.body.id,
+    status: conflict ? statusOf(conflict) : 200,
+    ...(conflict && { code: conflict, message: messageOf(conflict) }),
+    revision: item.frozen.hash,
+    reference: reference ?? undefined,
+    receipt: receiptOf(place),
+    missingMedia,
+  };
+}

@@ -1,0 +1,106 @@
+import type { Access, Arrival, ErrorCode, Frozen, Media, WriteType } from '@toeboard/domain';
+import type { z } from 'zod';
+import type { Author } from '../auth/callers';
+import type { Db } from '../database/statements';
+import type { Journal, Journals } from '../journal/journal';
+import type { Standing } from '../projects/sql';
+
+export interface AnyBody {
+  id: string;
+  media?: Media[] | null;
+}
+
+/** One well-formed write. */
+export interface Item<Body extends AnyBody = AnyBody> {
+  author: Author;
+  body: Body;
+  frozen: Frozen;
+  arrival: Arrival;
+}
+
+/** A write that has passed the access checks and is no replay. */
+export interface Admitted<Body extends AnyBody = AnyBody> extends Item<Body> {
+  projectId: string;
+  standing: Standing;
+  journal: Journal;
+  /** When the person acted, on the server's clock. */
+  actedAt: Date;
+  receivedAt: Date;
+  takenIn: boolean;
+}
+
+export interface Verdict {
+  /** The record, defect or clock event that the write belongs to. */
+  ownerId: string;
+  /** Why it is kept without taking effect. */
+  conflict?: ErrorCode;
+  /** Makes the change in memory, and gives the owner's reference. It cannot refuse. */
+  apply(position: number, journals: Journals): number | null;
+}
+
+/** What a subject knows during one transaction. Each item sees the effects of those before it. */
+export interface Batch<Body extends AnyBody> {
+  refusal(body: Body, access: Access | null, replay: boolean): ErrorCode | null;
+  /** Throws a `Refusal`, or says what to do. It changes nothing. */
+  judge(item: Admitted<Body>): Verdict;
+  /** Starts all of its statements at once, so that they share a round trip. */
+  save(db: Db): Promise<unknown>;
+}
+
+/** What differs between the kinds of write. */
+export interface Subject<Body extends AnyBody> {
+  type: WriteType;
+  schema: z.ZodType<Body>;
+  /** Where an id can be used only once, the table that holds those used. */
+  singleUseTable?: string;
+  /** What the files that it names belong to. */
+  filesOf?: 'record' | 'defect';
+  deviceTime(body: Body): string | null | undefined;
+  /** Each item's project, or nothing where what it follows is missing. Runs before any lock. */
+  locate(db: Db, bodies: Body[]): Located | Promise<Located>;
+  /** Reads all that these items need, with their journals locked. */
+  open(db: Db, items: Item<Body>[]): Batch<Body> | Promise<Batch<Body>>;
+}
+
+interface Located {
+  projectIds: (string | undefined)[];
+  /** Other projects that these items may change. */
+  alsoLock?: string[];
+}
+
+export const inNamedProject = (_db: Db, bodies: { projectId: string }[]): Located => ({
+  projectIds: bodies.map(({ projectId }) => projectId),
+});
+
+/** For writes that follow a record or a defect, and so belong to its project. */
+export const inProjectOf =
+  <Body>(
+    find: (db: Db, ids: string[]) => Promise<Map<string, { project_id: string }>>,
+    parentId: (body: Body) => string,
+  ) =>
+  async (db: Db, bodies: Body[]): Promise<Located> => {
+    const ids = bodies.map(parentId);
+    const parents = await find(db, ids);
+    return { projectIds: ids.map((id) => parents.get(id)?.project_id) };
+  };
+
+// Room for the names, times and history that the server adds.
+const ADDED_BYTES = 600;
+
+/** How much a write adds to its owner in a pull. */
+export const pulledBytes = ({ frozen }: Item) => frozen.bytes + ADDED_BYTES;
+
+/** The columns with which a record and a defect both begin. It takes the next reference. */
+export const firstColumns = (item: Admitted, position: number) => ({
+  id: item.body.id,
+  org_id: item.author.user.orgId,
+  project_id: item.projectId,
+  reference: item.journal.nextReference(),
+  author_id: item.author.user.id,
+  received_at: item.receivedAt,
+  taken_in: item.takenIn,
+  bytes: pulledBytes(item),
+  position,
+});
+
+export type FirstColumns = ReturnType<typeof firstColumns>;
