@@ -41,9 +41,7 @@ export function ProjectList({ projects }: { projects: readonly Project[] }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matches = matcherFor(search);
-  const shown = projects
-    .filter(({ name, code }) => matches(name, code))
-    .sort((a, b) => a.name.localeCompare(b.name));
+  const shown = projects.filter(({ name, code }) => matches(name, code));
 
   return (
     <>

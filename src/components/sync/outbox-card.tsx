@@ -13,7 +13,7 @@ import { ListRow } from '../ui/list-row';
 import { Pill } from '../ui/pill';
 import { workName } from './work-name';
 
-function FilesPill({ item, kind }: { item: OutboxItem; kind: Media['kind'] }) {
+export function FilesPill({ item, kind }: { item: OutboxItem; kind: Media['kind'] }) {
   const { t } = useTranslation();
   const { uploaded, total } = fileProgress(item.writes, kind);
   if (uploaded === total) return null;
