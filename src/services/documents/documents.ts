@@ -1,4 +1,4 @@
-import { backoffMs, type SiteDocument } from '@toeboard/domain';
+import { backoffAfter, isBackingOff, type Backoff, type SiteDocument } from '@toeboard/domain';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { failureCodeOf, type FailureCode } from '~/api/failure';
@@ -36,7 +36,7 @@ export async function openDocuments(context: Context) {
   const editInTurn = pLimit(1);
   const refreshInTurn = pLimit(1);
   const running = new Map<string, { copy: Promise<DocumentCopy>; controller: AbortController }>();
-  const waits = new Map<string, { failures: number; untilMs: number }>();
+  const waits = new Map<string, Backoff>();
 
   const editShelf = (edit: (current: DocumentShelf) => Partial<DocumentShelf>) =>
     editInTurn(async () => {
@@ -82,10 +82,7 @@ export async function openDocuments(context: Context) {
       return copy;
     } catch (error) {
       // Only a try that spent data is worth a wait.
-      if (state.getState().progress[id]) {
-        const failures = (waits.get(id)?.failures ?? 0) + 1;
-        waits.set(id, { failures, untilMs: time.now() + backoffMs(failures) });
-      }
+      if (state.getState().progress[id]) waits.set(id, backoffAfter(waits.get(id), time.now()));
       note(id, undefined, signal.aborted ? undefined : failureCodeOf(error));
       throw error;
     } finally {
@@ -140,7 +137,7 @@ export async function openDocuments(context: Context) {
     for (const document of await currentDocuments()) {
       const outdated =
         isWanted(shelf(), document) && copyOf(shelf(), document)?.md5 !== document.md5;
-      const waiting = (waits.get(document.id)?.untilMs ?? -Infinity) > time.now();
+      const waiting = isBackingOff(waits.get(document.id), time.now());
       // A failure shows in the state, and the next sync tries again.
       if (outdated && !waiting) await fetch(document).catch(() => undefined);
     }
@@ -157,6 +154,8 @@ export async function openDocuments(context: Context) {
   return {
     state,
     fetch,
+    /** For a screen, which reads the outcome from the state. */
+    request: (document: SiteDocument) => void fetch(document).catch(() => undefined),
     cancel,
     refresh,
 

@@ -1,0 +1,96 @@
+import { limits, type ReviewWrite } from '@toeboard/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { create } from 'zustand';
+import { useAction } from '~/lib/hooks/use-action';
+import { useAccess, useWorkspace } from '~/providers/workspace';
+import type { RecordView } from '~/services/records/view';
+import { statusLooks } from '../pills';
+import { Button } from '../ui/button';
+import { ConfirmDialog } from '../ui/dialog';
+import { TextField } from '../ui/field';
+import { toast } from '../ui/toast';
+
+type Decision = ReviewWrite['decision'];
+
+/** By reviewer and record. They outlive the dialog and the screen, so no stray tap loses one. */
+const useComments = create<Record<string, string | undefined>>(() => ({}));
+
+/** Key it by revision, so that an open dialog never carries over to a version that is unread. */
+export function ReviewActions({ record }: { record: RecordView }) {
+  const { t } = useTranslation();
+  const { records } = useWorkspace();
+  const { userId } = useAccess();
+  const [asking, setAsking] = useState<Decision | null>(null);
+  const [tried, setTried] = useState(false);
+  const commentKey = `${userId} ${record.id}`;
+  const comment = useComments((comments) => comments[commentKey] ?? '');
+  const setComment = (text: string) => useComments.setState({ [commentKey]: text });
+
+  function close() {
+    setAsking(null);
+    setTried(false);
+  }
+
+  const review = useAction(async (verdict: Pick<ReviewWrite, 'decision' | 'comment'>) => {
+    await records.review(record, verdict);
+    close();
+    setComment('');
+    toast.success(t(`records.review.${verdict.decision}`));
+  });
+
+  const dialogFor = (decision: Decision) => ({
+    ...statusLooks[decision],
+    open: asking === decision,
+    busy: review.busy,
+    onCancel: close,
+  });
+
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        variant="outline"
+        icon={statusLooks.returned.icon}
+        label={t('records.review.return')}
+        className="flex-1"
+        onPress={() => setAsking('returned')}
+      />
+      <Button
+        icon="check"
+        label={t('records.review.approve')}
+        className="flex-1"
+        onPress={() => setAsking('approved')}
+      />
+      <ConfirmDialog
+        {...dialogFor('approved')}
+        title={t('records.review.approveTitle')}
+        message={t(
+          record.authorId === userId
+            ? 'records.review.approveOwnMessage'
+            : 'records.review.approveMessage',
+        )}
+        confirmLabel={t('records.review.approveConfirm')}
+        onConfirm={() => review.run({ decision: 'approved' })}
+      />
+      <ConfirmDialog
+        {...dialogFor('returned')}
+        title={t('records.review.returnTitle')}
+        message={t('records.review.returnMessage', { name: record.authorName })}
+        confirmLabel={t('records.review.returnConfirm')}
+        onConfirm={() =>
+          comment.trim() ? review.run({ decision: 'returned', comment }) : setTried(true)
+        }
+      >
+        <TextField
+          multiline
+          label={t('records.review.comment')}
+          maxLength={limits.textCharacters}
+          error={tried && !comment.trim() ? t('records.review.commentRequired') : null}
+          value={comment}
+          onChangeText={setComment}
+        />
+      </ConfirmDialog>
+    </View>
+  );
+}

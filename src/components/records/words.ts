@@ -1,0 +1,14 @@
+import { dayInZone } from '@toeboard/domain';
+import { formatNearDay, formatTime } from '~/lib/format';
+import { i18n } from '~/lib/i18n';
+import type { Summary } from '~/models/cache';
+
+/** "Inspection #12", or "Inspection" until the server has numbered it. */
+export function referenceOf({ kind, reference }: Pick<Summary, 'kind' | 'reference'>) {
+  const name = i18n.t(`common.kind.${kind}`);
+  return reference === null ? name : i18n.t('records.reference', { kind: name, reference });
+}
+
+/** "Today, 07:30" or "Mon 4 Jan, 07:30", on the site's clock. */
+export const formatNearTime = (instant: string, timeZone: string, today: string) =>
+  `${formatNearDay(dayInZone(instant, timeZone), today)}, ${formatTime(instant, timeZone)}`;
