@@ -26,7 +26,14 @@ const config: ExpoConfig = {
   backgroundColor: '#ffffff',
   primaryColor: NAVY,
   updates: { enabled: false },
-  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Toeboard syncs with your organisation's server when that is on the site's network.",
+    },
+  },
   android: {
     package: IDENTIFIER,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
@@ -39,7 +46,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY },

@@ -64,7 +64,7 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   { rules: { eqeqeq: ['error', 'smart'] } },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['**/*.{ts,mts,tsx}'], extends: [typescript.configs.recommended] },
   {
     files: ['**/*.{ts,tsx}'],

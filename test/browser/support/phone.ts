@@ -1,10 +1,19 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 import logins from '../../../dev/logins.json' with { type: 'json' };
 import type { Conditions } from '../../../dev/web/controls';
 import { makePhoto, type Photo } from './photos';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+type Login = keyof typeof logins | { email: string; password: string };
+
+export async function signInOn(app: Page | FrameLocator, who: Login) {
+  const { email, password } = typeof who === 'string' ? logins[who] : who;
+  await app.getByRole('textbox', { name: 'Email' }).fill(email);
+  await app.getByRole('textbox', { name: 'Password' }).fill(password);
+  await app.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
 
 export type Phone = ReturnType<typeof phoneOn>;
 
@@ -15,14 +24,7 @@ export function phoneOn(page: Page) {
 
   return {
     page,
-
-    /** Ends at whatever follows the sign-in screen, or at its error. */
-    async signIn(who: keyof typeof logins | { email: string; password: string }) {
-      const { email, password } = typeof who === 'string' ? logins[who] : who;
-      await page.getByRole('textbox', { name: 'Email' }).fill(email);
-      await page.getByRole('textbox', { name: 'Password' }).fill(password);
-      await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-    },
+    signIn: (who: Login) => signInOn(page, who),
 
     /** Kills the app and launches it from its icon. */
     async restart() {

@@ -8,6 +8,6 @@ config.watchFolders = [repository];
 
 module.exports = withNativeWind(config, {
   input: path.join(repository, 'global.css'),
-  inlineRem: 16,
+  configPath: 'tailwind.config.cjs',
   disableTypeScriptGeneration: true,
 });
