@@ -14,7 +14,7 @@ const NO_TOOLING = {
   message: 'Nothing that ships imports development or test code.',
 };
 const NO_OTHER_PART = {
-  regex: `${climbsTo('src', 'domain', 'server', 'console')}|^@toeboard/(?!domain$)`,
+  regex: `${climbsTo('src', 'domain', 'server', 'console')}|^@toeboard/(?!domain(/admin)?$)`,
   message: 'The app, the server and the console share only @toeboard/domain.',
 };
 const NO_APP = { regex: '^~/', message: NO_OTHER_PART.message };
@@ -29,6 +29,10 @@ const NO_SCREEN_CODE = {
 const NO_REAL_DEVICE = {
   regex: '^(~/|(\\.{1,2}/)+)device/(?!types$|viewer-page/)',
   message: 'Only an entry point chooses device services. Use the Device that it hands in.',
+};
+const NO_ADMIN = {
+  regex: '^(@toeboard/domain|\\.{1,2})/admin(/|$)',
+  message: 'The console’s contract stays out of the phone’s bundle.',
 };
 const NO_NODE = { regex: '^node:', message: 'This code also runs on a phone.' };
 
@@ -90,10 +94,16 @@ export default defineConfig(
   },
 
   restrictImports(['{server,console}/src/**'], NO_APP),
-  restrictImports(['domain/src/**'], NO_APP, NO_NODE, NO_REACT_OR_EXPO),
-  restrictImports(['index.ts'], NO_NODE),
-  restrictImports(['src/**'], NO_NODE, NO_REAL_DEVICE),
-  restrictImports(['src/{services,api,models}/**'], NO_NODE, NO_REACT_OR_EXPO, NO_SCREEN_CODE),
+  restrictImports(['domain/src/**'], NO_APP, NO_NODE, NO_ADMIN, NO_REACT_OR_EXPO),
+  restrictImports(['index.ts'], NO_NODE, NO_ADMIN),
+  restrictImports(['src/**'], NO_NODE, NO_ADMIN, NO_REAL_DEVICE),
+  restrictImports(
+    ['src/{services,api,models}/**'],
+    NO_NODE,
+    NO_ADMIN,
+    NO_REACT_OR_EXPO,
+    NO_SCREEN_CODE,
+  ),
   {
     files: ['{src,domain/src}/**'],
     // This page runs in a WebView.

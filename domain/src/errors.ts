@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { kilobytes, limits, megabytes } from './limits';
 import { idSchema } from './primitives';
 
-export const errorCatalogue = {
+type Catalogue = Record<string, readonly [status: number, message: string]>;
+
+const sharedErrors = {
   invalid: [400, 'The request is not valid.'],
   link_expired: [400, 'This link has expired or was already used. Ask for a new one.'],
   unknown_template: [400, 'This version of the template does not exist.'],
@@ -42,14 +44,47 @@ export const errorCatalogue = {
   too_many_attempts: [429, 'Too many attempts. Wait a few minutes, then try again.'],
   internal: [500, 'The server had a problem. Try again.'],
   unavailable: [503, 'The server is not ready. Try again shortly.'],
-} as const satisfies Record<string, readonly [status: number, message: string]>;
+} as const satisfies Catalogue;
 
-export type ErrorCode = keyof typeof errorCatalogue;
+const consoleErrors = {
+  not_publishable: [400, 'This template is not ready to publish.'],
+  wrong_encoding: [400, 'The file is not in the chosen text encoding. Choose another.'],
+  import_empty: [400, 'The file has no rows.'],
 
-export const errorCodeSchema = z.enum(Object.keys(errorCatalogue) as ErrorCode[]);
+  no_console_access: [403, 'The console is for admins and supervisors. Use the phone app.'],
+  admin_only: [403, 'Only an admin can do this.'],
+  csrf_failed: [403, 'This page is out of date. Reload it, then try again.'],
 
-export const statusOf = (code: ErrorCode): number => errorCatalogue[code][0];
-export const messageOf = (code: ErrorCode): string => errorCatalogue[code][1];
+  email_taken: [409, 'Someone already has this email address.'],
+  code_taken: [409, 'Another project already has this code.'],
+  tag_taken: [409, 'Another asset already has this tag.'],
+  name_taken: [409, 'This folder already has a document with this name.'],
+  last_admin: [409, 'An organisation must keep at least one admin who can sign in.'],
+  person_disabled: [409, 'This account is disabled. Enable it first.'],
+  draft_changed: [409, 'Someone else changed this template after you opened it.'],
+  not_stranded: [409, 'The phone no longer holds this work, or can now send it as usual.'],
+
+  document_too_large: [413, `A document can be at most ${megabytes(limits.documentBytes)}.`],
+  logo_too_large: [413, `A logo can be at most ${megabytes(limits.mediaBytes)}.`],
+  import_too_large: [
+    413,
+    `An import can hold at most ${limits.importRows} rows, ${limits.importColumns} columns and ` +
+      `${megabytes(limits.importBytes)}.`,
+  ],
+  logo_unreadable: [415, 'A logo must be a JPEG, PNG or WebP image of at most 50 megapixels.'],
+  import_unreadable: [415, 'The file cannot be read. Save it as CSV or XLSX, with no password.'],
+} as const satisfies Catalogue;
+
+export const errorCatalogue = { ...sharedErrors, ...consoleErrors };
+
+/** The codes that a phone can meet. */
+export type ErrorCode = keyof typeof sharedErrors;
+export type AnyErrorCode = keyof typeof errorCatalogue;
+
+export const errorCodeSchema = z.enum(Object.keys(sharedErrors) as ErrorCode[]);
+
+export const statusOf = (code: AnyErrorCode): number => errorCatalogue[code][0];
+export const messageOf = (code: AnyErrorCode): string => errorCatalogue[code][1];
 
 export const errorBodySchema = z.object({
   code: errorCodeSchema,
