@@ -48,7 +48,6 @@ export default function Blocked() {
       footer={<SyncNowButton label={t('auth.blocked.check')} />}
     >
       <List
-        tabIndex={0}
         data={held}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={<Explanation held={held.length} />}

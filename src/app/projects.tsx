@@ -58,7 +58,8 @@ export default function ProjectPicker() {
       title={t('projects.title')}
       subtitle={name}
       left={site ? undefined : <Mark size={44} />}
-      right={<SignOutButton size="round" />}
+      // "Change project" sits in this corner, so a double tap on it would sign the person out.
+      right={!site && <SignOutButton size="round" />}
     />
   );
   return (

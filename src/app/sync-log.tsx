@@ -50,7 +50,6 @@ export default function SyncLog() {
         />
       ) : (
         <List
-          tabIndex={0}
           data={rows}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}

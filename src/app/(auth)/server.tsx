@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { failureCodeOf } from '~/api/failure';
 import { ExactField } from '~/components/auth/form-field';
 import { useAuthForm } from '~/components/auth/use-auth-form';
 import { Welcome } from '~/components/auth/welcome';
@@ -9,7 +8,6 @@ import { Button } from '~/components/ui/button';
 import { Header } from '~/components/ui/header';
 import { Notice } from '~/components/ui/notice';
 import { Screen } from '~/components/ui/screen';
-import { wordsForError } from '~/lib/failure-words';
 import { useServerUrl, useSession } from '~/providers/session';
 
 const schema = z.object({ address: z.string().trim().min(1) });
@@ -25,8 +23,11 @@ export default function ServerAddress() {
       await session.setServer(address);
       router.dismissTo('/sign-in');
     },
-    explain: (error) =>
-      failureCodeOf(error) === 'unreachable' ? t('auth.server.unreachable') : wordsForError(error),
+    words: {
+      unreachable: t('auth.server.unreachable'),
+      unexpected_reply: t('auth.server.notToeboard'),
+      not_found: t('auth.server.notToeboard'),
+    },
   });
 
   return (

@@ -17,6 +17,7 @@ function PasswordForm({ onDone }: { onDone: () => void }) {
     schema,
     defaultValues: { password: '' },
     onSubmit: ({ password }) => session.confirmPassword(password).then(onDone),
+    words: { wrong_credentials: t('auth.again.wrong') },
   });
   return (
     <>

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
+import { failureCodeOf, type FailureCode } from '~/api/failure';
 import { wordsForError } from '~/lib/failure-words';
 import { useAction } from '~/lib/hooks/use-action';
 
@@ -9,7 +10,8 @@ interface AuthForm<Values extends FieldValues> {
   schema: ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   onSubmit: (values: Values) => Promise<unknown>;
-  explain?: (error: unknown) => string;
+  /** Where this form can say it better than errors.json. */
+  words?: Partial<Record<FailureCode, string>>;
 }
 
 /** A short form whose one call can be refused. `refusal` holds the words until the next try. */
@@ -17,7 +19,7 @@ export function useAuthForm<Values extends FieldValues>({
   schema,
   defaultValues,
   onSubmit,
-  explain = wordsForError,
+  words,
 }: AuthForm<Values>) {
   const { control, formState, handleSubmit, setError, setFocus, getValues } = useForm<Values>({
     resolver: zodResolver(schema),
@@ -25,7 +27,7 @@ export function useAuthForm<Values extends FieldValues>({
   });
   const { run, busy } = useAction(handleSubmit(onSubmit), (error) => {
     Keyboard.dismiss();
-    setError('root', { message: explain(error) });
+    setError('root', { message: words?.[failureCodeOf(error)] ?? wordsForError(error) });
   });
   return {
     control,

@@ -8,7 +8,7 @@ const icons: Record<string, { on: IconName; off: IconName }> = {
   capture: { on: 'plus-circle', off: 'plus-circle-outline' },
   records: { on: 'clipboard-list', off: 'clipboard-list-outline' },
   documents: { on: 'folder', off: 'folder-outline' },
-  me: { on: 'account-hard-hat', off: 'account-hard-hat-outline' },
+  me: { on: 'account-circle', off: 'account-circle-outline' },
 };
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {

@@ -26,7 +26,7 @@ function ProjectRow({ project }: { project: Project }) {
   return (
     <ListRow
       card
-      icon="crane"
+      icon="office-building-outline"
       title={project.name}
       detail={`${project.code}\n${lastSynced}`}
       className={isOpen ? 'border-primary' : undefined}
@@ -46,7 +46,7 @@ export function ProjectList({ projects }: { projects: readonly Project[] }) {
   return (
     <>
       {(projects.length > MOST_WITHOUT_SEARCH || search !== '') && (
-        <View className="px-5 pt-2">
+        <View className="px-5 pt-3">
           <SearchField label={t('projects.search')} value={search} onChangeText={setSearch} />
         </View>
       )}

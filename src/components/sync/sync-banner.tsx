@@ -37,7 +37,7 @@ function useBannerWords() {
   const projects = useStore(cache.setup, (setup) => setup.projects);
   const site = useOpenSite();
   const lastSynced = useLastSynced();
-  const { pending, refused, conflict } = useOutboxCounts();
+  const { pending, refused, conflict, drafts } = useOutboxCounts();
 
   const attention = refused + conflict;
   const caughtUp = projects?.every(({ id }) => lastSynced(id)) ?? false;
@@ -46,6 +46,7 @@ function useBannerWords() {
     condition !== 'offline' && isOffline(status) && t('sync.banner.offline'),
     pending > 0 && t('sync.banner.pending', { count: pending }),
     condition !== 'attention' && attention > 0 && t('sync.banner.attention', { count: attention }),
+    condition === 'synced' && drafts > 0 && t('sync.banner.drafts', { count: drafts }),
   );
   const hint =
     (condition === 'synced' && site && lastSynced(site.project.id)) ||

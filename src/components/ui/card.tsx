@@ -34,7 +34,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <View className="gap-3">
+    <View role="group" aria-label={title} className="gap-3">
       <Text variant="heading">{title}</Text>
       {children}
     </View>

@@ -12,6 +12,7 @@ const Gap = () => <View className="h-3" />;
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={GUTTERS}
       maintainVisibleContentPosition={FROM_THE_TOP}

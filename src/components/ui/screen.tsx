@@ -25,6 +25,7 @@ export function ScreenBody({
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       className="flex-1 bg-background"
       contentContainerClassName="grow"

@@ -16,7 +16,7 @@ export default function Me() {
       <ProfileCard />
       <RowGroup>
         <ListRow
-          icon="crane"
+          icon="office-building-outline"
           title={t('me.switchProject')}
           detail={project.name}
           onPress={() => router.navigate('/projects')}
