@@ -39,8 +39,18 @@ export async function exportBundles(root: string, folder: string, args: string[]
 export const exportWebApp = (folder: string) =>
   exportBundles(WEB_ROOT, folder, ['--platform', 'web']);
 
-async function untilAnswering(url: string) {
-  while (!(await fetch(url).catch(() => null))?.ok) await sleep(250);
+/** The first bundle takes about a minute, during which a browser would show a blank page. */
+async function untilBundled(url: string) {
+  let page;
+  while (!(page = await fetch(url).catch(() => null))) await sleep(250);
+  console.log('Bundling the app…');
+  const [, bundle = ''] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
+  await fetch(url + bundle).then((response) => response.arrayBuffer(), console.warn);
+}
+
+// The app finds no API at Metro's own address, so nobody should be sent there.
+function* withoutOwnAddress(line: unknown) {
+  if (!String(line).includes('Waiting on')) yield line;
 }
 
 export async function startWebMetro() {
@@ -50,9 +60,9 @@ export async function startWebMetro() {
     url,
     process: expo(['start', '--localhost', '--port', String(port)], {
       cwd: WEB_ROOT,
-      stdout: 'inherit',
+      stdout: [withoutOwnAddress, 'inherit'],
       stderr: 'inherit',
     }),
-    ready: untilAnswering(url),
+    ready: untilBundled(url),
   };
 }
