@@ -1,6 +1,7 @@
 import {
   defectActionRefusal,
   defectAfter,
+  replayRefusal,
   writeRoutes,
   type DefectEventWrite,
   type DefectState,
@@ -43,10 +44,10 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
     return {
       refusal(body, access, replay) {
         const defect = defectOf(body);
-        const refusal = defectActionRefusal(access, stateOf(defect), body.action);
         // Who has the defect now says nothing about a step from its past or its future.
-        const anotherTime = replay || followsMissingReopen(body, defect);
-        return refusal === 'not_assignee' && anotherTime ? null : refusal;
+        return replay || followsMissingReopen(body, defect)
+          ? replayRefusal(access, 'defect', { type: 'defectEvent', body })
+          : defectActionRefusal(access, stateOf(defect), body.action);
       },
 
       judge(item) {

@@ -16,10 +16,10 @@ class OneLinePerRequest extends LogController {
   }
 }
 
-// Only what is named here is logged. A query string can hold a password link's token, and a
-// database error's detail can hold a whole row.
+// Only what is named here is logged. An address can hold a password link's token, so the route's
+// pattern stands for it, and a database error's detail can hold a whole row.
 const serializers = {
-  req: ({ method, url, ip }: FastifyRequest) => ({ method, path: url.split(/[?#;%]/, 1)[0], ip }),
+  req: ({ method, routeOptions, ip }: FastifyRequest) => ({ method, route: routeOptions.url, ip }),
   err: ({ name, code, message, stack = '' }: FastifyError) => ({
     type: name,
     code,

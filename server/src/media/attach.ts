@@ -1,4 +1,4 @@
-import { captureRefusal, type UploadReply } from '@toeboard/domain';
+import { captureRefusal, viewRefusal, type UploadReply } from '@toeboard/domain';
 import type { Author } from '../auth/callers';
 import type { Db } from '../database/statements';
 import { transaction } from '../database/transactions';
@@ -38,8 +38,9 @@ async function attachLocked(
     findOwner(db, upload),
     selectMedia(db, id),
   ]);
-  const refusal =
-    accountRefusal(author, standing) ?? captureRefusal(standing?.access ?? null, owner.kind);
+  // A named file completes a write that was allowed, so a later change of role does not strand it.
+  const rule = named ? viewRefusal : captureRefusal;
+  const refusal = accountRefusal(author, standing) ?? rule(standing?.access ?? null, owner.kind);
   if (refusal && (await selectTakenWrite(db, user.id, owner.id, id)).length === 0) {
     throw new Refusal(refusal);
   }

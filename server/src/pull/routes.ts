@@ -64,6 +64,7 @@ export const pullRoutes: Routes = (app, services) => {
     async (request, reply) => {
       const secret = bearerOf(request);
       const caller = await admit(services, secret, await readToken(secret));
+      request.caller = caller;
       const { since, limit = limits.pullPageItems } = request.query;
       const cursor = since ? decodeCursor(since) : null;
       const receipts = receiptsIn(request.query.receipts);
