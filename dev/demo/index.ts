@@ -5,6 +5,7 @@ import { documents } from './documents';
 import { createFieldWork } from './field-work';
 import { foundCompany } from './found-company';
 import { paperwork } from './paperwork';
+import { returned } from './returned';
 import { diaries, plantChecks, shifts, toolboxTalks } from './routine';
 import { createTimeline } from './timeline';
 
@@ -38,6 +39,7 @@ export async function seedDemo({ pool, files, time }: FileBackend) {
     toolboxTalks(work, wharf, helen),
     toolboxTalks(work, culvert, culvert.supervisor),
     ...paperwork(cast),
+    returned(cast),
     ...defects(cast),
   ]);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkTemplatesFor, type Asset } from '@toeboard/domain';
+import { checkTemplatesFor, type Asset, type DraftAttendee } from '@toeboard/domain';
 import { chanceFrom, nth, type Chance } from './chance';
 import type { FieldWork } from './field-work';
 import type { Person, Site } from './found-company';
@@ -84,6 +84,13 @@ async function* checksOf(work: FieldWork, site: Site, asset: Asset, turn: number
 export const plantChecks = (work: FieldWork, site: Site) =>
   site.plant.map((asset, turn) => checksOf(work, site, asset, turn));
 
+export const signedBy = (work: FieldWork, present: DraftAttendee[]) =>
+  present.map((attendee) => ({
+    ...attendee,
+    signatureMediaId: work.signature(attendee.name),
+    signedAt: work.now(),
+  }));
+
 export async function* toolboxTalks(work: FieldWork, site: Site, reviewer: Person): Story {
   for (const [week, day] of [13, 8, 3].entries()) {
     yield [day, 8, 5];
@@ -91,11 +98,7 @@ export async function* toolboxTalks(work: FieldWork, site: Site, reviewer: Perso
       week === 1 ? [{ name: 'Dennis Achebe', company: 'Northgate Scaffolding' }] : [];
     const present = [...site.crew.map(({ id, name }) => ({ userId: id, name })), ...visitors];
     const talk = await work.submit(site, site.supervisor, nth(site.topics, week), {
-      attendees: present.map((attendee) => ({
-        ...attendee,
-        signatureMediaId: work.signature(attendee.name),
-        signedAt: work.now(),
-      })),
+      attendees: signedBy(work, present),
     });
     if (day === 3) return;
     yield [day, 14, 20];
