@@ -63,6 +63,17 @@ test('a step waits for its defect, and for a reopen that the server has not seen
   expect((await take(sam, 'start', { reopenCount: 1 })).status).toBe(424);
 });
 
+test('a step waits for the one that it follows, even from someone who is not yet the assignee', async () => {
+  const { sam, defect, step } = await raised();
+  const assign = step(defect, 'assign', { assigneeId: sam.id });
+  const start = step(defect, 'start', { followsEventId: assign.id });
+  const results = await sam.writeAll('defectEvent', [start, assign, start]);
+  results.push(
+    await sam.write('defectEvent', step(defect, 'resolve', { followsEventId: start.id })),
+  );
+  expect(results.map(({ status }) => status)).toEqual([424, 200, 200, 200]);
+});
+
 test('a replayed step gets its first answer after the defect is reassigned', async () => {
   const { wendy, sam, defect, step, take } = await raised();
   const start = step(defect, 'start');

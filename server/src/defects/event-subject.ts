@@ -1,4 +1,5 @@
 import {
+  awaitsEarlierStep,
   defectActionRefusal,
   defectAfter,
   replayRefusal,
@@ -11,7 +12,13 @@ import { Refusal } from '../refusal';
 import { predecessor } from '../writes/references';
 import { inProjectOf, pulledBytes, type Subject } from '../writes/subject';
 import { assigneeOf } from './assignee';
-import { defectChanges, findDefects, insertDefectEvents, type DefectRow } from './sql';
+import {
+  defectChanges,
+  findDefectEvents,
+  findDefects,
+  insertDefectEvents,
+  type DefectRow,
+} from './sql';
 
 const stateOf = (row: DefectRow): DefectState => ({
   status: row.status,
@@ -19,9 +26,6 @@ const stateOf = (row: DefectRow): DefectState => ({
   assigneeId: row.assignee_id,
   dueDate: row.due_date,
 });
-
-const followsMissingReopen = (event: DefectEventWrite, defect: DefectRow) =>
-  (event.reopenCount ?? 0) > defect.reopen_count;
 
 export const defectEventSubject: Subject<DefectEventWrite> = {
   type: 'defectEvent',
@@ -32,12 +36,17 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
   locate: inProjectOf(findDefects, ({ defectId }) => defectId),
 
   async open(db, items) {
-    const named = (key: 'defectId' | 'assigneeId') => items.map(({ body }) => body[key]);
-    const [known, people] = await Promise.all([
+    const named = (key: 'defectId' | 'assigneeId' | 'followsEventId') =>
+      items.map(({ body }) => body[key]);
+    const [known, people, followed] = await Promise.all([
       findDefects(db, named('defectId')),
       findPeople(db, named('assigneeId')),
+      findDefectEvents(db, named('followsEventId')),
     ]);
     const defectOf = ({ defectId }: DefectEventWrite) => predecessor(known.get(defectId));
+    const eventIds = new Set(followed.keys());
+    const isEarly = (body: DefectEventWrite) =>
+      awaitsEarlierStep(body, { reopenCount: defectOf(body).reopen_count, eventIds });
     const defects = defectChanges();
     const events: object[] = [];
 
@@ -45,7 +54,7 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
       refusal(body, access, replay) {
         const defect = defectOf(body);
         // Who has the defect now says nothing about a step from its past or its future.
-        return replay || followsMissingReopen(body, defect)
+        return replay || isEarly(body)
           ? replayRefusal(access, 'defect', { type: 'defectEvent', body })
           : defectActionRefusal(access, stateOf(defect), body.action);
       },
@@ -53,7 +62,7 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
       judge(item) {
         const { body } = item;
         const defect = defectOf(body);
-        if (followsMissingReopen(body, defect)) throw new Refusal('predecessor_missing');
+        if (isEarly(body)) throw new Refusal('predecessor_missing');
         const after = defectAfter(stateOf(defect), {
           ...body,
           assigneeId: assigneeOf(item, people),
@@ -62,6 +71,7 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
           ownerId: defect.id,
           conflict: after ? undefined : 'defect_changed',
           apply(position) {
+            eventIds.add(body.id);
             events.push({
               id: body.id,
               defect_id: defect.id,

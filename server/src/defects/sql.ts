@@ -33,4 +33,6 @@ const updateDefects = bulkUpdate<DefectRow>('defects', [
 
 export const defectChanges = () => rowChanges(insertDefects, updateDefects);
 
+export const findDefectEvents = lookupById('select from defect_events where id = wanted.id');
+
 export const insertDefectEvents = bulkInsert('defect_events');
