@@ -56,7 +56,7 @@ export const viewRefusal = (access: Access | null, kind: CaptureKind) =>
 export const captureRefusal = (access: Access | null, kind: CaptureKind) =>
   accessRefusal(access, { module: moduleOfKind[kind], supervisor: supervisorKinds.includes(kind) });
 
-export const reviewRefusal = (access: Access | null, kind: RecordKind) =>
+export const reviewRefusal = (access: Access | null, kind: CaptureKind) =>
   accessRefusal(access, { module: moduleOfKind[kind], grant: 'approve' });
 
 export const documentRefusal = (access: Access | null) =>

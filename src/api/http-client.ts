@@ -103,6 +103,7 @@ export function createHttpClient(
       return call('/media', uploadReplySchema, { token, data, whileMoving: true });
     },
     async download(token, file) {
+      if (file.signal?.aborted) throw new Failure('unreachable');
       const path = file.of === 'media' ? `/media/${file.id}` : `/documents/${file.id}/file`;
       const status = await withDeadline(time, ({ signal, extend, abort }) => {
         file.signal?.addEventListener('abort', abort);

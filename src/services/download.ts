@@ -24,6 +24,9 @@ export async function downloadVerified(
     const whole = (await files.size(part)) === expected.bytes && (await expected.matches(part));
     if (!whole) throw new Failure('download_damaged');
     await files.move(part, file.name).catch(failAs('not_saved'));
+  } catch (error) {
+    // The downloader reports a disk that fills up as it does a link that drops.
+    throw (await files.freeBytes()) < RESERVED_BYTES ? new Failure('no_space') : error;
   } finally {
     await files.remove(part);
   }

@@ -1,12 +1,12 @@
 import { dayInZone, utcOffsetMinutes } from '../dates';
 import { positionOf } from '../geo';
-import { isClockWrong } from '../sync/device-time';
+import { isClockWrong, trustedTime } from '../sync/device-time';
 import type { ClockEvent } from './schemas';
 
 export const LONG_SHIFT_MS = 16 * 3_600_000;
 
 /** A clock event that may not have reached the server yet. */
-export type Punch = Omit<ClockEvent, 'receivedAt'>;
+export type Punch = Omit<ClockEvent, 'receivedAt'> & { receivedAt?: string };
 
 export type ShiftFlag =
   | 'overlap'
@@ -28,15 +28,22 @@ export interface Shift<Event extends Punch = Punch> {
 
 const timeOf = (event: Punch) => Date.parse(event.at);
 
+/** For ordering only. Without it, a phone with a wrong clock could never end another's shift. */
+const likelyTimeOf = ({ at, receivedAt, clockErrorMs }: Punch) =>
+  trustedTime(at, {
+    receivedAtMs: receivedAt ? Date.parse(receivedAt) : Infinity,
+    clockErrorMs: isClockWrong(clockErrorMs) ? clockErrorMs : null,
+  });
+
 /** Each phone's events keep that phone's order; phones are interleaved by time. */
 function inCaptureOrder<Event extends Punch>(events: readonly Event[]): Event[] {
   const latestByDevice = new Map<string, number>();
   return [...events]
     .sort((a, b) => (b.sequence ?? 0) - (a.sequence ?? 0))
     .map((event) => {
-      if (!event.deviceId || event.sequence == null) return { event, time: timeOf(event) };
+      if (!event.deviceId || event.sequence == null) return { event, time: likelyTimeOf(event) };
       // An event cannot have happened after a later one from the same phone.
-      const time = Math.min(timeOf(event), latestByDevice.get(event.deviceId) ?? Infinity);
+      const time = Math.min(likelyTimeOf(event), latestByDevice.get(event.deviceId) ?? Infinity);
       latestByDevice.set(event.deviceId, time);
       return { event, time };
     })

@@ -1,4 +1,4 @@
-import { countProblem, problemAt, textProblem, type Checked } from '../forms/problems';
+import { checkedBy, countProblem, problemAt, textProblem, type Checked } from '../forms/problems';
 import { limits } from '../limits';
 import type { Media } from '../media';
 import {
@@ -29,7 +29,7 @@ export function submitDefectDraft(draft: DefectDraft): Checked<DefectWrite> {
   ];
   if (problems.length > 0) return { ok: false, problems };
   const locationNote = draft.locationNote.trim() || undefined;
-  return { ok: true, value: defectWriteSchema.parse({ ...draft, locationNote }) };
+  return checkedBy(defectWriteSchema, { ...draft, locationNote });
 }
 
 export function submitDefectEventDraft(
@@ -43,5 +43,5 @@ export function submitDefectEventDraft(
   ];
   if (problems.length > 0) return { ok: false, problems };
   const note = draft.note.trim() || undefined;
-  return { ok: true, value: defectEventWriteSchema.parse({ ...draft, note, at: now }) };
+  return checkedBy(defectEventWriteSchema, { ...draft, note, at: now });
 }

@@ -34,6 +34,14 @@ export function defectActionRefusal(
   return assigneesOwn && defect.assigneeId !== access?.userId ? 'not_assignee' : null;
 }
 
+/** True when a step that this one follows was lost in a restore, and has yet to be resent. */
+export const awaitsEarlierStep = (
+  event: DefectEventWrite,
+  stored: { reopenCount: number; eventIds: { has(id: string): boolean } },
+) =>
+  (event.reopenCount ?? 0) > stored.reopenCount ||
+  (event.followsEventId != null && !stored.eventIds.has(event.followsEventId));
+
 /** The state after an event, or null when the defect has moved on since the person saw it. */
 export function defectAfter(defect: DefectState, event: DefectEventWrite): DefectState | null {
   const { from, to } = steps[event.action];

@@ -53,6 +53,8 @@ const eventShape = {
   media: mediaListSchema(limits.defectPhotos).nullish(),
   /** The defect's `reopenCount` as the person saw it, so a stale step cannot undo a reopen. */
   reopenCount: z.int32().nonnegative().nullish(),
+  /** The last step by someone else that the person saw, which a resend after a restore waits for. */
+  followsEventId: idSchema.nullish(),
 };
 
 export const defectEventWriteSchema = z

@@ -10,7 +10,7 @@ const EXACT_DIGITS = 15;
 /** Reads a number as a person typed it. Nothing is stripped, rounded or guessed. */
 export function readNumber(typed: string): TypedNumber {
   const text = typed.trim().replace(/^[−–]/, '-');
-  if (!DECIMAL.test(text) || text.replace(/\D/g, '').length > EXACT_DIGITS) {
+  if (!DECIMAL.test(text) || text.replace(/^[+-]?0*|\D/g, '').length > EXACT_DIGITS) {
     return { kind: 'invalid' };
   }
   // Adding zero turns -0 into 0.
@@ -24,5 +24,5 @@ export function readNumber(typed: string): TypedNumber {
 /** The text that `readNumber` reads back as this value. */
 export const numberAsTyped = (value: number): string =>
   value !== 0 && Math.abs(value) < 1e-6
-    ? value.toFixed(EXACT_DIGITS - 1).replace(/0+$/, '')
+    ? value.toFixed(EXACT_DIGITS).replace(/0+$/, '')
     : String(value);

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 export type ProblemDetail =
   | { code: 'required' | 'not_a_number' | 'not_whole' | 'not_positive' | 'not_an_option' }
   | { code: 'wrong_type' | 'unknown_field' | 'file_not_named' | 'repeated' }
@@ -20,6 +22,23 @@ export function textProblem(text: string, limit: number, required: boolean): Pro
 
 export const countProblem = (count: number, limit: number): ProblemDetail | null =>
   count > limit ? { code: 'too_many', limit } : null;
+
+function detailOf(issue: z.core.$ZodIssue): ProblemDetail {
+  if (issue.code === 'too_big' && issue.origin === 'string')
+    return { code: 'too_long', limit: Number(issue.maximum) };
+  return { code: issue.code === 'too_small' ? 'required' : 'wrong_type' };
+}
+
+/** The schema's output. What it refuses comes back as problems, so that Submit never throws. */
+export function checkedBy<T>(schema: z.ZodType<T>, input: unknown): Checked<T> {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return { ok: true, value: data };
+  const problems = error.issues.map((issue) => ({
+    ...detailOf(issue),
+    path: issue.path.join('.'),
+  }));
+  return { ok: false, problems };
+}
 
 /** One line for an API error's message. */
 export const describeProblems = (problems: readonly Problem[]) =>

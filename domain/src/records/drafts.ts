@@ -1,6 +1,6 @@
 import { isAnswered, type Answers } from '../forms/answers';
 import { numberAsTyped, readNumber } from '../forms/numbers';
-import { problemAt, type Checked } from '../forms/problems';
+import { checkedBy, problemAt, type Checked } from '../forms/problems';
 import type { Field } from '../forms/templates';
 import { positionOf, positionSchema } from '../geo';
 import { freeze } from '../hashing';
@@ -114,7 +114,7 @@ export function submitRecordDraft(
   const content = contentOfDraft(draft, fields);
   const problems = recordProblems(content, fields);
   if (problems.length > 0) return { ok: false, problems };
-  const value = recordWriteSchema.parse({
+  const checked = checkedBy(recordWriteSchema, {
     ...draft,
     ...content,
     ...firstLocation(content, fields),
@@ -123,7 +123,7 @@ export function submitRecordDraft(
     updatedAt: now,
     submittedAt: now,
   });
-  if (freeze(value).bytes <= limits.recordBytes) return { ok: true, value };
+  if (!checked.ok || freeze(checked.value).bytes <= limits.recordBytes) return checked;
   return { ok: false, problems: problemAt('answers', { code: 'record_too_large' }) };
 }
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { captureRefusal, reviewRefusal, type Access, type CaptureKind } from '../access';
 import { clockEventWriteSchema } from '../clock/schemas';
+import { defectActionRefusal } from '../defects/life-cycle';
 import { defectEventWriteSchema, defectWriteSchema } from '../defects/schemas';
 import { errorCodeSchema, statusOf, type ErrorCode } from '../errors';
 import { idSchema, sha256Schema } from '../primitives';
@@ -21,6 +23,13 @@ export type WriteBody<Type extends WriteType = WriteType> = z.infer<
   (typeof writeRoutes)[Type]['schema']
 >;
 export type Write = { [Type in WriteType]: { type: Type; body: WriteBody<Type> } }[WriteType];
+
+/** Why even a replay of this write would be refused. Who has a defect now has no bearing on that. */
+export function replayRefusal(access: Access | null, kind: CaptureKind, write: Write) {
+  if (write.type === 'defectEvent')
+    return defectActionRefusal(access, { assigneeId: access?.userId }, write.body.action);
+  return (write.type === 'review' ? reviewRefusal : captureRefusal)(access, kind);
+}
 
 /** The answer to one write. Alone, it is the body of a reply with that status. */
 export const writeResultSchema = z.object({
@@ -61,3 +70,20 @@ const FIRST_BACKOFFS_MS = [5_000, 30_000, 120_000];
 const LAST_BACKOFF_MS = 600_000;
 
 export const backoffMs = (failures: number) => FIRST_BACKOFFS_MS[failures - 1] ?? LAST_BACKOFF_MS;
+
+export interface Backoff {
+  failures: number;
+  retryAtMs: number;
+}
+
+export function backoffAfter(earlier: Backoff | undefined, nowMs: number): Backoff {
+  const failures = (earlier?.failures ?? 0) + 1;
+  return { failures, retryAtMs: nowMs + backoffMs(failures) };
+}
+
+/** A wait that has grown longer means that the clock was put back, so it is over too. */
+export function isBackingOff(backoff: Backoff | undefined, nowMs: number): boolean {
+  if (!backoff) return false;
+  const leftMs = backoff.retryAtMs - nowMs;
+  return leftMs > 0 && leftMs <= backoffMs(backoff.failures);
+}

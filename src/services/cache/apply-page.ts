@@ -1,13 +1,11 @@
 import { freeze, type Project, type PullPage } from '@toeboard/domain';
-import { nullIfDamaged } from '../storage/store';
 import type { Cache } from './cache';
 import { bucketOfId } from './project-cache';
 import { summariseDefect, summariseRecord } from './summaries';
 
 async function startAfresh(cache: Cache, page: PullPage) {
-  for (const collection of [cache.templates, cache.ownClockEvents]) {
-    if (!(await collection.all().catch(nullIfDamaged))) await collection.clear();
-  }
+  await cache.templates.dropDamaged();
+  await cache.ownClockEvents.dropDamaged();
   // Drafts still need their versions, but only what the server offers again may be started.
   const resent = new Set(page.templates.map(({ id, version }) => `${id} ${version}`));
   const offered = (await cache.templates.all()).filter(

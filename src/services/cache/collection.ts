@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { failureCodeOf } from '~/api/failure';
-import type { Store } from '../storage/store';
+import { nullIfDamaged, type Store } from '../storage/store';
 
 export interface Loaded<T> {
   items: readonly T[];
@@ -80,6 +80,13 @@ export function openCollection<T extends { id: string }>(
     publish();
   }
 
+  async function drop(keys: string[]) {
+    await store.remove(keys);
+    for (const key of keys) inMemory.delete(key);
+    publish();
+    if (state.getState().status === 'failed') reload();
+  }
+
   return {
     /** The live list. Asking for it starts reading it. */
     watch(): StoreApi<Loaded<T>> {
@@ -106,11 +113,11 @@ export function openCollection<T extends { id: string }>(
         gone.map(({ bucket }) => bucket),
         (byId) => gone.forEach(({ id }) => byId.delete(id)),
       ),
-    async clear() {
-      await store.remove(store.keys(prefix));
-      inMemory.clear();
-      publish();
-      if (state.getState().status === 'failed') reload();
+    clear: () => drop(store.keys(prefix)),
+    async dropDamaged() {
+      for (const key of store.keys(prefix)) {
+        if (!(await store.get(key).catch(nullIfDamaged))) await drop([key]);
+      }
     },
   };
 }

@@ -34,7 +34,11 @@ export function createDefects(context: Context, drafts: Drafts) {
   function stepOn(defect: DefectView, action: DefectAction) {
     const refusal = defectActionRefusal(cache.accessTo(defect.projectId), defect, action);
     if (refusal) throw new Failure(refusal);
-    return { id: newId(device), defectId: defect.id, action, reopenCount: defect.reopenCount };
+    const followsEventId = defect.events.findLast(
+      (event) => event.applied && event.action !== 'comment' && event.actorId !== cache.user().id,
+    )?.id;
+    const { id: defectId, reopenCount } = defect;
+    return { id: newId(device), defectId, action, reopenCount, followsEventId };
   }
 
   return {

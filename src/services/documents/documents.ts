@@ -38,18 +38,25 @@ export async function openDocuments(context: Context) {
   const running = new Map<string, { copy: Promise<DocumentCopy>; controller: AbortController }>();
   const waits = new Map<string, Backoff>();
 
+  async function removeUnnamed() {
+    const named = new Set(shelf().copies.map(({ file }) => file));
+    for (const name of await files.list(folder)) {
+      const [id = ''] = name.split('.');
+      if (!named.has(`${folder}/${name}`) && !running.has(id))
+        await files.remove(`${folder}/${name}`);
+    }
+  }
+
+  // A kill can leave half a download or a replaced copy. If this fails, the next edit tries again.
+  void editInTurn(removeUnnamed).catch(() => undefined);
+
   const editShelf = (edit: (current: DocumentShelf) => Partial<DocumentShelf>) =>
     editInTurn(async () => {
       const next = { ...shelf(), ...edit(shelf()) };
       await store.set(keys.documentShelf, next);
       state.setState({ shelf: next });
       // Files go only after the shelf has stopped naming them.
-      const named = new Set(next.copies.map(({ file }) => file));
-      for (const name of await files.list(folder)) {
-        const [id = ''] = name.split('.');
-        if (!named.has(`${folder}/${name}`) && !running.has(id))
-          await files.remove(`${folder}/${name}`);
-      }
+      await removeUnnamed();
     });
 
   const note = (id: string, progress: number | undefined, failure?: FailureCode) =>

@@ -88,7 +88,8 @@ export function createPhotos(
         // One at a time, since a decoded photo can take 200 MB.
         for (const uri of uris.slice(0, room)) if (uri) await request.onPhoto(await compress(uri));
       } finally {
-        await store.remove([keys.photoTarget]);
+        // The photo is in the draft by now, so this failing must not be shown as "not saved".
+        await store.remove([keys.photoTarget]).catch(() => undefined);
       }
     },
 

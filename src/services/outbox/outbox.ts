@@ -20,6 +20,8 @@ const isEmpty = (item: OutboxItem) => !item.draft && item.writes.length === 0;
 export async function openOutbox(device: Device, store: ScopedStore, scope: string) {
   const mirror = openMirror(device.files, scope);
   const inTurn = pLimit(1);
+  // The work is saved by now, and saying otherwise would invite a duplicate.
+  const copyToMirror = (item: OutboxItem) => mirror.write(item).catch(() => undefined);
 
   async function load() {
     const mirrored = new Set(await mirror.ids());
@@ -32,7 +34,9 @@ export async function openOutbox(device: Device, store: ScopedStore, scope: stri
       const item = mirrored.has(id)
         ? ((await read.catch(nullIfDamaged)) ?? (await mirror.read(id)))
         : await read;
-      if (item) items.set(id, item);
+      if (!item) continue;
+      items.set(id, item);
+      if (!mirrored.has(id)) await copyToMirror(item);
     }
     return items;
   }
@@ -40,7 +44,7 @@ export async function openOutbox(device: Device, store: ScopedStore, scope: stri
   const loaded = await load().catch(failAs('unreadable'));
   const state = createStore<{ items: OutboxItems }>(() => ({ items: loaded }));
   const items = () => state.getState().items;
-  let lastOrder = queueOf(loaded).at(-1)?.write.order ?? 0;
+  let lastOrder = Math.max(0, queueOf(loaded).at(-1)?.write.order ?? 0);
 
   async function commit(changed: OutboxItem[], { mirrored }: { mirrored: boolean }) {
     if (changed.length === 0) return;
@@ -56,8 +60,7 @@ export async function openOutbox(device: Device, store: ScopedStore, scope: stri
     for (const item of kept) next.set(item.id, item);
     for (const id of emptied) next.delete(id);
     state.setState({ items: next });
-    // The work is saved by now, and saying otherwise would invite a duplicate.
-    if (mirrored) for (const item of kept) await mirror.write(item).catch(() => undefined);
+    if (mirrored) for (const item of kept) await copyToMirror(item);
   }
 
   type Change = (item: OutboxItem) => Partial<Pick<OutboxItem, 'draft' | 'writes'>> | null;

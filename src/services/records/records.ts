@@ -93,9 +93,9 @@ export function createRecords(context: Context, drafts: Drafts) {
       const existing = await findDiary(project.id, date);
       if (existing) return existing;
       const day = `${project.id} ${date}`;
+      const earlier = drafts.find('record', begunDiaries.get(day) ?? '');
       const begun =
-        drafts.find('record', begunDiaries.get(day) ?? '') ??
-        start({ project, from: 'diary', date });
+        earlier?.value.date === date ? earlier : start({ project, from: 'diary', date });
       begunDiaries.set(day, begun.subject.id);
       return begun.subject.id;
     },

@@ -27,7 +27,8 @@ const OWN_FILE_CHARACTERS = 1025;
 const LARGEST_ROW_CHARACTERS = 340_000;
 const IN_FILE = '@';
 // After a failed write, iOS saves its list of keys again only when a short value changes.
-const WRITE_COUNT_KEY = 'writes';
+// That rewrites the whole list, so it is not done with every write.
+const NUDGE_KEY = 'nudge';
 
 /** Every remedy for AsyncStorage's faults is here, behind one serial queue. */
 export async function openStore({
@@ -40,8 +41,7 @@ export async function openStore({
   const largeFiles = new Set(await files.list(folders.largeValues).catch(failAs('unreadable')));
   const pathOf = (file: string) => `${folders.largeValues}/${file}`;
   const nonce = () => bytesToHex(crypto.randomBytes(6));
-  const launch = nonce();
-  let writes = 0;
+  let lastWriteWorked = false;
 
   async function encode(key: string, json: string) {
     if (json.length <= LARGEST_ROW_CHARACTERS) return json;
@@ -85,10 +85,11 @@ export async function openStore({
         rows.push([key, await encode(key, JSON.stringify(value))]);
         knownKeys.add(key);
       }
-      await storage.multiSet([
-        ...rows.map(([key, row]): [string, string] => [key, row.padEnd(OWN_FILE_CHARACTERS)]),
-        [WRITE_COUNT_KEY, `${launch}.${++writes}`],
-      ]);
+      const padded: typeof rows = rows.map(([key, row]) => [key, row.padEnd(OWN_FILE_CHARACTERS)]);
+      if (!lastWriteWorked) padded.push([NUDGE_KEY, nonce()]);
+      lastWriteWorked = false;
+      await storage.multiSet(padded);
+      lastWriteWorked = true;
       for (const [key, row] of rows) await dropReplacedFiles(key, row);
     }).catch(failAs('not_saved'));
 

@@ -49,6 +49,7 @@ export async function createSyncEngine(
 
   let running: Promise<void> | null = null;
   let wanted = false;
+  let hurried = false;
   let stopped = true;
   let failures = 0;
   let historyLength = 0;
@@ -72,7 +73,9 @@ export async function createSyncEngine(
   async function runRound() {
     const startedAtMs = time.now();
     const shouldYield = () => wanted || stopped || time.now() - startedAtMs > POLL_MS;
-    wanted = false;
+    // Not done at the trigger, since a request that is in flight then may yet fail and start a wait.
+    if (hurried) setbacks.endWaits();
+    wanted = hurried = false;
     try {
       const finished = await syncOnce({
         ...context,
@@ -117,7 +120,7 @@ export async function createSyncEngine(
 
   /** Ends every wait and syncs. It never rejects: a failure shows in the status. */
   function tryAtOnce() {
-    setbacks.endWaits();
+    hurried = true;
     return wake();
   }
 

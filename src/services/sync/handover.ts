@@ -46,9 +46,7 @@ export function createReporter() {
   /** Resolves with the hashes of the writes that an admin has taken in. */
   return async function report(round: Round): Promise<Set<string>> {
     const held = heldReport(round.outbox);
-    const { blocked } = round.cache.setup.getState();
-    const awaitsDecision = held.writes.some(({ refusal }) => blocked || refusal);
-    if (!awaitsDecision && JSON.stringify(held) === lastReported) return new Set();
+    if (held.writes.length === 0 && JSON.stringify(held) === lastReported) return new Set();
 
     const { decisions } = await round.authorise((token) => round.api.reportHeld(token, held));
     lastReported = JSON.stringify(held);

@@ -1,10 +1,13 @@
-import { limits, type PullPage } from '@toeboard/domain';
+import { limits, REQUEST_TIMEOUT_MS, type PullPage } from '@toeboard/domain';
 import { applyPage } from '../cache/apply-page';
 import { nowIso } from '../ids';
 import { isDelivered, isUnseenConflict } from '../outbox/delivery';
 import { expireSent } from '../outbox/sent';
 import { resendDelivered, retireWrites } from './retire';
 import { blameRequest, type Round } from './round';
+
+// A page that came this quickly would still be in good time at twice the size.
+const QUICK_PAGE_MS = REQUEST_TIMEOUT_MS / 4;
 
 const changeCount = (page: PullPage) =>
   [
@@ -23,8 +26,12 @@ export function createPuller(onPage: (page: PullPage) => void) {
   async function fetchPage(round: Round, since: string | undefined, receipts: string[]) {
     for (;;) {
       const query = { since, limit, receipts: receipts.join(',') || undefined };
+      const quickUntilMs = round.device.time.now() + QUICK_PAGE_MS;
       try {
-        return await round.authorise((token) => round.api.pull(token, query));
+        const page = await round.authorise((token) => round.api.pull(token, query));
+        if (round.device.time.now() < quickUntilMs)
+          limit = Math.min(2 * limit, limits.pullPageItems);
+        return page;
       } catch (error) {
         const timedOut = (await blameRequest(round, error)) === 'unreachable';
         limit = Math.ceil(limit / 2);
@@ -53,12 +60,12 @@ export function createPuller(onPage: (page: PullPage) => void) {
       round.outbox.queue().filter(({ write }) => write.state === 'pending').length;
     const pendingBefore = pending();
     for (;;) {
-      const page = await pullPage(round, unverified.splice(0, limits.receiptsPerPull));
+      const page = await pullPage(round, unverified.slice(0, limits.receiptsPerPull));
       if (page.restored || pending() > pendingBefore) return false;
-      if (page.more || unverified.length > 0) {
-        if (round.shouldYield()) return false;
-        continue;
-      }
+      if (page.more && round.shouldYield()) return false;
+      // Only a cursor at the journal's end can vouch for a receipt from then on.
+      if (!page.more) unverified.splice(0, limits.receiptsPerPull);
+      if (page.more || unverified.length > 0) continue;
       // Everything acknowledged before this pull began is now both verified and cached.
       limit = limits.pullPageItems;
       await retireWrites(

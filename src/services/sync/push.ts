@@ -62,8 +62,10 @@ async function noteResults(
 async function sendAll(round: Round, type: WriteType, waiting: QueueEntry[]) {
   let maxItems: number = limits.listItems;
   let failures = 0;
+  // Bad items come in runs, and halving down to each of them would keep the good ones waiting.
+  let oneByOne = waiting.every(({ write }) => round.setbacks.has(write.hash));
   while (waiting.length > 0) {
-    const list = nextList(waiting, maxItems);
+    const list = nextList(waiting, oneByOne ? 1 : maxItems);
     const bodies = list.map(({ write }) => write.body);
     const reply = await round
       .authorise((token) => round.api.send(token, type, bodies))
@@ -71,6 +73,7 @@ async function sendAll(round: Round, type: WriteType, waiting: QueueEntry[]) {
 
     if (typeof reply !== 'string') {
       failures = 0;
+      oneByOne = false;
       await noteResults(round, waiting.splice(0, list.length), reply);
     } else if (list.length > 1) {
       failures++;
@@ -83,6 +86,7 @@ async function sendAll(round: Round, type: WriteType, waiting: QueueEntry[]) {
       else for (const { write } of culprit) round.setbacks.add(write.hash, reply, { blamed: true });
       for (const { write } of postponed) round.setbacks.add(write.hash, reply, { blamed: false });
       maxItems = limits.listItems;
+      oneByOne = true;
     }
   }
 }

@@ -1,4 +1,4 @@
-import type { PullPage } from '@toeboard/domain';
+import { accessOf, replayRefusal, type PullPage } from '@toeboard/domain';
 import type { QueuedWrite, SentWrite } from '~/models/outbox';
 import { isStored, subjectOf, undelivered, type QueueEntry } from '../outbox/delivery';
 import { keepSent, readSent } from '../outbox/sent';
@@ -18,7 +18,12 @@ export async function retireWrites(
   isFinished: (write: QueuedWrite) => boolean,
   serverTime: string,
 ) {
-  const finished = round.outbox.queue().filter(({ write }) => isFinished(write));
+  // A subject's writes leave in their order, since that is the order of any resend.
+  const finished = round.outbox
+    .queue()
+    .filter(({ item, write }) =>
+      item.writes.slice(0, item.writes.indexOf(write) + 1).every(isFinished),
+    );
   if (finished.length === 0) return;
   await keepSent(
     round.store,
@@ -31,21 +36,25 @@ export async function retireWrites(
 /** Queues delivered work again. The server takes what it has lost, and the rest changes nothing. */
 export async function resendDelivered(
   { outbox, store, log }: Round,
-  page: Pick<PullPage, 'restored' | 'projectIds'>,
+  page: Pick<PullPage, 'restored' | 'user' | 'projects'>,
 ) {
   if (page.restored) await outbox.mark((write) => isStored(write) && undelivered(write));
-  // Work for a project that the user has left is refused, so only a known restore is worth that.
-  const include = ({ subject }: SentWrite) =>
-    page.restored || page.projectIds.includes(subject.projectId);
-  const queued = new Set(outbox.queue().map(({ write }) => write.hash));
+  // Work that the user may no longer send is refused, so only a known restore is worth that.
+  const include = ({ subject, write }: SentWrite) => {
+    const project = page.projects.find(({ id }) => id === subject.projectId);
+    return page.restored || !replayRefusal(accessOf(page.user, project), subject.kind, write);
+  };
+  const queue = outbox.queue();
+  const queued = new Set(queue.map(({ write }) => write.hash));
   const sent = (await readSent(store)).filter(
     (each) => include(each) && !queued.has(each.write.hash),
   );
   if (sent.length === 0) return;
 
+  const firstOrder = (queue[0]?.write.order ?? 0) - sent.length;
   const earlierWrites = new Map<string, QueuedWrite[]>();
   for (const [index, { subject, write }] of sent.entries()) {
-    const again = { ...write, ...undelivered(write), order: index - sent.length };
+    const again = { ...write, ...undelivered(write), order: firstOrder + index };
     earlierWrites.set(subject.id, [...(earlierWrites.get(subject.id) ?? []), again]);
   }
   await outbox.change(

@@ -18,7 +18,15 @@ export interface Round extends Context {
 /** A server that fails this many calls in a row is left alone until the next try. */
 export const FAILURES_IN_A_ROW = 12;
 
-const accountFailures: readonly FailureCode[] = ['account_disabled', 'signed_out', 'token_expired'];
+// These come from getting a token, whatever the request was.
+const accountFailures: readonly FailureCode[] = [
+  'account_disabled',
+  'signed_out',
+  'token_expired',
+  'too_many_attempts',
+  'unreadable',
+  'not_saved',
+];
 
 /** Rethrows if the link, the server or the account is at fault. Otherwise it was this request. */
 export async function blameRequest({ api }: Round, error: unknown): Promise<FailureCode> {

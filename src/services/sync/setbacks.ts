@@ -1,14 +1,12 @@
-import { backoffMs } from '@toeboard/domain';
+import { backoffAfter, isBackingOff, type Backoff } from '@toeboard/domain';
 import type { FailureCode } from '~/api/failure';
 import type { Time } from '~/device/types';
 import type { QueuedWrite } from '~/models/outbox';
 
-export interface Setback {
+export interface Setback extends Backoff {
   code: FailureCode;
-  failures: number;
   /** How often it failed when sent alone. Suspects go to the back of the queue. */
   blame: number;
-  retryAtMs: number;
 }
 
 export type Setbacks = ReturnType<typeof createSetbacks>;
@@ -29,14 +27,13 @@ export function createSetbacks(time: Time) {
     has: (key: string) => setbacks.has(key),
     clear: (key: string) => setbacks.delete(key),
     add(key: string, code: FailureCode, { blamed }: { blamed: boolean }) {
-      const failures = (setbacks.get(key)?.failures ?? 0) + 1;
-      const retryAtMs = time.now() + backoffMs(failures);
-      setbacks.set(key, { code, failures, retryAtMs, blame: blameOf(key) + (blamed ? 1 : 0) });
+      const backoff = backoffAfter(setbacks.get(key), time.now());
+      setbacks.set(key, { ...backoff, code, blame: blameOf(key) + (blamed ? 1 : 0) });
     },
     /** Those whose wait is over, in their own order but with suspects last. */
     due: <T>(candidates: T[], keyOf: (candidate: T) => string) =>
       candidates
-        .filter((each) => (setbacks.get(keyOf(each))?.retryAtMs ?? -Infinity) <= time.now())
+        .filter((each) => !isBackingOff(setbacks.get(keyOf(each)), time.now()))
         .sort((a, b) => blameOf(keyOf(a)) - blameOf(keyOf(b))),
     endWaits() {
       for (const [key, setback] of setbacks)

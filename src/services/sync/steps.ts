@@ -1,5 +1,6 @@
 import type { PullPage } from '@toeboard/domain';
 import { Failure, failureCodeOf } from '~/api/failure';
+import type { Setup } from '~/models/cache';
 import type { QueuedWrite } from '~/models/outbox';
 import { nowIso } from '../ids';
 import { isDelivered } from '../outbox/delivery';
@@ -24,6 +25,8 @@ export function createSteps(
 ) {
   const pull = createPuller(onPage);
   const report = createReporter();
+  // Kept between rounds, since a pull can change the set-up and then fail.
+  let judgedUnder: Setup | undefined;
 
   async function deliverTakenWork(round: Round) {
     const taken = await report(round);
@@ -36,12 +39,14 @@ export function createSteps(
   }
 
   async function syncActive(round: Round) {
-    const setupBefore = round.cache.setup.getState();
+    const setup = round.cache.setup.getState;
+    judgedUnder ??= setup();
     // A blocked phone sends nothing until a pull shows that its account is back.
-    const uploaded = !setupBefore.blocked && (await deliver(round));
+    const uploaded = !setup().blocked && (await deliver(round));
     const pulled = await pull(round);
-    const accessChanged = round.cache.setup.getState() !== setupBefore;
-    if (accessChanged && (await requeueRefused(round.outbox))) return false;
+    const requeued = judgedUnder !== setup() && (await requeueRefused(round.outbox));
+    judgedUnder = setup();
+    if (requeued) return false;
     return (await deliverTakenWork(round)) && uploaded && pulled;
   }
 
@@ -59,10 +64,15 @@ export function createSteps(
     try {
       return await syncActive(round);
     } catch (error) {
-      if (error instanceof Failure && error.code === 'account_disabled') await block(error);
-      else if (failureCodeOf(error) !== 'signed_out' || !round.cache.setup.getState().blocked)
+      if (error instanceof Failure && error.code === 'account_disabled') {
+        await block(error);
+        return handOver(round);
+      }
+      if (failureCodeOf(error) !== 'signed_out' || !round.cache.setup.getState().blocked)
         throw error;
-      return handOver(round);
+      // Work can still be handed over, but only the password can show that the account is back.
+      if (await handOver(round).catch(() => true)) throw error;
+      return false;
     }
   };
 }

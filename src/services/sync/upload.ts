@@ -26,6 +26,10 @@ async function uploadOne(round: Round, file: FileUpload) {
     .authorise((token) => round.api.upload(token, file))
     .catch((error: unknown) => blameRequest(round, error));
 
+  if (reply === 'file_missing') {
+    // The author's other phone may upload it. Sending the write again asks whether it has.
+    await outbox.mark((write) => write.unsentFiles.some(isThis) && { state: 'pending' });
+  }
   if (typeof reply === 'string') {
     const refusal = asRefusal(reply);
     if (!refusal) return reply;
