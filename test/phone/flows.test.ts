@@ -1,0 +1,357 @@
+import { builtInFields, signatureFor } from '@toeboard/domain';
+import { beforeEach, expect, test } from 'vitest';
+import { forYou } from '~/services/records/filters';
+import { onBothServers } from '../support/both-servers';
+import {
+  answered,
+  bytesOn,
+  defectOn,
+  edited,
+  inspect,
+  mend,
+  projectOf,
+  punch,
+  raiseDefect,
+  recordOn,
+  review,
+  SCRAWL,
+  startInspection,
+  startRecord,
+  stepDefect,
+  submit,
+  syncInTurn,
+  withPhotos,
+  writeDiary,
+} from '../support/capture';
+import { codeOf } from '../support/code-of';
+import { DAY, HOUR, MINUTE } from '../support/manual-clock';
+import { field } from '../support/site';
+
+async function signed(phone, draft, fields) {
+  const drawn = await phone.app.media.keepSignature(SCRAWL);
+  const signature = signatureFor(draft.value, fields, 'signature', drawn);
+  const media = [...draft.value.media, signature];
+  return answered(edited(draft, { media }), { signature: signature.id });
+}
+
+onBothServers((newSite) => {
+  let site, worker, supervisor;
+  beforeEach(async () => {
+    site = await newSite();
+    worker = await site.phoneOf(site.worker, 'android');
+    supervisor = await site.phoneOf(site.supervisor, 'ios');
+  });
+
+  async function waitingOn(phone) {
+    await phone.rows(site.projectId);
+    return forYou(
+      phone.app.listOf(site.projectId).getState(),
+      phone.app.cache.accessTo(site.projectId),
+    );
+  }
+
+  async function returnedInspection() {
+    const id = await inspect(worker);
+    await syncInTurn(worker, supervisor);
+    await review(supervisor, id, 'returned', 'Which bay?');
+    await syncInTurn(supervisor, worker);
+    return id;
+  }
+
+  test('an inspection goes from a phone with no signal to a supervisor’s approval', async () => {
+    const { fields } = site.inspection;
+    await worker.setOnline(false);
+    const draft = await signed(
+      worker,
+      await withPhotos(worker, await startInspection(worker), 1),
+      fields,
+    );
+    await worker.app.drafts.save(draft);
+    await worker.launch();
+    const id = await submit(worker, worker.app.drafts.find('record', draft.subject.id));
+    expect(await worker.rows(site.projectId)).toMatchObject([
+      { id, syncState: 'pending', reference: null },
+    ]);
+
+    await worker.setOnline(true);
+    await supervisor.sync();
+    expect((await waitingOn(supervisor)).toReview).toMatchObject([{ id, reference: 1 }]);
+    for (const media of draft.value.media) {
+      expect(await bytesOn(supervisor, media)).toEqual(await bytesOn(worker, media));
+    }
+    expect(await codeOf(review(worker, id, 'approved'))).toBe('supervisor_only');
+    await review(supervisor, id, 'returned', 'Which bay?');
+    await syncInTurn(supervisor, worker);
+
+    expect((await waitingOn(worker)).returned).toMatchObject([{ id }]);
+    const edit = answered(await worker.app.records.amend(await recordOn(worker, id)), {
+      notes: 'Bay 4',
+    });
+    expect(await worker.app.drafts.submit(edit)).toEqual([
+      { path: 'answers.signature', code: 'sign_again' },
+    ]);
+    await submit(worker, await signed(worker, edit, fields));
+    await syncInTurn(worker, supervisor);
+    await review(supervisor, id, 'approved');
+    await syncInTurn(supervisor, worker);
+
+    const record = await recordOn(worker, id);
+    expect(record).toMatchObject({
+      status: 'approved',
+      syncState: 'synced',
+      answers: { notes: 'Bay 4' },
+    });
+    expect(record.history.map(({ action }) => action).join(' ')).toBe(
+      'submitted returned submitted approved',
+    );
+    const first = await supervisor.app.records.fetchRevision(id, record.history[0].revision);
+    expect(first.content.answers).toEqual(draft.value.answers);
+    expect(await codeOf(worker.app.records.amend(record))).toBe('not_author');
+  });
+
+  test.each(['older', 'newer'])(
+    'of two edits the newer wins, when the %s arrives first',
+    async (first) => {
+      const id = await returnedInspection();
+      const tablet = await site.phoneOf(site.worker);
+      for (const [phone, notes] of [
+        [worker, 'Older'],
+        [tablet, 'Newer'],
+      ]) {
+        await phone.setOnline(false);
+        await site.clock.advance(1000);
+        await mend(phone, id, { notes });
+      }
+      for (const phone of first === 'older' ? [worker, tablet] : [tablet, worker])
+        await phone.setOnline(true);
+
+      for (const phone of [worker, tablet]) {
+        await phone.app.sync.dismissConflict(id);
+        await phone.sync();
+        expect(await recordOn(phone, id)).toMatchObject({
+          syncState: 'conflict',
+          answers: { notes: 'Newer' },
+          conflicts: [{ content: { answers: { notes: 'Older' } } }],
+        });
+        expect(phone.app.outbox.items().size).toBe(0);
+      }
+    },
+  );
+
+  test('the second of two reviews is told that it came too late', async () => {
+    const other = await site.phoneOf(await site.addPerson('Owen Rees', 'supervisor', ['approve']));
+    const id = await inspect(worker);
+    await syncInTurn(worker, supervisor, other);
+    await review(supervisor, id, 'approved');
+    await supervisor.settle();
+    await review(other, id, 'returned', 'Not good enough');
+    await other.settle();
+    expect(await recordOn(other, id)).toMatchObject({ status: 'approved', syncState: 'conflict' });
+
+    await other.app.sync.dismissConflict(id);
+    expect((await recordOn(other, id)).syncState).toBe('synced');
+  });
+
+  test('two diaries for one day become one, and the other can still be read', async () => {
+    const tablet = await site.phoneOf(site.supervisor);
+    await tablet.setOnline(false);
+    const id = await writeDiary(supervisor, 'Morning');
+    await supervisor.settle();
+    await site.clock.advance(1000);
+    const secondId = await writeDiary(tablet, 'Evening');
+    await tablet.setOnline(true);
+    await supervisor.sync();
+
+    for (const phone of [supervisor, tablet]) {
+      expect(await phone.rows(site.projectId)).toMatchObject([{ id, excerpt: 'Evening' }]);
+      expect(await phone.app.records.openDiary(projectOf(phone), '2027-03-01')).toBe(id);
+      const { conflicts } = await recordOn(phone, secondId);
+      expect(conflicts).toMatchObject([{ content: { answers: { notes: 'Morning' } } }]);
+    }
+  });
+
+  test('a record keeps the template version that it started with, at every step', async () => {
+    await worker.setOnline(false);
+    const draft = await startInspection(worker);
+    await worker.app.drafts.save(draft);
+    await site.admin.publishTemplate({
+      ...site.inspection,
+      fields: [field('ties', 'number', { required: true })],
+    });
+    await worker.setOnline(true);
+    const id = await submit(worker, draft);
+    await syncInTurn(worker, supervisor);
+    await review(supervisor, id, 'returned', 'Look again');
+    await syncInTurn(supervisor, worker);
+    await mend(worker, id, { secure: 'no' });
+    await worker.settle();
+
+    const newPhone = await site.phoneOf(site.supervisor);
+    expect(await newPhone.rows(site.projectId)).toMatchObject([
+      { status: 'submitted', failedItems: 1 },
+    ]);
+    expect((await recordOn(newPhone, id)).templateVersion).toBe(1);
+    expect((await startInspection(worker)).value.templateVersion).toBe(2);
+  });
+
+  test.each(['1970', 'a year ahead'])(
+    'with the phone set to %s, work lands and no pull is missed',
+    async (setting) => {
+      const id = await returnedInspection();
+      const clockErrorMs = setting === '1970' ? -site.clock.now() : 365 * DAY;
+      worker.hardware.clockErrorMs = clockErrorMs;
+      await punch(worker, 'in');
+      await mend(worker, id, { notes: 'Bay 4' });
+      await raiseDefect(supervisor);
+      await syncInTurn(supervisor, worker);
+
+      expect(await recordOn(worker, id)).toMatchObject({
+        status: 'submitted',
+        syncState: 'synced',
+      });
+      expect(await worker.rows(site.projectId)).toHaveLength(2);
+      const at = new Date(site.clock.now() + clockErrorMs).toISOString();
+      expect(await worker.app.cache.ownClockEvents.all()).toMatchObject([
+        { at, clockErrorMs, receivedAt: site.clock.iso() },
+      ]);
+      expect([worker.status.wrongClock, supervisor.status.wrongClock]).toEqual([true, false]);
+    },
+  );
+
+  test('a defect is assigned, fixed with proof and closed', async () => {
+    const id = await raiseDefect(supervisor);
+    await stepDefect(supervisor, id, 'assign', {
+      assigneeId: site.worker.id,
+      dueDate: '2027-03-14',
+    });
+    await syncInTurn(supervisor, worker);
+    expect((await waitingOn(worker)).myDefects).toMatchObject([{ id, dueDate: '2027-03-14' }]);
+    await stepDefect(worker, id, 'start');
+    const fix = worker.app.defects.beginStep(await defectOn(worker, id), 'resolve');
+    await submit(worker, await withPhotos(worker, edited(fix, { note: 'Refixed' }), 1));
+    await syncInTurn(worker, supervisor);
+    expect(await codeOf(stepDefect(worker, id, 'close'))).toBe('supervisor_only');
+    await stepDefect(supervisor, id, 'close');
+    await supervisor.settle();
+
+    const { status, syncState, assigneeName, events } = await defectOn(supervisor, id);
+    expect([status, syncState, assigneeName]).toEqual(['closed', 'synced', site.worker.name]);
+    const [proof] = events[2].media;
+    expect(await bytesOn(supervisor, proof)).toEqual(await bytesOn(worker, proof));
+  });
+
+  test('a whole site day, captured offline by a worker and a supervisor, arrives complete', async () => {
+    const { admin, projectId } = site;
+    const { id: assetId } = await admin.addAsset({
+      projectId,
+      tag: 'EX-01',
+      name: 'Digger',
+      type: 'Excavator',
+    });
+    const leaks = field('leaks', 'yesNoNa', { failOn: ['yes'] });
+    await admin.publishTemplate({
+      kind: 'assetCheck',
+      title: 'Pre-use',
+      assetType: 'Excavator',
+      fields: [leaks],
+    });
+    await admin.publishTemplate({
+      kind: 'briefing',
+      title: 'Dust',
+      content: 'Wear a mask.',
+      fields: [],
+    });
+    await admin.publishTemplate({
+      kind: 'form',
+      title: 'Permit to dig',
+      fields: [field('depth', 'number'), field('until', 'date'), field('where', 'location')],
+    });
+    for (const phone of [worker, supervisor]) {
+      await phone.sync();
+      await phone.setOnline(false);
+      await punch(phone, 'in');
+    }
+
+    const attendees = [
+      { userId: site.worker.id, name: site.worker.name },
+      { name: '李明', company: 'Crane Hire' },
+    ];
+    const signatures = await Promise.all(
+      attendees.map(() => supervisor.app.media.keepSignature(SCRAWL)),
+    );
+    const briefing = edited(await startRecord(supervisor, 'briefing'), {
+      media: signatures,
+      attendees: attendees.map((each, i) => ({
+        ...each,
+        signatureMediaId: signatures[i].id,
+        signedAt: site.clock.iso(),
+      })),
+    });
+    await submit(supervisor, briefing);
+    const check = await startRecord(worker, 'assetCheck', { assetId, answers: { leaks: 'yes' } });
+    await raiseDefect(worker, {
+      photos: 2,
+      assetId,
+      sourceRecordId: check.subject.id,
+      sourceFieldKey: 'leaks',
+    });
+    await submit(worker, check);
+    await site.clock.advance(4 * HOUR + 7 * MINUTE);
+    await worker.launch();
+    const answers = {
+      depth: '1,5',
+      until: '2027-03-14',
+      where: (await worker.app.locate()).position,
+    };
+    await submit(worker, await startRecord(worker, 'form', { answers }));
+    await inspect(worker, { photos: 3, notes: 'Zażółć\n\0 \ud83d 🚧' });
+    const daywork = edited(
+      await startRecord(supervisor, 'daywork', { answers: { description: 'Dig out' } }),
+      {
+        lines: [
+          { type: 'labour', label: 'Groundworker', qty: '7,5', unit: 'h', operatives: 'Nowak' },
+          { type: 'plant', label: 'Digger', qty: '4', unit: 'h', assetId },
+          { type: 'material', label: 'Type 1', qty: '2.25', unit: 't' },
+        ],
+      },
+    );
+    await submit(
+      supervisor,
+      await signed(supervisor, await withPhotos(supervisor, daywork, 1), builtInFields.daywork),
+    );
+    await review(supervisor, await writeDiary(supervisor, 'Rain stopped play'), 'approved');
+
+    const viewOf = (phone, { id, kind }) => (kind === 'defect' ? defectOn : recordOn)(phone, id);
+    const captured = [];
+    for (const phone of [worker, supervisor]) {
+      await punch(phone, 'out');
+      for (const row of await phone.rows(projectId))
+        captured.push([phone, row, await viewOf(phone, row)]);
+    }
+    for (const phone of [worker, supervisor]) {
+      await phone.setOnline(true);
+      expect([...phone.app.outbox.items().values()]).toEqual([]);
+    }
+
+    const office = await site.phoneOf(site.supervisor);
+    expect(await office.rows(projectId)).toHaveLength(7);
+    const contentOf = ({ status, title, answers, attendees, lines, media, assetId }) => ({
+      status,
+      title,
+      answers,
+      attendees,
+      lines,
+      media,
+      assetId: assetId ?? null,
+    });
+    for (const [phone, row, view] of captured) {
+      expect(contentOf(await viewOf(office, row))).toEqual(contentOf(view));
+      for (const media of view.media)
+        expect(await bytesOn(office, media)).toEqual(await bytesOn(phone, media));
+    }
+    const cached = office.app.cache.project(projectId);
+    expect(await cached.clockEvents.all()).toHaveLength(4);
+    expect(await cached.assets.all()).toMatchObject([{ lastCheckAt: check.value.createdAt }]);
+    expect(await office.app.clock.headCount(projectOf(office), '2027-03-01')).toBe(2);
+  });
+});
