@@ -20,7 +20,7 @@ function Line({ text }: { text: string }) {
 }
 
 /** Large enough to read aloud at arm's length. */
-export function Topic({ template }: PartProps) {
+export function Topic({ template }: Pick<PartProps, 'template'>) {
   const lines = (template?.content ?? '').split('\n').filter((line) => line.trim());
   return (
     <View className="gap-3 border-b border-border pb-6">

@@ -1,7 +1,11 @@
+import { isAnswered } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '~/lib/hooks/use-today';
+import { DraftText } from '../drafts/draft-text';
 import { useDraftField } from '../drafts/use-draft-field';
+import { typedAnswer } from '../form/controls';
+import { SignatureAnswer } from '../form/inputs/signature-answer';
 import type { FieldProps, KindParts, PartProps } from '../form/kind-parts';
 import { DayInput } from '../ui/day-picker';
 import { Field } from '../ui/field';
@@ -32,9 +36,27 @@ function Sections({ editor, field }: FieldProps) {
   );
 }
 
+const OneLine = (props: FieldProps) => <DraftText autoCapitalize="words" {...typedAnswer(props)} />;
+
+const OwnSignature = (props: FieldProps) => <SignatureAnswer signer="author" {...props} />;
+
+const Countersignature = (props: FieldProps) => (
+  <SignatureAnswer signer={{ namedIn: 'clientName' }} {...props} />
+);
+
 export const dayworkParts: KindParts = {
   Intro: WorkDate,
   AfterField: Sections,
-  shortFields: ['instructionRef', 'clientName', 'clientCompany'],
-  signers: { signature: 'author', clientSignature: { namedIn: 'clientName' } },
+  controls: {
+    instructionRef: OneLine,
+    signature: OwnSignature,
+    clientName: OneLine,
+    clientCompany: OneLine,
+    clientSignature: Countersignature,
+  },
+  steps: ({ answers, lines }) => [
+    isAnswered(answers.description),
+    lines.length > 0,
+    isAnswered(answers.signature),
+  ],
 };

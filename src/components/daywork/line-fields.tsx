@@ -72,11 +72,17 @@ function LabourFields({ editor, line }: LineProps) {
   const { t } = useTranslation();
   return (
     <>
-      <DraftText editor={editor} name={`${line}.label`} label={t('daywork.labour.label')} />
+      <DraftText
+        editor={editor}
+        name={`${line}.label`}
+        required
+        label={t('daywork.labour.label')}
+      />
       <Operatives editor={editor} line={line} />
       <NumberField
         editor={editor}
         name={`${line}.qty`}
+        required
         min={0}
         label={t('daywork.labour.qty')}
         hint={t('daywork.labour.qtyHint')}
@@ -102,6 +108,7 @@ function PlantFields({ editor, line }: LineProps) {
       <DraftText
         editor={editor}
         name={`${line}.label`}
+        required
         label={t('daywork.plant.label')}
         placeholder={assets.length > 0 ? t('daywork.typeOrPick') : undefined}
         onChangeText={unlinkIfRenamed}
@@ -116,7 +123,13 @@ function PlantFields({ editor, line }: LineProps) {
           )
         }
       />
-      <NumberField editor={editor} name={`${line}.qty`} min={0} label={t('daywork.plant.qty')} />
+      <NumberField
+        editor={editor}
+        name={`${line}.qty`}
+        required
+        min={0}
+        label={t('daywork.plant.qty')}
+      />
       {picking && (
         <PickSheet
           title={t('daywork.plant.heading')}
@@ -142,11 +155,23 @@ function MaterialFields({ editor, line }: LineProps) {
   const { t } = useTranslation();
   return (
     <>
-      <DraftText editor={editor} name={`${line}.label`} label={t('daywork.material.label')} />
-      <NumberField editor={editor} name={`${line}.qty`} min={0} label={t('daywork.material.qty')} />
+      <DraftText
+        editor={editor}
+        name={`${line}.label`}
+        required
+        label={t('daywork.material.label')}
+      />
+      <NumberField
+        editor={editor}
+        name={`${line}.qty`}
+        required
+        min={0}
+        label={t('daywork.material.qty')}
+      />
       <DraftText
         editor={editor}
         name={`${line}.unit`}
+        required
         label={t('daywork.material.unit')}
         placeholder={t('daywork.material.unitHint')}
         autoCapitalize="none"

@@ -51,6 +51,7 @@ export function DiaryDays() {
     return (
       <ListRow
         key={day}
+        className="min-h-14 py-2"
         title={formatNearDay(day, today)}
         detail={daysAgo <= 1 ? formatDay(day) : undefined}
         trailing={diary ? <StatusPill status={diary.status} /> : unstarted}

@@ -6,10 +6,13 @@ import type { Summary } from '~/models/cache';
 import { useWorkspace } from '~/providers/workspace';
 import { nameAndTag, useAssets } from '../assets/use-assets';
 import { textIn } from '../form/answers';
+import { typedAnswer } from '../form/controls';
+import { NumberField } from '../form/inputs/number-field';
 import type { FieldProps, KindParts } from '../form/kind-parts';
 import { useRows } from '../form/use-rows';
 import { kindIcons } from '../kind-icons';
 import { Button } from '../ui/button';
+import { Weather } from './weather';
 
 const OFFER = {
   variant: 'secondary',
@@ -79,4 +82,10 @@ function Offer(props: FieldProps) {
   return props.field.key === 'plantOnSite' && <CheckedPlant {...props} />;
 }
 
-export const diaryParts: KindParts = { AfterField: Offer };
+// Its upper bound only catches slips, and would be odd as a hint.
+const HeadCount = (props: FieldProps) => <NumberField min={0} {...typedAnswer(props)} />;
+
+export const diaryParts: KindParts = {
+  AfterField: Offer,
+  controls: { weather: Weather, labourCount: HeadCount },
+};

@@ -9,10 +9,10 @@ import { useWorkspace } from '~/providers/workspace';
 import { Button } from '../ui/button';
 import { Header } from '../ui/header';
 import { Screen } from '../ui/screen';
-import { Text } from '../ui/text';
 import { toast } from '../ui/toast';
 import type { Editing } from './editing';
 import { LeaveGuard } from './leave-guard';
+import { ProblemCount } from './problem-count';
 import { RemoveButton } from './remove-button';
 import { SaveFailure, SaveStatus } from './save-status';
 
@@ -37,7 +37,6 @@ export function DraftScreen(props: DraftScreenProps) {
   const navigation = useNavigation();
   const { sync } = useWorkspace();
   const untouched = useStore(editor.saveState, ({ phase }) => phase === 'untouched');
-  const problemCount = useStore(editor.problems, ({ size }) => size);
   const hasLeft = useRef(false);
 
   function leave(message: string) {
@@ -86,7 +85,9 @@ export function DraftScreen(props: DraftScreenProps) {
           />
           <View className="flex-row items-center justify-center gap-3 px-5 pb-2.5">
             {progress}
-            <SaveStatus editor={editor} />
+            <View className={progress ? 'min-w-20 items-end' : undefined}>
+              <SaveStatus editor={editor} />
+            </View>
           </View>
           <LeaveGuard editor={editor} />
         </View>
@@ -94,11 +95,7 @@ export function DraftScreen(props: DraftScreenProps) {
       footer={
         <>
           <SaveFailure editor={editor} />
-          {problemCount > 0 && (
-            <Text role="alert" variant="strong" tone="destructive" className="-my-1 text-center">
-              {t('forms.problemCount', { count: problemCount })}
-            </Text>
-          )}
+          <ProblemCount editor={editor} />
           <View className="flex-row gap-3">
             <Button
               variant="secondary"

@@ -16,15 +16,24 @@ type Problems = ReadonlyMap<string, Problem>;
 const byPath = (problems: Problem[]): Problems =>
   new Map(problems.toReversed().map((problem) => [problem.path, problem]));
 
-/** One spell of editing a draft of any type. `current` gives the draft as it is on screen. */
+/** One spell of editing a draft of any type. */
 export function beginEditing(
   { drafts, outbox, photos }: Workspace,
   time: Time,
-  current: () => Draft,
+  onScreen: () => Draft,
 ) {
-  const { subject } = current();
-  const isStored = Boolean(outbox.items().get(subject.id)?.draft);
-  const autosave = createAutosave(time, () => drafts.save(current()), isStored);
+  const { subject } = onScreen();
+  const stored = () => outbox.items().get(subject.id)?.draft;
+  const storedAtFirst = stored();
+  const known = new WeakSet(storedAtFirst ? [storedAtFirst] : []);
+
+  function current() {
+    const draft = onScreen();
+    known.add(draft);
+    return draft;
+  }
+
+  const autosave = createAutosave(time, () => drafts.save(current()), Boolean(storedAtFirst));
   const anchors = createAnchors();
   const problems = createStore<Problems>(() => new Map());
   const arriving = new Set<Promise<unknown>>();
@@ -87,6 +96,12 @@ export function beginEditing(
     },
 
     discard: () => drafts.discard(current()),
+
+    /** Another screen has since changed, submitted or deleted this draft. */
+    isSuperseded() {
+      const draft = stored();
+      return draft ? !known.has(draft) : autosave.state.getState().phase === 'saved';
+    },
 
     async close() {
       autosave.stop();

@@ -1,8 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { goBack } from '~/lib/navigation';
 import { ConfirmDialog } from '../ui/dialog';
 import type { Editing } from './editing';
 
@@ -16,6 +17,13 @@ export function LeaveGuard({ editor }: { editor: Editing }) {
   usePreventRemove(unsaved, ({ data: { action } }) => {
     void editor.flush().then((saved) => (saved ? navigation.dispatch(action) : setHeld(action)));
   });
+
+  // Links can lead round to the same draft, and this older form would then overwrite the newer.
+  useFocusEffect(
+    useCallback(() => {
+      if (editor.isSuperseded()) goBack();
+    }, [editor]),
+  );
 
   return (
     held && (

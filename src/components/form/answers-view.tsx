@@ -65,8 +65,12 @@ function AnswerValue({ record, field }: { record: Content; field: Field }) {
   );
 }
 
-/** All that a record says, read-only: its answers, then any attendees or daywork lines. */
-export function AnswersView({ record, fields }: { record: Content; fields: readonly Field[] }) {
+interface AnswersProps {
+  record: Content;
+  fields: readonly Field[];
+}
+
+function AnswerCard({ record, fields }: AnswersProps) {
   const renderAnswer = useCallback(
     (field: Field) => (
       <View
@@ -85,13 +89,30 @@ export function AnswersView({ record, fields }: { record: Content; fields: reado
     ),
     [record, fields],
   );
+  if (fields.length === 0) return null;
+  return (
+    <Card className="gap-0 overflow-hidden p-0">
+      <Batches items={fields} render={renderAnswer} />
+    </Card>
+  );
+}
+
+/** All that a record says, read-only, with any attendees or daywork lines. */
+export function AnswersView({ record, fields }: AnswersProps) {
+  if (record.lines?.length) {
+    // The signatures go under the lines that they vouch for.
+    const signOff = fields.findIndex(({ type }) => type === 'signature');
+    return (
+      <View className="gap-6">
+        <AnswerCard record={record} fields={fields.slice(0, signOff)} />
+        <LinesView lines={record.lines} />
+        <AnswerCard record={record} fields={fields.slice(signOff)} />
+      </View>
+    );
+  }
   return (
     <View className="gap-6">
-      {fields.length > 0 && (
-        <Card className="gap-0 overflow-hidden p-0">
-          <Batches items={fields} render={renderAnswer} />
-        </Card>
-      )}
+      <AnswerCard record={record} fields={fields} />
       {record.attendees?.length ? (
         <AttendeesView
           projectId={record.projectId}
@@ -99,7 +120,6 @@ export function AnswersView({ record, fields }: { record: Content; fields: reado
           media={record.media ?? []}
         />
       ) : null}
-      {record.lines?.length ? <LinesView lines={record.lines} /> : null}
     </View>
   );
 }

@@ -3,15 +3,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
-import type { FieldProps } from './kind-parts';
+import type { FieldProps, KindParts } from './kind-parts';
 
-export function FormProgress({ editor, fields }: Omit<FieldProps, 'field'>) {
+type FormProgressProps = Omit<FieldProps, 'field'> & Pick<KindParts, 'steps'>;
+
+export function FormProgress({ editor, fields, steps }: FormProgressProps) {
   const { t } = useTranslation();
-  const total = fields.length;
+  const total = (steps?.(editor.form.getValues()) ?? fields).length;
   const answered = useWatch({
     control: editor.form.control,
-    name: 'answers',
-    compute: (answers) => answeredCount(fields, answers),
+    compute: (draft) =>
+      steps?.(draft).filter(Boolean).length ?? answeredCount(fields, draft.answers),
   });
   return (
     <>

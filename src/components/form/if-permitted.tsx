@@ -1,4 +1,4 @@
-import { captureRefusal, type RecordKind } from '@toeboard/domain';
+import { captureRefusal, type CaptureKind } from '@toeboard/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wordsForCode } from '~/lib/failure-words';
@@ -8,7 +8,7 @@ import { Header } from '../ui/header';
 import { Screen } from '../ui/screen';
 
 /** A link can lead to a capture screen whose tile is hidden. */
-export function IfPermitted({ kind, children }: { kind: RecordKind; children: ReactNode }) {
+export function IfPermitted({ kind, children }: { kind: CaptureKind; children: ReactNode }) {
   const { t } = useTranslation();
   const refusal = captureRefusal(useAccess(), kind);
   if (!refusal) return children;

@@ -16,9 +16,6 @@ export interface FieldProps {
   fields: readonly Field[];
 }
 
-/** The record's author, or the person named in another of its fields. */
-export type Signer = 'author' | { namedIn: string };
-
 export interface LastQuestion {
   title: string;
   message: string;
@@ -31,10 +28,10 @@ export interface KindParts {
   Intro?: ComponentType<PartProps>;
   AfterField?: ComponentType<FieldProps>;
   Outro?: ComponentType<PartProps>;
-  /** Text fields that hold one line. */
-  shortFields?: readonly string[];
-  /** Who signs in each signature field, where that is known. */
-  signers?: Record<string, Signer>;
+  /** By key, for the built-in fields that need more than their type's control. */
+  controls?: Record<string, ComponentType<FieldProps>>;
+  /** Which steps are done, where counting the answers would mislead. */
+  steps?: (draft: RecordDraft) => boolean[];
   /** Anything that must be confirmed before this draft is submitted. */
   lastQuestion?: (draft: RecordDraft) => LastQuestion | null;
 }

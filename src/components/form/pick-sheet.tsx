@@ -52,6 +52,13 @@ export function PickSheet<Option extends PickOption>(props: PickSheetProps<Optio
     onPick(option);
   }
 
+  function renderOption({ item }: { item: Option }) {
+    const { label, detail, checked, disabled } = item;
+    const row = { label, detail, checked, disabled };
+    if (multiple) return <CheckboxRow {...row} onChange={() => pick(item)} />;
+    return <RadioRow {...row} onPress={() => pick(item)} />;
+  }
+
   const footer = multiple && (
     <View className="flex-row gap-3">
       {children}
@@ -67,13 +74,7 @@ export function PickSheet<Option extends PickOption>(props: PickSheetProps<Optio
         data={options.filter(({ label, detail }) => matches(label, detail))}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={NoMatch}
-        renderItem={({ item }) =>
-          multiple ? (
-            <CheckboxRow {...item} onChange={() => pick(item)} />
-          ) : (
-            <RadioRow {...item} onPress={() => pick(item)} />
-          )
-        }
+        renderItem={renderOption}
       />
     </Sheet>
   );

@@ -14,8 +14,8 @@ import type { Editing } from '../drafts/editing';
 import { useDraftEditor } from '../drafts/use-draft-editor';
 import { useProblem } from '../drafts/use-draft-field';
 import { Notice } from '../ui/notice';
-import { AnswerField } from './answer-field';
 import { Batches } from './batches';
+import { controlOfType } from './controls';
 import { FormProgress } from './form-progress';
 import type { KindParts, PartProps } from './kind-parts';
 import { ReturnedNotice } from './returned-notice';
@@ -60,12 +60,15 @@ export function RecordForm({ draft, fields, template }: RecordFormProps) {
   const context = kind === 'diary' ? formatDay(date) : cache.projectOf(projectId)?.name;
 
   const renderField = useCallback(
-    (field: Field) => (
-      <View key={field.key} className="gap-2">
-        <AnswerField editor={editor} field={field} fields={fields} parts={parts} />
-        {parts.AfterField && <parts.AfterField editor={editor} field={field} fields={fields} />}
-      </View>
-    ),
+    (field: Field) => {
+      const Control = parts.controls?.[field.key] ?? controlOfType[field.type];
+      return (
+        <View key={field.key} className="gap-2">
+          <Control editor={editor} field={field} fields={fields} />
+          {parts.AfterField && <parts.AfterField editor={editor} field={field} fields={fields} />}
+        </View>
+      );
+    },
     [editor, fields, parts],
   );
 
@@ -75,7 +78,9 @@ export function RecordForm({ draft, fields, template }: RecordFormProps) {
       title={title}
       subtitle={title === kindName ? context : undefined}
       submittedTitle={t('forms.submitted', { kind: kindName })}
-      progress={fields.length > 0 && <FormProgress editor={editor} fields={fields} />}
+      progress={
+        fields.length > 0 && <FormProgress editor={editor} fields={fields} steps={parts.steps} />
+      }
       beforeSubmit={lastQuestion.ask}
     >
       {baseRevision ? <ReturnedNotice subject={draft.subject} /> : null}

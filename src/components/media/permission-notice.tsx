@@ -11,6 +11,20 @@ const icons = {
   location: 'map-marker-off-outline',
 } as const;
 
+export function SettingsButton() {
+  const { t } = useTranslation();
+  const { system } = useDevice();
+  return (
+    <Button
+      variant="outline"
+      size="small"
+      icon="cog-outline"
+      label={t('forms.denied.openSettings')}
+      onPress={() => void system.openSettings().catch(toast.failure)}
+    />
+  );
+}
+
 interface PermissionNoticeProps {
   neededFor: keyof typeof icons;
   children?: ReactNode;
@@ -19,7 +33,6 @@ interface PermissionNoticeProps {
 /** Says what a denied permission is for, and leads to where it can be given. */
 export function PermissionNotice({ neededFor, children }: PermissionNoticeProps) {
   const { t } = useTranslation();
-  const { system } = useDevice();
   return (
     <Notice
       tone="warning"
@@ -27,13 +40,7 @@ export function PermissionNotice({ neededFor, children }: PermissionNoticeProps)
       title={t(`forms.denied.${neededFor}.title`)}
       message={t(`forms.denied.${neededFor}.message`)}
     >
-      <Button
-        variant="outline"
-        size="small"
-        icon="cog-outline"
-        label={t('forms.denied.openSettings')}
-        onPress={() => void system.openSettings().catch(toast.failure)}
-      />
+      <SettingsButton />
       {children}
     </Notice>
   );

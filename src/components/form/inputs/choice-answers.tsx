@@ -13,7 +13,7 @@ import { useAnswer } from './use-answer';
 
 const MOST_OPTIONS_SHOWN = 8;
 
-function useChoice(props: FieldProps) {
+export function useChoice(props: FieldProps) {
   const { field } = props;
   const { value, onChange, invalid, frame } = useAnswer(props);
   // A second tap clears only an optional answer, since gloves often tap twice.

@@ -14,9 +14,12 @@ import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { controlStyle } from '../../ui/input';
 import { filesIn, textIn } from '../answers';
-import type { FieldProps, Signer } from '../kind-parts';
+import type { FieldProps } from '../kind-parts';
 import { addFile, dropFile } from '../record-files';
 import { useAnswer } from './use-answer';
+
+/** The record's author, or the person named in another of its fields. */
+type Signer = 'author' | { namedIn: string };
 
 /** Judged on each save, since hashing the record on each keystroke would slow the typing. */
 function useIsStale({ editor, field, fields }: FieldProps, signature: Media | undefined) {
@@ -71,7 +74,7 @@ export function SignatureAnswer({ signer, ...props }: FieldProps & { signer?: Si
   return (
     <Field {...frame} error={stale ? t('forms.problem.sign_again') : frame.error}>
       {signature ? (
-        <View className={cn(controlStyle(stale), 'gap-2 p-3')}>
+        <View className={cn(controlStyle(stale), 'gap-2 bg-background p-3')}>
           <MediaImage
             projectId={editor.subject.projectId}
             media={signature}

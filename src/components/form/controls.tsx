@@ -1,3 +1,5 @@
+import type { FieldType } from '@toeboard/domain';
+import type { ComponentType } from 'react';
 import { useToday } from '~/lib/hooks/use-today';
 import { DraftText } from '../drafts/draft-text';
 import { DayInput } from '../ui/day-picker';
@@ -9,7 +11,7 @@ import { NumberField } from './inputs/number-field';
 import { PhotoAnswer } from './inputs/photo-answer';
 import { SignatureAnswer } from './inputs/signature-answer';
 import { useAnswer } from './inputs/use-answer';
-import type { FieldProps, KindParts } from './kind-parts';
+import type { FieldProps } from './kind-parts';
 
 function DateAnswer(props: FieldProps) {
   const { value, onChange, invalid, frame } = useAnswer(props);
@@ -28,25 +30,22 @@ function DateAnswer(props: FieldProps) {
   );
 }
 
-export function AnswerField({ parts, ...props }: FieldProps & { parts: KindParts }) {
-  const { key, type, label, required, min, max } = props.field;
-  const typed = { editor: props.editor, name: `answers.${key}` as const, label, required };
-  switch (type) {
-    case 'text':
-      return <DraftText {...typed} multiline={!parts.shortFields?.includes(key)} />;
-    case 'number':
-      return <NumberField {...typed} min={min} max={max} />;
-    case 'yesNoNa':
-      return <YesNoAnswer {...props} />;
-    case 'choice':
-      return <ChoiceAnswer {...props} />;
-    case 'date':
-      return <DateAnswer {...props} />;
-    case 'photo':
-      return <PhotoAnswer {...props} />;
-    case 'signature':
-      return <SignatureAnswer {...props} signer={parts.signers?.[key]} />;
-    case 'location':
-      return <LocationAnswer {...props} />;
-  }
-}
+export const typedAnswer = ({ editor, field: { key, label, required } }: FieldProps) =>
+  ({ editor, name: `answers.${key}`, label, required }) as const;
+
+const TextAnswer = (props: FieldProps) => <DraftText multiline {...typedAnswer(props)} />;
+
+const NumberAnswer = (props: FieldProps) => (
+  <NumberField min={props.field.min} max={props.field.max} {...typedAnswer(props)} />
+);
+
+export const controlOfType: Record<FieldType, ComponentType<FieldProps>> = {
+  text: TextAnswer,
+  number: NumberAnswer,
+  yesNoNa: YesNoAnswer,
+  choice: ChoiceAnswer,
+  date: DateAnswer,
+  photo: PhotoAnswer,
+  signature: SignatureAnswer,
+  location: LocationAnswer,
+};
