@@ -25,6 +25,17 @@ test('live answers without the database, and ready only with it', async () => {
   expect(verdictOf(ready)).toBe('503 unavailable');
 });
 
+test('when PostgreSQL drops every connection, writes and mail come back unaided', async () => {
+  const { wendy, inspection } = await company(server);
+  await server.pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`);
+  const record = inspection();
+  const write = async () => (await wendy.post('/records', record)).statusCode;
+  await expect.poll(write, { timeout: 20_000 }).toBe(200);
+  await post(server, '/auth/forgot', wendy);
+  expect((await server.mail.nextTo(wendy.email)).links).toHaveLength(1);
+});
+
 test('the framework’s own errors come from the catalogue too', async () => {
   const { wendy } = await company(server);
   const json = { 'content-type': 'application/json' };

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { open, stat, type FileHandle } from 'node:fs/promises';
 import { request } from 'node:http';
+import { dirname, join } from 'node:path';
 import { limits, uploadReplySchema } from '@toeboard/domain';
 import { describe, expect, test, vi } from 'vitest';
 import {
@@ -47,6 +49,23 @@ test('promise 2: a write reports its files as missing until the server durably h
     ]);
   }
   expect(await missing()).toEqual([]);
+});
+
+test('promise 2: a file and its folder are flushed to disk before the reply', async () => {
+  const file = await photo();
+  const { wendy, record } = await naming([file]);
+  const handle = await open(import.meta.filename);
+  const fileHandles = Object.getPrototypeOf(handle);
+  await handle.close();
+  const flushed: number[] = [];
+  const sync = vi.spyOn(fileHandles, 'sync').mockImplementation(async function (this: FileHandle) {
+    flushed.push((await this.stat()).ino);
+  });
+  const path = join(server.folder, (await wendy.upload(record.id, file)).json().remoteKey);
+  sync.mockRestore();
+  for (const each of process.platform === 'win32' ? [path] : [path, dirname(path)]) {
+    expect(flushed).toContain((await stat(each)).ino);
+  }
 });
 
 test('promise 3: an upload repeated at once, in either field order, is stored once', async () => {

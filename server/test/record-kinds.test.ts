@@ -36,7 +36,12 @@ test('a briefing needs a signed attendee, who may have left the project but not 
     await company(server),
     await company(server),
   ];
-  const topic = await setUp.publishTemplate(by, { kind: 'briefing', title: 'Dust', fields: [] });
+  const topic = await setUp.publishTemplate(by, {
+    kind: 'briefing',
+    title: 'Dust',
+    content: 'Damp down.',
+    fields: [],
+  });
   function briefing(...userIds) {
     const signed = userIds.map((userId) => ({ userId, ...signature() }));
     return inspection(

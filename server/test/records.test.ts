@@ -120,7 +120,7 @@ describe('edits from two phones', () => {
     expect((await wendy.record(record.id)).status).toBe('returned');
   });
 
-  test('a clock that runs a year fast does not win an older edit the day', async () => {
+  test('a clock that runs a year fast does not make an older edit win', async () => {
     const { wendy, editAt, ago } = await submitted();
     const year = days(365) / 60_000;
     await wendy.write('record', editAt(10, 'newer'), ago());

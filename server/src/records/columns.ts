@@ -34,14 +34,17 @@ function currentColumns(item: Incoming, date: string) {
   };
 }
 
-export const newRecord = (item: Incoming, date: string, position: number): RecordRow => ({
-  ...firstColumns(item, position),
-  ...templateColumns(item.body),
-  ...currentColumns(item, date),
-  kind: item.body.kind,
-  losing_revisions: [],
-  revisions: [item.frozen.hash],
-});
+export const newRecord = (item: Incoming, date: string, position: number): RecordRow =>
+  Object.assign(
+    firstColumns(item, position),
+    templateColumns(item.body),
+    currentColumns(item, date),
+    {
+      kind: item.body.kind,
+      losing_revisions: [],
+      revisions: [item.frozen.hash],
+    },
+  );
 
 /** What a further revision changes, whether it wins or loses. */
 export function revisedColumns(
