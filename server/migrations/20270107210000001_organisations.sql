@@ -24,10 +24,19 @@ create function iso_instant(instant timestamptz) returns text language sql stabl
 create function join_objects(stored text, more json) returns text language sql stable
   as $$ select left(stored, -1) || ',' || right(more::text, -1) $$;
 
+-- Text as a search compares it: without case or accents.
+create function searchable(given text) returns text language sql immutable parallel safe
+  as $$ select lower(regexp_replace(normalize(given, NFD), '[\u0300-\u036f]', '', 'g')) $$;
+
+create function changes_set_up(action text) returns boolean language sql immutable parallel safe
+  as $$ select action !~ '^(record|review|defect|clockEvent|media|asset.checked)' $$;
+
 create table organisations (
   id uuid primary key,
   name text not null check (name <> ''),
   address text not null,
+  -- Its remote_key, bytes and sha256.
+  logo jsonb,
   modules text[] not null
     check (modules <@ '{forms,briefings,diary,daywork,assets,defects,clock,documents}')
 );
@@ -44,6 +53,7 @@ create table users (
   password_hash text,
   unique (org_id, id)
 );
+create index on users (org_id, searchable(name), id);
 
 -- One for each project, and one for each organisation's set-up. Each shares its owner's id.
 create table journals (
@@ -73,7 +83,11 @@ create table journal_entries (
   foreign key (journal_id, org_id) references journals (id, org_id),
   foreign key (actor_id, org_id) references users (id, org_id)
 );
-create index on journal_entries (actor_id);
+-- For the audit trail.
+create index on journal_entries (org_id, action, at, journal_id, position);
+create index on journal_entries (journal_id, action, at, position);
+create index on journal_entries (actor_id, action, at, journal_id, position);
+create index on journal_entries (subject_id) where changes_set_up(action);
 create trigger append_only before update or delete or truncate on journal_entries
   execute function refuse_change();
 

@@ -37,6 +37,15 @@ create table bearer_tokens (
 create index on bearer_tokens (user_id, device_id);
 create index on bearer_tokens (session_id);
 
+create table console_sessions (
+  hash sha256 primary key,
+  user_id uuid not null references users,
+  -- Use moves it on, as far as ends_at.
+  expires_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at >= expires_at)
+);
+create index on console_sessions (user_id);
+
 create table password_links (
   hash sha256 primary key,
   user_id uuid not null references users,

@@ -22,6 +22,19 @@ create trigger kept before delete or truncate on template_versions execute funct
 create trigger content_fixed before update on template_versions
   for each row execute function refuse_change_except('published', 'position');
 
+-- A template's next version while it is being built. It shares the template's id.
+create table template_drafts (
+  id uuid primary key,
+  org_id uuid not null references organisations,
+  kind text not null check (kind in ('form', 'inspection', 'briefing', 'assetCheck')),
+  draft json not null,
+  saved_by uuid,
+  saved_at timestamptz not null,
+  foreign key (saved_by, org_id) references users (id, org_id)
+);
+create index on template_drafts (org_id);
+create index on template_drafts (saved_by);
+
 create table assets (
   id uuid primary key,
   org_id uuid not null,
@@ -36,6 +49,7 @@ create table assets (
   unique (project_id, position),
   foreign key (project_id, org_id) references projects (id, org_id)
 );
+create index on assets (org_id, lower(tag));
 
 create table documents (
   id uuid primary key,
@@ -47,6 +61,9 @@ create table documents (
   position integer not null,
   unique (project_id, position)
 );
+-- Hashed, since a path can be longer than an index entry.
+create unique index documents_name_unique on documents (project_id, md5(folder || '/' || name))
+  where not withdrawn;
 
 create table document_revisions (
   document_id uuid not null references documents,

@@ -7,6 +7,8 @@ import type { z } from 'zod';
 import { createGuards } from './auth/guards';
 import { passwordPageRoutes } from './auth/password-page-routes';
 import { authRoutes } from './auth/routes';
+import { adminRoutes } from './console/api-routes';
+import { consolePageRoutes } from './console/page-routes';
 import { documentRoutes } from './documents/routes';
 import { minutes } from './durations';
 import { handoverRoutes } from './handover/routes';
@@ -35,6 +37,8 @@ const subjects = [
   mediaRoutes,
   documentRoutes,
   handoverRoutes,
+  adminRoutes,
+  consolePageRoutes,
 ];
 
 /** The database must be migrated first. The caller listens, closes, and then ends the pool. */

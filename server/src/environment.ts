@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { CONSOLE_DIR } from './folders';
 import type { Settings } from './services';
 
 const address = (protocol: RegExp, example: string) =>
@@ -71,6 +72,7 @@ export function readEnvironment(environment: NodeJS.ProcessEnv) {
     logLevel: data.LOG_LEVEL,
     tls: cert && key && { cert, key },
     trustedProxy: data.TRUSTED_PROXY,
+    consoleDir: CONSOLE_DIR,
   };
   return {
     settings,

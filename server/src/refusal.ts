@@ -1,22 +1,23 @@
-import { messageOf, type ErrorBody, type ErrorCode } from '@toeboard/domain';
+import { messageOf, type AnyErrorCode, type ErrorBody } from '@toeboard/domain';
+import type { AnyErrorBody } from '@toeboard/domain/admin';
 import type { z } from 'zod';
 
 /** An answer from the error catalogue. Any other error is the server's own fault. */
 export class Refusal extends Error {
   constructor(
-    readonly code: ErrorCode,
+    readonly code: AnyErrorCode,
     message = messageOf(code),
     readonly handover?: ErrorBody['handover'],
   ) {
     super(message);
   }
 
-  get body(): ErrorBody {
+  get body(): AnyErrorBody {
     return { code: this.code, message: this.message, handover: this.handover };
   }
 }
 
-export function refuseIf(code: ErrorCode | null) {
+export function refuseIf(code: AnyErrorCode | null) {
   if (code) throw new Refusal(code);
 }
 

@@ -17,6 +17,8 @@ export interface Settings {
   tls?: { cert: Buffer; key: Buffer };
   /** Addresses or ranges, joined by commas, of the proxies that end TLS for us. */
   trustedProxy?: string;
+  /** The folder that holds the built console. Without it, only the API is served. */
+  consoleDir?: string;
 }
 
 export interface Services {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { roleSchema } from '../accounts';
 import { idSchema } from '../primitives';
 import type { EndpointTable } from './endpoint';
-import { commaList, flagSchema, ordinalSchema } from './queries';
+import { commaList, flagSchema } from './queries';
 
 export const importSubjectSchema = z.enum(['people', 'assets']);
 export type ImportSubject = z.infer<typeof importSubjectSchema>;
@@ -35,7 +35,8 @@ export const importOptionsSchema = z.object({
   /** Of a CSV file. UTF-8 by default. */
   encoding: encodingSchema.optional(),
   sheet: z.string().optional(),
-  headerRow: ordinalSchema.optional(),
+  /** 0 for a file with no header. */
+  headerRow: z.coerce.number().pipe(z.int32().nonnegative()).optional(),
   /** The use of each of the file's columns, from the left. */
   columns: commaList(columnUseSchema),
   /** For rows that name no project. */

@@ -1,3 +1,4 @@
+export * from '../records/gist';
 export * from './assets';
 export * from './audit';
 export * from './devices';

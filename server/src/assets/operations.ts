@@ -1,44 +1,54 @@
 import { randomUUID } from 'node:crypto';
-import { idSchema, nameSchema, type Asset } from '@toeboard/domain';
-import { z } from 'zod';
-import { statement, type Db } from '../database/statements';
-import { changeSetUp, type Actor } from '../journal/set-up-change';
+import type { Asset } from '@toeboard/domain';
+import { newAssetSchema, type AssetDetails, type NewAsset } from '@toeboard/domain/admin';
+import { bulkInsert, statement, type Db } from '../database/statements';
+import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
 import { forgetRemoval, noteRemoval } from '../projects/removals';
 import { found, parseOrRefuse } from '../refusal';
 import type { Backend } from '../services';
 import { findAssets } from './sql';
 
-const newAssetSchema = z.object({
-  projectId: idSchema,
-  tag: nameSchema,
-  name: nameSchema,
-  type: nameSchema,
-});
+const insertAssets = bulkInsert('assets');
 
-const insertAsset = statement(`
-  insert into assets (id, org_id, project_id, tag, name, type, position)
-  values ($1, $2, $3, $4, $5, $6, $7)`);
+const updateDetails = statement(
+  'update assets set position = $2, tag = $3, name = $4, type = $5 where id = $1',
+);
 
 const updateSite = statement('update assets set project_id = $2, position = $3 where id = $1');
 
-export async function addAsset(
-  backend: Backend,
+const siteOf = async (db: Db, id: string) => found((await findAssets(db, [id])).get(id)).project_id;
+
+/** The journals of their projects must be locked. */
+export function storeAssets(
+  { db, log }: SetUpScope,
   by: Actor,
-  input: z.input<typeof newAssetSchema>,
-): Promise<Asset> {
+  assets: (NewAsset & { id: string })[],
+) {
+  const rows = assets.map((asset) => ({
+    ...asset,
+    org_id: by.orgId,
+    project_id: asset.projectId,
+    position: log(asset.projectId, 'asset.added', asset.id, asset),
+  }));
+  return insertAssets(db, rows);
+}
+
+export async function addAsset(backend: Backend, by: Actor, input: NewAsset): Promise<Asset> {
   const asset = { id: randomUUID(), ...parseOrRefuse(newAssetSchema, input), lastCheckAt: null };
-  const { id, projectId, tag, name, type } = asset;
-  await changeSetUp(backend, by, [projectId], async ({ db, log }) => {
-    const position = log(projectId, 'asset.added', id, asset);
-    await insertAsset(db, id, by.orgId, projectId, tag, name, type, position);
-  });
+  await changeSetUp(backend, by, [asset.projectId], (scope) => storeAssets(scope, by, [asset]));
   return asset;
 }
 
+export async function updateAsset(backend: Backend, by: Actor, id: string, details: AssetDetails) {
+  await changeSetUp(backend, by, [await siteOf(backend.pool, id)], async ({ db, log }) => {
+    const position = log(await siteOf(db, id), 'asset.updated', id, details);
+    await updateDetails(db, id, position, details.tag, details.name, details.type);
+  });
+}
+
 export async function moveAsset(backend: Backend, by: Actor, id: string, to: string) {
-  const currentSite = async (db: Db) => found((await findAssets(db, [id])).get(id)).project_id;
-  await changeSetUp(backend, by, [await currentSite(backend.pool), to], async ({ db, log }) => {
-    const from = await currentSite(db);
+  await changeSetUp(backend, by, [await siteOf(backend.pool, id), to], async ({ db, log }) => {
+    const from = await siteOf(db, id);
     if (from === to) return;
     const move = { id, from, to };
     await noteRemoval(db, from, id, 'asset', log(from, 'asset.movedOut', id, move));

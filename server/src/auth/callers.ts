@@ -17,10 +17,14 @@ export interface Author {
 
 export interface Caller extends Author {
   user: User;
-  deviceId: string;
+  /** Null in the console. */
+  deviceId: string | null;
+  /** An admin in the console, who may read all of the organisation's work. */
+  oversees?: boolean;
 }
 
 interface Token extends Caller {
+  deviceId: string;
   expiresAtMs: number;
   signedOut: boolean | null;
 }

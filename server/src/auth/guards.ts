@@ -1,6 +1,9 @@
+import type { Audience } from '@toeboard/domain/admin';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Backend } from '../services';
+import type { Services } from '../services';
 import { admit, bearerOf, sharingQueries, tokenReader, type Caller } from './callers';
+import { readCookie } from './console-cookie';
+import { admitByCookie } from './console-sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -12,12 +15,19 @@ declare module 'fastify' {
 export type Guards = ReturnType<typeof createGuards>;
 
 /** `onRequest` hooks, so that no body is read from someone who is not signed in. */
-export function createGuards(app: FastifyInstance, backend: Backend) {
+export function createGuards(app: FastifyInstance, backend: Services) {
   app.decorateRequest('caller');
   const readToken = sharingQueries(backend, tokenReader());
   const guard = (handover: boolean) => async (request: FastifyRequest) => {
     const secret = bearerOf(request);
     request.caller = await admit(backend, secret, await readToken(secret), { handover });
   };
-  return { signedIn: guard(false), signedInOrHandingOver: guard(true) };
+  const inConsole = (who: Audience) => async (request: FastifyRequest) => {
+    request.caller = await admitByCookie(backend, request, who);
+  };
+  const orInConsole = (byToken: ReturnType<typeof guard>) => (request: FastifyRequest) => {
+    const byCookie = !request.headers.authorization && readCookie(request, backend.settings);
+    return (byCookie ? inConsole('staff') : byToken)(request);
+  };
+  return { signedIn: guard(false), signedInOrHandingOver: guard(true), inConsole, orInConsole };
 }

@@ -1,4 +1,4 @@
-import { statement } from '../database/statements';
+import { statement, type Db } from '../database/statements';
 import { newToken, sha256 } from '../hashing';
 import { changeSetUp } from '../journal/set-up-change';
 import { Refusal } from '../refusal';
@@ -32,8 +32,14 @@ export const deleteLinksOf = statement<{ hash: string }>(
 const updatePassword = statement('update users set password_hash = $2 where id = $1');
 
 const endSignIns = statement(`
-  with handovers as (delete from bearer_tokens where user_id = $1 and purpose = 'handover')
+  with handovers as (delete from bearer_tokens where user_id = $1 and purpose = 'handover'),
+    browsers as (delete from console_sessions where user_id = $1)
   update sessions set ended = true where user_id = $1 and not ended`);
+
+export async function replacePassword(db: Db, userId: string, passwordHash: string) {
+  await updatePassword(db, userId, passwordHash);
+  await endSignIns(db, userId);
+}
 
 /** A one-time link to the page on which this person chooses a password. */
 export async function createPasswordLink(
@@ -59,8 +65,7 @@ export async function setPasswordByLink(backend: Backend, token: string, passwor
   await changeSetUp(backend, owner, [], async ({ db, log }) => {
     const links = await deleteLinksOf(db, owner.id);
     if (!links.some(({ hash }) => hash === sha256(token))) throw new Refusal('link_expired');
-    await updatePassword(db, owner.id, passwordHash);
-    await endSignIns(db, owner.id);
+    await replacePassword(db, owner.id, passwordHash);
     await loginThrottle.clear(db, owner.email);
     log(owner.orgId, 'person.passwordSet', owner.id, { id: owner.id });
   });

@@ -46,6 +46,9 @@ async function checkPassword(backend: Backend, { email, password }: Login) {
   return account;
 }
 
+export const checkLogin = (backend: Backend, login: Login) =>
+  inTurn(() => checkPassword(backend, login));
+
 function nowAndExpiry({ time }: Backend) {
   const now = time.now();
   return [new Date(now), new Date(now + DISUSE_MS)];
@@ -53,7 +56,7 @@ function nowAndExpiry({ time }: Backend) {
 
 export async function signIn(backend: Backend, login: Login): Promise<LoginReply> {
   const { pool } = backend;
-  const { user, password_hash } = await inTurn(() => checkPassword(backend, login));
+  const { user, password_hash } = await checkLogin(backend, login);
   const holder = { user_id: user.id, device_id: login.device?.id ?? randomUUID() };
   await upsertDevice(pool, user.id, holder.device_id, login.device?.name);
   if (!user.active) throw await disabledRefusal(backend, holder, newToken());

@@ -1,9 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations } from 'graphile-worker';
 import { PG_MIGRATE_LOCK_ID, runner } from 'node-pg-migrate';
 import type { Pool } from 'pg';
-
-const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
+import { MIGRATIONS_DIR } from '../folders';
 
 // A failure is thrown, so their commentary adds nothing.
 const quiet = () => undefined;
@@ -15,7 +13,7 @@ export async function migrate(pool: Pool) {
     await client.query('select pg_advisory_lock($1)', [PG_MIGRATE_LOCK_ID]);
     await runner({
       dbClient: client,
-      dir: MIGRATIONS,
+      dir: MIGRATIONS_DIR,
       direction: 'up',
       migrationsTable: 'migrations',
       singleTransaction: true,

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { idSchema, limits, megabytes, nameSchema, textSchema } from '@toeboard/domain';
-import { z } from 'zod';
+import { idSchema, limits } from '@toeboard/domain';
+import { documentPlaceSchema, folderSchema, mimeSchema } from '@toeboard/domain/admin';
+import type { z } from 'zod';
 import { bulkInsert, statement, type Db } from '../database/statements';
 import { putHashed, removeIfRefused, type Content } from '../files/put-hashed';
 import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
@@ -13,20 +14,10 @@ interface DocumentFile {
   content: Content;
 }
 
-const tidyFolder = (path: string) =>
-  path
-    .split('/')
-    .map((name) => name.trim())
-    .filter(Boolean)
-    .join('/');
-
-const newDocumentSchema = z.object({
+const newDocumentSchema = documentPlaceSchema.extend({
   projectId: idSchema,
-  folder: textSchema(limits.labelCharacters).overwrite(tidyFolder).default(''),
-  name: nameSchema,
+  folder: folderSchema.default(''),
 });
-
-const mimeSchema = z.string().regex(/^[\w.+-]{1,127}\/[\w.+-]{1,127}$/, 'Not a media type');
 
 const insertDocument = statement(`
   insert into documents (id, project_id, folder, name, position, revision)
@@ -40,7 +31,7 @@ const selectCurrent = statement<{ project_id: string; revision: number }>(
   'select project_id, revision from documents where id = $1 and not withdrawn',
 );
 
-const currentOf = async (db: Db, id: string) => found((await selectCurrent(db, id))[0]);
+export const currentOf = async (db: Db, id: string) => found((await selectCurrent(db, id))[0]);
 
 /** Streams the file before any lock is taken. `attach` makes it current and gives its number. */
 async function storeRevision(
@@ -52,10 +43,7 @@ async function storeRevision(
   const mime = parseOrRefuse(mimeSchema, file.mime);
   const md5 = createHash('md5');
   const stored = await putHashed(backend.files, file.content, (chunk, bytes) => {
-    if (bytes > limits.documentBytes) {
-      const limit = megabytes(limits.documentBytes);
-      throw new Refusal('file_too_large', `A document can be at most ${limit}.`);
-    }
+    if (bytes > limits.documentBytes) throw new Refusal('document_too_large');
     md5.update(chunk);
   });
   const row = { ...stored, document_id: id, mime, md5: md5.digest('hex') };

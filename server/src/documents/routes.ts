@@ -9,13 +9,13 @@ export const documentRoutes: Routes = (app, { pool, files }, guards) => {
   app.get(
     '/documents/:id/file',
     {
-      onRequest: guards.signedIn,
+      onRequest: guards.orInConsole(guards.signedIn),
       compress: false,
       schema: fileRouteSchema('Download a document’s current revision'),
     },
     async ({ caller, params }, reply) => {
       const document = found((await selectDownload(pool, params.id))[0]);
-      await checkViewAccess(pool, caller.user, document.project_id, documentRefusal);
+      await checkViewAccess(pool, caller, document.project_id, documentRefusal);
       return sendFile(reply, files, document);
     },
   );

@@ -1,4 +1,5 @@
-import { errorBodySchema, idSchema } from '@toeboard/domain';
+import { idSchema } from '@toeboard/domain';
+import { anyErrorBodySchema } from '@toeboard/domain/admin';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -25,12 +26,13 @@ export type Routes = (app: App, services: Services, guards: Guards) => void;
 
 export const replies = <Success extends z.ZodType>(success: Success) => ({
   200: success,
-  '4xx': errorBodySchema,
-  '5xx': errorBodySchema,
+  '4xx': anyErrorBodySchema,
+  '5xx': anyErrorBodySchema,
 });
 
 /** Tells OpenAPI that a route needs no token. */
 export const NO_SIGN_IN = { security: [] };
+export const COOKIE_ONLY = { security: [{ cookie: [] }] };
 
 /** The most that is read from someone who is not signed in. */
 export const OPEN_BODY_BYTES = 16 * 1024;

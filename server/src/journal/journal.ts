@@ -1,3 +1,4 @@
+import type { JournalAction } from '@toeboard/domain/admin';
 import { bulkInsert, bulkUpdate, statement, type Db } from '../database/statements';
 import { sha256 } from '../hashing';
 
@@ -14,7 +15,7 @@ export const ORGANISATION_JOURNAL = 0;
 /** Ids and hashes only, so that the chain still verifies after a person is anonymised. */
 export interface Change {
   actorId: string | null;
-  action: string;
+  action: JournalAction;
   subjectId: string;
   contentHash: string;
 }

@@ -1,3 +1,4 @@
+import type { JournalAction } from '@toeboard/domain/admin';
 import pg from 'pg';
 import type { Db } from '../database/statements';
 import { transaction } from '../database/transactions';
@@ -14,7 +15,12 @@ export interface Actor {
 }
 
 /** Appends an entry to a locked journal, and returns its position. */
-export type Log = (journalId: string, action: string, subjectId: string, content: object) => number;
+export type Log = (
+  journalId: string,
+  action: JournalAction,
+  subjectId: string,
+  content: object,
+) => number;
 
 export interface SetUpScope {
   db: Db;
@@ -22,9 +28,10 @@ export interface SetUpScope {
 }
 
 const refusalOfConstraint: Record<string, ConstructorParameters<typeof Refusal>> = {
-  users_email_unique: ['id_taken', 'Someone already has this email address.'],
-  projects_code_unique: ['id_taken', 'Another project already has this code.'],
-  assets_tag_unique: ['id_taken', 'Another asset already has this tag.'],
+  users_email_unique: ['email_taken'],
+  projects_code_unique: ['code_taken'],
+  assets_tag_unique: ['tag_taken'],
+  documents_name_unique: ['name_taken'],
   members_person_known: ['not_found'],
   handover_person_known: ['not_found'],
 };

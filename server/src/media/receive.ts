@@ -19,11 +19,13 @@ const photoFormats: [MediaMime, RegExp][] = [
 
 const opensAsMarkup = ([first]: Uint8Array[]) => first?.[0] === '<'.charCodeAt(0);
 
-function mimeOf(start: Buffer): MediaMime | null {
+export function photoMimeOf(start: Buffer) {
   const head = start.toString('hex', 0, HEAD_BYTES);
-  const [mime] = photoFormats.find(([, opening]) => opening.test(head)) ?? [];
-  return mime ?? (isSignatureSvg(start.toString()) ? 'image/svg+xml' : null);
+  return photoFormats.find(([, opening]) => opening.test(head))?.[0];
 }
+
+const mimeOf = (start: Buffer): MediaMime | null =>
+  photoMimeOf(start) ?? (isSignatureSvg(start.toString()) ? 'image/svg+xml' : null);
 
 /** Streams an upload into the store. It belongs to nothing until `attachMedia` takes it. */
 export async function receiveMedia(files: FileStore, content: Content): Promise<ReceivedMedia> {

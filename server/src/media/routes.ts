@@ -79,15 +79,15 @@ export const mediaRoutes: Routes = (app, services, guards) => {
   app.get(
     '/media/:id',
     {
-      onRequest: guards.signedIn,
+      onRequest: guards.orInConsole(guards.signedIn),
       compress: false,
       schema: fileRouteSchema('Download a photo or a signature'),
     },
-    async ({ caller: { user }, params }, reply) => {
+    async ({ caller, params }, reply) => {
       const media = found((await selectMedia(pool, params.id))[0]);
       const { id, project_id, owner_kind, remote_key, mime, bytes, sha256 } = media;
-      await checkViewAccess(pool, user, project_id, (access) => viewRefusal(access, owner_kind));
-      if (!media.shared && media.author_id !== user.id) throw new Refusal('not_author');
+      await checkViewAccess(pool, caller, project_id, (access) => viewRefusal(access, owner_kind));
+      if (!media.shared && media.author_id !== caller.user.id) throw new Refusal('not_author');
       if (!remote_key || !mime || !bytes) throw new Refusal('not_uploaded');
       const name = `${id}.${mediaExtensions[mime]}`;
       return sendFile(reply, files, { name, remote_key, mime, bytes, sha256 });

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { limits, moduleSchema, nameSchema, textSchema, type Module } from '@toeboard/domain';
-import { z } from 'zod';
+import { moduleSchema, type Module } from '@toeboard/domain';
+import {
+  modulesSchema,
+  organisationDetailsSchema,
+  type OrganisationDetails,
+} from '@toeboard/domain/admin';
+import type { z } from 'zod';
 import { statement } from '../database/statements';
 import { transaction } from '../database/transactions';
 import { freezeNatively } from '../hashing';
@@ -9,17 +14,15 @@ import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-chan
 import { parseOrRefuse } from '../refusal';
 import type { Backend } from '../services';
 
-const modulesSchema = z.array(moduleSchema).overwrite((modules) => [...new Set(modules)]);
-
-const organisationSchema = z.object({
-  name: nameSchema,
-  address: textSchema(limits.labelCharacters).default(''),
+const organisationSchema = organisationDetailsSchema.extend({
+  address: organisationDetailsSchema.shape.address.default(''),
   modules: modulesSchema.default(moduleSchema.options),
 });
 
 const insertOrganisation = statement(
   'insert into organisations (id, name, address, modules) values ($1, $2, $3, $4)',
 );
+const updateDetails = statement('update organisations set name = $2, address = $3 where id = $1');
 const updateModules = statement('update organisations set modules = $2 where id = $1');
 const selectProjectIds = statement<{ id: string }>('select id from projects where org_id = $1');
 
@@ -43,6 +46,12 @@ export async function createOrganisation(
   });
   return organisation;
 }
+
+export const updateOrganisation = (backend: Backend, by: Actor, details: OrganisationDetails) =>
+  changeSetUp(backend, by, [], async ({ db, log }) => {
+    await updateDetails(db, by.orgId, details.name, details.address);
+    log(by.orgId, 'organisation.updated', by.orgId, details);
+  });
 
 /** For a change to who may do what: no write on any project can straddle it. */
 export async function changeAccess(

@@ -1,34 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { emailSchema, nameSchema, newPasswordSchema, roleSchema } from '@toeboard/domain';
+import { newPasswordSchema } from '@toeboard/domain';
+import {
+  personChangesSchema,
+  personDetailsSchema,
+  type PersonDetails,
+} from '@toeboard/domain/admin';
 import { z } from 'zod';
 import { deleteLinksOf } from '../auth/password-links';
 import { hashPassword } from '../auth/passwords';
-import { statement } from '../database/statements';
-import { changeSetUp, type Actor } from '../journal/set-up-change';
+import { bulkInsert, statement } from '../database/statements';
+import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
 import { changeAccess } from '../organisations/operations';
 import { found, parseOrRefuse, Refusal } from '../refusal';
 import type { Backend } from '../services';
 
-const personSchema = z.object({
-  name: nameSchema,
-  email: emailSchema,
-  role: roleSchema,
-  admin: z.boolean(),
-  active: z.boolean(),
-});
-
-const newPersonSchema = personSchema.extend({
+const newPersonSchema = personDetailsSchema.extend({
   admin: z.boolean().default(false),
   active: z.boolean().default(true),
   /** Without one, the person is invited and chooses their own by a link. */
   password: newPasswordSchema.optional(),
 });
 
-const changesSchema = personSchema.partial();
-
-const insertPerson = statement(`
-  insert into users (id, org_id, name, email, role, admin, active, password_hash)
-  values ($1, $2, $3, $4, $5, $6, $7, $8)`);
+const insertPeople = bulkInsert('users');
 
 const applyChanges = statement<{ lost_admin: boolean; new_email: boolean; was_active: boolean }>(`
   update users u
@@ -38,11 +31,24 @@ const applyChanges = statement<{ lost_admin: boolean; new_email: boolean; was_ac
   returning before.admin and before.active and not (u.admin and u.active) as lost_admin,
     before.email <> u.email as new_email, before.active as was_active`);
 
-const selectAdmin = statement('select from users where org_id = $1 and admin and active limit 1');
+// Someone who has not taken up their invitation cannot take over from an admin who has.
+const selectSuccessor = statement(`
+  select from users u, users leaver
+  where leaver.id = $1 and u.org_id = leaver.org_id and u.admin and u.active
+    and (u.password_hash is not null or leaver.password_hash is null)
+  limit 1`);
 
 const resendRosters = statement(`
   update projects set position = $2
   where id in (select project_id from members where user_id = $1)`);
+
+type NewPerson = PersonDetails & { id: string; active: boolean; password_hash?: string };
+
+export function storePeople({ db, log }: SetUpScope, { orgId }: Actor, people: NewPerson[]) {
+  for (const { password_hash, ...person } of people) log(orgId, 'person.added', person.id, person);
+  const rows = people.map((person) => ({ ...person, org_id: orgId }));
+  return insertPeople(db, rows);
+}
 
 export async function addPerson(
   backend: Backend,
@@ -51,12 +57,10 @@ export async function addPerson(
 ) {
   const { password, ...details } = parseOrRefuse(newPersonSchema, input);
   const person = { id: randomUUID(), orgId: by.orgId, ...details };
-  const passwordHash = password ? await hashPassword(password) : null;
-  await changeSetUp(backend, by, [], async ({ db, log }) => {
-    const { id, name, email, role, admin, active } = person;
-    await insertPerson(db, id, by.orgId, name, email, role, admin, active, passwordHash);
-    log(by.orgId, 'person.added', id, person);
-  });
+  const password_hash = password && (await hashPassword(password));
+  await changeSetUp(backend, by, [], (scope) =>
+    storePeople(scope, by, [{ ...person, password_hash }]),
+  );
   return person;
 }
 
@@ -65,15 +69,15 @@ export async function updatePerson(
   backend: Backend,
   by: Actor,
   id: string,
-  input: z.input<typeof changesSchema>,
+  input: z.input<typeof personChangesSchema>,
 ) {
-  const changes = parseOrRefuse(changesSchema, input);
+  const changes = parseOrRefuse(personChangesSchema, input);
   await changeAccess(backend, by, async ({ db, log }) => {
     const { name, email, role, admin, active } = changes;
     const [row] = await applyChanges(db, id, by.orgId, name, email, role, admin, active);
     const { lost_admin, new_email, was_active } = found(row);
-    if (lost_admin && (await selectAdmin(db, by.orgId)).length === 0) {
-      throw new Refusal('invalid', 'An organisation must keep at least one admin.');
+    if (lost_admin && (await selectSuccessor(db, id)).length === 0) {
+      throw new Refusal('last_admin');
     }
     if (new_email) await deleteLinksOf(db, id);
     const switched = active ? 'person.enabled' : 'person.disabled';

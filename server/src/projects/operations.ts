@@ -1,42 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_GEOFENCE_M } from '@toeboard/domain';
 import {
-  DEFAULT_GEOFENCE_M,
-  grantSchema,
-  idSchema,
-  nameSchema,
-  positionSchema,
-} from '@toeboard/domain';
-import { z } from 'zod';
-import { statement } from '../database/statements';
+  grantsSchema,
+  memberSchema,
+  projectChangesSchema,
+  projectDetailsSchema,
+  type JournalAction,
+  type ProjectDetails,
+} from '@toeboard/domain/admin';
+import type { z } from 'zod';
+import { bulk, statement } from '../database/statements';
 import { openJournal } from '../journal/journal';
 import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
 import { parseOrRefuse } from '../refusal';
 import type { Backend } from '../services';
 
-function isTimeZone(timeZone: string) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
-const siteSchema = z.object({
-  code: nameSchema,
-  name: nameSchema,
-  siteLat: positionSchema.shape.lat,
-  siteLng: positionSchema.shape.lng,
-  geofenceM: z.number().positive(),
-  timeZone: nameSchema.refine(isTimeZone, 'Unknown time zone'),
+const newProjectSchema = projectDetailsSchema.extend({
+  geofenceM: projectDetailsSchema.shape.geofenceM.default(DEFAULT_GEOFENCE_M),
 });
 
-const newProjectSchema = siteSchema.extend({
-  geofenceM: siteSchema.shape.geofenceM.default(DEFAULT_GEOFENCE_M),
-});
-const changesSchema = siteSchema.extend({ archived: z.boolean() }).partial();
-
-const memberSchema = z.object({ projectId: idSchema, userId: idSchema });
-const grantedSchema = memberSchema.extend({ grants: z.array(grantSchema).default([]) });
+const grantedSchema = memberSchema.extend({ grants: grantsSchema.default([]) });
 
 const insertProject = statement(`
   insert into projects (id, position, code, name, site_lat, site_lng, geofence_m, time_zone, org_id)
@@ -49,17 +32,23 @@ const applyChanges = statement(`
     archived = coalesce($9, archived)
   where id = $1`);
 
+const selectArchived = statement<{ archived: boolean }>(
+  'select archived from projects where id = $1',
+);
+
 const resendProject = statement('update projects set position = $2 where id = $1');
 
-const upsertMember = statement(`
-  insert into members (project_id, user_id, org_id, grants) values ($1, $2, $3, $4)
-  on conflict (user_id, project_id) do update set grants = excluded.grants`);
+const upsertMembers = bulk(
+  'members',
+  `insert into members select distinct on (user_id, project_id) * from given
+   on conflict (user_id, project_id) do update set grants = excluded.grants`,
+);
 
 const deleteMember = statement(
   'delete from members where project_id = $1 and user_id = $2 returning true',
 );
 
-const siteColumns = (site: Partial<z.infer<typeof siteSchema>>) =>
+const siteColumns = (site: Partial<ProjectDetails>) =>
   [site.code, site.name, site.siteLat, site.siteLng, site.geofenceM, site.timeZone] as const;
 
 export async function createProject(
@@ -80,11 +69,14 @@ export async function updateProject(
   backend: Backend,
   by: Actor,
   id: string,
-  input: z.input<typeof changesSchema>,
+  input: z.input<typeof projectChangesSchema>,
 ) {
-  const changes = parseOrRefuse(changesSchema, input);
+  const changes = parseOrRefuse(projectChangesSchema, input);
   await changeSetUp(backend, by, [id], async ({ db, log }) => {
-    const position = log(by.orgId, 'project.updated', id, changes);
+    const [before] = await selectArchived(db, id);
+    const switched = changes.archived ? 'project.archived' : 'project.reopened';
+    const action = changes.archived === !before?.archived ? switched : 'project.updated';
+    const position = log(by.orgId, action, id, changes);
     await applyChanges(db, id, position, ...siteColumns(changes), changes.archived);
   });
 }
@@ -93,20 +85,34 @@ export async function updateProject(
 async function logMembership(
   { db, log }: SetUpScope,
   by: Actor,
-  action: string,
-  member: z.infer<typeof memberSchema>,
+  action: JournalAction,
+  members: z.infer<typeof memberSchema>[],
 ) {
-  const { projectId, userId } = member;
-  log(projectId, action, userId, member);
-  await resendProject(db, projectId, log(by.orgId, 'project.rosterChanged', projectId, member));
+  for (const projectId of new Set(members.map((member) => member.projectId))) {
+    const own = members.filter((member) => member.projectId === projectId);
+    for (const member of own) log(projectId, action, member.userId, member);
+    await resendProject(db, projectId, log(by.orgId, 'project.rosterChanged', projectId, own));
+  }
+}
+
+export async function storeMembers(
+  scope: SetUpScope,
+  by: Actor,
+  members: z.infer<typeof grantedSchema>[],
+) {
+  const rows = members.map(({ projectId, userId, grants }) => ({
+    project_id: projectId,
+    user_id: userId,
+    org_id: by.orgId,
+    grants,
+  }));
+  await upsertMembers(scope.db, rows);
+  await logMembership(scope, by, 'member.set', members);
 }
 
 export async function setMember(backend: Backend, by: Actor, input: z.input<typeof grantedSchema>) {
   const member = parseOrRefuse(grantedSchema, input);
-  await changeSetUp(backend, by, [member.projectId], async (scope) => {
-    await upsertMember(scope.db, member.projectId, member.userId, by.orgId, member.grants);
-    await logMembership(scope, by, 'member.set', member);
-  });
+  await changeSetUp(backend, by, [member.projectId], (scope) => storeMembers(scope, by, [member]));
 }
 
 export async function removeMember(
@@ -117,6 +123,6 @@ export async function removeMember(
   const member = parseOrRefuse(memberSchema, input);
   await changeSetUp(backend, by, [member.projectId], async (scope) => {
     const removed = await deleteMember(scope.db, member.projectId, member.userId);
-    if (removed.length > 0) await logMembership(scope, by, 'member.removed', member);
+    if (removed.length > 0) await logMembership(scope, by, 'member.removed', [member]);
   });
 }

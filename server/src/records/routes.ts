@@ -30,19 +30,19 @@ export const recordRoutes: Routes = (app, { pool }, guards) => {
   app.get(
     '/records/:id/revisions/:revision',
     {
-      onRequest: guards.signedIn,
+      onRequest: guards.orInConsole(guards.signedIn),
       schema: {
         summary: 'Read one revision of a record, as it was sent',
         params: z.object({ id: idSchema, revision: sha256Schema }),
         response: replies(recordCopySchema),
       },
     },
-    async ({ caller: { user }, params }, reply) => {
+    async ({ caller, params }, reply) => {
       const copy = found((await selectCopy(pool, params.id, params.revision))[0]);
-      await checkViewAccess(pool, user, copy.project_id, (access) =>
+      await checkViewAccess(pool, caller, copy.project_id, (access) =>
         viewRefusal(access, copy.kind),
       );
-      if (!copy.was_current && copy.author_id !== user.id) throw new Refusal('not_author');
+      if (!copy.was_current && copy.author_id !== caller.user.id) throw new Refusal('not_author');
       return sendJsonText(reply, copy.json);
     },
   );

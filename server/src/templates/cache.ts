@@ -7,14 +7,15 @@ interface Key {
   version: number;
 }
 
-type Version = Key & Pick<Template, 'kind' | 'fields'> & { org_id: string; bytes: number };
+type Version = Key &
+  Pick<Template, 'kind' | 'title' | 'fields'> & { org_id: string; bytes: number };
 type Naming = Pick<RecordWrite, 'templateId' | 'templateVersion'>;
 
 const CACHE_BYTES = 16 * 1024 * 1024;
 
 const selectVersions = lookup<Key, Version>(
   'id uuid, version integer',
-  `select t.id, t.version, t.org_id, t.kind, t.fields, t.bytes from template_versions t
+  `select t.id, t.version, t.org_id, t.kind, t.title, t.fields, t.bytes from template_versions t
    where t.id = wanted.id and t.version = wanted.version`,
 );
 

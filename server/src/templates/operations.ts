@@ -1,43 +1,27 @@
 import { randomUUID } from 'node:crypto';
+import { idSchema, templateKindSchema, type Template, type TemplateKind } from '@toeboard/domain';
 import {
-  fieldSchema,
-  idSchema,
-  limits,
-  nameSchema,
-  templateKindSchema,
-  textSchema,
-  type Template,
-  type TemplateKind,
-} from '@toeboard/domain';
-import { z } from 'zod';
+  templateDraftSchema,
+  templateProblems,
+  tidyTemplate,
+  type JournalAction,
+  type TemplateDetail,
+} from '@toeboard/domain/admin';
+import type { z } from 'zod';
 import { statement } from '../database/statements';
 import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
 import { found, parseOrRefuse, Refusal } from '../refusal';
 import type { Backend } from '../services';
 
-const fieldsSchema = z
-  .array(
-    fieldSchema
-      .refine(({ type, options }) => type !== 'choice' || options?.length, 'A choice needs options')
-      .refine(({ min, max }) => (min ?? -Infinity) <= (max ?? Infinity), 'min is above max'),
-  )
-  .max(limits.templateFields)
-  .refine((all) => new Set(all.map(({ key }) => key)).size === all.length, 'Keys must differ');
+const versionSchema = templateDraftSchema.extend({
+  /** The template that this is the next version of. Without it, a new template starts. */
+  id: idSchema.optional(),
+  kind: templateKindSchema,
+  content: templateDraftSchema.shape.content.default(null),
+  assetType: templateDraftSchema.shape.assetType.default(null),
+});
 
-const versionSchema = z
-  .object({
-    /** The template that this is the next version of. Without it, a new template starts. */
-    id: idSchema.optional(),
-    kind: templateKindSchema,
-    title: nameSchema,
-    fields: fieldsSchema,
-    content: textSchema().nullable().default(null),
-    assetType: nameSchema.nullable().default(null),
-  })
-  .refine(({ kind, assetType }) => (kind === 'assetCheck') === (assetType !== null), {
-    path: ['assetType'],
-    error: 'An asset check needs an asset type, and no other template has one',
-  });
+export type Drafted = Pick<TemplateDetail, 'id' | 'kind' | 'draft'>;
 
 interface Latest {
   id: string;
@@ -60,9 +44,34 @@ const insertVersion = statement(`
     (id, version, org_id, kind, title, fields, content, asset_type, bytes, position, published)
   values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, true)`);
 
-async function unpublish({ db, log }: SetUpScope, latest: Latest, action: string) {
+async function unpublish({ db, log }: SetUpScope, latest: Latest, action: JournalAction) {
   const { id, org_id, version, published } = latest;
   if (published) await markUnpublished(db, id, version, log(org_id, action, id, { id, version }));
+}
+
+export async function publishVersion(
+  scope: SetUpScope,
+  { orgId }: Actor,
+  { id, kind, draft }: Drafted,
+): Promise<Template> {
+  const [problem] = templateProblems(kind, draft);
+  if (problem) {
+    throw new Refusal('not_publishable', `${problem.path}: ${problem.code.replaceAll('_', ' ')}`);
+  }
+  const [latest] = await selectLatest(scope.db, id, orgId);
+  if (latest && latest.kind !== kind) {
+    throw new Refusal('invalid', 'A template keeps its kind from one version to the next.');
+  }
+  if (latest) await unpublish(scope, latest, 'template.superseded');
+
+  const version = (latest?.version ?? 0) + 1;
+  const template = { ...tidyTemplate(kind, draft), id, orgId, kind, version };
+  const { title, fields, content, assetType } = template;
+  const columns = [id, version, orgId, kind, title, JSON.stringify(fields), content, assetType];
+  const bytes = Buffer.byteLength(JSON.stringify(template));
+  const position = scope.log(orgId, 'template.published', id, template);
+  await insertVersion(scope.db, ...columns, bytes, position);
+  return { ...template, published: true };
 }
 
 export async function publishTemplate(
@@ -70,23 +79,10 @@ export async function publishTemplate(
   by: Actor,
   input: z.input<typeof versionSchema>,
 ): Promise<Template> {
-  const draft = parseOrRefuse(versionSchema, input);
-  const { orgId } = by;
+  const { id, kind, ...draft } = parseOrRefuse(versionSchema, input);
   return changeSetUp(backend, by, [], async (scope) => {
-    const latest = draft.id ? found((await selectLatest(scope.db, draft.id, orgId))[0]) : null;
-    if (latest && latest.kind !== draft.kind) {
-      throw new Refusal('invalid', 'A template keeps its kind from one version to the next.');
-    }
-    if (latest) await unpublish(scope, latest, 'template.superseded');
-
-    const id = latest?.id ?? randomUUID();
-    const template = { ...draft, id, orgId, version: (latest?.version ?? 0) + 1 };
-    const { version, kind, title, fields, content, assetType } = template;
-    const columns = [id, version, orgId, kind, title, JSON.stringify(fields), content, assetType];
-    const bytes = Buffer.byteLength(JSON.stringify(template));
-    const position = scope.log(orgId, 'template.published', id, template);
-    await insertVersion(scope.db, ...columns, bytes, position);
-    return { ...template, published: true };
+    if (id) found((await selectLatest(scope.db, id, by.orgId))[0]);
+    return publishVersion(scope, by, { id: id ?? randomUUID(), kind, draft });
   });
 }
 

@@ -1,4 +1,5 @@
-import { trustedTime, type WriteResult } from '@toeboard/domain';
+import { trustedTime, type WriteResult, type WriteType } from '@toeboard/domain';
+import type { JournalAction } from '@toeboard/domain/admin';
 import { lookupById, type Db } from '../database/statements';
 import { transaction } from '../database/transactions';
 import { accountRefusal } from '../handover/admission';
@@ -11,7 +12,7 @@ import { refusedResult, storedResult } from './results';
 import { findPasts, identityOf, insertWrites, type Outcome, type WriteRow } from './sql';
 import type { Admitted, AnyBody, Item, Subject, Verdict } from './subject';
 
-function actionOf(type: string, { takenIn }: Admitted, { conflict }: Verdict) {
+function actionOf(type: WriteType, { takenIn }: Admitted, { conflict }: Verdict): JournalAction {
   if (conflict) return `${type}.conflicted`;
   return takenIn ? `${type}.takenIn` : `${type}.accepted`;
 }

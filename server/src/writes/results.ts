@@ -1,4 +1,4 @@
-import { messageOf, statusOf, type WriteResult } from '@toeboard/domain';
+import { errorCodeSchema, messageOf, statusOf, type WriteResult } from '@toeboard/domain';
 import { receiptOf } from '../journal/places';
 import { Refusal } from '../refusal';
 import type { Outcome } from './sql';
@@ -7,7 +7,8 @@ import type { Item } from './subject';
 /** Any error but a `Refusal` is thrown again. */
 export function refusedResult(id: string | null, error: unknown): WriteResult {
   if (!(error instanceof Refusal)) throw error;
-  return { id, status: statusOf(error.code), code: error.code, message: error.message };
+  const code = errorCodeSchema.parse(error.code);
+  return { id, status: statusOf(code), code, message: error.message };
 }
 
 export function storedResult(item: Item, outcome: Outcome, missingMedia: string[]): WriteResult {

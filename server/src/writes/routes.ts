@@ -1,5 +1,4 @@
 import {
-  errorBodySchema,
   limits,
   SENT_AT_HEADER,
   writeResultSchema,
@@ -7,21 +6,24 @@ import {
   writeRoutes,
   writeTypeSchema,
 } from '@toeboard/domain';
+import { anyErrorBodySchema } from '@toeboard/domain/admin';
 import { z } from 'zod';
 import { checkedByHandler, sendJsonText, type Routes } from '../http/routes';
 import { createWriters } from './writers';
 
-const failureSchema = z.union([writeResultSchema, errorBodySchema]);
+const failureSchema = z.union([writeResultSchema, anyErrorBodySchema]);
 
 export const fieldWriteRoutes: Routes = (app, services, guards) => {
   const writers = createWriters(services, (err) => app.log.error({ err }, 'write failed'));
+  const byToken = guards.signedInOrHandingOver;
 
   for (const type of writeTypeSchema.options) {
     const { path, schema } = writeRoutes[type];
+    const alsoInConsole = type === 'review' || type === 'defectEvent';
     app.post(
       path,
       {
-        onRequest: guards.signedInOrHandingOver,
+        onRequest: alsoInConsole ? guards.orInConsole(byToken) : byToken,
         // Each item is checked alone, so that a bad one fails alone.
         validatorCompiler: checkedByHandler,
         schema: {

@@ -1,0 +1,36 @@
+import { failedFields, type Answers } from '../forms/answers';
+import type { Template } from '../forms/templates';
+import { storableText } from '../primitives';
+import { fieldsOf } from './kinds';
+import type { RecordKind } from './schemas';
+
+const EXCERPT_CHARACTERS = 120;
+
+export function excerptOf(texts: unknown[]): string {
+  const starts = texts.flatMap((text) =>
+    typeof text === 'string' && text.trim() ? text.trim().slice(0, EXCERPT_CHARACTERS) : [],
+  );
+  return storableText(starts.join(' · ').replace(/\s+/g, ' ').slice(0, EXCERPT_CHARACTERS));
+}
+
+/** What a row in a list says of a record. */
+export function gistOf(
+  { kind, answers }: { kind: RecordKind; answers: Answers },
+  template: Pick<Template, 'kind' | 'title' | 'fields'> | null | undefined,
+) {
+  const fields = fieldsOf(kind, template) ?? [];
+  const titleKey = kind === 'daywork' ? 'description' : null;
+  const notes = fields.filter(({ key, type }) => type === 'text' && key !== titleKey);
+  return {
+    title: titleKey ? excerptOf([answers[titleKey]]) : (template?.title ?? ''),
+    excerpt: excerptOf(notes.map(({ key }) => answers[key])),
+    failedItems: failedFields(fields, answers).length,
+  };
+}
+
+/** Text as a search compares it: without case or accents. */
+export const searchable = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();

@@ -1,0 +1,35 @@
+import type { assetEndpoints } from '@toeboard/domain/admin';
+import type { Handlers } from '../console/handlers';
+import type { Actor } from '../journal/set-up-change';
+import { updateListings } from '../listings/follow';
+import { readAssetHistory } from './history';
+import { addAsset, moveAsset, updateAsset } from './operations';
+import { listAssets, listAssetTypes, readAsset } from './register';
+
+export const assetHandlers: Handlers<typeof assetEndpoints> = (services) => {
+  const { pool } = services;
+  const read = (by: Actor, id: string) => readAsset(pool, by.orgId, id);
+
+  return {
+    listAssets: ({ by, query }) => listAssets(pool, by.orgId, query),
+    listAssetTypes: ({ by }) => listAssetTypes(pool, by.orgId),
+    getAsset: ({ by, params }) => read(by, params.id),
+    addAsset: async ({ by, body }) => read(by, (await addAsset(services, by, body)).id),
+
+    async updateAsset({ by, params, body }) {
+      await updateAsset(services, by, params.id, body);
+      return read(by, params.id);
+    },
+
+    async moveAsset({ by, params, body }) {
+      await moveAsset(services, by, params.id, body.projectId);
+      return read(by, params.id);
+    },
+
+    async getAssetHistory({ by, params, query }) {
+      const { id } = await read(by, params.id);
+      await updateListings(pool, by.orgId);
+      return readAssetHistory(pool, id, query);
+    },
+  };
+};

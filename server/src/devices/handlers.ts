@@ -1,0 +1,39 @@
+import type { deviceEndpoints } from '@toeboard/domain/admin';
+import type { Handlers } from '../console/handlers';
+import { statement } from '../database/statements';
+import { decideHandover } from '../handover/operations';
+import { changeSetUp, type Actor } from '../journal/set-up-change';
+import { Refusal } from '../refusal';
+import { listDevices, readDevice, type DeviceKey } from './inventory';
+
+const endSignInsOn = statement(`
+  with handovers as (
+    delete from bearer_tokens where user_id = $1 and device_id = $2 and purpose = 'handover')
+  update sessions set ended = true where user_id = $1 and device_id = $2`);
+
+export const deviceHandlers: Handlers<typeof deviceEndpoints> = (services) => {
+  const read = (by: Actor, device: DeviceKey) => readDevice(services, by.orgId, device);
+
+  return {
+    listDevices: ({ by, query }) => listDevices(services, by.orgId, query),
+    getDevice: ({ by, params }) => read(by, params),
+
+    async signDeviceOut({ by, params }) {
+      const { userId, id } = await read(by, params);
+      await changeSetUp(services, by, [], async ({ db, log }) => {
+        await endSignInsOn(db, userId, id);
+        log(by.orgId, 'person.deviceSignedOut', userId, params);
+      });
+      return read(by, params);
+    },
+
+    async decideHandover({ by, params, body: { decision, hashes } }) {
+      const { held } = await read(by, params);
+      const stranded = new Set(held.filter((item) => item.stranded).map(({ hash }) => hash));
+      if (hashes.some((hash) => !stranded.has(hash))) throw new Refusal('not_stranded');
+      const decisions = hashes.map((hash) => ({ hash, decision }));
+      await decideHandover(services, by, params.userId, decisions);
+      return read(by, params);
+    },
+  };
+};

@@ -1,0 +1,81 @@
+import { limits } from '@toeboard/domain';
+import {
+  importFields,
+  type ImportField,
+  type ImportOptions,
+  type ImportRow,
+  type ImportSubject,
+} from '@toeboard/domain/admin';
+import { Refusal } from '../refusal';
+import { likenessTo, suggestHeaderRow, suggestUses } from './columns';
+import { readCsv } from './read-csv';
+import { readWorkbook } from './read-workbook';
+import type { Line } from './table';
+
+/** One row of data, by field. */
+export interface Entry extends Pick<ImportRow, 'row' | 'values'> {
+  slipped: boolean;
+}
+
+const SAMPLES = 3;
+const ZIP = '504b0304';
+// An XLS file, or an XLSX file with a password.
+const OLD_OFFICE = 'd0cf11e0';
+
+export const shortened = (text: string) => text.slice(0, limits.labelCharacters);
+
+function readTable(subject: ImportSubject, file: Buffer, options: ImportOptions) {
+  const signature = file.toString('hex', 0, 4);
+  if (signature === OLD_OFFICE) throw new Refusal('import_unreadable');
+  return signature === ZIP
+    ? readWorkbook(file, options.sheet, likenessTo(subject))
+    : readCsv(file, options.encoding ?? 'utf-8', likenessTo(subject));
+}
+
+function placesOf(subject: ImportSubject, uses: readonly string[]) {
+  const places = importFields[subject]
+    .map((field): [ImportField, number] => [field, uses.indexOf(field)])
+    .filter(([, column]) => column >= 0);
+  if (places.length < uses.filter((use) => use !== 'skip').length) {
+    throw new Refusal(
+      'invalid',
+      `columns: use each of ${importFields[subject].join(', ')} once at most`,
+    );
+  }
+  return places;
+}
+
+/** Finds the header and the columns, and reads the rows below by them. */
+export async function readEntries(subject: ImportSubject, file: Buffer, options: ImportOptions) {
+  const { sheets, sheet, lines } = await readTable(subject, file, options);
+  if (lines.length === 0) throw new Refusal('import_empty');
+
+  const headerRow = options.headerRow ?? suggestHeaderRow(subject, lines);
+  const headers = lines.find(({ row }) => row === headerRow)?.cells ?? [];
+  // A printed report repeats its header on every page.
+  const isHeader = ({ cells }: Line) => cells.every((cell, column) => cell === headers[column]);
+  const data = lines.filter((line) => line.row > headerRow && !isHeader(line));
+  if (data.length > limits.importRows) throw new Refusal('import_too_large');
+
+  const uses = options.columns ?? suggestUses(subject, headers);
+  const width = data.reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
+  const columns = Array.from({ length: width }, (_, column) => ({
+    header: shortened(headers[column] ?? ''),
+    samples: data.slice(0, SAMPLES).map(({ cells }) => shortened(cells[column] ?? '')),
+    use: uses[column] ?? 'skip',
+  }));
+  const places = placesOf(
+    subject,
+    columns.map(({ use }) => use),
+  );
+
+  // Only in a CSV file can a stray delimiter push values into the next column.
+  const canSlip = sheet === null && headers.length > 0;
+  const expected = Math.max(headers.length, ...places.map(([, column]) => column + 1));
+  const entries = data.map(({ row, cells }): Entry => ({
+    row,
+    values: Object.fromEntries(places.map(([field, column]) => [field, cells[column] ?? ''])),
+    slipped: canSlip && cells.length > expected,
+  }));
+  return { layout: { sheets, sheet, headerRow, columns }, entries };
+}

@@ -1,0 +1,81 @@
+import { pipeline } from 'node:stream/promises';
+import { setImmediate as breathe } from 'node:timers/promises';
+import type { Encoding } from '@toeboard/domain/admin';
+import { CsvError, parse, type Options } from 'csv-parse';
+import { parse as parseAtOnce } from 'csv-parse/sync';
+import { Refusal } from '../refusal';
+import { addLine, bestOf, HEADING_LINES, type Likeness, type Line, type Table } from './table';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const CHUNK_BYTES = 64 * 1024;
+const MOST_CHUNKS_IN_A_ROW = 16;
+
+const LENIENT: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  skip_empty_lines: true,
+  trim: true,
+};
+
+// Given a whole file at once, some versions of Node read Windows-1252 as Latin-1, and lose € and ’.
+function* decode(file: Buffer, encoding: Encoding) {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  try {
+    for (let start = 0; start < file.length; start += CHUNK_BYTES) {
+      yield decoder.decode(file.subarray(start, start + CHUNK_BYTES), { stream: true });
+    }
+    yield decoder.decode();
+  } catch {
+    throw new Refusal('wrong_encoding');
+  }
+}
+
+/** Counting delimiters would be misled by a title, or by commas in the names of a semicolon file. */
+const delimiterOf = (start: string, likeness: Likeness) =>
+  bestOf(DELIMITERS, (delimiter) => {
+    const options = { ...LENIENT, delimiter, to: HEADING_LINES, skip_records_with_error: true };
+    return likeness(parseAtOnce(start, options).map((cells, row) => ({ row, cells })));
+  });
+
+export async function readCsv(
+  file: Buffer,
+  encoding: Encoding,
+  likeness: Likeness,
+): Promise<Table> {
+  const chunks = [...decode(file, encoding)];
+  const [start = ''] = chunks;
+  // UTF-16 is valid in the other encodings, but every second character is then this one.
+  if (start.includes('\0')) throw new Refusal('wrong_encoding');
+
+  const lines: Line[] = [];
+  let chunksInRow = 0;
+  const parser = parse({
+    ...LENIENT,
+    delimiter: delimiterOf(start, likeness),
+    on_record(cells, { records, empty_lines }) {
+      chunksInRow = 0;
+      addLine(lines, records + empty_lines, cells);
+      return null;
+    },
+  });
+  const brokenRow = () =>
+    new Refusal(
+      'import_unreadable',
+      `Row ${parser.info.records + parser.info.empty_lines + 1} cannot be read. ` +
+        'Check that its quotation marks come in pairs.',
+    );
+
+  async function* paced() {
+    for (const chunk of chunks) {
+      if ((chunksInRow += 1) > MOST_CHUNKS_IN_A_ROW) throw brokenRow();
+      yield chunk;
+      await breathe();
+    }
+  }
+
+  await pipeline(paced, parser.resume()).catch((error: unknown) => {
+    throw error instanceof CsvError ? brokenRow() : error;
+  });
+  return { sheets: [], sheet: null, lines };
+}

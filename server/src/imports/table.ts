@@ -1,0 +1,53 @@
+import { limits, storableText } from '@toeboard/domain';
+import { Refusal } from '../refusal';
+
+export interface Line {
+  /** As a spreadsheet numbers it. */
+  row: number;
+  cells: string[];
+}
+
+/** A file's rows, less the empty ones. */
+export interface Table {
+  sheets: string[];
+  sheet: string | null;
+  lines: Line[];
+}
+
+/** How far down a header is looked for. */
+export const HEADING_LINES = 50;
+
+const LAST_SPREADSHEET_ROW = 1_048_576;
+
+// Other programs write ="00123" to stop Excel from dropping the zeros.
+const TEXT_FORMULA = /^="(.*)"$/;
+const INVISIBLE = /[\u200b\ufeff]/g;
+
+const tidyCell = (cell = '') =>
+  cell &&
+  storableText(cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').normalize())
+    .trim()
+    .replace(TEXT_FORMULA, '$1');
+
+/** Refuses as soon as a limit is passed, so that the rest of the file is never read. */
+export function addLine(lines: Line[], row: number, given: readonly (string | undefined)[]) {
+  const cells = Array.from(given, (cell) => tidyCell(cell));
+  cells.length = cells.findLastIndex(Boolean) + 1;
+  if (cells.length > 0) lines.push({ row, cells });
+  if (
+    row > LAST_SPREADSHEET_ROW ||
+    cells.length > limits.importColumns ||
+    lines.length > limits.importRows + HEADING_LINES
+  ) {
+    throw new Refusal('import_too_large');
+  }
+}
+
+/** How much these first lines look like the table that is wanted. */
+export type Likeness = (lines: readonly Line[]) => number;
+
+/** The first of those that score highest. */
+export const bestOf = <Candidate>(all: readonly Candidate[], score: (one: Candidate) => number) =>
+  all
+    .map((candidate) => ({ candidate, score: score(candidate) }))
+    .sort((a, b) => b.score - a.score)[0]?.candidate;

@@ -1,0 +1,42 @@
+import { daySchema, idSchema, instantSchema } from '@toeboard/domain';
+import type { PageQuery } from '@toeboard/domain/admin';
+import sql, { type Sql } from 'sql-template-tag';
+import { allOf, orderOf, pastCursor, readPage } from '../database/lists';
+import type { Db } from '../database/statements';
+import { LISTING_JSON } from './sql';
+import { toQuery } from './words';
+
+const REFERENCE = /#(\d{1,9})\b/;
+
+const RECENT_ROWS = 5_000;
+
+const newestFirst = {
+  item: LISTING_JSON,
+  alias: 'l',
+  order: { 'l.date': daySchema, 'l.at': instantSchema, 'l.id': idSchema },
+  descending: true,
+};
+
+/**
+ * The planner cannot tell how common the start of a word is, and either wrong guess reads the whole
+ * table. A common word fills its page from the newest rows; only a rare one needs the word index.
+ */
+export async function searchListings<Row>(
+  db: Db,
+  filters: Sql,
+  query: PageQuery & { search?: string },
+) {
+  const { search = '' } = query;
+  const reference = REFERENCE.exec(search)?.[1];
+  const where = allOf(filters, reference && sql`l.reference = ${reference}`);
+  const read = (from: Sql, where: Sql) => readPage<Row>(db, { ...newestFirst, from, where }, query);
+
+  const words = toQuery(search.replace(REFERENCE, ''));
+  if (!words) return read(sql`listings`, where);
+
+  const matches = sql`l.words @@ ${words}::tsquery`;
+  const remaining = sql`select * from listings l where ${allOf(where, pastCursor(newestFirst, query))}`;
+  const recent = sql`(${remaining} order by ${orderOf(newestFirst)} limit ${RECENT_ROWS})`;
+  const page = await read(recent, matches);
+  return page.next ? page : read(sql`(${remaining} and ${matches} offset 0)`, allOf());
+}
