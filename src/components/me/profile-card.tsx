@@ -16,10 +16,10 @@ export function ProfileCard() {
         <Avatar large name={name} />
         <View className="flex-1">
           <Text variant="heading">{name}</Text>
-          <Text>{orgName}</Text>
-          <Text variant="detail">{email}</Text>
+          <Text tone="neutral">{orgName}</Text>
         </View>
       </View>
+      <Text selectable>{email}</Text>
       <View className="flex-row flex-wrap gap-1.5">
         <Pill icon="hard-hat" tone="primary" label={t(`common.role.${role}`)} />
         {role === 'supervisor' &&

@@ -106,7 +106,7 @@ export function SyncBanner({ opensLog = true }: SyncBannerProps) {
         <Progress
           label={title}
           value={progress}
-          className="absolute inset-x-0 bottom-0 h-1.5 rounded-none"
+          className="absolute inset-x-0 bottom-0 h-1 rounded-none"
         />
       )}
       {pressable && <Icon name="chevron-right" tone={tone} className="-mr-1" />}

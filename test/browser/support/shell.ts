@@ -6,12 +6,10 @@ import type { TestServer } from './server';
 export const banner = ({ page }: Phone) =>
   page.getByTestId('sync-banner').filter({ visible: true });
 
-export const button = ({ page }: Phone, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
 export const heading = ({ page }: Phone, name: string) => page.getByRole('heading', { name });
 
-export const openTab = ({ page }: Phone, name: string) => page.getByRole('tab', { name }).click();
+export const openMe = ({ page }: Phone) =>
+  page.getByRole('tab', { name: 'Me', exact: true }).click();
 
 /** Signs in, opens a project and waits for the first sync to end. */
 export async function arrive(phone: Phone, who: keyof typeof logins, project = 'Calico Wharf') {
