@@ -1,7 +1,7 @@
-import { instantSchema, textSchema } from '@toeboard/domain';
+import { textSchema } from '@toeboard/domain';
 import type { AssetEvent, PageQuery } from '@toeboard/domain/admin';
 import sql from 'sql-template-tag';
-import { allOf, readPage } from '../database/lists';
+import { allOf, instantKey, readPage } from '../database/lists';
 import type { Db } from '../database/statements';
 import { LISTING_JSON } from '../listings/sql';
 import { nameSql } from '../people/sql';
@@ -39,7 +39,7 @@ export const readAssetHistory = (db: Db, assetId: string, query: PageQuery) =>
       alias: 'h',
       from: happenings(assetId),
       where: allOf(),
-      order: { 'h.at': instantSchema, 'h.key': textSchema() },
+      order: { 'h.at': instantKey, 'h.key': textSchema() },
       descending: true,
     },
     query,

@@ -1,4 +1,4 @@
-import { idSchema, instantSchema } from '@toeboard/domain';
+import { idSchema } from '@toeboard/domain';
 import {
   actionsOf,
   auditTopicSchema,
@@ -8,12 +8,20 @@ import {
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import type { Handlers } from '../console/handlers';
-import { allOf, orderOf, pastCursor, readPage, rowsToRead, type List } from '../database/lists';
+import {
+  allOf,
+  instantKey,
+  orderOf,
+  pastCursor,
+  readPage,
+  rowsToRead,
+  type List,
+} from '../database/lists';
 import { updateListings } from '../listings/follow';
 import { ENTRY_JSON } from './entry-json';
 
 const newestFirst = {
-  order: { 'e.at': instantSchema, 'e.journal_id': idSchema, 'e.position': z.int32() },
+  order: { 'e.at': instantKey, 'e.journal_id': idSchema, 'e.position': z.int32() },
   descending: true,
 };
 

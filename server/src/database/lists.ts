@@ -1,3 +1,4 @@
+import { instantSchema } from '@toeboard/domain';
 import { DEFAULT_PAGE_ITEMS, type Page, type PageQuery } from '@toeboard/domain/admin';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
@@ -34,6 +35,9 @@ export interface List {
   order: Record<string, z.ZodType>;
   descending?: boolean;
 }
+
+/** For `order`. PostgreSQL reads fewer offsets than a cursor could hold. */
+export const instantKey = instantSchema.transform((text) => new Date(text));
 
 type Ordering = Pick<List, 'order' | 'descending'>;
 

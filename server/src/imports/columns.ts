@@ -61,7 +61,7 @@ export function suggestUses(subject: ImportSubject, headers: readonly string[]):
 /** Known headers count first. Among equals, a fuller row beats a title. */
 function headerScore(subject: ImportSubject, { cells }: Line) {
   const known = suggestUses(subject, cells).filter((use) => use !== 'skip').length;
-  const filled = cells.filter(Boolean).length;
+  const filled = cells.filter(headerKey).length;
   return known + filled / (filled + 1);
 }
 

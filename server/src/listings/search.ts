@@ -1,7 +1,7 @@
-import { daySchema, idSchema, instantSchema } from '@toeboard/domain';
+import { daySchema, idSchema } from '@toeboard/domain';
 import type { PageQuery } from '@toeboard/domain/admin';
 import sql, { type Sql } from 'sql-template-tag';
-import { allOf, orderOf, pastCursor, readPage } from '../database/lists';
+import { allOf, instantKey, orderOf, pastCursor, readPage } from '../database/lists';
 import type { Db } from '../database/statements';
 import { LISTING_JSON } from './sql';
 import { toQuery } from './words';
@@ -13,7 +13,7 @@ const RECENT_ROWS = 5_000;
 const newestFirst = {
   item: LISTING_JSON,
   alias: 'l',
-  order: { 'l.date': daySchema, 'l.at': instantSchema, 'l.id': idSchema },
+  order: { 'l.date': daySchema, 'l.at': instantKey, 'l.id': idSchema },
   descending: true,
 };
 

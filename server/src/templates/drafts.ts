@@ -53,8 +53,7 @@ export const discardDraft = (backend: Backend, by: Actor, seen: Seen) =>
 export const publishDraft = (backend: Backend, by: Actor, seen: Seen) =>
   changeSetUp(backend, by, [], async (scope) => {
     const current = checkSeen(await readTemplate(scope.db, by.orgId, seen.id), seen);
-    if (current.status === 'published' && !current.hasDraft) return current;
+    if (current.status === 'published' && !current.hasDraft) return;
     await publishVersion(scope, by, current);
     await deleteDraft(scope.db, seen.id);
-    return readTemplate(scope.db, by.orgId, seen.id);
   });

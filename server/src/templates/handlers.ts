@@ -30,7 +30,11 @@ export const templateHandlers: Handlers<typeof templateEndpoints> = (services) =
 
     saveDraft: ({ by, params, body }) =>
       saveDraft(services, by, { ...params, ...body }, body.draft),
-    publishTemplate: ({ by, params, body }) => publishDraft(services, by, { ...params, ...body }),
+
+    async publishTemplate({ by, params, body }) {
+      await publishDraft(services, by, { ...params, ...body });
+      return read(by, params.id);
+    },
 
     async discardDraft({ by, params, body }) {
       await discardDraft(services, by, { ...params, ...body });

@@ -1,0 +1,75 @@
+import { freeze, writeRoutes } from '@toeboard/domain';
+import { expect, test } from 'vitest';
+import { clientOf, serverForFile, signIn } from '../support';
+import { codeOf, office, pluck } from './support';
+
+const server = await serverForFile();
+
+/** Wendy's phone reports two inspections that it has not delivered. */
+async function withUnsentWork() {
+  const site = await office(server);
+  const { ada, wendy } = site;
+  const bodies = [site.inspection(), site.inspection()];
+  const writes = bodies.map((body) => {
+    const { hash } = freeze(writeRoutes.record.schema.parse(body));
+    return { ...body, hash, type: 'record', queuedAt: body.updatedAt, files: 0 };
+  });
+  const report = (phone) => phone.post('/sync/held', { drafts: 3, writes });
+  await report(wendy);
+  const params = { userId: wendy.id, id: wendy.device.id };
+  const decide = (decision, { hash }) =>
+    ada.tries('decideHandover', { params, body: { decision, hashes: [hash] } });
+  return { ...site, bodies, writes, report, params, decide };
+}
+
+test('an admin takes in some of a disabled worker’s work, and discards the rest', async () => {
+  const { ada, wendy, bodies, writes, report, params, decide } = await withUnsentWork();
+  await ada.call('updatePerson', { params: wendy, body: { active: false } });
+  expect(await ada.list('listDevices')).toMatchObject([
+    {
+      userName: 'Wendy',
+      name: 'Site phone',
+      userActive: false,
+      drafts: 3,
+      unsent: 2,
+      undecided: 2,
+    },
+    { userName: 'Sam', signedIn: true, unsent: 0, reportedAt: null },
+  ]);
+
+  await decide('take', writes[0]);
+  await decide('discard', writes[1]);
+  expect(await ada.call('getDevice', { params })).toMatchObject({
+    undecided: 0,
+    held: [{ decision: 'take' }, { decision: 'discard' }],
+  });
+  const phone = clientOf(server, (await wendy.get('/sync/pull')).json().handover.token);
+  expect(pluck((await report(phone)).json().decisions, 'decision')).toEqual(['take', 'discard']);
+  expect(pluck(await phone.writeAll('record', bodies), 'status')).toEqual([200, 403]);
+  expect(await ada.list('listRecords')).toMatchObject([{ authorName: 'Wendy', takenIn: true }]);
+});
+
+test('only work that the phone holds and cannot send may be decided on', async () => {
+  const { ada, wendy, writes, decide, leave, join } = await withUnsentWork();
+  const undecided = async () =>
+    pluck(await ada.list('listDevices', { holding: true }), 'undecided');
+  expect([await decide('discard', writes[0]), await undecided()]).toEqual(['not_stranded', [0]]);
+  await leave(wendy);
+  expect(await decide('take', { hash: 'f'.repeat(64) })).toBe('not_stranded');
+  expect([await decide('take', writes[0]), await undecided()]).toEqual(['ok', [1]]);
+  await join(wendy);
+  expect(await undecided()).toEqual([0]);
+});
+
+test('signing one phone out leaves the same person’s other phone signed in', async () => {
+  const { ada, wendy, params } = await withUnsentWork();
+  const spare = await signIn(server, wendy.email);
+  expect(await ada.call('signDeviceOut', { params })).toMatchObject({ signedIn: false, unsent: 2 });
+  expect(codeOf(await wendy.get('/sync/pull'))).toBe('signed_out');
+  expect(codeOf(await wendy.post('/auth/refresh', wendy))).toBe('signed_out');
+  await spare.pull();
+  expect(await ada.list('listDevices', { search: 'wendy' })).toMatchObject([
+    { signedIn: false, lastSyncAt: null },
+    { signedIn: true, lastSyncAt: expect.any(String) },
+  ]);
+});
