@@ -253,3 +253,17 @@ test.each(platforms)(
     expect(await bytesOfAutosave()).toBe(alone);
   },
 );
+
+test('a busy day’s work is all kept, in order, against a restore', async () => {
+  const site = await openSite();
+  const phone = await site.phoneOf(site.worker);
+  const restore = await site.backUp();
+  const ids = [];
+  while (ids.length < 70) {
+    ids.push(await inspect(phone));
+    await phone.settle();
+  }
+  await restore();
+  await phone.launch();
+  expect([...site.tables.records.keys()]).toEqual(ids);
+});

@@ -1,4 +1,4 @@
-import { startableTemplates, type Answers } from '@toeboard/domain';
+import { signatureFor, startableTemplates, type Answers } from '@toeboard/domain';
 import type { Draft } from '~/models/outbox';
 import { withPhoto } from '~/services/media/photos';
 import type { Phone } from './phone';
@@ -32,6 +32,13 @@ export async function withPhotos<Edited extends Draft>(phone: Phone, draft: Edit
     await phone.app.photos.add({ draft, source: 'camera', fieldKey, room: 1, onPhoto });
   }
   return draft;
+}
+
+export async function signed(phone, draft, fields) {
+  const drawn = await phone.app.media.keepSignature(SCRAWL);
+  const signature = signatureFor(draft.value, fields, 'signature', drawn);
+  const media = [...draft.value.media, signature];
+  return answered(edited(draft, { media }), { signature: signature.id });
 }
 
 /** Resolves with the id of the record or defect. */

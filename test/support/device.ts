@@ -24,10 +24,8 @@ export const createHardware = (clock: ManualClock, platform: Platform) => ({
   connected: true,
   gps: ON_SITE as typeof ON_SITE | 'hangs' | 'stale' | 'servicesOff' | 'denied',
   camera: 'works' as 'works' | 'staysOpen' | 'cancelled' | 'denied',
-  photoSize: { width: 4000, height: 3000 },
   /** How many photos Android hands back after it killed the app behind the camera. */
   pendingPhotos: 0,
-  randomBytes: randomBytes as (length: number) => Uint8Array,
 });
 
 function createSensors(hardware: Hardware, now: () => number) {
@@ -48,7 +46,8 @@ function createSensors(hardware: Hardware, now: () => number) {
     },
     images: {
       open: async () => ({
-        ...hardware.photoSize,
+        width: 4000,
+        height: 3000,
         async saveJpeg() {
           const [name, bytes] = [`temporary/${randomUUID()}`, jpegBytes()];
           hardware.disk.write(bytes.length, () => hardware.disk.files.set(name, bytes));
@@ -133,7 +132,7 @@ export function startProcess(hardware: Hardware) {
     },
     time: { now, after: (delayMs, run) => clock.after(delayMs, () => isAlive() && run()) },
     crypto: {
-      randomBytes: (length) => hardware.randomBytes(length),
+      randomBytes,
       sha256: async (bytes) => hash('sha256', bytes),
     },
   };

@@ -1,5 +1,6 @@
 import type { Template, User } from '@toeboard/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Summary } from '~/models/cache';
 import type { OutboxItem } from '~/models/outbox';
 import type { Loaded } from '../cache/collection';
@@ -55,8 +56,18 @@ function followList(context: Context, projectId: string): StoreApi<RecordList> {
   const list = createStore<RecordList>(() => ({ status: 'loading', local: [], cached: [] }));
   const summaries = cache.project(projectId).summaries.watch();
   let read: { cached: readonly Summary[]; ids: Set<string>; views: Views } | null = null;
+  // An autosave or an upload changes one item, so the rows of all the others are kept.
+  let kept = { madeFrom: [] as unknown[], rows: new WeakMap<OutboxItem, Summary>() };
   let working = false;
   let outdated = false;
+
+  function makeRow(item: OutboxItem, surroundings: Surroundings) {
+    const summary = summariseItem(item, surroundings);
+    const row = summary && { ...summary, hasDraft: Boolean(outbox.items().get(summary.id)?.draft) };
+    // A diary with aliases is made from several items.
+    if (row && !row.aliases) kept.rows.set(item, row);
+    return row;
+  }
 
   async function build(): Promise<RecordList> {
     const { items: cached, status } = summaries.getState();
@@ -74,14 +85,12 @@ function followList(context: Context, projectId: string): StoreApi<RecordList> {
       timeZone: cache.projectOf(projectId)?.timeZone ?? 'UTC',
       user: cache.user(),
     };
+    const madeFrom = [cached, surroundings.templates, cache.setup.getState()];
+    if (!shallow(madeFrom, kept.madeFrom)) kept = { madeFrom, rows: new WeakMap() };
     const local = new Map<string, Summary>();
     for (const item of items) {
-      const summary = summariseItem(item, surroundings);
-      if (summary)
-        local.set(summary.id, {
-          ...summary,
-          hasDraft: Boolean(outbox.items().get(summary.id)?.draft),
-        });
+      const row = kept.rows.get(item) ?? makeRow(item, surroundings);
+      if (row) local.set(row.id, row);
     }
     return { status, cached, local: [...local.values()].sort(newestFirst) };
   }
