@@ -1,5 +1,5 @@
 import type { assetEndpoints } from '@toeboard/domain/admin';
-import type { Handlers } from '../console/handlers';
+import type { Handlers } from '../admin/handlers';
 import type { Actor } from '../journal/set-up-change';
 import { updateListings } from '../listings/follow';
 import { readAssetHistory } from './history';

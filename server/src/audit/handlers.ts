@@ -7,7 +7,7 @@ import {
 } from '@toeboard/domain/admin';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import type { Handlers } from '../console/handlers';
+import type { Handlers } from '../admin/handlers';
 import {
   allOf,
   instantKey,

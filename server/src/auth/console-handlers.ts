@@ -1,6 +1,6 @@
 import type { User } from '@toeboard/domain';
 import type { sessionEndpoints } from '@toeboard/domain/admin';
-import type { Handlers } from '../console/handlers';
+import type { Handlers } from '../admin/handlers';
 import { DONE } from '../http/routes';
 import { visibleProjects } from '../projects/visible';
 import { csrfTokenOf, writeCookie } from './console-cookie';

@@ -1,5 +1,5 @@
 import type { deviceEndpoints } from '@toeboard/domain/admin';
-import type { Handlers } from '../console/handlers';
+import type { Handlers } from '../admin/handlers';
 import { statement } from '../database/statements';
 import { decideHandover } from '../handover/operations';
 import { changeSetUp, type Actor } from '../journal/set-up-change';

@@ -1,6 +1,6 @@
 import { limits } from '@toeboard/domain';
 import type { documentEndpoints, DocumentRevision, ManagedDocument } from '@toeboard/domain/admin';
-import type { Call, Handlers } from '../console/handlers';
+import type { Call, Handlers } from '../admin/handlers';
 import { statement } from '../database/statements';
 import { sendFile, type Download } from '../files/send-file';
 import { DONE } from '../http/routes';

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { limits } from '@toeboard/domain';
 import type { importEndpoints } from '@toeboard/domain/admin';
 import pLimit from 'p-limit';
-import type { Call, Handlers } from '../console/handlers';
+import type { Call, Handlers } from '../admin/handlers';
 import { readEntries } from './layout';
 import { assetRegister, peopleRegister } from './registers';
 import { runImport } from './run';

@@ -12,8 +12,8 @@ import type {
   RecordRow,
 } from '@toeboard/domain/admin';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import type { Handlers } from '../admin/handlers';
 import type { Caller } from '../auth/callers';
-import type { Handlers } from '../console/handlers';
 import { selectItems } from '../database/lists';
 import { statement } from '../database/statements';
 import { defectFeed } from '../defects/feed';

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { limits } from '@toeboard/domain';
 import type { Organisation, organisationEndpoints } from '@toeboard/domain/admin';
-import type { Handlers } from '../console/handlers';
+import type { Handlers } from '../admin/handlers';
 import { statement } from '../database/statements';
 import { sendFile } from '../files/send-file';
 import type { Actor } from '../journal/set-up-change';

@@ -1,7 +1,7 @@
 import { idSchema, textSchema } from '@toeboard/domain';
 import type { peopleEndpoints, Person, QueryOf } from '@toeboard/domain/admin';
 import sql, { raw } from 'sql-template-tag';
-import type { Call, Handlers } from '../console/handlers';
+import type { Call, Handlers } from '../admin/handlers';
 import { allOf, holdsWords, readCountedPage, type List } from '../database/lists';
 import { statement } from '../database/statements';
 import type { Actor } from '../journal/set-up-change';

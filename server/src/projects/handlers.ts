@@ -1,6 +1,6 @@
 import type { RosterEntry } from '@toeboard/domain';
 import type { ManagedProject, projectEndpoints } from '@toeboard/domain/admin';
-import type { Handlers } from '../console/handlers';
+import type { Handlers } from '../admin/handlers';
 import { statement } from '../database/statements';
 import { DONE } from '../http/routes';
 import type { Actor } from '../journal/set-up-change';

@@ -1,5 +1,5 @@
 import type { templateEndpoints } from '@toeboard/domain/admin';
-import type { Handlers } from '../console/handlers';
+import type { Handlers } from '../admin/handlers';
 import { DONE } from '../http/routes';
 import type { Actor } from '../journal/set-up-change';
 import { found } from '../refusal';

@@ -66,8 +66,8 @@ test('after a restore, every sign-in and link has ended, and references skip ahe
 
 describe('the built console', async () => {
   const consoleDir = join(server.folder, 'console');
-  await mkdir(join(consoleDir, 'assets'), { recursive: true });
-  for (const name of ['index.html', 'icon.svg', 'assets/app-1a2b.js', '../private.txt']) {
+  await mkdir(join(consoleDir, 'static'), { recursive: true });
+  for (const name of ['index.html', 'icon.svg', 'static/app-1a2b.js', '../private.txt']) {
     await writeFile(join(consoleDir, name), name);
   }
   const { services } = server;
@@ -76,9 +76,9 @@ describe('the built console', async () => {
 
   test.each([
     ['/console/', 'index.html', 'no-cache'],
-    ['/console/documents/v1.2?folder=a', 'index.html', 'no-cache'],
+    ['/console/assets/v1.2?type=a', 'index.html', 'no-cache'],
     ['/console/icon.svg', 'icon.svg', 'no-cache'],
-    ['/console/assets/app-1a2b.js', 'assets/app-1a2b.js', 'public, max-age=31536000, immutable'],
+    ['/console/static/app-1a2b.js', 'static/app-1a2b.js', 'public, max-age=31536000, immutable'],
   ])('answers %s with %s, under HSTS and a strict policy', async (url, file, caching) => {
     const { body, headers } = await app.inject(url);
     expect([body, headers['cache-control']]).toEqual([file, caching]);
@@ -87,10 +87,10 @@ describe('the built console', async () => {
   });
 
   test.each([
-    'assets/gone.js',
-    'assets/',
-    'assets/..%2f..%2fprivate.txt',
-    'assets/%00',
+    'static/gone.js',
+    'static/',
+    'static/..%2f..%2fprivate.txt',
+    'static/%00',
     '../admin/gone',
   ])('refuses %s, and lets nobody cache that', async (path) => {
     const reply = await app.inject(`/console/${path}`);

@@ -15,7 +15,7 @@ const POLICY = [
 ].join('; ');
 
 /** Vite names each file in this folder by its content. */
-const HASHED = 'assets/';
+const HASHED = 'static/';
 
 const namesFile = (path: string) => path.startsWith(HASHED) || /^[\w-]+\.\w+$/.test(path);
 
