@@ -22,6 +22,7 @@ export * from './primitives';
 export * from './projects';
 export * from './records/content';
 export * from './records/drafts';
+export * from './records/gist';
 export * from './records/kinds';
 export * from './records/life-cycle';
 export * from './records/schemas';

@@ -1,5 +1,6 @@
 import {
   fieldsOf,
+  recordTitle,
   submitDefectDraft,
   submitDefectEventDraft,
   submitRecordDraft,
@@ -10,7 +11,6 @@ import {
 } from '@toeboard/domain';
 import { Failure } from '~/api/failure';
 import type { Draft, QueuedWrite, Subject } from '~/models/outbox';
-import { recordTitle } from './cache/summaries';
 import type { Context } from './context';
 import { newId, nowIso } from './ids';
 

@@ -6,6 +6,12 @@ import type { RecordKind } from './schemas';
 
 const EXCERPT_CHARACTERS = 120;
 
+// A daywork's description is its title, and a diary's plant reads alike every day.
+const leftOutOfExcerpt: Partial<Record<RecordKind, string>> = {
+  daywork: 'description',
+  diary: 'plantOnSite',
+};
+
 export function excerptOf(texts: unknown[]): string {
   const starts = texts.flatMap((text) =>
     typeof text === 'string' && text.trim() ? text.trim().slice(0, EXCERPT_CHARACTERS) : [],
@@ -13,16 +19,21 @@ export function excerptOf(texts: unknown[]): string {
   return storableText(starts.join(' · ').replace(/\s+/g, ' ').slice(0, EXCERPT_CHARACTERS));
 }
 
+export const recordTitle = (
+  record: { kind: RecordKind; answers: Answers },
+  template: Pick<Template, 'title'> | undefined,
+) =>
+  record.kind === 'daywork' ? excerptOf([record.answers.description]) : (template?.title ?? '');
+
 /** What a row in a list says of a record. */
 export function gistOf(
   { kind, answers }: { kind: RecordKind; answers: Answers },
   template: Pick<Template, 'kind' | 'title' | 'fields'> | null | undefined,
 ) {
   const fields = fieldsOf(kind, template) ?? [];
-  const titleKey = kind === 'daywork' ? 'description' : null;
-  const notes = fields.filter(({ key, type }) => type === 'text' && key !== titleKey);
+  const notes = fields.filter(({ key, type }) => type === 'text' && key !== leftOutOfExcerpt[kind]);
   return {
-    title: titleKey ? excerptOf([answers[titleKey]]) : (template?.title ?? ''),
+    title: recordTitle({ kind, answers }, template),
     excerpt: excerptOf(notes.map(({ key }) => answers[key])),
     failedItems: failedFields(fields, answers).length,
   };

@@ -1,36 +1,19 @@
 import {
   dayInZone,
-  failedFields,
-  fieldsOf,
-  storableText,
+  excerptOf,
+  gistOf,
   templateOf,
   type Answers,
   type Defect,
-  type RecordKind,
   type SiteRecord,
   type Template,
 } from '@toeboard/domain';
 import type { Summary } from '~/models/cache';
 
-const EXCERPT_CHARACTERS = 120;
-
 const descending = (a: string, b: string) => (a === b ? 0 : a < b ? 1 : -1);
 
 export const newestFirst = (a: Summary, b: Summary) =>
   descending(a.date, b.date) || descending(a.at, b.at);
-
-function excerptOf(texts: unknown[]): string {
-  const starts = texts.flatMap((text) =>
-    typeof text === 'string' && text.trim() ? text.trim().slice(0, EXCERPT_CHARACTERS) : [],
-  );
-  return storableText(starts.join(' · ').replace(/\s+/g, ' ').slice(0, EXCERPT_CHARACTERS));
-}
-
-export const recordTitle = (
-  record: { kind: RecordKind; answers: Answers },
-  template: Pick<Template, 'title'> | undefined,
-) =>
-  record.kind === 'daywork' ? excerptOf([record.answers.description]) : (template?.title ?? '');
 
 type Progress = Pick<Summary, 'reference' | 'status' | 'syncState'>;
 
@@ -50,12 +33,8 @@ type RecordFacts = Progress & { answers: Answers } & Pick<
   >;
 
 export function summariseRecord(record: RecordFacts, templates: readonly Template[]): Summary {
-  const { id, kind, reference, status, syncState, date, authorId, authorName, answers } = record;
-  const template = templateOf(templates, record);
-  const fields = fieldsOf(kind, template) ?? [];
-  const notes = fields.filter(
-    ({ key, type }) => type === 'text' && !(kind === 'daywork' && key === 'description'),
-  );
+  const { id, kind, reference, status, syncState, date, authorId, authorName } = record;
+  const { title, excerpt, failedItems } = gistOf(record, templateOf(templates, record));
   return {
     id,
     kind,
@@ -65,11 +44,11 @@ export function summariseRecord(record: RecordFacts, templates: readonly Templat
     date,
     authorId,
     authorName,
-    title: recordTitle(record, template),
-    excerpt: excerptOf(notes.map(({ key }) => answers[key])),
+    title,
+    excerpt,
     at: record.submittedAt,
     assetId: record.assetId ?? undefined,
-    failedItems: failedFields(fields, answers).length || undefined,
+    failedItems: failedItems || undefined,
     aliases: record.aliases?.length ? record.aliases : undefined,
     conflictRevisions: record.conflicts?.length
       ? record.conflicts.map(({ revision }) => revision)

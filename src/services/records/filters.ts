@@ -3,11 +3,15 @@ import {
   mayReviewRecord,
   mayView,
   needsFixing,
+  searchable,
+  recordKindSchema,
   type Access,
   type Asset,
 } from '@toeboard/domain';
 import type { Summary } from '~/models/cache';
 import type { RecordList } from './list';
+
+export const listedKinds = [...recordKindSchema.options, 'defect'] as const;
 
 export interface RecordFilter {
   search?: string;
@@ -40,20 +44,45 @@ export function selectRows(
   return [...local.filter(passes), ...cached.filter((row) => passes(row) && !replaced.has(row.id))];
 }
 
-/** Text as a search compares it: without case or accents. */
-export const searchable = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+const wordsOf = (query: string) => searchable(query).split(/\s+/).filter(Boolean);
 
 /** A test for text that holds every word of the query, in any order. */
 export function matcherFor(query: string): (...texts: (string | null | undefined)[]) => boolean {
-  const words = searchable(query).split(/\s+/).filter(Boolean);
+  const words = wordsOf(query);
   return (...texts) => {
     const text = searchable(texts.join(' '));
     return words.every((word) => text.includes(word));
   };
+}
+
+// Folding the text of every row again at each key is what would make a long list slow.
+const rowTexts = new WeakMap<Summary, string>();
+
+function textOf(row: Summary) {
+  let text = rowTexts.get(row);
+  if (text === undefined) {
+    const reference = row.reference === null ? '' : `#${row.reference}`;
+    text = searchable(
+      [reference, row.title, row.excerpt, row.authorName, row.assigneeName].join(' '),
+    );
+    rowTexts.set(row, text);
+  }
+  return text;
+}
+
+function rowMatcherFor(query: string, { assets, kindName }: Viewpoint) {
+  const tests = wordsOf(query).map((word) => {
+    // "#12" is one item, and must not be buried under #120 and #1200.
+    if (/^#\d+$/.test(word)) return (row: Summary) => row.reference === Number(word.slice(1));
+    const holdsWord = matcherFor(word);
+    const kinds = listedKinds.filter((kind) => holdsWord(kindName(kind)));
+    const assetIds = new Set(
+      assets.filter(({ tag, name }) => holdsWord(tag, name)).map(({ id }) => id),
+    );
+    return (row: Summary) =>
+      kinds.includes(row.kind) || assetIds.has(row.assetId ?? '') || textOf(row).includes(word);
+  });
+  return (row: Summary) => tests.every((passes) => passes(row));
 }
 
 export function filterRows(
@@ -62,18 +91,7 @@ export function filterRows(
   viewpoint: Viewpoint,
 ): Summary[] {
   const { search = '', kinds, statuses, from, to } = filter;
-  const matches = matcherFor(search);
-  const assets = new Map(viewpoint.assets.map((asset) => [asset.id, `${asset.tag} ${asset.name}`]));
-  const found = (row: Summary) =>
-    matches(
-      row.reference === null ? '' : `#${row.reference}`,
-      viewpoint.kindName(row.kind),
-      row.title,
-      row.excerpt,
-      row.authorName,
-      row.assigneeName,
-      assets.get(row.assetId ?? ''),
-    );
+  const found = rowMatcherFor(search, viewpoint);
 
   return selectRows(
     list,
@@ -88,7 +106,7 @@ export function filterRows(
       (!filter.mine || row.authorId === viewpoint.userId) &&
       (!filter.assignedToMe || row.assigneeId === viewpoint.userId) &&
       (!filter.overdue || isOverdue(row, viewpoint.today)) &&
-      (!search.trim() || found(row)),
+      found(row),
   );
 }
 

@@ -4,6 +4,7 @@ import {
   draftOfRecord,
   mayEditRecord,
   mayReviewRecord,
+  recordTitle,
   reviewRefusal,
   reviewWriteSchema,
   templateOf,
@@ -15,7 +16,6 @@ import {
 } from '@toeboard/domain';
 import { Failure } from '~/api/failure';
 import type { Draft } from '~/models/outbox';
-import { recordTitle } from '../cache/summaries';
 import type { Context } from '../context';
 import type { Drafts } from '../drafts';
 import { newId, nowIso } from '../ids';
