@@ -21,7 +21,7 @@ export function excerptOf(texts: unknown[]): string {
 
 export const recordTitle = (
   record: { kind: RecordKind; answers: Answers },
-  template: Pick<Template, 'title'> | undefined,
+  template: Pick<Template, 'title'> | null | undefined,
 ) =>
   record.kind === 'daywork' ? excerptOf([record.answers.description]) : (template?.title ?? '');
 
