@@ -1,5 +1,5 @@
 import { isFailing, limits, mayCapture } from '@toeboard/domain';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ import { nameAndTag, useAsset } from './use-assets';
 
 function ItsDefect({ editor, field, justFailed }: FieldProps & { justFailed: boolean }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { defects, drafts } = useWorkspace();
   const { id: sourceRecordId, projectId } = editor.subject;
   const { key: sourceFieldKey, label: item } = field;
@@ -29,10 +30,12 @@ function ItsDefect({ editor, field, justFailed }: FieldProps & { justFailed: boo
     [sourceRecordId, sourceFieldKey],
   );
   const [defect] = useRows(projectId, isRaisedHere).rows;
+  if (defect && prompting) setPrompting(false);
 
   const raise = useAction(async () => {
     setPrompting(false);
-    if (!(await editor.flush())) return;
+    // By a second tap, the first one's defect already covers this screen.
+    if (!(await editor.flush()) || !navigation.isFocused()) return;
     const title = t('assets.failed.defectTitle', { item }).slice(0, limits.nameCharacters);
     router.push(
       draftPath(defects.start(projectId, { title, assetId, sourceRecordId, sourceFieldKey })),

@@ -1,8 +1,12 @@
 import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { cn } from '~/lib/cn';
 import { ListSkeleton } from '../ui/skeleton';
 
-const BATCH_SIZE = 20;
+const BATCH_SIZE = 10;
+// Without these, a browser lays out and paints every batch again at each keystroke.
+const BROWSER_PAGE = 'web:block';
+const BROWSER_BATCH = 'web:-mx-1 web:px-1 web:will-change-transform web:contain-content';
 
 interface BatchesProps<Item> {
   items: readonly Item[];
@@ -13,9 +17,9 @@ interface BatchesProps<Item> {
   children?: ReactNode;
 }
 
-function Items<Item>({ items, render, className, from }: BatchesProps<Item> & { from: number }) {
+function Items<Item>({ items, render, from }: BatchesProps<Item> & { from: number }) {
   return (
-    <View className={className}>
+    <View className={BROWSER_BATCH}>
       {items.slice(from, from + BATCH_SIZE).map((item, index) => render(item, from + index))}
     </View>
   );
@@ -24,7 +28,7 @@ function Items<Item>({ items, render, className, from }: BatchesProps<Item> & { 
 const Batch = memo(Items) as typeof Items;
 
 /** Shows the start of a long page at once, and mounts the rest between the user's touches. */
-export function Batches<Item>({ children, ...batch }: BatchesProps<Item>) {
+export function Batches<Item>({ className, children, ...batch }: BatchesProps<Item>) {
   const total = Math.ceil(batch.items.length / BATCH_SIZE);
   const [mounted, setMounted] = useState(1);
 
@@ -34,9 +38,11 @@ export function Batches<Item>({ children, ...batch }: BatchesProps<Item>) {
 
   return (
     <>
-      {Array.from({ length: Math.min(mounted, total) }, (_, index) => (
-        <Batch key={index} from={index * BATCH_SIZE} {...batch} />
-      ))}
+      <View className={cn(BROWSER_PAGE, className)}>
+        {Array.from({ length: Math.min(mounted, total) }, (_, index) => (
+          <Batch key={index} from={index * BATCH_SIZE} {...batch} />
+        ))}
+      </View>
       {mounted < total ? <ListSkeleton rows={2} /> : children}
     </>
   );

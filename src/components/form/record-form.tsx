@@ -63,7 +63,7 @@ export function RecordForm({ draft, fields, template }: RecordFormProps) {
     (field: Field) => {
       const Control = parts.controls?.[field.key] ?? controlOfType[field.type];
       return (
-        <View key={field.key} className="gap-2">
+        <View key={field.key} className="gap-2 pb-6">
           <Control editor={editor} field={field} fields={fields} />
           {parts.AfterField && <parts.AfterField editor={editor} field={field} fields={fields} />}
         </View>
@@ -87,7 +87,7 @@ export function RecordForm({ draft, fields, template }: RecordFormProps) {
       <RecordProblem editor={editor} path="answers" />
       <RecordProblem editor={editor} path="media" />
       {parts.Intro && <parts.Intro editor={editor} template={template} />}
-      <Batches items={fields} render={renderField} className="gap-6">
+      <Batches items={fields} render={renderField} className="-mb-6">
         {parts.Outro && <parts.Outro editor={editor} template={template} />}
       </Batches>
       {lastQuestion.dialog}

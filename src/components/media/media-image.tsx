@@ -72,6 +72,7 @@ function Picture({ projectId, media, label, fit = 'contain', className }: MediaI
           // The file is already on the phone, and a second copy would outlive the user's access.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
+          onError={() => setFound({ absence: 'failed' })}
         />
       )}
       {absence && (

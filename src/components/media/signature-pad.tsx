@@ -7,12 +7,16 @@ import { clamp } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { wordsForError } from '~/lib/failure-words';
 import { useAction } from '~/lib/hooks/use-action';
+import { useDevice } from '~/providers/device';
 import { useWorkspace } from '~/providers/workspace';
 import { Button } from '../ui/button';
 import { FieldError } from '../ui/field';
 import { Ink } from '../ui/ink';
 import { ActionBar } from '../ui/screen';
 import { Text } from '../ui/text';
+
+// Submit lies under the pad's main button, so the pad stays long enough to take a second tap.
+const DOUBLE_TAP_MS = 400;
 
 interface PaperProps {
   strokes: Stroke[];
@@ -78,11 +82,16 @@ interface SignaturePadProps {
 /** The body of a FullScreen. Key it by signer, so that each starts with an empty pad. */
 export function SignaturePad({ heading, statement, doneLabel, onSigned }: SignaturePadProps) {
   const { t } = useTranslation();
+  const { time } = useDevice();
   const { media } = useWorkspace();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [error, setError] = useState<string | null>(null);
   const keep = useAction(
-    async () => onSigned(await media.keepSignature(strokes)),
+    async () => {
+      const tapsOver = new Promise<void>((resolve) => time.after(DOUBLE_TAP_MS, resolve));
+      const [signature] = await Promise.all([media.keepSignature(strokes), tapsOver]);
+      onSigned(signature);
+    },
     (failure) => setError(wordsForError(failure)),
   );
 

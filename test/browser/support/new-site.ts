@@ -1,4 +1,4 @@
-import type { Field } from '@toeboard/domain';
+import type { Field, Module } from '@toeboard/domain';
 import { setUp } from '@toeboard/server';
 import logins from '../../../dev/logins.json' with { type: 'json' };
 import { expect, ON_SITE, test as base, type Phone, type TestServer } from '.';
@@ -76,14 +76,21 @@ async function setUpSite({ services, rows }: TestServer) {
 
   const held = async (table: string) =>
     (
-      await rows(`select * from ${table} where project_id = $1 order by reference`, [projectId])
-    ).map(({ content, ...row }) => ({ ...row, ...JSON.parse(content), status: row.status }));
+      await rows(
+        `select to_json(t) as row from ${table} t where project_id = $1 order by reference`,
+        [projectId],
+      )
+    ).map(({ row: { content, ...row } }) => ({
+      ...row,
+      ...JSON.parse(content),
+      status: row.status,
+    }));
 
   return {
     projectId,
     worker,
     supervisor,
-    pump: await addAsset('12345', 'Six-inch pump'),
+    pump: await addAsset('70412', 'Six-inch pump'),
     publish,
     /** Makes a second supervisor, who can review the first one's work. */
     async promoteWorker() {
@@ -91,6 +98,7 @@ async function setUpSite({ services, rows }: TestServer) {
       await setUp.setMember(services, by, { projectId, userId: worker.id, grants });
     },
     addAsset,
+    setModules: (modules: Module[]) => setUp.setModules(services, by, modules),
     records: () => held('records'),
     defects: () => held('defects'),
     uploadedFiles: async () =>
