@@ -8,7 +8,7 @@ import { useNow } from '~/lib/hooks/use-now';
 import { useShifts } from '~/lib/hooks/use-shifts';
 import { useWorkspace } from '~/providers/workspace';
 import { Button } from '../ui/button';
-import { ConfirmDialog } from '../ui/dialog';
+import { Dialog } from '../ui/dialog';
 import { ErrorState } from '../ui/empty-state';
 import { Header } from '../ui/header';
 import { Notice } from '../ui/notice';
@@ -48,7 +48,7 @@ export function ClockScreen() {
           icon={`log${type}`}
           label={t(`clock.${type}`)}
           busy={waitingFor === type}
-          className="min-h-20 flex-1 px-2"
+          className="min-h-[70px] flex-1 px-2"
           onPress={() => press(type)}
         />
       ))}
@@ -89,7 +89,7 @@ export function ClockScreen() {
         <ListSkeleton />
       )}
       {alreadyIn && (
-        <ConfirmDialog
+        <Dialog
           open
           icon="clock-check-outline"
           title={wordsForCode('already_clocked_in')}
@@ -97,11 +97,15 @@ export function ClockScreen() {
             project: siteOf(alreadyIn).name,
             when: timeOfPunch(alreadyIn.first, siteOf(alreadyIn).timeZone, nowMs),
           })}
-          confirmLabel={t('clock.refusal.outAndIn')}
           cancelLabel={t('clock.refusal.stayIn')}
-          onConfirm={() => void punch('out', 'in')}
           onCancel={dismiss}
-        />
+        >
+          <Button
+            variant="outline"
+            label={t('clock.refusal.outAndIn')}
+            onPress={() => void punch('out', 'in')}
+          />
+        </Dialog>
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { dayInZone, openShift, readFence } from '@toeboard/domain';
+import { dayInZone, openShift, readFence, shiftDay } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn } from '~/lib/cn';
@@ -15,13 +15,13 @@ import { tones } from '../ui/tones';
 import { useSiteOf } from './use-site-of';
 import type { OwnShift } from './weeks';
 
-/** "07:30" today, and "07:30 (Mon 4 Jan)" before. */
+/** "07:30", "07:30 yesterday" or "07:30 on Mon 4 Jan". */
 export function timeOfPunch({ at }: OwnPunch, timeZone: string, nowMs: number) {
   const [day, today] = [dayInZone(at, timeZone), dayInZone(nowMs, timeZone)];
   const time = formatTime(at, timeZone);
-  return day === today
-    ? time
-    : i18n.t('clock.state.earlierDay', { time, day: formatNearDay(day, today) });
+  if (day === today) return time;
+  if (day === shiftDay(today, -1)) return i18n.t('clock.state.yesterday', { time });
+  return i18n.t('clock.state.earlierDay', { time, day: formatNearDay(day, today) });
 }
 
 function PlacePill({ punch }: { punch: OwnPunch }) {

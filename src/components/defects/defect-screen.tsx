@@ -10,14 +10,12 @@ import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
 import { summariseDefect } from '~/services/cache/summaries';
 import type { DefectView } from '~/services/defects/view';
 import { PhotoGrid } from '../media/photo-grid';
-import { DeliveryNotices } from '../records/delivery';
-import { SummaryPills } from '../records/summary-pills';
+import { SummaryHeading } from '../records/summary-pills';
 import { referenceOf } from '../records/words';
 import { Button } from '../ui/button';
 import { Header } from '../ui/header';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
-import { Text } from '../ui/text';
 import { toast } from '../ui/toast';
 import { AssignSheet } from './assign-sheet';
 import { DefectFacts } from './defect-facts';
@@ -85,13 +83,7 @@ export function DefectScreen({ defect }: { defect: DefectView }) {
 
   return (
     <Screen header={<Header title={referenceOf(summary)} />} footer={actions} className="gap-5">
-      <View className="gap-2">
-        <Text selectable variant="heading" className="text-2xl">
-          {defect.title}
-        </Text>
-        <SummaryPills row={summary} today={today} />
-      </View>
-      <DeliveryNotices of={defect} />
+      <SummaryHeading row={summary} today={today} />
       <UnsentNote defectId={defect.id} />
       <PhotoGrid projectId={defect.projectId} photos={defect.media ?? []} />
       <DefectProgress defect={defect} />

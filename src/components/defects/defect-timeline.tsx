@@ -2,7 +2,7 @@ import type { DefectEvent } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { formatDay, joinDetails } from '~/lib/format';
+import { formatDay } from '~/lib/format';
 import { useWorkspace } from '~/providers/workspace';
 import type { DefectView } from '~/services/defects/view';
 import { syncStateOf } from '~/services/outbox/delivery';
@@ -17,14 +17,16 @@ import { stepLooks } from './steps';
 function Assignment({ assigneeId, assigneeName: name, dueDate }: DefectEvent) {
   const { t } = useTranslation();
   return (
-    <Text>
-      {joinDetails(
-        assigneeId === null ? t('defects.unassigned') : name && t('defects.assignedTo', { name }),
-        dueDate === null
-          ? t('defects.noDueDate')
-          : dueDate && t('defects.due', { day: formatDay(dueDate) }),
+    <View>
+      {assigneeId !== undefined && (
+        <Text>{name ? t('defects.assignedTo', { name }) : t('defects.unassigned')}</Text>
       )}
-    </Text>
+      {dueDate !== undefined && (
+        <Text>
+          {dueDate ? t('defects.due', { day: formatDay(dueDate) }) : t('defects.noDueDate')}
+        </Text>
+      )}
+    </View>
   );
 }
 

@@ -117,7 +117,9 @@ export function DocumentScreen({ document }: DocumentProps) {
     <Header
       title={name}
       subtitle={joinDetails(t('documents.revision', { revision }), formatSize(bytes))}
-      right={<OfflineButton target={document} wanted={offline !== 'none'} />}
+      right={
+        <OfflineButton target={document} wanted={offline !== 'none'} saved={offline === 'saved'} />
+      }
     />
   );
 

@@ -26,10 +26,12 @@ interface OfflineButtonProps {
   /** A document or, with no id, a folder. */
   target: Pick<SiteDocument, 'projectId' | 'folder' | 'name'> & { id?: string };
   wanted: boolean;
+  /** All of it is on the phone and up to date. Only then is it ticked. */
+  saved: boolean;
 }
 
 /** With no signal a removal cannot be undone, so it asks first. */
-export function OfflineButton({ target, wanted }: OfflineButtonProps) {
+export function OfflineButton({ target, wanted, saved }: OfflineButtonProps) {
   const { t } = useTranslation();
   const { documents } = useWorkspace();
   const [asking, setAsking] = useState<OfflineButtonProps['target']>();
@@ -39,8 +41,8 @@ export function OfflineButton({ target, wanted }: OfflineButtonProps) {
   return (
     <>
       <IconButton
-        variant={wanted ? 'primary' : 'secondary'}
-        icon={wanted ? 'check' : 'tray-arrow-down'}
+        variant={wanted && saved ? 'primary' : 'secondary'}
+        icon={!wanted ? 'tray-arrow-down' : saved ? 'check' : 'timer-sand'}
         label={t(wanted ? 'documents.offline.remove' : 'documents.offline.save', {
           name: target.name,
         })}

@@ -58,7 +58,13 @@ export function FolderRow({ folder, onOpen }: { folder: Folder; onOpen: () => vo
       tone="accent"
       title={folder.name}
       detail={joinDetails(t('documents.files', { count }), formatSize(bytes))}
-      button={<OfflineButton target={target} wanted={isFolderSaved(shelf, target)} />}
+      button={
+        <OfflineButton
+          target={target}
+          wanted={isFolderSaved(shelf, target)}
+          saved={saved === count}
+        />
+      }
       onPress={onOpen}
     >
       {saved === count ? (
@@ -106,7 +112,11 @@ export function DocumentRow({ document, today, showFolder }: DocumentRowProps) {
       detail={showFolder && folder ? `${folder.replaceAll('/', ' / ')}\n${details}` : details}
       button={
         progress === undefined ? (
-          <OfflineButton target={document} wanted={offline !== 'none'} />
+          <OfflineButton
+            target={document}
+            wanted={offline !== 'none'}
+            saved={offline === 'saved'}
+          />
         ) : (
           <IconButton
             icon="close"

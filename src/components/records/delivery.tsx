@@ -48,7 +48,8 @@ export function DeliveryNotices({ of }: { of: Named }) {
   const { id, writes } = useOutboxItem(of) ?? { id: of.id, writes: [] };
   const retry = useAction(() => sync.syncNow(id));
   const dismiss = useAction(() => sync.dismissConflict(id));
-  const refusal = writes.map(refusalOf).find(Boolean);
+  const refused = writes.find(refusalOf);
+  const refusal = refused && refusalOf(refused);
   const late = writes.find((write) => write.type !== 'record' && isUnseenConflict(write));
 
   return (
@@ -56,7 +57,7 @@ export function DeliveryNotices({ of }: { of: Named }) {
       {refusal && (
         <Notice
           tone="destructive"
-          title={t('records.delivery.refusedTitle')}
+          title={t(`records.delivery.refused.${refused.type}`)}
           message={t('records.delivery.refusedMessage', { reason: wordsForCode(refusal) })}
         >
           <Button

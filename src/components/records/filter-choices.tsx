@@ -7,13 +7,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccess } from '~/providers/workspace';
-import type { RecordFilter } from '~/services/records/filters';
+import { listedKinds, type RecordFilter } from '~/services/records/filters';
 import { Chip } from '../ui/chip';
 import { CheckboxRow } from '../ui/choice';
 import { DayInput } from '../ui/day-picker';
 import { Field } from '../ui/field';
 import { periodsUpTo } from './filter-words';
-import { listedKinds } from './use-filter';
 
 export interface ChoicesProps {
   filter: RecordFilter;

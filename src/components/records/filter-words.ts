@@ -3,7 +3,8 @@ import { formatNearDay, joinDetails } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
 import type { RecordFilter } from '~/services/records/filters';
 
-export const switches = ['mine', 'assignedToMe', 'overdue'] as const;
+// The longest comes first: cut off by the screen's edge, it shows that the row scrolls.
+export const switches = ['assignedToMe', 'mine', 'overdue'] as const;
 
 export const periodsUpTo = (today: string) =>
   [

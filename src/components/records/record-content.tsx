@@ -1,4 +1,4 @@
-import { fieldsOf, templateOf, type RecordWrite } from '@toeboard/domain';
+import { dayInZone, failedFields, fieldsOf, templateOf, type RecordWrite } from '@toeboard/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -24,18 +24,28 @@ export function RecordContent({ record, copy }: { record: RecordView; copy?: Rec
   const template = templateOf(templates.items, content);
   const fields = fieldsOf(content.kind, template);
   const stillReading = templates.status === 'loading' || templates.status === 'partial';
+  const submittedAt = copy?.updatedAt ?? record.submittedAt;
+  const failed = failedFields(fields ?? [], content.answers);
 
   return (
     <>
+      {failed.length > 0 && (
+        <Notice
+          tone="destructive"
+          icon="close-circle"
+          title={t('records.detail.failed', { count: failed.length })}
+          message={failed.map(({ label }) => label).join('\n')}
+        />
+      )}
       <RowGroup>
         <Fact
           icon="account-outline"
           label={t('records.detail.author')}
           value={record.authorName}
-          detail={formatDateTime(copy?.updatedAt ?? record.submittedAt, timeZone)}
+          detail={formatDateTime(submittedAt, timeZone)}
         />
         {!copy && record.takenIn && <TakenInFact />}
-        {content.date ? (
+        {content.date && content.date !== dayInZone(submittedAt, timeZone) ? (
           <Fact
             icon="calendar-blank-outline"
             label={t('records.detail.date')}

@@ -72,7 +72,10 @@ export function ConflictCopies({ record, tone }: { record: RecordView; tone: Ton
           key={revision}
           variant="outline"
           size="small"
-          label={t('records.copy.open', { when: formatDateTime(content.updatedAt, timeZone) })}
+          label={t('records.copy.open', {
+            count: record.conflicts?.length,
+            when: formatDateTime(content.updatedAt, timeZone),
+          })}
           onPress={() => openCopy(record, revision)}
         />
       ))}

@@ -1,16 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { mayView } from '@toeboard/domain';
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { wordsForCode } from '~/lib/failure-words';
 import { useToday } from '~/lib/hooks/use-today';
 import type { Summary } from '~/models/cache';
-import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
-import { filterRows, type RecordFilter } from '~/services/records/filters';
-import { useAsset, useAssets } from '../assets/use-assets';
+import { useProject, useWorkspace } from '~/providers/workspace';
+import type { RecordFilter } from '~/services/records/filters';
+import { useAsset } from '../assets/use-assets';
 import { isOffline } from '../sync/sync-condition';
 import { Button } from '../ui/button';
 import { EmptyState, ErrorState } from '../ui/empty-state';
@@ -23,28 +22,8 @@ import { Text } from '../ui/text';
 import { FilterBar } from './filter-bar';
 import { describeFilter } from './filter-words';
 import { SummaryCard } from './summary-card';
-import { listedKinds, useFilter } from './use-filter';
-
-function useRows(filter: RecordFilter, today: string) {
-  const { t } = useTranslation();
-  const access = useAccess();
-  const projectId = useProject().id;
-  const assets = useAssets(projectId).items;
-  const list = useStore(useWorkspace().listOf(projectId));
-  const rows = useMemo(() => {
-    const names = new Map(
-      listedKinds
-        .filter((kind) => mayView(access, kind))
-        .map((kind) => [kind, t(`common.kind.${kind}`)]),
-    );
-    const kindName = (kind: Summary['kind']) => names.get(kind) ?? '';
-    // Work that only this phone holds stays within reach, even once its module is off.
-    return filterRows(list, filter, { userId: access.userId, today, assets, kindName }).filter(
-      (row) => names.has(row.kind) || row.reference === null,
-    );
-  }, [list, filter, today, access, assets, t]);
-  return { rows, status: list.status };
-}
+import { useFilter } from './use-filter';
+import { useListedRows } from './use-listed-rows';
 
 interface CardsProps {
   rows: Summary[];
@@ -73,7 +52,7 @@ export function RecordList() {
   const [filter, setFilter] = useFilter();
   // Each key shows at once, and the list follows when there is time.
   const applied = useDeferredValue(filter);
-  const { rows, status } = useRows(applied, today);
+  const { rows, status } = useListedRows(applied, today);
   const pulled = useStore(cache.position, ({ syncedAt }) => projectId in syncedAt);
   const offline = useStore(sync.status, isOffline);
   const description = describeFilter(applied, today, useAsset(projectId, applied.assetId));

@@ -2,9 +2,7 @@ import { mayEditRecord, mayReviewRecord } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { titleOf } from '~/lib/format';
 import { useAction } from '~/lib/hooks/use-action';
 import { useToday } from '~/lib/hooks/use-today';
 import { draftPath } from '~/lib/navigation';
@@ -18,13 +16,11 @@ import { Section } from '../ui/card';
 import { Header } from '../ui/header';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
-import { Text } from '../ui/text';
-import { DeliveryNotices } from './delivery';
 import { RecordContent } from './record-content';
 import { ConflictCopies, RecordHistory } from './record-history';
 import { ReviewActions } from './review-actions';
 import { SummaryCard } from './summary-card';
-import { SummaryPills } from './summary-pills';
+import { SummaryHeading } from './summary-pills';
 import { referenceOf } from './words';
 
 function AmendButton({ record }: { record: RecordView }) {
@@ -108,13 +104,7 @@ export function RecordScreen({ record: latest }: { record: RecordView }) {
       footer={actions()}
       className="gap-5"
     >
-      <View className="gap-2">
-        <Text variant="heading" className="text-2xl">
-          {titleOf(summary)}
-        </Text>
-        <SummaryPills row={summary} today={today} />
-      </View>
-      <DeliveryNotices of={record} />
+      <SummaryHeading row={summary} today={today} />
       {record.status === 'returned' && (
         <Notice
           {...statusLooks.returned}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNearDay, joinDetails, titleOf } from '~/lib/format';
+import { formatNearDay, joinDetails } from '~/lib/format';
 import { detailPath, draftPath } from '~/lib/navigation';
 import type { Summary } from '~/models/cache';
 import { useProject, useWorkspace } from '~/providers/workspace';
@@ -13,7 +13,7 @@ import { Card } from '../ui/card';
 import { IconBadge } from '../ui/icon';
 import { Text } from '../ui/text';
 import { SummaryPills } from './summary-pills';
-import { formatNearTime, referenceOf } from './words';
+import { formatNearTime, headingOf, referenceOf } from './words';
 
 /** A record or a defect in a list. A draft opens its form. */
 export const SummaryCard = memo(function SummaryCard({
@@ -46,8 +46,13 @@ export const SummaryCard = memo(function SummaryCard({
             {joinDetails(referenceOf(row), asset?.tag)}
           </Text>
           <Text variant="label" numberOfLines={2}>
-            {row.title || row.excerpt || titleOf(row)}
+            {headingOf(row)}
           </Text>
+          {row.excerpt ? (
+            <Text numberOfLines={1} className="text-sm">
+              {row.excerpt}
+            </Text>
+          ) : null}
           <Text variant="detail">{joinDetails(row.authorName, when)}</Text>
           {needsFixing(row.status) && (
             <Text variant="detail">

@@ -4,9 +4,16 @@ import { View } from 'react-native';
 import type { Summary } from '~/models/cache';
 import { SeverityPill, statusLooks, StatusPill } from '../pills';
 import { Pill } from '../ui/pill';
-import { DeliveryPills } from './delivery';
+import { Text } from '../ui/text';
+import { DeliveryNotices, DeliveryPills } from './delivery';
+import { headingOf } from './words';
 
-export function SummaryPills({ row, today }: { row: Summary; today: string }) {
+interface SummaryProps {
+  row: Summary;
+  today: string;
+}
+
+export function SummaryPills({ row, today }: SummaryProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-1.5">
@@ -30,5 +37,24 @@ export function SummaryPills({ row, today }: { row: Summary; today: string }) {
       )}
       <DeliveryPills of={row} />
     </View>
+  );
+}
+
+/** The top of a record's or a defect's own screen. */
+export function SummaryHeading({ row, today }: SummaryProps) {
+  return (
+    <>
+      <View className="gap-2">
+        <Text
+          variant="heading"
+          numberOfLines={row.kind === 'daywork' ? 3 : undefined}
+          className="text-2xl"
+        >
+          {headingOf(row)}
+        </Text>
+        <SummaryPills row={row} today={today} />
+      </View>
+      <DeliveryNotices of={row} />
+    </>
   );
 }

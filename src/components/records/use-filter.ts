@@ -1,12 +1,10 @@
-import { defectStatusSchema, recordKindSchema, recordStatusSchema } from '@toeboard/domain';
+import { defectStatusSchema, recordStatusSchema } from '@toeboard/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import type { RecordFilter } from '~/services/records/filters';
+import { listedKinds, type RecordFilter } from '~/services/records/filters';
 
 const PARAMS = ['type', 'status', 'mine', 'assignedToMe', 'asset'] as const;
 type Link = Partial<Record<(typeof PARAMS)[number], string>>;
-
-export const listedKinds = [...recordKindSchema.options, 'defect'] as const;
 
 const among = <Option extends string>(options: readonly Option[], list: string | undefined) =>
   options.filter((option) => String(list).split(',').includes(option));
