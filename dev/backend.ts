@@ -15,6 +15,8 @@ interface Options {
   /** Where it listens, and what the links in its mail begin with. */
   url: string;
   onMail?: (mail: CaughtMail) => void;
+  /** A build of the console, for the server to serve. */
+  consoleDir?: string;
 }
 
 const POOL_SIZE = 5;
@@ -22,7 +24,7 @@ const POOL_SIZE = 5;
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /** The real server with a mail catcher. An empty database gets the demo data. */
-export async function startBackend({ databaseUrl, filesFolder, url, onMail }: Options) {
+export async function startBackend({ databaseUrl, filesFolder, url, onMail, consoleDir }: Options) {
   const mail = await startMailCatcher({ onMail });
   const pool = createPool(databaseUrl, POOL_SIZE);
   const services = {
@@ -30,7 +32,7 @@ export async function startBackend({ databaseUrl, filesFolder, url, onMail }: Op
     mailer: smtpMailer({ url: mail.url, from: 'Toeboard <toeboard@localhost>' }),
     files: diskFileStore(filesFolder),
     time: systemTime,
-    settings: { publicUrl: url, logLevel: 'warn' as const },
+    settings: { publicUrl: url, logLevel: 'warn' as const, consoleDir },
   };
   await migrate(pool);
   await seedDemo(services);

@@ -10,13 +10,20 @@ interface Options {
   /** Metro's address, or the folder of a web export. */
   webApp: string;
   port: number;
+  /** The authority that issued the backend's certificate, where it has one. */
+  ca?: string;
 }
 
 /** One loopback origin for the phone app, its API and the dev panel. */
-export async function startGateway({ backend, webApp, port }: Options) {
+export async function startGateway({ backend, webApp, port, ca }: Options) {
   const gateway = Fastify({ forceCloseConnections: true });
   await gateway.register(panelRoutes, { backend });
-  await gateway.register(proxy, { prefix: API_PREFIX, upstream: backend.url, destroyAgent: true });
+  await gateway.register(proxy, {
+    prefix: API_PREFIX,
+    upstream: backend.url,
+    destroyAgent: true,
+    undici: { connect: { ca, rejectUnauthorized: true } },
+  });
 
   if (webApp.startsWith('http://')) {
     await gateway.register(proxy, { upstream: webApp, websocket: true, destroyAgent: true });

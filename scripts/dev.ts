@@ -2,6 +2,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import { startBackend, type Backend } from '../dev/backend';
+import { startConsole } from '../dev/console';
 import { DatabaseUnavailable, developmentDatabaseUrl } from '../dev/database';
 import { expo, REPOSITORY, startWebMetro } from '../dev/expo';
 import { startGateway } from '../dev/gateway';
@@ -80,9 +81,16 @@ const appOnPhone: FrontEnd = async (backend) => {
   return { 'Enter in the development build': `http://${hostname}:${port}` };
 };
 
+const adminConsole: FrontEnd = async (backend) => ({
+  'Admin console': await startConsole(
+    backend.url,
+    await choosePort('CONSOLE_PORT', 5173, LOOPBACK),
+  ),
+});
+
 const FRONT_ENDS: Record<string, FrontEnd[]> = {
-  browser: [appInBrowser],
-  phone: [appOnPhone],
+  browser: [appInBrowser, adminConsole],
+  phone: [appOnPhone, adminConsole],
   server: [],
 };
 

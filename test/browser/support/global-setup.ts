@@ -2,11 +2,12 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { buildConsole } from '../../../dev/console';
 import { throwawayDatabase } from '../../../dev/database';
 import { exportWebApp } from '../../../dev/expo';
 import { startTestBackend, type Run } from './server';
 
-/** Exports the app and seeds the demo data once, for every test to copy. */
+/** Builds both front ends and seeds the demo data once, for every test to copy. */
 export default async function setUpRun() {
   const template = await throwawayDatabase();
   const folder = await mkdtemp(path.join(tmpdir(), 'toeboard-browser-'));
@@ -19,6 +20,7 @@ export default async function setUpRun() {
   const run: Run = {
     folder,
     webApp: isMetro ? given : path.resolve(given),
+    consoleDir: path.join(folder, 'console'),
     demo: { databaseUrl: template.url, filesFolder: path.join(folder, 'demo-files') },
   };
   process.env.TOEBOARD_RUN_DETAILS = JSON.stringify(run);
@@ -26,6 +28,7 @@ export default async function setUpRun() {
   try {
     await Promise.all([
       startTestBackend(run.demo).then((seeded) => seeded.close()),
+      buildConsole(run.consoleDir),
       isMetro || existsSync(run.webApp) || exportWebApp(run.webApp),
     ]);
   } catch (error) {

@@ -6,13 +6,25 @@ import { makePhoto, type Photo } from './photos';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-type Login = keyof typeof logins | { email: string; password: string };
+export type Login = keyof typeof logins | { email: string; password: string };
 
 export async function signInOn(app: Page | FrameLocator, who: Login) {
   const { email, password } = typeof who === 'string' ? logins[who] : who;
   await app.getByRole('textbox', { name: 'Email' }).fill(email);
   await app.getByRole('textbox', { name: 'Password' }).fill(password);
   await app.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_AA)
+    // The document viewer's page is only pictures, and admits no other script.
+    .exclude('iframe[sandbox]')
+    .analyze();
+  const faults = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+  );
+  expect(faults).toEqual([]);
 }
 
 export type Phone = ReturnType<typeof phoneOn>;
@@ -47,16 +59,6 @@ export function phoneOn(page: Page) {
       await camera.setFiles(photos ?? (await makePhoto()));
     },
 
-    async expectAccessible() {
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(WCAG_AA)
-        // The document viewer's page is only pictures, and admits no other script.
-        .exclude('iframe[sandbox]')
-        .analyze();
-      const faults = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
-      );
-      expect(faults).toEqual([]);
-    },
+    expectAccessible: () => expectAccessible(page),
   };
 }

@@ -13,12 +13,16 @@ interface Stores {
 export interface Run {
   folder: string;
   webApp: string;
+  consoleDir: string;
   demo: Stores;
 }
 
-export async function startTestBackend(stores: Stores) {
+export const thisRun = (): Run => JSON.parse(process.env.TOEBOARD_RUN_DETAILS!);
+
+export async function startTestBackend(stores: Stores, consoleDir?: string) {
   return startBackend({
     ...stores,
+    consoleDir,
     url: `http://127.0.0.1:${await getPort({ host: '127.0.0.1' })}`,
   });
 }
@@ -27,12 +31,15 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** A real server on its own copy of the demo data, with the phone app in front of it. */
 export async function startTestServer() {
-  const run: Run = JSON.parse(process.env.TOEBOARD_RUN_DETAILS!);
+  const run = thisRun();
   const database = await throwawayDatabase(run.demo.databaseUrl);
   const filesFolder = await mkdtemp(path.join(run.folder, 'files-'));
   await cp(run.demo.filesFolder, filesFolder, { recursive: true });
 
-  const backend = await startTestBackend({ databaseUrl: database.url, filesFolder });
+  const backend = await startTestBackend(
+    { databaseUrl: database.url, filesFolder },
+    run.consoleDir,
+  );
   const gateway = await startGateway({ backend, webApp: run.webApp, port: 0 });
 
   return {

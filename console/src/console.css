@@ -1,0 +1,29 @@
+@import '../../global.css';
+
+@layer base {
+  :root {
+    --control: 2.5rem;
+    /* Keeps the keyboard's focus clear of the bars that stick to a page's edges. */
+    scroll-padding-block: 4rem 8rem;
+  }
+
+  @media (pointer: coarse) {
+    :root {
+      --control: 3rem;
+    }
+  }
+
+  body {
+    @apply bg-background text-sm text-foreground antialiased;
+    overflow-wrap: break-word;
+  }
+
+  /* Radix locks scrolling with an inline style sheet, which the content security policy refuses. */
+  body:has([data-backdrop]) {
+    overflow: hidden;
+  }
+
+  :focus-visible {
+    @apply outline outline-2 outline-offset-2 outline-primary;
+  }
+}

@@ -1,0 +1,86 @@
+import { defectStatusSchema, severitySchema } from '@toeboard/domain';
+import { defectsQuerySchema } from '@toeboard/domain/admin';
+import { useTranslation } from 'react-i18next';
+import { usePages } from '../api/queries';
+import { useSession } from '../auth/use-session';
+import { useFilters } from '../lib/use-filters';
+import { ModuleNotice } from '../organisation/module-notice';
+import { FieldWorkFilters } from '../records/field-work-filters';
+import { sectionIcons } from '../shell/sections';
+import { EmptyState } from '../ui/empty-state';
+import { FlagFilter, ManyFilter } from '../ui/filters';
+import { Listing } from '../ui/listing';
+import { Page } from '../ui/page';
+import { Table } from '../ui/table';
+import { DefectRow } from './defect-row';
+
+export default function DefectsPage() {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const filters = useFilters(defectsQuerySchema);
+  const { values, set } = filters;
+  const query = usePages('listDefects', { query: values });
+  return (
+    <Page title={t('defects.title')} description={t('defects.lead')}>
+      <ModuleNotice module="defects" />
+      <FieldWorkFilters filters={filters}>
+        <ManyFilter
+          label={t('defects.severity')}
+          value={values.severity}
+          options={severitySchema.options.map((value) => ({
+            value,
+            label: t(`common.severity.${value}`),
+          }))}
+          onChange={(severity) => set({ severity })}
+        />
+        <ManyFilter
+          label={t('common.statusLabel')}
+          value={values.status}
+          options={defectStatusSchema.options.map((value) => ({
+            value,
+            label: t(`common.status.${value}`),
+          }))}
+          onChange={(status) => set({ status })}
+        />
+        <FlagFilter
+          label={t('defects.overdue')}
+          value={values.overdue}
+          onChange={(overdue) => set({ overdue })}
+        />
+        <FlagFilter
+          label={t('defects.mine')}
+          value={values.assigneeId === user.id}
+          onChange={(mine) => set({ assigneeId: mine ? user.id : undefined })}
+        />
+      </FieldWorkFilters>
+      <Listing
+        query={query}
+        filters={filters}
+        empty={
+          <EmptyState
+            icon={sectionIcons.defects}
+            title={t('defects.empty.title')}
+            message={t('defects.empty.message')}
+          />
+        }
+      >
+        {(defects) => (
+          <Table
+            label={t('defects.title')}
+            columns={[
+              t('common.kind.defect'),
+              t('common.project'),
+              t('defects.severity'),
+              t('defects.assignee'),
+              t('common.statusLabel'),
+            ]}
+          >
+            {defects.map((defect) => (
+              <DefectRow key={defect.id} defect={defect} />
+            ))}
+          </Table>
+        )}
+      </Listing>
+    </Page>
+  );
+}

@@ -1,0 +1,136 @@
+import { mdiAlertCircleOutline, mdiCloudUploadOutline } from '@mdi/js';
+import type { DeviceDetail, HeldItem } from '@toeboard/domain/admin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSite } from '../auth/use-session';
+import { formatInstant, joinDetails } from '../lib/format';
+import { toggled } from '../lib/lists';
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { openDialog } from '../ui/dialog-host';
+import { IconBadge } from '../ui/icon';
+import { Tick } from '../ui/inputs';
+import { NothingHere } from '../ui/listing';
+import { kindIcons } from '../ui/looks';
+import { Pill } from '../ui/pill';
+import { ActionsCell, Cell, Row, Subject, Table } from '../ui/table';
+import { decisionLooks, HandoverDialog } from './handover-dialog';
+
+const looks = {
+  ...decisionLooks,
+  stranded: { icon: mdiAlertCircleOutline, tone: 'accent' },
+  waiting: { icon: mdiCloudUploadOutline, tone: 'neutral' },
+} as const;
+
+interface HeldRowProps {
+  item: HeldItem;
+  selected: boolean;
+  onToggle: () => void;
+}
+
+function HeldRow({ item, selected, onToggle }: HeldRowProps) {
+  const { t } = useTranslation();
+  const { type, kind, files, stranded, refusal } = item;
+  const site = useSite(item.projectId);
+  const name =
+    type === 'review' || type === 'defectEvent'
+      ? t(`devices.write.${type}`)
+      : t(`common.kind.${kind}`);
+  const when = formatInstant(item.queuedAt, site.timeZone);
+  const standing = item.decision ?? (stranded ? 'stranded' : 'waiting');
+  return (
+    <Row>
+      <Cell>
+        <Subject
+          picture={<IconBadge icon={kindIcons[kind]} />}
+          title={name}
+          detail={joinDetails(
+            files > 0 && t('devices.fileCount', { count: files }),
+            refusal && !stranded && t('devices.refused'),
+          )}
+        />
+      </Cell>
+      <Cell>{site.name}</Cell>
+      <Cell>{when}</Cell>
+      <Cell>
+        <Pill {...looks[standing]}>{t(`devices.item.${standing}`)}</Pill>
+      </Cell>
+      <ActionsCell>
+        {stranded && (
+          <Tick
+            bare
+            label={t('common.select', { name: joinDetails(name, when) })}
+            checked={selected}
+            onChange={onToggle}
+          />
+        )}
+      </ActionsCell>
+    </Row>
+  );
+}
+
+export function HeldWork({ device }: { device: DeviceDetail }) {
+  const { t } = useTranslation();
+  // What awaits a decision starts ticked, and the rest unticked.
+  const [flipped, setFlipped] = useState<string[]>([]);
+  const isSelected = ({ stranded, decision, hash }: HeldItem) =>
+    stranded && !decision !== flipped.includes(hash + decision);
+  const flip = ({ hash, decision }: HeldItem) =>
+    setFlipped(toggled(flipped, hash + decision, !flipped.includes(hash + decision)));
+  const hashes = device.held.filter(isSelected).map(({ hash }) => hash);
+  return (
+    <Card
+      flush
+      title={t('devices.unsent')}
+      description={
+        device.reportedAt
+          ? t('devices.reported', { when: formatInstant(device.reportedAt) })
+          : undefined
+      }
+      action={
+        device.held.some(({ stranded }) => stranded) && (
+          <div className="flex gap-2">
+            {(['discard', 'take'] as const).map((decision) => (
+              <Button
+                key={decision}
+                variant={decision === 'take' ? 'primary' : 'outline'}
+                icon={decisionLooks[decision].icon}
+                disabled={hashes.length === 0}
+                onClick={() =>
+                  openDialog(<HandoverDialog device={device} decision={decision} hashes={hashes} />)
+                }
+              >
+                {t(`devices.${decision}.open`)}
+              </Button>
+            ))}
+          </div>
+        )
+      }
+    >
+      {device.held.length === 0 ? (
+        <NothingHere>{t('devices.nothingHeld')}</NothingHere>
+      ) : (
+        <Table
+          flush
+          actions
+          label={t('devices.unsent')}
+          columns={[
+            t('common.type'),
+            t('common.project'),
+            t('devices.captured'),
+            t('common.statusLabel'),
+          ]}
+        >
+          {device.held.map((item) => (
+            <HeldRow
+              key={item.hash}
+              item={item}
+              selected={isSelected(item)}
+              onToggle={() => flip(item)}
+            />
+          ))}
+        </Table>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,6 @@
+import { clsx, type ClassValue } from 'clsx';
+import { extendTailwindMerge } from 'tailwind-merge';
+
+const merge = extendTailwindMerge({ extend: { theme: { spacing: ['control'] } } });
+
+export const cn = (...classes: ClassValue[]) => merge(clsx(classes));

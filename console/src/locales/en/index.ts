@@ -1,0 +1,17 @@
+export { default as assets } from './assets.json';
+export { default as audit } from './audit.json';
+export { default as auth } from './auth.json';
+export { default as builder } from './builder.json';
+export { default as common } from './common.json';
+export { default as defects } from './defects.json';
+export { default as devices } from './devices.json';
+export { default as documents } from './documents.json';
+export { default as errors } from './errors.json';
+export { default as firstSteps } from './first-steps.json';
+export { default as imports } from './imports.json';
+export { default as organisation } from './organisation.json';
+export { default as people } from './people.json';
+export { default as projects } from './projects.json';
+export { default as records } from './records.json';
+export { default as shell } from './shell.json';
+export { default as templates } from './templates.json';

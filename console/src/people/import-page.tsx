@@ -1,0 +1,5 @@
+import { Importer } from '../imports/importer';
+
+export default function ImportPeoplePage() {
+  return <Importer subject="people" />;
+}

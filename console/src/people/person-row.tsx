@@ -1,0 +1,57 @@
+import { mdiCancel, mdiCheck, mdiEmailOutline } from '@mdi/js';
+import type { Person, PersonStatus } from '@toeboard/domain/admin';
+import { useTranslation } from 'react-i18next';
+import { useLiveProjects } from '../auth/use-session';
+import { Ago } from '../ui/ago';
+import { Avatar } from '../ui/avatar';
+import { Pill } from '../ui/pill';
+import { ActionsCell, Cell, Detail, Row, Subject } from '../ui/table';
+import type { Look } from '../ui/tones';
+import { PersonMenu } from './person-menu';
+
+const looks: Record<PersonStatus, Look> = {
+  active: { icon: mdiCheck, tone: 'success' },
+  invited: { icon: mdiEmailOutline, tone: 'accent' },
+  disabled: { icon: mdiCancel, tone: 'neutral' },
+};
+
+export function PersonStatusPill({ person: { status } }: { person: Person }) {
+  const { t } = useTranslation();
+  return <Pill {...looks[status]}>{t(`people.status.${status}`)}</Pill>;
+}
+
+export function PersonRow({ person }: { person: Person }) {
+  const { t } = useTranslation();
+  const [first, ...others] = useLiveProjects().filter(({ id }) =>
+    person.memberships.some(({ projectId }) => projectId === id),
+  );
+  return (
+    <Row>
+      <Cell className="max-w-80">
+        <Subject
+          to={`/people/${person.id}`}
+          picture={<Avatar name={person.name} />}
+          title={person.name}
+          detail={person.email}
+        />
+      </Cell>
+      <Cell>
+        {t(`common.role.${person.role}`)}
+        {person.admin && <Detail>{t('common.role.admin')}</Detail>}
+      </Cell>
+      <Cell>
+        {first?.name ?? <span className="text-muted-foreground">{t('common.none')}</span>}
+        {others.length > 0 && <Detail>{t('common.andMore', { count: others.length })}</Detail>}
+      </Cell>
+      <Cell>
+        <PersonStatusPill person={person} />
+      </Cell>
+      <Cell>
+        <Ago instant={person.lastSyncAt} />
+      </Cell>
+      <ActionsCell>
+        <PersonMenu person={person} />
+      </ActionsCell>
+    </Row>
+  );
+}

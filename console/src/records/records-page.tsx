@@ -1,0 +1,77 @@
+import { recordKindSchema } from '@toeboard/domain';
+import { recordRowSchema, recordsQuerySchema } from '@toeboard/domain/admin';
+import { useTranslation } from 'react-i18next';
+import { usePages } from '../api/queries';
+import { useFilters } from '../lib/use-filters';
+import { sectionIcons } from '../shell/sections';
+import { EmptyState } from '../ui/empty-state';
+import { FlagFilter, ManyFilter } from '../ui/filters';
+import { Listing } from '../ui/listing';
+import { Page } from '../ui/page';
+import { Table } from '../ui/table';
+import { FieldWorkFilters } from './field-work-filters';
+import { RecordRow } from './record-row';
+
+export default function RecordsPage() {
+  const { t } = useTranslation();
+  const filters = useFilters(recordsQuerySchema);
+  const { values, set } = filters;
+  const query = usePages('listRecords', { query: values });
+  return (
+    <Page title={t('records.title')} description={t('records.lead')}>
+      <FieldWorkFilters filters={filters}>
+        <ManyFilter
+          label={t('common.type')}
+          value={values.kind}
+          options={recordKindSchema.options.map((value) => ({
+            value,
+            label: t(`common.kind.${value}`),
+          }))}
+          onChange={(kind) => set({ kind })}
+        />
+        <ManyFilter
+          label={t('common.statusLabel')}
+          value={values.status}
+          options={recordRowSchema.shape.status.options.map((value) => ({
+            value,
+            label: t(`common.status.${value}`),
+          }))}
+          onChange={(status) => set({ status })}
+        />
+        <FlagFilter
+          label={t('records.failedItems')}
+          value={values.failed}
+          onChange={(failed) => set({ failed })}
+        />
+      </FieldWorkFilters>
+      <Listing
+        query={query}
+        filters={filters}
+        empty={
+          <EmptyState
+            icon={sectionIcons.records}
+            title={t('records.empty.title')}
+            message={t('records.empty.message')}
+          />
+        }
+      >
+        {(records) => (
+          <Table
+            label={t('records.title')}
+            columns={[
+              t('records.record'),
+              t('common.project'),
+              t('records.author'),
+              t('records.day'),
+              t('common.statusLabel'),
+            ]}
+          >
+            {records.map((record) => (
+              <RecordRow key={record.id} record={record} />
+            ))}
+          </Table>
+        )}
+      </Listing>
+    </Page>
+  );
+}

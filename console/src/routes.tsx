@@ -1,0 +1,63 @@
+import type { Audience } from '@toeboard/domain/admin';
+import { lazy, type ComponentType } from 'react';
+import type { RouteObject } from 'react-router';
+import { SessionGate } from './auth/session-gate';
+import { BrokenPage } from './shell/broken-page';
+import { Home } from './shell/home';
+import { Restricted } from './shell/restricted';
+import { Shell } from './shell/shell';
+import { NotFound } from './ui/loaded';
+
+type Pages = Record<string, () => Promise<{ default: ComponentType }>>;
+
+const pagesFor = (who: Audience, pages: Pages): RouteObject => ({
+  element: <Restricted to={who} />,
+  errorElement: <BrokenPage />,
+  children: Object.entries(pages).map(([path, load]) => ({ path, Component: lazy(load) })),
+});
+
+export const routes: RouteObject[] = [
+  {
+    path: 'forgot-password',
+    Component: lazy(() => import('./auth/forgot-password-page')),
+    errorElement: <BrokenPage />,
+  },
+  {
+    element: (
+      <SessionGate>
+        <Shell />
+      </SessionGate>
+    ),
+    errorElement: <BrokenPage />,
+    children: [
+      { index: true, element: <Home /> },
+      pagesFor('staff', {
+        records: () => import('./records/records-page'),
+        'records/:id': () => import('./records/record-page'),
+        defects: () => import('./defects/defects-page'),
+        'defects/:id': () => import('./defects/defect-page'),
+      }),
+      pagesFor('admin', {
+        'first-steps': () => import('./first-steps/first-steps-page'),
+        people: () => import('./people/people-page'),
+        'people/import': () => import('./people/import-page'),
+        'people/:id': () => import('./people/person-page'),
+        projects: () => import('./projects/projects-page'),
+        'projects/:id': () => import('./projects/project-page'),
+        templates: () => import('./templates/templates-page'),
+        'templates/:id': () => import('./templates/builder/builder-page'),
+        'templates/:id/versions/:version': () => import('./templates/version-page'),
+        assets: () => import('./assets/assets-page'),
+        'assets/import': () => import('./assets/import-page'),
+        'assets/labels': () => import('./assets/labels-page'),
+        'assets/:id': () => import('./assets/asset-page'),
+        documents: () => import('./documents/documents-page'),
+        devices: () => import('./devices/devices-page'),
+        'devices/:userId/:id': () => import('./devices/device-page'),
+        audit: () => import('./audit/audit-page'),
+        organisation: () => import('./organisation/organisation-page'),
+      }),
+      { path: '*', element: <NotFound /> },
+    ],
+  },
+];

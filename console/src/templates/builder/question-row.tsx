@@ -1,0 +1,83 @@
+import { useSortable } from '@dnd-kit/sortable';
+import { CSS } from '@dnd-kit/utilities';
+import { mdiAlertCircleOutline, mdiChevronDown, mdiDragVertical } from '@mdi/js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cn } from '../../lib/cn';
+import { IconButton, type ButtonProps } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Pill } from '../../ui/pill';
+import { FieldSummary } from '../field-summary';
+import { QuestionEditor, type QuestionProps } from './question-editor';
+import { fieldOf } from './questions';
+
+interface RowProps extends QuestionProps {
+  open: boolean;
+  faulty: boolean;
+}
+
+// Dragging redraws every row's frame, so what is inside the frame is kept from redrawing.
+
+const Handle = memo(function Handle({ number, ...button }: ButtonProps & { number: number }) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={mdiDragVertical}
+      label={t('builder.drag.handle', { number })}
+      className="cursor-grab touch-none hover:bg-transparent"
+      {...button}
+    />
+  );
+});
+
+const Heading = memo(function Heading({ editor, question, index, open, faulty }: RowProps) {
+  const { t } = useTranslation();
+  return (
+    <button
+      type="button"
+      aria-expanded={open}
+      className="flex min-w-0 flex-1 items-center gap-2 rounded-xl py-2 pr-3 text-left"
+      onClick={() => editor.select(open ? null : question.key)}
+    >
+      <FieldSummary field={fieldOf(question)} number={index + 1} />
+      <span className="ml-auto">
+        {faulty && (
+          <Pill icon={mdiAlertCircleOutline} tone="destructive">
+            {t('builder.incomplete')}
+          </Pill>
+        )}
+      </span>
+      <Icon icon={mdiChevronDown} className={cn('text-muted-foreground', open && 'rotate-180')} />
+    </button>
+  );
+});
+
+export const QuestionRow = memo(function QuestionRow(props: RowProps) {
+  const {
+    attributes,
+    listeners,
+    setNodeRef,
+    setActivatorNodeRef,
+    transform,
+    transition,
+    isDragging,
+  } = useSortable({ id: props.question.key });
+  const shift = transform?.y ? CSS.Translate.toString({ ...transform, x: 0 }) : undefined;
+  return (
+    <li
+      ref={setNodeRef}
+      style={{ transform: shift, transition }}
+      className={cn(
+        'rounded-xl border bg-card',
+        props.open ? 'border-primary' : 'hover:border-input',
+        isDragging && 'relative z-20 shadow-lg',
+      )}
+    >
+      <div className="flex items-center pl-1">
+        <Handle ref={setActivatorNodeRef} number={props.index + 1} {...attributes} {...listeners} />
+        <Heading {...props} />
+      </div>
+      {props.open && <QuestionEditor {...props} />}
+    </li>
+  );
+});

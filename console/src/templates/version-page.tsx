@@ -1,0 +1,84 @@
+import { mdiRestore } from '@mdi/js';
+import type { Template } from '@toeboard/domain';
+import { useTranslation } from 'react-i18next';
+import { useNavigate, useParams } from 'react-router';
+import { call } from '../api/client';
+import { useRead } from '../api/queries';
+import { useIdParam } from '../lib/use-id-param';
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { ConfirmDialog } from '../ui/confirm-dialog';
+import { openDialog } from '../ui/dialog-host';
+import { Loaded } from '../ui/loaded';
+import { Page } from '../ui/page';
+import { FieldSummary } from './field-summary';
+import { BesidePreview } from './preview/phone-preview';
+
+function RestoreDialog({ template }: { template: Template }) {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { id, version, title, fields, content, assetType } = template;
+  async function restore() {
+    const { revision } = await call('getTemplate', { params: { id } });
+    await call('saveDraft', {
+      params: { id },
+      body: { revision, draft: { title, fields, content, assetType } },
+    });
+    await navigate(`/templates/${id}`);
+  }
+  return (
+    <ConfirmDialog
+      icon={mdiRestore}
+      tone="warning"
+      title={t('templates.restore.title', { version })}
+      description={t('templates.restore.message')}
+      confirmLabel={t('templates.restore.confirm')}
+      action={restore}
+      done={t('templates.restore.done', { version })}
+    />
+  );
+}
+
+export default function VersionPage() {
+  const { t } = useTranslation();
+  const params = { id: useIdParam(), version: Number(useParams().version) };
+  const query = useRead('getTemplateVersion', { params });
+  return (
+    <Loaded query={query}>
+      {(template) => (
+        <Page
+          parent={{ to: `/templates/${template.id}`, label: t('templates.versions.back') }}
+          title={template.title}
+          description={t('templates.versions.fixed', { version: template.version })}
+          actions={
+            <Button
+              icon={mdiRestore}
+              onClick={() => openDialog(<RestoreDialog template={template} />)}
+            >
+              {t('templates.restore.open')}
+            </Button>
+          }
+        >
+          <BesidePreview kind={template.kind} draft={template}>
+            {template.content && (
+              <Card title={t('builder.content')}>
+                <p className="whitespace-pre-wrap">{template.content}</p>
+              </Card>
+            )}
+            {template.fields.length > 0 && (
+              <Card flush title={t('templates.questions')}>
+                <ol className="divide-y">
+                  {template.fields.map((field, index) => (
+                    <li key={field.key} className="px-5 py-2.5">
+                      <FieldSummary field={field} number={index + 1} />
+                    </li>
+                  ))}
+                </ol>
+              </Card>
+            )}
+          </BesidePreview>
+        </Page>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,5 @@
+import markUrl from '../mark.svg';
+
+export const Mark = ({ className }: { className: string }) => (
+  <img src={markUrl} alt="" className={className} />
+);

@@ -1,0 +1,59 @@
+import { mdiChevronLeft } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { withLastFilters } from '../lib/use-filters';
+import { Icon } from './icon';
+
+interface PageProps {
+  title: string;
+  description?: ReactNode;
+  /** The list that this page belongs to. */
+  parent?: { to: string; label: string };
+  pills?: ReactNode;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function WindowTitle({ title }: { title: string }) {
+  const { t } = useTranslation();
+  return <title>{t('common.windowTitle', { title })}</title>;
+}
+
+export function Page({ title, description, parent, pills, actions, children }: PageProps) {
+  return (
+    <div className="flex flex-col gap-5 print:block">
+      <WindowTitle title={title} />
+      <header className="flex flex-wrap items-end justify-between gap-x-6 gap-y-3">
+        <div className="min-w-0 flex-1 basis-72">
+          {parent && (
+            <Link
+              to={withLastFilters(parent.to)}
+              className="-ml-1.5 -mt-3 flex h-control w-fit items-center rounded-lg pr-2 font-medium text-muted-foreground hover:text-primary print:hidden"
+            >
+              <Icon icon={mdiChevronLeft} />
+              {parent.label}
+            </Link>
+          )}
+          <div className="flex flex-wrap items-center gap-x-2 gap-y-1">
+            <h1 className="mr-1 min-w-0 text-2xl font-bold tracking-tight text-primary">{title}</h1>
+            {pills}
+          </div>
+          {description && <p className="mt-1 text-muted-foreground">{description}</p>}
+        </div>
+        {actions && <div className="flex flex-wrap items-center gap-2 print:hidden">{actions}</div>}
+      </header>
+      {children}
+    </div>
+  );
+}
+
+/** The subject on the left, and what is known about it on the right. */
+export function Columns({ aside, children }: { aside: ReactNode; children: ReactNode }) {
+  return (
+    <div className="grid grid-cols-1 items-start gap-5 lg:grid-cols-[minmax(0,1fr)_21rem]">
+      <div className="space-y-5">{children}</div>
+      <div className="space-y-5">{aside}</div>
+    </div>
+  );
+}
