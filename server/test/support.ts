@@ -133,9 +133,10 @@ export const inspectionFields = [
 ];
 
 /** An organisation with one project, on which Wendy works and Sam supervises with both grants. */
-export async function company(server: TestServer) {
+export async function company(server: TestServer, sameOrgAs?: { orgId: string }) {
   const { setUp } = server;
-  const by = { orgId: (await setUp.createOrganisation({ name: 'Acme Build' })).id, id: null };
+  const orgId = sameOrgAs?.orgId ?? (await setUp.createOrganisation({ name: 'Acme Build' })).id;
+  const by = { orgId, id: null };
   const addProject = (more = {}) =>
     setUp.createProject(by, { code: randomUUID(), name: 'Mill Street', ...SITE, ...more });
   const projectId = (await addProject()).id;

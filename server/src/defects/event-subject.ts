@@ -44,9 +44,11 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
       findDefectEvents(db, named('followsEventId')),
     ]);
     const defectOf = ({ defectId }: DefectEventWrite) => predecessor(known.get(defectId));
-    const eventIds = new Set(followed.keys());
     const isEarly = (body: DefectEventWrite) =>
-      awaitsEarlierStep(body, { reopenCount: defectOf(body).reopen_count, eventIds });
+      awaitsEarlierStep(body, {
+        reopenCount: defectOf(body).reopen_count,
+        eventIds: { has: (id) => followed.get(id)?.defect_id === body.defectId },
+      });
     const defects = defectChanges();
     const events: object[] = [];
 
@@ -71,7 +73,7 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
           ownerId: defect.id,
           conflict: after ? undefined : 'defect_changed',
           apply(position) {
-            eventIds.add(body.id);
+            followed.set(body.id, { defect_id: defect.id });
             events.push({
               id: body.id,
               defect_id: defect.id,

@@ -33,6 +33,8 @@ const updateDefects = bulkUpdate<DefectRow>('defects', [
 
 export const defectChanges = () => rowChanges(insertDefects, updateDefects);
 
-export const findDefectEvents = lookupById('select from defect_events where id = wanted.id');
+export const findDefectEvents = lookupById<{ defect_id: string }>(
+  'select defect_id from defect_events where id = wanted.id',
+);
 
 export const insertDefectEvents = bulkInsert('defect_events');
