@@ -43,7 +43,7 @@ function useMediaUri(projectId: string, media: Media) {
     });
   }, [workspace, absence]);
 
-  return { uri, absence };
+  return { uri, absence, onError: () => setFound({ absence: 'failed' }) };
 }
 
 interface MediaImageProps {
@@ -58,7 +58,7 @@ interface MediaImageProps {
 
 function Picture({ projectId, media, label, fit = 'contain', className }: MediaImageProps) {
   const { t } = useTranslation();
-  const { uri, absence } = useMediaUri(projectId, media);
+  const { uri, absence, onError } = useMediaUri(projectId, media);
   return (
     <View
       className={cn('items-center justify-center overflow-hidden', className, !uri && 'bg-muted')}
@@ -72,7 +72,7 @@ function Picture({ projectId, media, label, fit = 'contain', className }: MediaI
           // The file is already on the phone, and a second copy would outlive the user's access.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
-          onError={() => setFound({ absence: 'failed' })}
+          onError={onError}
         />
       )}
       {absence && (
