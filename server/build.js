@@ -10,7 +10,6 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  sourcemap: true,
   // The domain is TypeScript source, so it is bundled. The rest load from node_modules.
   external: Object.keys(dependencies).filter((name) => name !== '@toeboard/domain'),
   logLevel: 'info',

@@ -30,6 +30,7 @@ create index on listings (org_id, type, date, at, id);
 create index on listings (org_id, kind, date, at, id);
 create index on listings (org_id, status, date, at, id);
 create index on listings (org_id, date, at, id) where failed_items > 0;
+create index on listings (org_id, severity, date, at, id) where severity is not null;
 create index on listings (org_id, reference);
 create index on listings (project_id, type, date, at, id);
 create index on listings (author_id, date, at, id);

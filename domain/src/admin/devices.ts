@@ -10,8 +10,8 @@ import { countedPageOf, flagSchema, pageQuerySchema, searchSchema } from './quer
 /** Whether only an admin's decision can move this write. `access` is null for a disabled account. */
 export function isStranded({ type, kind, refusal }: HeldWrite, access: Access | null): boolean {
   if ((type === 'review' ? reviewRefusal : captureRefusal)(access, kind)) return true;
-  // A report does not say which step a defect event is, so the phone's last answer stands.
-  return type === 'defectEvent' && refusal != null && statusOf(refusal) === 403;
+  // A refusal of access is over by now, except that a report does not say which step a defect event is.
+  return refusal != null && (statusOf(refusal) !== 403 || type === 'defectEvent');
 }
 
 /** One person on one phone. */

@@ -1,8 +1,8 @@
 import { textSchema } from '@toeboard/domain';
 import type { AssetEvent, PageQuery } from '@toeboard/domain/admin';
+import type { Pool } from 'pg';
 import sql from 'sql-template-tag';
 import { allOf, instantKey, readPage } from '../database/lists';
-import type { Db } from '../database/statements';
 import { LISTING_JSON } from '../listings/sql';
 import { nameSql } from '../people/sql';
 
@@ -31,7 +31,7 @@ const happenings = (assetId: string) => sql`(
     case type when 'defect' then 'defect' else 'check' end
   from listings where asset_id = ${assetId} and kind in ('assetCheck', 'defect'))`;
 
-export const readAssetHistory = (db: Db, assetId: string, query: PageQuery) =>
+export const readAssetHistory = (db: Pool, assetId: string, query: PageQuery) =>
   readPage<AssetEvent>(
     db,
     {

@@ -1,5 +1,6 @@
 import { assetTypeKey, textSchema } from '@toeboard/domain';
 import type { AssetType, QueryOf, RegisteredAsset } from '@toeboard/domain/admin';
+import type { Pool } from 'pg';
 import sql from 'sql-template-tag';
 import { allOf, holdsWords, readCountedPage } from '../database/lists';
 import { statement, type Db } from '../database/statements';
@@ -44,7 +45,7 @@ const spellingsOf = async (db: Db, orgId: string, wanted: string) =>
     .map(({ type }) => type)
     .filter((type) => assetTypeKey(type) === assetTypeKey(wanted));
 
-export async function listAssets(db: Db, orgId: string, query: QueryOf<'listAssets'>) {
+export async function listAssets(db: Pool, orgId: string, query: QueryOf<'listAssets'>) {
   const where = allOf(
     sql`e.org_id = ${orgId}`,
     holdsWords(`e.tag || ' ' || e.name || ' ' || e.type`, query.search),

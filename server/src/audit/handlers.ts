@@ -25,13 +25,19 @@ const newestFirst = {
   descending: true,
 };
 
+// `offset 0` stops the planner from walking the whole trail in order to find a subject's few entries.
+const entriesAbout = (subjectId: string | undefined) =>
+  subjectId
+    ? sql`(select * from journal_entries
+           where subject_id = ${subjectId} and changes_set_up(action) offset 0)`
+    : sql`journal_entries`;
+
 /** Merges the newest page of each action, so that a rare topic is found as quickly as a common one. */
 function trailOf(orgId: string, query: AuditQuery): List {
   const filters = allOf(
     sql`e.org_id = ${orgId} and e.action = wanted.action`,
     query.projectId && sql`e.journal_id = ${query.projectId}`,
     query.actorId && sql`e.actor_id = ${query.actorId}`,
-    query.subjectId && sql`e.subject_id = ${query.subjectId} and changes_set_up(e.action)`,
     query.since && sql`e.at >= ${new Date(query.since)}`,
     query.before && sql`e.at < ${new Date(query.before)}`,
     pastCursor(newestFirst, query),
@@ -41,7 +47,7 @@ function trailOf(orgId: string, query: AuditQuery): List {
     from unnest(${actionsOf([...new Set(query.topic ?? auditTopicSchema.options)])}::text[])
       wanted (action),
     lateral (
-      select * from journal_entries e where ${filters}
+      select * from ${entriesAbout(query.subjectId)} e where ${filters}
       order by ${orderOf(newestFirst)} limit ${rowsToRead(query)}) newest)`;
   return { ...newestFirst, item: ENTRY_JSON, alias: 'e', from, where: allOf() };
 }

@@ -1,9 +1,11 @@
 import { instantSchema } from '@toeboard/domain';
 import { DEFAULT_PAGE_ITEMS, type Page, type PageQuery } from '@toeboard/domain/admin';
+import type { Pool } from 'pg';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
 import type { Db } from './statements';
+import { uncompiled } from './transactions';
 
 // A list's best plan depends on its filters, so these queries are planned at each call.
 
@@ -63,14 +65,15 @@ export function pastCursor(list: Ordering, { after }: PageQuery): Condition {
 /** One more than a page, which shows whether another follows. */
 export const rowsToRead = ({ limit = DEFAULT_PAGE_ITEMS }: PageQuery) => limit + 1;
 
-export async function readPage<Item>(db: Db, list: List, query: PageQuery): Promise<Page<Item>> {
+export async function readPage<Item>(db: Pool, list: List, query: PageQuery): Promise<Page<Item>> {
   const alias = raw(list.alias);
-  const { rows } = await db.query<{ item: Item; place: string }>(sql`
+  const select = sql`
     select ${raw(list.item)} as item, json_build_array(${keysOf(list)})::text as place
     from (
       select * from ${list.from} ${alias} where ${allOf(list.where, pastCursor(list, query))}
       order by ${orderOf(list)} limit ${rowsToRead(query)}) ${alias}
-    order by ${orderOf(list)}`);
+    order by ${orderOf(list)}`;
+  const { rows } = await uncompiled(db, (one) => one.query<{ item: Item; place: string }>(select));
   const page = rows.slice(0, rowsToRead(query) - 1);
   const last = page.length < rows.length && page.at(-1);
   return {
@@ -79,7 +82,7 @@ export async function readPage<Item>(db: Db, list: List, query: PageQuery): Prom
   };
 }
 
-export async function readCountedPage<Item>(db: Db, list: List, query: PageQuery) {
+export async function readCountedPage<Item>(db: Pool, list: List, query: PageQuery) {
   const count = sql`
     select count(*)::integer as item from ${list.from} ${raw(list.alias)} where ${list.where}`;
   const [page, [total = 0]] = await Promise.all([

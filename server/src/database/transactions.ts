@@ -31,3 +31,7 @@ export const transaction = <Result>(pool: Pool, work: Work<Result>) =>
 /** Every query in `work` sees the database as it was at one moment. */
 export const snapshot = <Result>(pool: Pool, work: Work<Result>) =>
   within(`begin isolation level repeatable read, read only; ${PLAN_ONCE}`, pool, work);
+
+/** For a query that is planned for its values. A high estimate must not cost a second of compiling. */
+export const uncompiled = <Result>(pool: Pool, work: Work<Result>) =>
+  within('begin read only; set local jit = off', pool, work);

@@ -1,12 +1,6 @@
-import {
-  searchable,
-  type ImportField,
-  type ImportProblem,
-  type ImportRow,
-  type VisibleProject,
-} from '@toeboard/domain/admin';
+import { searchable } from '@toeboard/domain';
+import type { ImportField, ImportProblem, ImportRow, VisibleProject } from '@toeboard/domain/admin';
 import type { z } from 'zod';
-import { shortened } from './layout';
 
 // What a spreadsheet leaves of a failed formula, or of a long number such as a barcode.
 const SPOILT = /^(#N\/A|#[A-Z/0]+[!?]|#{3,}|\d([.,]\d+)?E\+\d+)$/i;
@@ -42,7 +36,7 @@ export class RowCheck {
   ): Value | undefined {
     const spoilt = SPOILT.test(text);
     const value = spoilt ? undefined : schema.safeParse(text).data;
-    this.values[field] = value ?? shortened(text);
+    this.values[field] = value ?? text;
     if (value === undefined) {
       this.problems.push({ field, code: spoilt ? 'spoilt_value' : text ? otherwise : 'required' });
     }
@@ -51,7 +45,7 @@ export class RowCheck {
 
   projectId(text = ''): string | undefined {
     const [project, other] = this.findProjects(text);
-    this.values.project = project && !other ? project.name : shortened(text);
+    this.values.project = project && !other ? project.name : text;
     if (project && !other) return project.id;
     const code = other ? 'ambiguous_project' : text ? 'unknown_project' : 'required';
     this.problems.push({ field: 'project', code });

@@ -1,11 +1,5 @@
-import { emailSchema } from '@toeboard/domain';
-import {
-  searchable,
-  type ColumnUse,
-  type importFields,
-  type ImportField,
-  type ImportSubject,
-} from '@toeboard/domain/admin';
+import { emailSchema, searchable } from '@toeboard/domain';
+import type { ColumnUse, importFields, ImportField, ImportSubject } from '@toeboard/domain/admin';
 import { bestOf, HEADING_LINES, type Likeness, type Line } from './table';
 
 const PROJECT = `project code, project number, project, project name, job code, job number,

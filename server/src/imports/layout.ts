@@ -22,8 +22,6 @@ const ZIP = '504b0304';
 // An XLS file, or an XLSX file with a password.
 const OLD_OFFICE = 'd0cf11e0';
 
-export const shortened = (text: string) => text.slice(0, limits.labelCharacters);
-
 function readTable(subject: ImportSubject, file: Buffer, options: ImportOptions) {
   const signature = file.toString('hex', 0, 4);
   if (signature === OLD_OFFICE) throw new Refusal('import_unreadable');
@@ -60,8 +58,8 @@ export async function readEntries(subject: ImportSubject, file: Buffer, options:
   const uses = options.columns ?? suggestUses(subject, headers);
   const width = data.reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
   const columns = Array.from({ length: width }, (_, column) => ({
-    header: shortened(headers[column] ?? ''),
-    samples: data.slice(0, SAMPLES).map(({ cells }) => shortened(cells[column] ?? '')),
+    header: headers[column] ?? '',
+    samples: data.slice(0, SAMPLES).map(({ cells }) => cells[column] ?? ''),
     use: uses[column] ?? 'skip',
   }));
   const places = placesOf(

@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as breathe } from 'node:timers/promises';
+import { limits } from '@toeboard/domain';
 import type { Encoding } from '@toeboard/domain/admin';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
@@ -7,8 +8,8 @@ import { Refusal } from '../refusal';
 import { addLine, bestOf, HEADING_LINES, type Likeness, type Line, type Table } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const CHUNK_BYTES = 64 * 1024;
-const MOST_CHUNKS_IN_A_ROW = 16;
+const CHUNK_BYTES = 16 * 1024;
+const MOST_CHUNKS_IN_A_ROW = 64;
 
 const LENIENT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -46,14 +47,16 @@ export async function readCsv(
   const chunks = [...decode(file, encoding)];
   const [start = ''] = chunks;
   // UTF-16 is valid in the other encodings, but every second character is then this one.
-  if (start.includes('\0')) throw new Refusal('wrong_encoding');
+  if (/\0.\0/.test(start)) throw new Refusal('wrong_encoding');
 
   const lines: Line[] = [];
   let chunksInRow = 0;
   const parser = parse({
     ...LENIENT,
     delimiter: delimiterOf(start, likeness),
-    on_record(cells, { records, empty_lines }) {
+    on_record(cells, { records, empty_lines, invalid_field_length: uneven }) {
+      // The parser is slow on rows of uneven length, even empty ones.
+      if (uneven > 2 * limits.importRows) throw new Refusal('import_too_large');
       chunksInRow = 0;
       addLine(lines, records + empty_lines, cells);
       return null;

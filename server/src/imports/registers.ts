@@ -34,6 +34,8 @@ interface Owned {
 
 const ownersBy = (select: string) => lookup<Owned, Owned>('key text, org_id uuid', select);
 
+const plainWord = (text = '') => text.normalize('NFKC').toLowerCase().replace(/\.$/, '');
+
 export const peopleRegister: Register<Recruit> = {
   key: 'email',
   needs: [['name', 'firstName', 'lastName'], ['email']],
@@ -41,7 +43,7 @@ export const peopleRegister: Register<Recruit> = {
   read(values, check, options) {
     const { shape } = personDetailsSchema;
     const parts = [values.firstName, values.lastName].filter(Boolean);
-    const roleText = values.role?.toLowerCase() || (options.role ?? 'worker');
+    const roleText = plainWord(values.role) || (options.role ?? 'worker');
     const name = check.required('name', values.name || parts.join(' '), shape.name);
     const email = check.required('email', values.email, shape.email, 'bad_email');
     const role = check.required('role', roleText, shape.role, 'unknown_role');

@@ -23,15 +23,16 @@ const LAST_SPREADSHEET_ROW = 1_048_576;
 const TEXT_FORMULA = /^="(.*)"$/;
 const INVISIBLE = /[\u200b\ufeff]/g;
 
-const tidyCell = (cell = '') =>
-  cell &&
-  storableText(cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').normalize())
-    .trim()
-    .replace(TEXT_FORMULA, '$1');
+function tidyCell(cell: string) {
+  const oneLine = cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
+  // Normalising long text is slow, and what is cut here is too long for any field either way.
+  const start = oneLine.slice(0, limits.labelCharacters);
+  return storableText(start.normalize()).replace(TEXT_FORMULA, '$1');
+}
 
 /** Refuses as soon as a limit is passed, so that the rest of the file is never read. */
 export function addLine(lines: Line[], row: number, given: readonly (string | undefined)[]) {
-  const cells = Array.from(given, (cell) => tidyCell(cell));
+  const cells = Array.from(given, (cell) => (cell ? tidyCell(cell) : ''));
   cells.length = cells.findLastIndex(Boolean) + 1;
   if (cells.length > 0) lines.push({ row, cells });
   if (

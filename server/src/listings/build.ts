@@ -1,11 +1,12 @@
 import {
   dayInZone,
+  excerptOf,
   fieldsOf,
+  gistOf,
   type DefectWrite,
   type Field,
   type RecordWrite,
 } from '@toeboard/domain';
-import { excerptOf, gistOf } from '@toeboard/domain/admin';
 import { bulk, lookup, type Db } from '../database/statements';
 import { nameSql } from '../people/sql';
 import type { TemplateFinder, TemplateOf } from '../templates/cache';

@@ -1,8 +1,8 @@
 import { daySchema, idSchema } from '@toeboard/domain';
 import type { PageQuery } from '@toeboard/domain/admin';
+import type { Pool } from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
 import { allOf, instantKey, orderOf, pastCursor, readPage } from '../database/lists';
-import type { Db } from '../database/statements';
 import { LISTING_JSON } from './sql';
 import { toQuery } from './words';
 
@@ -22,7 +22,7 @@ const newestFirst = {
  * table. A common word fills its page from the newest rows; only a rare one needs the word index.
  */
 export async function searchListings<Row>(
-  db: Db,
+  db: Pool,
   filters: Sql,
   query: PageQuery & { search?: string },
 ) {

@@ -1,4 +1,4 @@
-import { searchable } from '@toeboard/domain/admin';
+import { searchable } from '@toeboard/domain';
 
 // PostgreSQL's own parser depends on the database's locale, and reads TH-207 as "th" and "-207".
 // Chinese has no spaces, so each of its characters is a word. A long word is cut into pieces.

@@ -61,6 +61,15 @@ test('only work that the phone holds and cannot send may be decided on', async (
   expect(await undecided()).toEqual([0]);
 });
 
+test('work that the server will never accept can be discarded, though its author has access', async () => {
+  const { wendy, writes, report, decide } = await withUnsentWork();
+  writes[0].refusal = 'unknown_template';
+  writes[1].refusal = 'not_member';
+  await report(wendy);
+  expect(await decide('discard', writes[0])).toBe('ok');
+  expect(await decide('discard', writes[1])).toBe('not_stranded');
+});
+
 test('signing one phone out leaves the same person’s other phone signed in', async () => {
   const { ada, wendy, params } = await withUnsentWork();
   const spare = await signIn(server, wendy.email);

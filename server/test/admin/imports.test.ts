@@ -86,7 +86,7 @@ test('people get their names joined, the default role and project, and no admin 
   const lines = [
     'SURNAME,First name,E-mail address,Role,Admin',
     `O’Neill,Zoë,${zoe.toUpperCase()},,yes`,
-    `,Ian,${ian},WORKER,yes`,
+    `,Ian,${ian},WORKER.,yes`,
     `Twin,Wendy,${wendy.email},,`,
     `Other,Sam,${elsewhere.sam.email},,`,
     'Brick,Bob,bob at acme,Bricklayer,',
