@@ -12,5 +12,16 @@ export default defineConfig({
     assetsDir: 'static',
     // The content security policy admits no data: addresses.
     assetsInlineLimit: 0,
+    rolldownOptions: {
+      output: {
+        // Libraries change less often than the console, so browsers keep them across upgrades.
+        codeSplitting: {
+          groups: [
+            { name: 'react', test: /node_modules[\\/]react(-dom|-router)?[\\/]/ },
+            { name: 'libraries', test: /node_modules/, tags: ['$initial'] },
+          ],
+        },
+      },
+    },
   },
 });

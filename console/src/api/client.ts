@@ -8,6 +8,7 @@ import {
 } from '@toeboard/domain';
 import type { CallOf, EndpointName } from '@toeboard/domain/admin';
 import type { AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 import { endsSignIn } from './failure';
 import { exchangeOf, send, type Exchange } from './http';
 import { renewSignIn, sendSigned } from './session';
@@ -22,7 +23,10 @@ async function request<Reply>(exchange: Exchange<Reply>) {
   }
 }
 
-export type Transfer = Pick<AxiosRequestConfig, 'signal' | 'onUploadProgress'>;
+export type Transfer = Pick<
+  AxiosRequestConfig,
+  'signal' | 'onUploadProgress' | 'onDownloadProgress'
+>;
 
 /** Calls any endpoint of the admin API by its name. */
 export const call = <Name extends EndpointName>(
@@ -30,6 +34,10 @@ export const call = <Name extends EndpointName>(
   given: CallOf<Name, Blob>,
   transfer?: Transfer,
 ) => request({ ...exchangeOf(name, given), ...transfer });
+
+/** A file that the server makes on request, which takes as long as it takes. */
+export const fetchFile = (url: string, transfer: Transfer) =>
+  request({ url, responseType: 'blob', timeout: 0, reply: z.instanceof(File), ...transfer });
 
 // The rest are the phone's own routes.
 

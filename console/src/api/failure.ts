@@ -35,6 +35,7 @@ export const wordsForError = (error: unknown): string =>
     mediaSize: megabytes(limits.mediaBytes),
     documentSize: megabytes(limits.documentBytes),
     importSize: megabytes(limits.importBytes),
+    cells: limits.workbookCells,
     rows: limits.importRows,
     columns: limits.importColumns,
     serverWords: error instanceof Failure ? error.message : '',

@@ -8,7 +8,7 @@ import {
   type EndpointName,
   type ReplyOf,
 } from '@toeboard/domain/admin';
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { Failure } from './failure';
 
@@ -29,10 +29,22 @@ export function exchangeOf<Name extends EndpointName>(
   };
 }
 
+/** Gives a download the server's name for it. Any other blob may be a refusal, so it is read. */
+async function withBlobOpened(response: AxiosResponse<unknown>) {
+  const { data, headers } = response;
+  if (!(data instanceof Blob)) return response;
+  const name = /filename="?([\w.-]+)/.exec(String(headers['content-disposition']))?.[1];
+  const opened: unknown = name
+    ? new File([data], name, { type: data.type })
+    : await new Response(data).json().catch(() => null);
+  return { ...response, data: opened };
+}
+
 /** Throws nothing but a `Failure`. */
 export async function send<Reply>({ reply, ...config }: Exchange<Reply>): Promise<Reply> {
   const response = await axios
     .request<unknown>({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null, ...config })
+    .then(withBlobOpened)
     .catch(() => {
       throw new Failure('unreachable');
     });

@@ -55,7 +55,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }) {
   const sentence = `audit.action.${entry.action}` as const;
   return (
     <Row>
-      <Cell className="w-[55%] py-2">
+      <Cell className="w-1/2 py-2">
         <div className="flex items-center gap-3">
           <IconBadge
             icon={isCaptured(type) ? kindIcons[type] : sectionIcons[sections[type]]}

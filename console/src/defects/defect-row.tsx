@@ -56,7 +56,7 @@ export function DefectRow({ defect }: { defect: ListedDefect }) {
         )}
         {defect.dueDate && <Detail>{t('defects.due', { day: formatDay(defect.dueDate) })}</Detail>}
       </Cell>
-      <Cell>
+      <Cell className="w-36">
         <DefectStanding defect={defect} />
       </Cell>
     </Row>

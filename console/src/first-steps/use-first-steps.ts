@@ -5,15 +5,16 @@ import { useSession } from '../auth/use-session';
 
 async function readProgress() {
   const first = { query: { limit: 1 } };
-  const [people, templates, devices] = await Promise.all([
+  const [people, templates, devices, records] = await Promise.all([
     call('listPeople', first),
     call('listTemplates', {}),
     call('listDevices', first),
+    call('listRecords', first),
   ]);
   return {
     people: people.total > 1,
     templates: templates.some(({ version }) => version !== null),
-    devices: devices.total > 0,
+    devices: devices.total > 0 || records.items.length > 0,
   };
 }
 

@@ -23,7 +23,7 @@ export function RecordRow({ record }: { record: ListedRecord }) {
   const { kind } = record;
   return (
     <Row>
-      <Cell className="w-2/5">
+      <Cell className="w-[36%]">
         <Subject
           to={`/records/${record.id}`}
           picture={<IconBadge icon={kindIcons[kind]} />}
@@ -31,7 +31,7 @@ export function RecordRow({ record }: { record: ListedRecord }) {
           detail={
             <span className="line-clamp-1">
               {joinDetails(
-                formatReference(kind, record.reference),
+                record.title ? formatReference(kind, record.reference) : `#${record.reference}`,
                 record.asset?.name,
                 record.excerpt,
               )}
@@ -42,7 +42,7 @@ export function RecordRow({ record }: { record: ListedRecord }) {
       <Cell>{site.name}</Cell>
       <Cell>{record.authorName}</Cell>
       <Cell className="whitespace-nowrap">{formatDay(record.date)}</Cell>
-      <Cell>
+      <Cell className="w-36">
         <Pills>
           <StatusPill status={record.status} />
           <FailedPill count={record.failedItems} />

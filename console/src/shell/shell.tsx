@@ -2,6 +2,7 @@ import { mdiCloudOffOutline } from '@mdi/js';
 import { Suspense, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, ScrollRestoration, useLocation } from 'react-router';
+import { DownloadsTray } from '../exports/downloads-tray';
 import { useOnline } from '../lib/use-online';
 import { Button } from '../ui/button';
 import { DialogHost } from '../ui/dialog-host';
@@ -46,6 +47,7 @@ export function Shell() {
           </Suspense>
         </main>
       </div>
+      <DownloadsTray />
       <DialogHost />
       <LeaveGuard />
       <ScrollRestoration />

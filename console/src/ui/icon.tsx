@@ -11,7 +11,12 @@ interface IconProps {
 /** Decoration only: the words beside it carry the meaning. */
 export function Icon({ icon, className }: IconProps) {
   return (
-    <svg aria-hidden viewBox="0 0 24 24" className={cn('size-5 shrink-0 fill-current', className)}>
+    <svg
+      aria-hidden
+      viewBox="0 0 24 24"
+      fill="currentColor"
+      className={cn('size-5 shrink-0', className)}
+    >
       <path d={icon} />
     </svg>
   );

@@ -7,6 +7,7 @@ export { default as defects } from './defects.json';
 export { default as devices } from './devices.json';
 export { default as documents } from './documents.json';
 export { default as errors } from './errors.json';
+export { default as exports } from './exports.json';
 export { default as firstSteps } from './first-steps.json';
 export { default as imports } from './imports.json';
 export { default as organisation } from './organisation.json';
