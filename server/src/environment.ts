@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import type { Bucket } from './files/s3-file-store';
 import { CONSOLE_DIR } from './folders';
+import { isLoopback } from './loopback';
 import type { Settings } from './services';
 
 const address = (protocol: RegExp, example: string) =>
@@ -31,7 +33,6 @@ const environmentSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(8443),
   PUBLIC_URL: address(/^https$/, 'https://toeboard.example.com'),
-  FILES_DIR: z.string('must name the folder that holds photos and documents'),
   SMTP_URL: address(/^smtps?$/, 'smtp://user:password@mail.example.com:587'),
   MAIL_FROM: z.string('must be the address that mail is sent from').includes('@'),
   TLS_CERT_FILE: fileContent.optional(),
@@ -44,6 +45,40 @@ const environmentSchema = z.object({
     .enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug')
     .default('info'),
 });
+
+const folderSchema = z
+  .object({ FILES_DIR: z.string('must name the folder that holds photos and documents') })
+  .transform(({ FILES_DIR }) => FILES_DIR);
+
+const isEncryptedOrLocal = (url: string) =>
+  !URL.canParse(url) || new URL(url).protocol === 'https:' || isLoopback(new URL(url).hostname);
+
+const bucketSetting = z.string('must be set along with the other S3_ settings');
+
+// None has a default, since the S3 client would otherwise look for one on this machine or network.
+const bucketShape = {
+  S3_ENDPOINT: address(/^https?$/, 'https://files.example.com').refine(
+    isEncryptedOrLocal,
+    'must start with https:// unless it is on loopback',
+  ),
+  S3_REGION: bucketSetting,
+  S3_BUCKET: bucketSetting,
+  S3_ACCESS_KEY_ID: bucketSetting,
+  S3_SECRET_ACCESS_KEY: bucketSetting,
+};
+
+const bucketSchema = z
+  .object({
+    ...bucketShape,
+    FILES_DIR: z.never('cannot be set along with S3_ settings').optional(),
+  })
+  .transform((given): Bucket => ({
+    endpoint: given.S3_ENDPOINT,
+    region: given.S3_REGION,
+    name: given.S3_BUCKET,
+    accessKeyId: given.S3_ACCESS_KEY_ID,
+    secretAccessKey: given.S3_SECRET_ACCESS_KEY,
+  }));
 
 function tlsProblems({ TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXY }: NodeJS.ProcessEnv) {
   if (Boolean(TLS_CERT_FILE) !== Boolean(TLS_KEY_FILE)) {
@@ -60,11 +95,14 @@ function tlsProblems({ TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXY }: NodeJS.Proc
 export function readEnvironment(environment: NodeJS.ProcessEnv) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const { data, error } = environmentSchema.safeParse(given);
+  const usesBucket = Object.keys(bucketShape).some((name) => name in given);
+  const files = (usesBucket ? bucketSchema : folderSchema).safeParse(given);
+  const issues = [error, files.error].flatMap((each) => each?.issues ?? []);
   const problems = [
-    ...(error?.issues ?? []).map(({ path, message }) => `${path.join()} ${message}`),
+    ...issues.map(({ path, message }) => `${path.join()} ${message}`),
     ...tlsProblems(given),
   ];
-  if (!data || problems.length > 0) throw new Error(problems.join('\n'));
+  if (!data || !files.data || problems.length > 0) throw new Error(problems.join('\n'));
 
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = data;
   const settings: Settings = {
@@ -79,6 +117,6 @@ export function readEnvironment(environment: NodeJS.ProcessEnv) {
     database: { url: data.DATABASE_URL, poolSize: data.DATABASE_POOL_SIZE },
     listen: { host: data.HOST, port: data.PORT },
     smtp: { url: data.SMTP_URL, from: data.MAIL_FROM },
-    filesDir: data.FILES_DIR,
+    filesAt: files.data,
   };
 }

@@ -1,22 +1,19 @@
 import { once } from 'node:events';
-import { access, constants, mkdir } from 'node:fs/promises';
 import { createServer } from './app';
 import { migrate } from './database/migrate';
 import { createPool } from './database/pool';
 import { readEnvironment } from './environment';
-import { diskFileStore } from './files/disk-file-store';
+import { openFileStore } from './files/open-file-store';
 import { smtpMailer } from './mail/mailer';
 import { systemTime } from './services';
 
 async function serveUntilStopped() {
-  const { settings, database, listen, smtp, filesDir } = readEnvironment(process.env);
-  await mkdir(filesDir, { recursive: true, mode: 0o700 });
-  await access(filesDir, constants.W_OK);
+  const { settings, database, listen, smtp, filesAt } = readEnvironment(process.env);
+  const files = await openFileStore(filesAt);
 
   const pool = createPool(database.url, database.poolSize);
   try {
     await migrate(pool);
-    const files = diskFileStore(filesDir);
     const mailer = smtpMailer(smtp);
     const app = await createServer({ pool, mailer, files, time: systemTime, settings });
     try {

@@ -1,13 +1,15 @@
 import type { IncomingMessage } from 'node:http';
-import type { AnyErrorCode } from '@toeboard/domain';
 import { Refusal } from '../refusal';
 
 /** Streams a request's body, and refuses one that is past the limit as soon as that shows. */
-export type Upload = (maxBytes: number, tooLarge: AnyErrorCode) => AsyncIterable<Buffer>;
+export type Upload = (
+  maxBytes: number,
+  ...tooLarge: ConstructorParameters<typeof Refusal>
+) => AsyncIterable<Buffer>;
 
 export const uploadOf = (message: IncomingMessage): Upload =>
-  async function* (maxBytes, tooLarge) {
-    if (Number(message.headers['content-length']) > maxBytes) throw new Refusal(tooLarge);
+  async function* (maxBytes, ...tooLarge) {
+    if (Number(message.headers['content-length']) > maxBytes) throw new Refusal(...tooLarge);
     let bytes = 0;
     try {
       const chunks: AsyncIterable<Buffer> = message.iterator({ destroyOnReturn: false });
@@ -21,5 +23,5 @@ export const uploadOf = (message: IncomingMessage): Upload =>
       // A browser reads no reply until it has sent everything.
       message.resume();
     }
-    if (bytes > maxBytes) throw new Refusal(tooLarge);
+    if (bytes > maxBytes) throw new Refusal(...tooLarge);
   };

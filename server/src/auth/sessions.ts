@@ -37,6 +37,9 @@ const endSession = statement('update sessions set ended = true where refresh_has
 // Hashing shares Node's four threads with file writes, which a morning rush must not starve.
 const inTurn = pLimit(2);
 
+// Any more would time out before their turn, and a flood would leave a queue that never clears.
+const MOST_WAITING = 1_000;
+
 async function checkPassword(backend: Backend, { email, password }: Login) {
   if (!(await loginThrottle.allows(backend, email))) throw new Refusal('too_many_attempts');
   const [account] = await selectAccount(backend.pool, email);
@@ -46,8 +49,10 @@ async function checkPassword(backend: Backend, { email, password }: Login) {
   return account;
 }
 
-export const checkLogin = (backend: Backend, login: Login) =>
-  inTurn(() => checkPassword(backend, login));
+export async function checkLogin(backend: Backend, login: Login) {
+  if (inTurn.pendingCount >= MOST_WAITING) throw new Refusal('unavailable');
+  return inTurn(() => checkPassword(backend, login));
+}
 
 function nowAndExpiry({ time }: Backend) {
   const now = time.now();

@@ -7,7 +7,8 @@ export function connectionOf(url: string): pg.ClientConfig {
   const config = parseIntoClientConfig(url);
   const host = config.host || process.env.PGHOST || 'localhost';
   const local = host.startsWith('/') || isLoopback(host);
-  return { ssl: !local, connectionTimeoutMillis: 15_000, keepAlive: true, ...config };
+  const probing = { keepAlive: true, keepAliveInitialDelayMillis: 15_000 };
+  return { ssl: !local, connectionTimeoutMillis: 15_000, ...probing, ...config };
 }
 
 // pg discards a broken connection and fails the query that was using it, which is reported then.

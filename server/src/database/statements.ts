@@ -1,13 +1,25 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ClientBase, Pool, QueryResultRow } from 'pg';
 import { sha256 } from '../hashing';
 
 export type Db = Pool | ClientBase;
 
-/** A query that each connection prepares once. */
+/** A connection whose other end has vanished is closed, where the system would wait 15 minutes. */
+export const ANSWER_IN_TIME = { query_timeout: 30_000 };
+
+const ALREADY_FAILED = '25P02';
+
+/** Of the queries that failed together, the one at fault must be the first to say so. */
+async function failInOrder(error: NodeJS.ErrnoException): Promise<never> {
+  if (error.code === ALREADY_FAILED) await nextTurn();
+  throw error;
+}
+
+/** A query that each connection prepares once. It must take less than 30 seconds. */
 export function statement<Row extends QueryResultRow = never>(text: string) {
   const name = sha256(text).slice(0, 16);
   return async (db: Db, ...values: unknown[]): Promise<Row[]> =>
-    (await db.query<Row>({ name, text, values })).rows;
+    (await db.query<Row>({ name, text, values, ...ANSWER_IN_TIME }).catch(failInOrder)).rows;
 }
 
 /**
@@ -54,6 +66,10 @@ export function bulk<Row extends object>(table: string, sql: string) {
 /** Rows must hold every column that cannot be null, since defaults do not apply. */
 export const bulkInsert = <Row extends object>(table: string) =>
   bulk<Row>(table, `insert into ${table} select * from given`);
+
+/** The same, passing over rows that are there already. */
+export const bulkInsertNew = <Row extends object>(table: string) =>
+  bulk<Row>(table, `insert into ${table} select * from given on conflict do nothing`);
 
 export function bulkUpdate<Row extends { id: string }>(
   table: string,

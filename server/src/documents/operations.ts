@@ -3,7 +3,7 @@ import { idSchema, limits } from '@toeboard/domain';
 import { documentPlaceSchema, folderSchema, mimeSchema } from '@toeboard/domain/admin';
 import type { z } from 'zod';
 import { bulkInsert, statement, type Db } from '../database/statements';
-import { putHashed, removeIfRefused, type Content } from '../files/put-hashed';
+import { commitFile, putHashed, type Content } from '../files/put-hashed';
 import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
 import { noteRemoval } from '../projects/removals';
 import { found, parseOrRefuse, Refusal } from '../refusal';
@@ -47,17 +47,14 @@ async function storeRevision(
     md5.update(chunk);
   });
   const row = { ...stored, document_id: id, mime, md5: md5.digest('hex') };
-  try {
-    return await changeSetUp(backend, by, [projectId], async (scope) => {
+  return commitFile(backend.files, stored, () =>
+    changeSetUp(backend, by, [projectId], async (scope) => {
       const revision = await attach(scope, stored.sha256);
       const created_at = new Date(backend.time.now());
       await insertRevisions(scope.db, [{ ...row, revision, created_at }]);
       return { id, revision };
-    });
-  } catch (error) {
-    await removeIfRefused(backend.files, stored, error);
-    throw error;
-  }
+    }),
+  );
 }
 
 export async function addDocument(
@@ -68,7 +65,7 @@ export async function addDocument(
   const document = { id: randomUUID(), ...parseOrRefuse(newDocumentSchema, input) };
   const { id, projectId, folder, name } = document;
   return storeRevision(backend, by, { ...input, ...document }, async ({ db, log }, sha256) => {
-    const position = log(projectId, 'document.added', id, { ...document, sha256 });
+    const position = log(projectId, 'document.added', id, { id, revision: 1, sha256 });
     await insertDocument(db, id, projectId, folder, name, position);
     return 1;
   });

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import type { FileStore } from './file-store';
+import { keysMarkedBy, markOf, MARKS, newKey, type FileStore } from './file-store';
 
 // Large enough to take a photo in a few writes.
 const WRITE_BUFFER_BYTES = 512 * 1024;
@@ -25,16 +24,18 @@ export function diskFileStore(root: string): FileStore {
     durableFolders.add(folder);
   }
 
-  const remove = (key: string) => rm(join(root, key), { force: true });
+  const marks = join(root, MARKS);
+  const keep = (key: string) => rm(join(root, markOf(key)), { force: true });
+  const remove = (key: string) => rm(join(root, key), { force: true }).then(() => keep(key));
 
   return {
     async put(content) {
-      const name = randomUUID();
-      const key = `${name.slice(0, 2)}/${name}`;
+      const key = newKey();
       const path = join(root, key);
-      await prepare(dirname(path));
-      const fd = await open(path, 'wx', 0o600);
+      await Promise.all([prepare(marks), prepare(dirname(path))]);
+      await writeFile(join(root, markOf(key)), '', { flag: 'wx', mode: 0o600 });
       try {
+        const fd = await open(path, 'wx', 0o600);
         const options = { fd, flush: true, highWaterMark: WRITE_BUFFER_BYTES };
         await pipeline(content, createWriteStream(path, options));
         await flushFolder(dirname(path));
@@ -45,6 +46,8 @@ export function diskFileStore(root: string): FileStore {
       }
     },
     read: async (key, range) => (await open(join(root, key))).createReadStream(range),
+    keep,
     remove,
+    pendingKeys: () => prepare(marks).then(async () => keysMarkedBy(await readdir(marks))),
   };
 }

@@ -26,11 +26,31 @@ export async function putHashed(
       yield chunk;
     }
   }
-  const key = await files.put(measured());
+  const key = await files.put(measured()).catch((cause: unknown) => {
+    if (cause instanceof Refusal) throw cause;
+    const message = 'The server cannot store files just now. Try again later.';
+    throw Object.assign(new Refusal('unavailable', message), { cause });
+  });
   return { remote_key: key, bytes, sha256: hash.digest('hex') };
 }
 
-/** After any other failure the commit may have happened, so the file has to stay. */
-export async function removeIfRefused(files: FileStore, file: StoredFile, error: unknown) {
-  if (error instanceof Refusal) await files.remove(file.remote_key);
+/**
+ * Runs the commit that names a new file, and then keeps the file or, if it was refused or is not
+ * `needed`, removes it. Whatever a failure leaves pending, the sweep settles.
+ */
+export async function commitFile<Result>(
+  files: FileStore,
+  { remote_key: key }: StoredFile,
+  commit: () => Promise<Result>,
+  needed: (result: Result) => boolean = () => true,
+): Promise<Result> {
+  try {
+    const result = await commit();
+    await Promise.allSettled([needed(result) ? files.keep(key) : files.remove(key)]);
+    return result;
+  } catch (error) {
+    // After any other failure the commit may have happened.
+    if (error instanceof Refusal) await Promise.allSettled([files.remove(key)]);
+    throw error;
+  }
 }

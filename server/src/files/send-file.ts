@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
@@ -32,7 +33,8 @@ export async function sendFile(reply: FastifyReply, files: FileStore, file: Down
     return reply.code(304).headers(caching).send();
   }
   const range = rangeAsked(reply, file.bytes, etag);
-  const content = await files.read(file.remote_key, range);
+  const content =
+    reply.request.method === 'HEAD' ? Readable.from([]) : await files.read(file.remote_key, range);
   if (range) {
     reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${file.bytes}`);
   }

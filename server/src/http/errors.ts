@@ -1,18 +1,23 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import { kilobytes, limits, statusOf } from '@toeboard/domain';
+import { kilobytes, limits, megabytes, statusOf } from '@toeboard/domain';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 
+export function bodyLimitMessage({ routeOptions: { bodyLimit } }: FastifyRequest) {
+  const inUnits = bodyLimit < limits.listBytes ? kilobytes : megabytes;
+  return `A request can hold at most ${inUnits(bodyLimit)}.`;
+}
+
 export function refusalOf(error: FastifyError, request: FastifyRequest): Refusal {
-  if (error instanceof Refusal) return error;
-  const { statusCode = 500, message } = error;
-  if (statusCode === 413) {
-    const { bodyLimit } = request.routeOptions;
-    const smaller = `This request can hold at most ${kilobytes(bodyLimit)}.`;
-    return new Refusal('request_too_large', bodyLimit < limits.listBytes ? smaller : undefined);
+  if (error instanceof Refusal) {
+    if (error.cause) request.log.error({ err: error.cause }, error.message);
+    return error;
   }
-  if (statusCode < 500) return new Refusal('invalid', message);
+  const { statusCode = 500, message } = error;
+  if (statusCode === 413) return new Refusal('request_too_large', bodyLimitMessage(request));
+  // The framework's message can repeat a whole address or header.
+  if (statusCode < 500) return new Refusal('invalid', message.slice(0, limits.nameCharacters));
   request.log.error({ err: error }, 'request failed');
   return new Refusal('internal');
 }

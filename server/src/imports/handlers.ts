@@ -1,8 +1,8 @@
-import { buffer } from 'node:stream/consumers';
 import { limits } from '@toeboard/domain';
 import type { importEndpoints } from '@toeboard/domain/admin';
 import pLimit from 'p-limit';
 import type { Call, Handlers } from '../admin/handlers';
+import { readWhole } from '../http/body-memory';
 import { readEntries } from './layout';
 import { assetRegister, peopleRegister } from './registers';
 import { runImport } from './run';
@@ -18,8 +18,9 @@ export const importHandlers: Handlers<typeof importEndpoints> = (services) => {
       params: { subject },
       query: options,
       body: upload,
+      reply,
     }: Call<keyof typeof importEndpoints>) => {
-      const file = await buffer(upload(limits.importBytes, 'import_too_large'));
+      const file = await readWhole(reply, upload(limits.importBytes, 'import_too_large'));
       const job = { admin: caller.user, options, commit };
       return inTurn(async () => {
         const table = await readEntries(subject, file, options);

@@ -1,10 +1,10 @@
 import type { JournalAction } from '@toeboard/domain/admin';
 import pg from 'pg';
 import type { Db } from '../database/statements';
-import { transaction } from '../database/transactions';
 import { freezeNatively } from '../hashing';
 import { Refusal } from '../refusal';
 import type { Backend } from '../services';
+import { lockingTransaction } from './held-locks';
 import { lockedJournal, lockJournals, saveJournals } from './journal';
 
 /** Who changes an organisation's set-up. Checking that they may is the caller's job. */
@@ -25,6 +25,7 @@ export type Log = (
 export interface SetUpScope {
   db: Db;
   log: Log;
+  at: Date;
 }
 
 const refusalOfConstraint: Record<string, ConstructorParameters<typeof Refusal>> = {
@@ -43,9 +44,10 @@ export async function changeSetUp<Result>(
   projectIds: readonly string[],
   work: (scope: SetUpScope) => Promise<Result>,
 ): Promise<Result> {
+  const ids = [by.orgId, ...projectIds];
   try {
-    return await transaction(pool, async (db) => {
-      const journals = await lockJournals(db, [by.orgId, ...projectIds], [by.orgId], time.now());
+    return await lockingTransaction(pool, ids, async (db) => {
+      const journals = await lockJournals(db, ids, [by.orgId], time.now());
       if (projectIds.some((id) => id === by.orgId || !journals.has(id))) {
         throw new Refusal('not_found');
       }
@@ -56,7 +58,7 @@ export async function changeSetUp<Result>(
           subjectId,
           contentHash: freezeNatively(content).hash,
         }).position;
-      const result = await work({ db, log });
+      const result = await work({ db, log, at: new Date(time.now()) });
       await saveJournals(db, journals);
       return result;
     });

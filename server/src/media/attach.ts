@@ -1,9 +1,9 @@
 import { captureRefusal, viewRefusal, type UploadReply } from '@toeboard/domain';
 import type { Author } from '../auth/callers';
 import type { Db } from '../database/statements';
-import { transaction } from '../database/transactions';
-import { removeIfRefused } from '../files/put-hashed';
+import { commitFile } from '../files/put-hashed';
 import { accountRefusal } from '../handover/admission';
+import { lockingTransaction } from '../journal/held-locks';
 import { lockedJournal, lockJournals, saveJournals } from '../journal/journal';
 import { receiptOf } from '../journal/places';
 import { findStanding } from '../projects/sql';
@@ -71,15 +71,11 @@ async function attachLocked(
 }
 
 /** Ties a received file to the write that names it. One that is refused or repeated is removed. */
-export async function attachMedia({ pool, time, files }: FileBackend, upload: Upload) {
-  const key = upload.file.remote_key;
-  try {
-    const { project_id } = await findOwner(pool, upload);
-    const reply = await transaction(pool, (db) => attachLocked(db, upload, project_id, time.now()));
-    if (reply.remoteKey !== key) await files.remove(key);
-    return reply;
-  } catch (error) {
-    await removeIfRefused(files, upload.file, error);
-    throw error;
+export function attachMedia({ pool, time, files }: FileBackend, upload: Upload) {
+  const { file } = upload;
+  async function attach() {
+    const { project_id: id } = await findOwner(pool, upload);
+    return lockingTransaction(pool, [id], (db) => attachLocked(db, upload, id, time.now()));
   }
+  return commitFile(files, file, attach, ({ remoteKey }) => remoteKey === file.remote_key);
 }

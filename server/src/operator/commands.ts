@@ -2,8 +2,11 @@ import { parseArgs } from 'node:util';
 import { emailSchema, nameSchema } from '@toeboard/domain';
 import { CONSOLE_PATH, INVITATION_DAYS } from '@toeboard/domain/admin';
 import { z } from 'zod';
+import { keepPendingFiles } from '../files/sweep';
 import type { LinkBackend } from '../people/link-mail';
 import { parseOrRefuse } from '../refusal';
+import type { FileBackend } from '../services';
+import { anchorSchema, verify } from '../verify/verify';
 import { foundOrganisation, rescueAdmin } from './accounts';
 import { settleRestore } from './after-restore';
 
@@ -16,15 +19,20 @@ const USAGE = `Usage: npm run operate -- <command>
   admin-link --email <email>
       Prints a new one-time link for an admin who is locked out.
   after-restore [--skip <count>]
-      Ends all sign-ins and links, and skips each project's references ahead (by ${USUAL_SKIP}).`;
+      Ends all sign-ins, links and API keys, and skips references ahead (by ${USUAL_SKIP}).
+  verify [--anchor <anchor>]
+      Checks the stored work and files against the journals, and against an audit pack's anchor.`;
 
 /** It gives what to print. */
-type Command = (backend: LinkBackend) => Promise<string>;
+type Command = (backend: LinkBackend & FileBackend) => Promise<string>;
 
 const withOptions =
   <Shape extends z.ZodRawShape>(
     shape: Shape,
-    run: (backend: LinkBackend, options: z.output<z.ZodObject<Shape>>) => Promise<string>,
+    run: (
+      backend: LinkBackend & FileBackend,
+      options: z.output<z.ZodObject<Shape>>,
+    ) => Promise<string>,
   ) =>
   (args: string[]): Command => {
     const flags = Object.keys(shape).map((name) => [name, { type: 'string' }] as const);
@@ -52,9 +60,13 @@ const commands = new Map(
     'after-restore': withOptions(
       { skip: z.coerce.number().int().min(0).max(10_000_000).default(USUAL_SKIP) },
       async (backend, { skip }) => {
+        await keepPendingFiles(backend);
         await settleRestore(backend, skip);
-        return `All sign-ins and links have ended, and references have skipped ${skip} ahead.`;
+        return `All sign-ins, links and API keys have ended, and references have skipped ${skip} ahead.`;
       },
+    ),
+    verify: withOptions({ anchor: anchorSchema.optional() }, (backend, { anchor }) =>
+      verify(backend, anchor),
     ),
   }),
 );

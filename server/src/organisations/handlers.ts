@@ -1,9 +1,9 @@
-import { buffer } from 'node:stream/consumers';
 import { limits } from '@toeboard/domain';
 import type { Organisation, organisationEndpoints } from '@toeboard/domain/admin';
 import type { Handlers } from '../admin/handlers';
 import { statement } from '../database/statements';
 import { sendFile } from '../files/send-file';
+import { readWhole } from '../http/body-memory';
 import type { Actor } from '../journal/set-up-change';
 import { found } from '../refusal';
 import { findLogo, setLogo } from './logo';
@@ -35,8 +35,9 @@ export const organisationHandlers: Handlers<typeof organisationEndpoints> = (ser
       return sendFile(reply, files, { ...logo, name: 'logo.png', mime: 'image/png' });
     },
 
-    async setLogo({ by, body: upload }) {
-      await setLogo(services, by, await buffer(upload(limits.mediaBytes, 'logo_too_large')));
+    async setLogo({ by, body: upload, reply }) {
+      const image = await readWhole(reply, upload(limits.mediaBytes, 'logo_too_large'));
+      await setLogo(services, by, image);
       return read(by);
     },
 

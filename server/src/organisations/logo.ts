@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { statement, type Db } from '../database/statements';
-import { putHashed, type StoredFile } from '../files/put-hashed';
+import { commitFile, putHashed, type StoredFile } from '../files/put-hashed';
 import { changeSetUp, type Actor } from '../journal/set-up-change';
 import { photoMimeOf } from '../media/receive';
 import { Refusal } from '../refusal';
@@ -30,9 +30,11 @@ async function redraw(image: Buffer) {
 /** Null removes it. The earlier file stays, since a backup of the database may name it. */
 export async function setLogo(backend: FileBackend, by: Actor, image: Buffer | null) {
   const logo = image && (await putHashed(backend.files, [await redraw(image)], () => undefined));
-  await changeSetUp(backend, by, [], async ({ db, log }) => {
-    await updateLogo(db, by.orgId, logo);
-    const action = logo ? 'organisation.logoSet' : 'organisation.logoRemoved';
-    log(by.orgId, action, by.orgId, { sha256: logo?.sha256 });
-  });
+  const commit = () =>
+    changeSetUp(backend, by, [], async ({ db, log }) => {
+      await updateLogo(db, by.orgId, logo);
+      const action = logo ? 'organisation.logoSet' : 'organisation.logoRemoved';
+      log(by.orgId, action, by.orgId, { sha256: logo?.sha256 });
+    });
+  await (logo ? commitFile(backend.files, logo, commit) : commit());
 }

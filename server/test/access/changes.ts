@@ -2,7 +2,15 @@ import { expect } from 'vitest';
 import type { TestServer } from '../harness';
 
 // A refusal may still renew a sign-in, count an attempt or bring the search index up to date.
-const BOOKKEEPING = ['bearer_tokens', 'console_sessions', 'throttles', 'listings', 'listing_marks'];
+const BOOKKEEPING = [
+  'bearer_tokens',
+  'console_sessions',
+  'throttles',
+  'listings',
+  'listing_marks',
+  'job_runners',
+  'pending_files',
+];
 
 const JOBS = 'graphile_worker._private_jobs';
 
