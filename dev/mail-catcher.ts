@@ -7,6 +7,9 @@ export interface CaughtMail {
   to: string[];
   subject: string;
   text: string;
+  html: string;
+  /** As they were sent, by their names in lower case. */
+  headers: Record<string, string>;
   links: string[];
 }
 
@@ -30,8 +33,18 @@ export async function startMailCatcher({ port = 0, onMail }: Options = {}) {
     closeTimeout: 500,
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
-        const mail = { to, subject, text, links: text.match(/https?:\/\/\S+/g) ?? [] };
+      simpleParser(stream).then(({ subject = '', text = '', html, headerLines }) => {
+        const headers = Object.fromEntries(
+          headerLines.map(({ key, line }) => [key, line.slice(key.length + 1).trim()]),
+        );
+        const mail = {
+          to,
+          subject,
+          text,
+          html: html || '',
+          headers,
+          links: text.match(/https?:\/\/\S+/g) ?? [],
+        };
         messages.push(mail);
         onMail?.(mail);
         arrivals.emit('mail');

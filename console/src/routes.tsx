@@ -32,6 +32,10 @@ export const routes: RouteObject[] = [
     children: [
       { index: true, element: <Home /> },
       pagesFor('staff', {
+        dashboard: () => import('./dashboard/dashboard-page'),
+        timesheets: () => import('./timesheets/timesheets-page'),
+        checks: () => import('./checks/checks-page'),
+        mail: () => import('./mail/mail-settings-page'),
         records: () => import('./records/records-page'),
         'records/:id': () => import('./records/record-page'),
         defects: () => import('./defects/defects-page'),

@@ -8,6 +8,11 @@ import { paperwork } from './paperwork';
 import { returned } from './returned';
 import { diaries, plantChecks, shifts, toolboxTalks } from './routine';
 import { createTimeline } from './timeline';
+import { today } from './today';
+
+// The story is in the past, so nobody should be mailed about it now.
+const DROP_QUEUED_MAIL = `select from graphile_worker.complete_jobs(array(
+  select id from graphile_worker.jobs where task_identifier = 'notice_mail'))`;
 
 /** Fills an empty database with two companies and their last three weeks. It leaves any other alone. */
 export async function seedDemo({ pool, files, time }: FileBackend) {
@@ -30,7 +35,9 @@ export async function seedDemo({ pool, files, time }: FileBackend) {
       documents(backend, site),
       ...plantChecks(work, site),
     ]),
-    ...[sarah, ...wharf.crew].map((person) => shifts(work, wharf, person)),
+    ...[sarah, ...wharf.crew].map((person) =>
+      shifts(work, wharf, person, person === people.tomasz ? 2 : undefined),
+    ),
     ...[gareth, ionut, jade].map((person) => shifts(work, school, person)),
     diaries(work, wharf, helen),
     diaries(work, school, sarah),
@@ -41,5 +48,7 @@ export async function seedDemo({ pool, files, time }: FileBackend) {
     ...paperwork(cast),
     returned(cast),
     ...defects(cast),
+    today(cast),
   ]);
+  await pool.query(DROP_QUEUED_MAIL);
 }

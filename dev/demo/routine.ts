@@ -14,7 +14,13 @@ export const somewhereOn = ({ project }: Site, { between }: Chance, metresNorth 
   accuracyM: between(4, 18),
 });
 
-export async function* shifts(work: FieldWork, site: Site, person: Person): Story {
+/** On the day that `forgetsOn` names, the person does not clock out. */
+export async function* shifts(
+  work: FieldWork,
+  site: Site,
+  person: Person,
+  forgetsOn?: number,
+): Story {
   const chance = chanceFrom(`shifts ${person.name}`);
   const deviceId = randomUUID();
   let sequence = 0;
@@ -30,7 +36,7 @@ export async function* shifts(work: FieldWork, site: Site, person: Person): Stor
     yield [day, 7, chance.between(5, 29)];
     await punch('in');
     yield [day, person.role === 'supervisor' ? 17 : 16, chance.between(30, 55)];
-    await punch('out');
+    if (day !== forgetsOn) await punch('out');
   }
 }
 

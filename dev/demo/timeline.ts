@@ -5,6 +5,8 @@ import { TIME_ZONE } from './found-company';
 
 export const WORKING_DAYS = 15;
 
+const SHIFT_MS = 9 * 3_600_000;
+
 /** So many working days ago, and the time on the site's clock. */
 export type Moment = readonly [daysAgo: number, hour: number, minute: number];
 
@@ -26,10 +28,18 @@ export function createTimeline(nowMs: number) {
     return day;
   }
 
-  function timeOf([daysAgo, hour, minute]: Moment) {
+  function plannedTimeOf([daysAgo, hour, minute]: Moment) {
     const onTheWall = Date.parse(workingDay(daysAgo)) + (hour * 60 + minute) * 60_000;
     return onTheWall - utcOffsetMinutes(onTheWall, TIME_ZONE) * 60_000;
   }
+
+  // Today's story takes the hour from 07:00. It slides, to be over by now but still within a shift.
+  const sinceItEndedMs = nowMs - plannedTimeOf([0, 8, 0]);
+  const slideMs = Math.min(sinceItEndedMs, Math.max(0, sinceItEndedMs - SHIFT_MS));
+  const timeOf = (moment: Moment) =>
+    moment[0] > 0
+      ? plannedTimeOf(moment)
+      : Math.max(plannedTimeOf([0, 0, 0]), plannedTimeOf(moment) + slideMs);
 
   let currentMs = timeOf([WORKING_DAYS + 2, 9, 0]);
   const time: Time = { now: () => currentMs };

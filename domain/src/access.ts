@@ -70,8 +70,11 @@ export const mayCapture = (access: Access | null, kind: CaptureKind) =>
 export const visibleRecordKinds = (access: Access | null): RecordKind[] =>
   recordKindSchema.options.filter((kind) => mayView(access, kind));
 
-export const seesCrewClockEvents = (access: Access | null) =>
-  !accessRefusal(access, { module: 'clock', supervisor: true });
+/** For reading other people's hours, and for correcting them. */
+export const crewClockRefusal = (access: Access | null) =>
+  accessRefusal(access, { module: 'clock', supervisor: true });
+
+export const seesCrewClockEvents = (access: Access | null) => !crewClockRefusal(access);
 
 export const visibleTabs = (access: Access | null) => ({
   capture: captureKinds.some((kind) => mayCapture(access, kind)),

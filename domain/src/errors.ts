@@ -50,6 +50,13 @@ const consoleErrors = {
   not_publishable: [400, 'This template is not ready to publish.'],
   wrong_encoding: [400, 'The file is not in the chosen text encoding. Choose another.'],
   import_empty: [400, 'The file has no rows.'],
+  shift_in_future: [400, 'A shift cannot end in the future.'],
+  shift_moved_too_far: [
+    400,
+    'A shift can move by two days at most. Strike it out and add another.',
+  ],
+
+  key_ended: [401, 'This API key is wrong or has ended. Ask an admin for a new one.'],
 
   no_console_access: [403, 'The console is for admins and supervisors. Use the phone app.'],
   admin_only: [403, 'Only an admin can do this.'],
@@ -62,6 +69,8 @@ const consoleErrors = {
   last_admin: [409, 'An organisation must keep at least one admin who can sign in.'],
   person_disabled: [409, 'This account is disabled. Enable it first.'],
   draft_changed: [409, 'Someone else changed this template after you opened it.'],
+  shift_changed: [409, 'This shift changed after you opened it.'],
+  shift_overlaps: [409, 'These times overlap another of this person’s shifts on the project.'],
   not_stranded: [409, 'The phone no longer holds this work, or can now send it as usual.'],
 
   document_too_large: [413, `A document can be at most ${megabytes(limits.documentBytes)}.`],
@@ -70,6 +79,15 @@ const consoleErrors = {
     413,
     `An import can hold at most ${limits.importRows} rows, ${limits.importColumns} columns and ` +
       `${megabytes(limits.importBytes)}.`,
+  ],
+  pack_too_large: [
+    413,
+    `An audit pack can hold at most ${limits.auditPackItems} records and defects. Shorten its period.`,
+  ],
+  workbook_too_large: [
+    413,
+    `A workbook can hold at most ${limits.workbookCells} cells and ${limits.workbookCharacters} ` +
+      'characters. Narrow the filters, or take CSV.',
   ],
   logo_unreadable: [415, 'A logo must be a JPEG, PNG or WebP image of at most 50 megapixels.'],
   import_unreadable: [415, 'The file cannot be read. Save it as CSV or XLSX, with no password.'],

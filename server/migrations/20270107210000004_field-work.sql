@@ -6,8 +6,9 @@ create table writes (
   author_id uuid not null references users,
   id uuid not null,
   hash sha256 not null,
-  type text not null check (type in ('record', 'review', 'defect', 'defectEvent', 'clockEvent')),
-  -- The record, defect or clock event that it belongs to.
+  type text not null check (type in (
+    'record', 'review', 'defect', 'defectEvent', 'clockEvent', 'siteAsset', 'serviceReturn')),
+  -- The record, defect, clock event or asset that it belongs to.
   owner_id uuid not null,
   reference integer,
   -- The error code that it was answered with, or null when it was accepted.
@@ -71,7 +72,7 @@ create table records (
 );
 create unique index one_diary_a_day on records (project_id, date, author_id) where kind = 'diary';
 create index on records (author_id);
-create index on records (template_id, template_version) where template_id is not null;
+create index on records (template_id, project_id, submitted_at) where template_id is not null;
 create index on records (reviewer_id) where reviewer_id is not null;
 create index on records (asset_id) where asset_id is not null;
 create trigger kept before delete or truncate on records execute function refuse_change();
@@ -167,6 +168,8 @@ create table clock_events (
   type text not null check (type in ('in', 'out')),
   -- The device's own time, never corrected.
   at timestamptz not null,
+  -- When it most likely happened, which decides the week that it shows in.
+  dated_at timestamptz not null,
   distance_m double precision check (distance_m >= 0),
   outside_fence boolean not null check (not outside_fence or distance_m is not null),
   unique (project_id, position),
@@ -174,6 +177,7 @@ create table clock_events (
   foreign key (user_id, org_id) references users (id, org_id),
   foreign key (project_id, position) references writes
 );
-create index on clock_events (user_id, at);
+create index on clock_events (user_id, dated_at, position);
+create index on clock_events (project_id, dated_at);
 create trigger append_only before update or delete or truncate on clock_events
   execute function refuse_change();

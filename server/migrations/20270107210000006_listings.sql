@@ -19,6 +19,7 @@ create table listings (
   -- A record's.
   template_id uuid,
   failed_items integer,
+  failed_keys text[],
   -- A defect's.
   severity text,
   assignee_id uuid,

@@ -6,13 +6,16 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import type { z } from 'zod';
 import { adminRoutes } from './admin/api-routes';
 import { consolePageRoutes } from './admin/page-routes';
+import { auditPackRoutes } from './audit-pack/routes';
 import { createGuards } from './auth/guards';
 import { passwordPageRoutes } from './auth/password-page-routes';
 import { authRoutes } from './auth/routes';
 import { documentRoutes } from './documents/routes';
-import { minutes } from './durations';
+import { hours, minutes } from './durations';
+import { exportRoutes } from './exports/routes';
 import { handoverRoutes } from './handover/routes';
 import { healthRoutes } from './health/routes';
+import { limitJsonMemory } from './http/body-memory';
 import { drainOnClose } from './http/draining';
 import { sendConnectionError, sendError } from './http/errors';
 import { loggingOptions } from './http/logging';
@@ -21,22 +24,30 @@ import type { App } from './http/routes';
 import { secure } from './http/security';
 import { runJobs } from './jobs';
 import { mediaRoutes } from './media/routes';
+import { mailSettingsRoutes } from './notices/settings-routes';
+import { pdfRoutes } from './pdfs/routes';
 import { pullRoutes } from './pull/routes';
 import { recordRoutes } from './records/routes';
 import { parseOrRefuse, Refusal } from './refusal';
 import type { Services } from './services';
+import { timesheetExportRoutes } from './timesheets/exports';
 import { fieldWriteRoutes } from './writes/routes';
 
 const subjects = [
   healthRoutes,
   authRoutes,
   passwordPageRoutes,
+  mailSettingsRoutes,
   pullRoutes,
   fieldWriteRoutes,
   recordRoutes,
   mediaRoutes,
   documentRoutes,
   handoverRoutes,
+  exportRoutes,
+  pdfRoutes,
+  auditPackRoutes,
+  timesheetExportRoutes,
   adminRoutes,
   consolePageRoutes,
 ];
@@ -49,7 +60,8 @@ export async function createServer(services: Services): Promise<App> {
     https: settings.tls ?? null,
     trustProxy: settings.trustedProxy ?? false,
     bodyLimit: limits.listBytes,
-    // A slow upload may take as long as it needs, but a silent one is dropped.
+    // A slow upload may take hours, but a silent one is dropped.
+    requestTimeout: hours(6),
     connectionTimeout: minutes(2),
     // Refusing these keys would fail a whole list for one item's sake.
     onProtoPoisoning: 'remove',
@@ -68,6 +80,7 @@ export async function createServer(services: Services): Promise<App> {
     throw new Refusal('not_found');
   });
   secure(app, settings);
+  limitJsonMemory(app);
   drainOnClose(app);
   runJobs(app, services);
 

@@ -114,7 +114,7 @@ describe('the demo data', () => {
     expect(records.flatMap(({ conflicts }) => conflicts ?? [])).toHaveLength(1);
   });
 
-  test('it shows every kind in every status, and leaves today free', async () => {
+  test('it shows every kind in every status, and leaves the logins’ day free', async () => {
     const { records, defects, clockEvents, templates } = await (await as('supervisor')).pull();
     for (const kind of recordKindSchema.options) {
       const statuses = valuesOf(
@@ -127,8 +127,10 @@ describe('the demo data', () => {
     expect(templates.map(({ fields }) => valuesOf(fields, 'type'))).toContainEqual(
       new Set(fieldTypeSchema.options),
     );
-    expect(valuesOf(records, 'date')).not.toContain(dayInZone(Date.now(), 'Europe/London'));
-    for (const userId of valuesOf(clockEvents, 'userId')) {
+    const diaries = records.filter(({ kind }) => kind === 'diary');
+    expect(valuesOf(diaries, 'date')).not.toContain(dayInZone(Date.now(), 'Europe/London'));
+    for (const who of ['worker', 'supervisor'] as const) {
+      const userId = (await (await as(who)).pull()).user.id;
       expect(
         openShift(pairShifts(clockEvents.filter((event) => event.userId === userId))),
       ).toBeNull();

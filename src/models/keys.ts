@@ -20,6 +20,7 @@ export const keys = {
   templates: 'templates/',
   projects: 'cache/',
   ownClockEvents: 'own-clock/',
+  ownCorrections: 'own-corrections/',
   clockTap: 'clock-tap',
   photoTarget: 'photo-target',
   documentShelf: 'document-shelf',

@@ -7,6 +7,7 @@ import {
   pairShifts,
   readFence,
   shiftDay,
+  withCorrections,
   type ClockEvent,
   type ClockEventWrite,
   type FenceReading,
@@ -94,7 +95,10 @@ export function createClock({ device, deviceId, store, cache, outbox }: Context,
 
   async function record(type: Punch['type'], openProjectId: string, at: string): Promise<Clocked> {
     const lastSequence = await finishLastTap();
-    const shifts = shiftsOf(await cache.ownClockEvents.all(), outbox.items());
+    const shifts = withCorrections(
+      shiftsOf(await cache.ownClockEvents.all(), outbox.items()),
+      await cache.ownCorrections.all(),
+    );
     const refusal =
       captureRefusal(cache.accessTo(openProjectId), 'clock') ?? clockRefusal(shifts, type);
     if (refusal) throw new Failure(refusal);

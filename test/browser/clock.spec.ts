@@ -108,6 +108,8 @@ test('a week adds up finished shifts, flags odd ones and keeps refused ones apar
   server,
   site,
 }) => {
+  const setServerTime = (at: string) => (server.services.time = { now: () => Date.parse(at) });
+  setServerTime('2040-03-20T07:00Z');
   const worker = await onSite('worker');
   const { page } = worker;
   const shifts = page.getByTestId('shift');
@@ -117,6 +119,7 @@ test('a week adds up finished shifts, flags odd ones and keeps refused ones apar
       [from, 'Clock in', 'Since'],
       [to, 'Clock out', 'Not clocked in'],
     ] as const) {
+      setServerTime(at);
       await page.clock.setSystemTime(at);
       await button(page, press).click();
       await expect(page.getByTestId('clock-state')).toContainText(state);

@@ -84,6 +84,18 @@ onBothServers((newSite) => {
     expect(idsOf((await supervisor.pull()).clockEvents)).toEqual(idsOf([own, other]));
   });
 
+  test('a correction goes only to the person whose shift it is', async () => {
+    const [event, { id }] = [make.punch(), make.punch()];
+    await worker.send('clockEvent', event);
+    const shift = { projectId, userId: site.worker.id, shiftId: event.id, followsId: null };
+    const correction = { id, ...shift, times: null, reason: 'Pressed by mistake' };
+    await site.admin.correctShift(site.supervisor.id, correction);
+    expect((await worker.pull()).shiftCorrections).toMatchObject([
+      { ...correction, authorId: site.supervisor.id, authorName: site.supervisor.name },
+    ]);
+    expect((await supervisor.pull()).shiftCorrections).toEqual([]);
+  });
+
   test('a new version of a template leaves the old one, unpublished', async () => {
     await worker.pull();
     await site.admin.publishTemplate(site.inspection);

@@ -1,7 +1,8 @@
 import { hash, randomUUID } from 'node:crypto';
-import { DEFAULT_GEOFENCE_M } from '@toeboard/domain';
+import { assetTypeKey, DEFAULT_GEOFENCE_M, newAsset } from '@toeboard/domain';
 import type { ManualClock } from '../support/manual-clock';
 import type { Admin } from '../support/server';
+import { moveAsset } from './plant';
 import { journal, type Tables } from './tables';
 
 /** What an admin does in the console. */
@@ -28,6 +29,13 @@ export function fakeAdmin(tables: Tables, clock: ManualClock): Admin {
   }
 
   const touchProject = (id) => put(tables.projects, tables.projects.get(id));
+
+  async function schedule({ assetType = null, projectId = null, templateId = null, validDays }) {
+    const key = [assetType, projectId, templateId].join();
+    if (validDays) tables.schedules.set(key, { assetType, projectId, templateId, validDays });
+    else tables.schedules.delete(key);
+    for (const id of projectId ? [projectId] : tables.projects.keys()) touchProject(id);
+  }
 
   return {
     async setModules(modules) {
@@ -64,20 +72,27 @@ export function fakeAdmin(tables: Tables, clock: ManualClock): Admin {
         created({ content: null, assetType: null, ...input, version, published: true }),
       );
     },
-    addAsset: async (input) =>
-      put(tables.assets, { id: randomUUID(), ...input, lastCheckAt: null }),
-    async moveAsset(id, to) {
-      const asset = tables.assets.get(id)!;
-      put(tables.removals, { type: 'asset', id, projectId: asset.projectId }, asset.projectId + id);
-      tables.removals.delete(to + id);
-      put(tables.assets, { ...asset, projectId: to });
+    async addAsset(input) {
+      const asset = newAsset({ id: randomUUID(), ...input });
+      put(tables.assets, { ...asset, placedAtMs: clock.now() });
+      return asset;
     },
+    updateAsset: async (id, details) =>
+      put(tables.assets, { ...tables.assets.get(id), ...details }),
+    moveAsset: async (id, to) => moveAsset(tables, id, to, clock.now()),
+    scheduleAssetType: ({ assetType, validDays }) =>
+      schedule({ assetType: assetTypeKey(assetType), validDays }),
+    scheduleTemplate: schedule,
     addDocument: async (input) => putDocument({ id: randomUUID(), folder: '', ...input }, input),
     reviseDocument: async (id, file) => putDocument(tables.documents.get(id), file),
     async withdrawDocument(id) {
       const { projectId } = tables.documents.get(id)!;
       tables.documents.delete(id);
       put(tables.removals, { type: 'document', id, projectId });
+    },
+    async correctShift(authorId, input) {
+      const authorName = tables.users.get(authorId)!.name;
+      put(tables.shiftCorrections, { ...input, authorId, authorName, madeAt: clock.iso() });
     },
     async decideHandover(userId, decisions) {
       for (const each of decisions) tables.decisions.set(`${userId} ${each.hash}`, each.decision);

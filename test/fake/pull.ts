@@ -24,6 +24,7 @@ const mayPull = {
   defects: (access) => mayView(access, 'defect'),
   clockEvents: (access, { userId }) =>
     userId === access.userId ? mayView(access, 'clock') : seesCrewClockEvents(access),
+  shiftCorrections: (access, { userId }) => userId === access.userId && mayView(access, 'clock'),
   removals: () => true,
 };
 
@@ -83,6 +84,9 @@ export function pull(tables: Tables, user: User, query: PullQuery, serverTime: s
         ...project,
         ...members.get(user.id),
         memberIds: [...members.keys()],
+        schedules: [...tables.schedules.values()].filter(
+          ({ projectId }) => !projectId || projectId === project.id,
+        ),
         roster: [...tables.users.values()].filter(({ id, active }) => active && members.has(id)),
       })),
   });

@@ -4,6 +4,7 @@ import {
   moduleSchema,
   type Asset,
   type ClockEvent,
+  type Correction,
   type Defect,
   type ErrorCode,
   type Grant,
@@ -12,6 +13,7 @@ import {
   type Module,
   type Project,
   type PullPage,
+  type Schedule,
   type SiteDocument,
   type SiteRecord,
   type Template,
@@ -29,6 +31,7 @@ export type StoredWrite = Write & {
   code?: ErrorCode;
   reference?: number;
   receipt: string;
+  voucher: string;
   receivedAt: string;
 };
 
@@ -37,6 +40,7 @@ export type Tables = ReturnType<typeof emptyTables>;
 /** One organisation's data. It is plain data, so a backup is a clone. */
 export const emptyTables = () => ({
   org: { id: randomUUID(), name: 'Harbourline', modules: moduleSchema.options as Module[] },
+  voucherKey: randomUUID(),
   /** A random mark for each entry stands in for the hash chain. */
   journal: [] as string[],
   users: new Map<string, Omit<User, 'orgName' | 'modules'> & { password: string }>(),
@@ -46,17 +50,19 @@ export const emptyTables = () => ({
   >(),
   projects: new Map<
     string,
-    Row<Omit<Project, 'memberIds' | 'roster' | 'grants'>> & {
+    Row<Omit<Project, 'memberIds' | 'roster' | 'grants' | 'schedules'>> & {
       members: Map<string, { grants: Grant[] }>;
       lastReference: number;
     }
   >(),
   templates: new Map<string, Row<Template>>(),
-  assets: new Map<string, Row<Asset>>(),
+  assets: new Map<string, Row<Asset> & { placedAtMs: number }>(),
+  schedules: new Map<string, Schedule & { projectId: string | null }>(),
   documents: new Map<string, Row<SiteDocument> & { content: Uint8Array }>(),
   records: new Map<string, Row<SiteRecord>>(),
   defects: new Map<string, Row<Defect>>(),
   clockEvents: new Map<string, Row<ClockEvent>>(),
+  shiftCorrections: new Map<string, Correction>(),
   removals: new Map<string, Row<PullPage['removals'][number]>>(),
   /** By author and hash. */
   writes: new Map<string, StoredWrite>(),

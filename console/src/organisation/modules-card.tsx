@@ -7,10 +7,8 @@ import { sectionIcons } from '../shell/sections';
 import { Card } from '../ui/card';
 import { ConfirmDialog } from '../ui/confirm-dialog';
 import { openDialog } from '../ui/dialog-host';
-import { IconBadge } from '../ui/icon';
-import { Switch } from '../ui/inputs';
 import { kindIcons } from '../ui/looks';
-import { Subject } from '../ui/table';
+import { SwitchRow } from '../ui/switch-row';
 
 const icons: Record<Module, string> = {
   forms: kindIcons.inspection,
@@ -53,25 +51,16 @@ export function ModulesCard({ saved }: { saved: Module[] }) {
     <Card flush title={t('organisation.modules')} description={t('organisation.modulesLead')}>
       <ul className="divide-y">
         {moduleSchema.options.map((module) => (
-          <li key={module} className="flex items-center justify-between gap-4 px-5 py-3">
-            <Subject
-              picture={
-                <IconBadge
-                  icon={icons[module]}
-                  tone={modules.includes(module) ? 'primary' : 'neutral'}
-                />
-              }
-              title={t(`organisation.module.${module}`)}
-              detail={t(`organisation.moduleHint.${module}`)}
-            />
-            <Switch
-              aria-label={t(`organisation.module.${module}`)}
-              checked={modules.includes(module)}
-              onCheckedChange={(on) =>
-                on ? toggle(module, on) : openDialog(<TurnOffDialog module={module} />)
-              }
-            />
-          </li>
+          <SwitchRow
+            key={module}
+            icon={icons[module]}
+            label={t(`organisation.module.${module}`)}
+            hint={t(`organisation.moduleHint.${module}`)}
+            checked={modules.includes(module)}
+            onChange={(on) =>
+              on ? toggle(module, on) : openDialog(<TurnOffDialog module={module} />)
+            }
+          />
         ))}
       </ul>
     </Card>

@@ -4,7 +4,7 @@ import { useLiveProjects, useSession } from '../auth/use-session';
 import { OneFilter } from '../ui/filters';
 
 /** Names can repeat, and then the code tells the projects apart. They come sorted by name. */
-const optionsOf = (projects: VisibleProject[]) =>
+export const optionsOf = (projects: VisibleProject[]) =>
   projects.map(({ id, name, code }, index) => ({
     value: id,
     label: [-1, 1].some((step) => projects[index + step]?.name === name)

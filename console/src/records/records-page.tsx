@@ -10,6 +10,7 @@ import { Listing } from '../ui/listing';
 import { Page } from '../ui/page';
 import { Table } from '../ui/table';
 import { FieldWorkFilters } from './field-work-filters';
+import { QuestionFilter } from './question-filter';
 import { RecordRow } from './record-row';
 
 export default function RecordsPage() {
@@ -43,6 +44,13 @@ export default function RecordsPage() {
           value={values.failed}
           onChange={(failed) => set({ failed })}
         />
+        {values.templateId && values.question && (
+          <QuestionFilter
+            templateId={values.templateId}
+            question={values.question}
+            onClear={() => set({ templateId: undefined, question: undefined })}
+          />
+        )}
       </FieldWorkFilters>
       <Listing
         query={query}

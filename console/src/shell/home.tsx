@@ -1,9 +1,9 @@
 import { Navigate } from 'react-router';
-import { useFirstSteps } from '../first-steps/use-first-steps';
-import { Skeleton } from '../ui/loaded';
+import { useSession } from '../auth/use-session';
 
 export function Home() {
-  const { query, left } = useFirstSteps();
-  if (query.isLoading) return <Skeleton />;
-  return <Navigate replace to={left > 0 ? '/first-steps' : '/records'} />;
+  const { user, projects } = useSession();
+  return (
+    <Navigate replace to={user.admin && projects.length === 0 ? '/first-steps' : '/dashboard'} />
+  );
 }

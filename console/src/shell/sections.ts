@@ -3,18 +3,24 @@ import {
   mdiAlertOutline,
   mdiCellphone,
   mdiClipboardCheckOutline,
+  mdiClockOutline,
   mdiDomain,
   mdiExcavator,
   mdiFolderOutline,
   mdiFormatListChecks,
   mdiHistory,
   mdiMapMarkerRadiusOutline,
+  mdiScaleUnbalanced,
+  mdiViewDashboardOutline,
 } from '@mdi/js';
 
 /** Each section's name is also its path, and its file of words. */
 export const sectionIcons = {
+  dashboard: mdiViewDashboardOutline,
   records: mdiClipboardCheckOutline,
   defects: mdiAlertOutline,
+  timesheets: mdiClockOutline,
+  checks: mdiScaleUnbalanced,
   projects: mdiMapMarkerRadiusOutline,
   people: mdiAccountMultipleOutline,
   templates: mdiFormatListChecks,
@@ -26,7 +32,11 @@ export const sectionIcons = {
 };
 
 export const sectionGroups = [
-  { name: 'site', who: 'staff', sections: ['records', 'defects'] },
+  {
+    name: 'site',
+    who: 'staff',
+    sections: ['dashboard', 'records', 'defects', 'timesheets', 'checks'],
+  },
   {
     name: 'setUp',
     who: 'admin',

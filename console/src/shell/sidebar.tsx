@@ -1,7 +1,7 @@
-import { mdiFlagOutline, mdiLogout, mdiUnfoldMoreHorizontal } from '@mdi/js';
+import { mdiEmailOutline, mdiFlagOutline, mdiLogout, mdiUnfoldMoreHorizontal } from '@mdi/js';
 import { audienceRefusal } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { NavLink } from 'react-router';
+import { NavLink, useNavigate } from 'react-router';
 import { askToSignOut } from '../auth/sign-out';
 import { useSession } from '../auth/use-session';
 import { useFirstSteps } from '../first-steps/use-first-steps';
@@ -26,9 +26,13 @@ function SectionLink({ to, icon, label }: { to: string; icon: string; label: str
 function Account() {
   const { t } = useTranslation();
   const { user } = useSession();
+  const navigate = useNavigate();
   return (
     <Menu
-      items={[{ label: t('auth.signOut'), icon: mdiLogout, run: askToSignOut }]}
+      items={[
+        { label: t('mail.title'), icon: mdiEmailOutline, run: () => void navigate('/mail') },
+        { label: t('auth.signOut'), icon: mdiLogout, run: askToSignOut },
+      ]}
       trigger={
         <button className="relative m-2 flex items-center justify-center gap-3 rounded-lg p-2 text-left hover:bg-primary-foreground/10">
           <Avatar name={user.name} />

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
+import { apiKeyEndpoints } from './api-keys';
 import { assetEndpoints } from './assets';
 import { auditEndpoints } from './audit';
+import { auditPackEndpoints } from './audit-pack';
 import { deviceEndpoints } from './devices';
 import { documentEndpoints } from './documents';
 import { fieldWorkEndpoints } from './field-work';
@@ -9,6 +11,8 @@ import { organisationEndpoints } from './organisation';
 import { peopleEndpoints } from './people';
 import { projectEndpoints } from './projects';
 import { queryString, type QueryValues } from './queries';
+import { readinessEndpoints } from './readiness';
+import { reportEndpoints } from './reports';
 import { sessionEndpoints } from './session';
 import { templateEndpoints } from './templates';
 
@@ -25,6 +29,10 @@ export const endpoints = {
   ...fieldWorkEndpoints,
   ...deviceEndpoints,
   ...auditEndpoints,
+  ...auditPackEndpoints,
+  ...apiKeyEndpoints,
+  ...reportEndpoints,
+  ...readinessEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { assetSchema } from '../assets';
 import { defectSchema, defectStatusSchema, severitySchema } from '../defects/schemas';
-import { templateSchema } from '../forms/templates';
+import { fieldKeySchema, templateSchema } from '../forms/templates';
 import { daySchema, idSchema, instantSchema } from '../primitives';
 import { recordKindSchema, siteRecordSchema } from '../records/schemas';
 import { byId, type EndpointTable } from './endpoint';
@@ -60,6 +60,8 @@ export const recordsQuerySchema = filterSchema.extend({
   templateId: idSchema.optional(),
   /** Only those with a failed item. */
   failed: flagSchema,
+  /** Only those that failed the question with this key. Keys are a template's own, so name it too. */
+  question: fieldKeySchema.optional(),
 });
 export type RecordsQuery = z.infer<typeof recordsQuerySchema>;
 

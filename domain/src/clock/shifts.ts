@@ -1,6 +1,7 @@
 import { dayInZone, utcOffsetMinutes } from '../dates';
 import { positionOf } from '../geo';
 import { isClockWrong, trustedTime } from '../sync/device-time';
+import type { Correction } from './corrections';
 import type { ClockEvent } from './schemas';
 
 export const LONG_SHIFT_MS = 16 * 3_600_000;
@@ -24,12 +25,16 @@ export interface Shift<Event extends Punch = Punch> {
   out: Event | null;
   /** Another In came before any Out. */
   overlap: boolean;
+  /** From `withCorrections`. */
+  correction?: Correction;
 }
 
 const timeOf = (event: Punch) => Date.parse(event.at);
 
-/** For ordering only. Without it, a phone with a wrong clock could never end another's shift. */
-const likelyTimeOf = ({ at, receivedAt, clockErrorMs }: Punch) =>
+type Timed = Pick<Punch, 'at' | 'receivedAt' | 'clockErrorMs'>;
+
+/** Never for hours. Without it, a phone with a wrong clock could never end another's shift. */
+export const likelyTimeOf = ({ at, receivedAt, clockErrorMs }: Timed) =>
   trustedTime(at, {
     receivedAtMs: receivedAt ? Date.parse(receivedAt) : Infinity,
     clockErrorMs: isClockWrong(clockErrorMs) ? clockErrorMs : null,
@@ -67,7 +72,7 @@ export function pairShifts<Event extends Punch>(events: readonly Event[]): Shift
 
 export function openShift<Event extends Punch>(shifts: readonly Shift<Event>[]) {
   const last = shifts.at(-1);
-  return last && !last.out ? last : null;
+  return last && !last.out && !last.correction ? last : null;
 }
 
 export function clockRefusal(shifts: readonly Shift[], type: Punch['type']) {

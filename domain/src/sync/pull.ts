@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts';
 import { assetSchema } from '../assets';
+import { correctionSchema } from '../clock/corrections';
 import { clockEventSchema } from '../clock/schemas';
 import { defectSchema } from '../defects/schemas';
 import { siteDocumentSchema } from '../documents';
@@ -48,6 +49,8 @@ export const pullPageSchema = z.object({
   records: z.array(siteRecordSchema),
   defects: z.array(defectSchema),
   clockEvents: z.array(clockEventSchema),
+  /** Only those to the user's own shifts. */
+  shiftCorrections: z.array(correctionSchema),
   removals: z.array(removalSchema),
 });
 export type PullPage = z.infer<typeof pullPageSchema>;

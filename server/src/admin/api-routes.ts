@@ -6,7 +6,9 @@ import {
   type Endpoints,
 } from '@toeboard/domain/admin';
 import { z } from 'zod';
+import { apiKeyHandlers } from '../api-keys/handlers';
 import { assetHandlers } from '../assets/handlers';
+import { auditPackHandlers } from '../audit-pack/handlers';
 import { auditHandlers } from '../audit/handlers';
 import { sessionHandlers } from '../auth/console-handlers';
 import { deviceHandlers } from '../devices/handlers';
@@ -17,6 +19,8 @@ import { fieldWorkHandlers } from '../listings/handlers';
 import { organisationHandlers } from '../organisations/handlers';
 import { peopleHandlers } from '../people/handlers';
 import { projectHandlers } from '../projects/handlers';
+import { readinessHandlers } from '../readiness/handlers';
+import { reportHandlers } from '../reports/handlers';
 import { templateHandlers } from '../templates/handlers';
 import type { Handlers } from './handlers';
 import { uploadOf } from './uploads';
@@ -33,6 +37,10 @@ const allHandlers: Handlers<Endpoints> = (services) => ({
   ...fieldWorkHandlers(services),
   ...deviceHandlers(services),
   ...auditHandlers(services),
+  ...auditPackHandlers(services),
+  ...apiKeyHandlers(services),
+  ...reportHandlers(services),
+  ...readinessHandlers(services),
 });
 
 const uploadSchema = z

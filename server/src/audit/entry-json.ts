@@ -23,20 +23,34 @@ const ofEntry = (column: string, table: string) =>
   `(select ${column} from ${table} where project_id = e.journal_id and position = e.position)`;
 
 const PERSON = named('person', 'users');
+const ASSET = named('asset', 'assets', `s.name || ' (' || s.tag || ')'`);
+
+const SETTING = `(
+  select e.subject_id as id, * from schedule_settings
+  where org_id = e.journal_id and position = e.position) s`;
+
+const SCHEDULED = `coalesce(s.asset_type,
+  (select title from template_versions where id = s.template_id order by version desc limit 1)
+    || ' (' || (select name from projects where id = s.project_id) || ')')`;
 
 const SUBJECTS: Record<AuditTopic, string> = {
   organisation: named('organisation', 'organisations'),
   person: PERSON,
   member: PERSON,
   handover: PERSON,
+  shift: PERSON,
   project: named('project', 'projects'),
   template: subject(
     `'template'`,
     's.title',
     'template_versions s where s.id = e.subject_id order by s.version desc limit 1',
   ),
-  asset: named('asset', 'assets', `s.name || ' (' || s.tag || ')'`),
+  asset: ASSET,
+  siteAsset: ASSET,
+  serviceReturn: ASSET,
+  schedule: subject(`'schedule'`, SCHEDULED, SETTING),
   document: named('document', 'documents'),
+  apiKey: named('apiKey', 'api_keys'),
   record: record(),
   review: record(),
   defect: defect(),

@@ -1,6 +1,13 @@
 import type { Backend } from '../services';
 
-const EXPIRING_TABLES = ['bearer_tokens', 'sessions', 'password_links', 'throttles'];
+const EXPIRING_TABLES = [
+  'bearer_tokens',
+  'sessions',
+  'password_links',
+  'mail_links',
+  'throttles',
+  'pack_progress',
+];
 
 export async function deleteExpired({ pool, time }: Backend) {
   for (const table of EXPIRING_TABLES) {

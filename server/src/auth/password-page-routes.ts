@@ -1,18 +1,9 @@
-import formBody from '@fastify/formbody';
-import { limits, newPasswordSchema, statusOf } from '@toeboard/domain';
-import type { FastifyError } from 'fastify';
+import { limits, newPasswordSchema } from '@toeboard/domain';
 import { z } from 'zod';
-import { refusalOf } from '../http/errors';
+import { PAGE_HEADERS, servePlainPages } from '../http/plain-page';
 import { OPEN_BODY_BYTES, type Routes } from '../http/routes';
 import { ownerOfLink, PASSWORD_PAGE_PATH, setPasswordByLink } from './password-links';
-import {
-  EXPIRED_PAGE,
-  FAILED_PAGE,
-  formPage,
-  PAGE_HEADERS,
-  SAVED_PAGE,
-  type FormErrors,
-} from './password-page';
+import { EXPIRED_PAGE, formPage, SAVED_PAGE, type FormErrors } from './password-page';
 
 const schema = { hide: true, querystring: z.object({ token: z.string().catch('') }) };
 const formSchema = z.object({ password: z.string(), repeat: z.string() });
@@ -27,13 +18,7 @@ function errorsIn({ password, repeat }: z.infer<typeof formSchema>): FormErrors 
 
 /** The page that a reset link or an invitation opens. It needs no script. */
 export const passwordPageRoutes: Routes = (app, services) => {
-  void app.register(formBody);
-
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { code } = refusalOf(error, request);
-    const page = code === 'link_expired' ? EXPIRED_PAGE : FAILED_PAGE;
-    return reply.code(statusOf(code)).headers(PAGE_HEADERS).send(page);
-  });
+  servePlainPages(app, EXPIRED_PAGE);
 
   app.get(PASSWORD_PAGE_PATH, { schema }, async ({ query }, reply) => {
     const owner = await ownerOfLink(services, query.token);

@@ -1,4 +1,10 @@
-import { captureRefusal, readFence, writeRoutes, type ClockEventWrite } from '@toeboard/domain';
+import {
+  captureRefusal,
+  datedAtOf,
+  readFence,
+  writeRoutes,
+  type ClockEventWrite,
+} from '@toeboard/domain';
 import { bulkInsert } from '../database/statements';
 import { inNamedProject, type Subject } from '../writes/subject';
 
@@ -16,10 +22,11 @@ export const clockEventSubject: Subject<ClockEventWrite> = {
     const rows: object[] = [];
     return {
       refusal: (_body, access) => captureRefusal(access, 'clock'),
-      judge: ({ author, body, standing }) => ({
+      judge: ({ author, body, standing, arrival, receivedAt }) => ({
         ownerId: body.id,
         apply(position) {
           const { distanceM, outsideFence } = readFence(standing, body);
+          const arrived = { ...arrival, at: body.at, receivedAt: receivedAt.toISOString() };
           rows.push({
             id: body.id,
             org_id: author.user.orgId,
@@ -28,6 +35,7 @@ export const clockEventSubject: Subject<ClockEventWrite> = {
             user_id: author.user.id,
             type: body.type,
             at: new Date(body.at),
+            dated_at: new Date(datedAtOf(arrived)),
             distance_m: distanceM,
             outside_fence: outsideFence,
           });

@@ -2,21 +2,28 @@ import {
   awaitsEarlierStep,
   defectActionRefusal,
   defectAfter,
+  defectAfterResent,
+  isSerious,
   replayRefusal,
+  stopsUse,
   writeRoutes,
   type DefectEventWrite,
   type DefectState,
 } from '@toeboard/domain';
+import { assetChanges, projectsHolding } from '../assets/changes';
+import { findAssets } from '../assets/sql';
+import { pendingNotices } from '../notices/queue';
 import { findPeople } from '../people/sql';
 import { Refusal } from '../refusal';
 import { predecessor } from '../writes/references';
-import { inProjectOf, pulledBytes, type Subject } from '../writes/subject';
+import { pulledBytes, type Admitted, type Subject } from '../writes/subject';
 import { assigneeOf } from './assignee';
 import {
   defectChanges,
   findDefectEvents,
   findDefects,
   insertDefectEvents,
+  selectAssignments,
   type DefectRow,
 } from './sql';
 
@@ -27,21 +34,34 @@ const stateOf = (row: DefectRow): DefectState => ({
   dueDate: row.due_date,
 });
 
+const assetsStoppedBy = (defects: Map<string, DefectRow>) =>
+  [...defects.values()].map(({ severity, asset_id }) => (isSerious(severity) ? asset_id : null));
+
 export const defectEventSubject: Subject<DefectEventWrite> = {
   type: 'defectEvent',
   schema: writeRoutes.defectEvent.schema,
   singleUseTable: 'defect_events',
   filesOf: 'defect',
   deviceTime: ({ at }) => at,
-  locate: inProjectOf(findDefects, ({ defectId }) => defectId),
+
+  async locate(db, bodies) {
+    const ids = bodies.map(({ defectId }) => defectId);
+    const defects = await findDefects(db, ids);
+    return {
+      projectIds: ids.map((id) => defects.get(id)?.project_id),
+      alsoLock: await projectsHolding(db, assetsStoppedBy(defects)),
+    };
+  },
 
   async open(db, items) {
     const named = (key: 'defectId' | 'assigneeId' | 'followsEventId') =>
       items.map(({ body }) => body[key]);
-    const [known, people, followed] = await Promise.all([
+    const resentTo = items.flatMap(({ body, voucher }) => (voucher ? { id: body.defectId } : []));
+    const [known, people, followed, applied] = await Promise.all([
       findDefects(db, named('defectId')),
       findPeople(db, named('assigneeId')),
       findDefectEvents(db, named('followsEventId')),
+      selectAssignments(db, resentTo),
     ]);
     const defectOf = ({ defectId }: DefectEventWrite) => predecessor(known.get(defectId));
     const isEarly = (body: DefectEventWrite) =>
@@ -49,8 +69,22 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
         reopenCount: defectOf(body).reopen_count,
         eventIds: { has: (id) => followed.get(id)?.defect_id === body.defectId },
       });
+    const assets = await findAssets(db, assetsStoppedBy(known));
+    const plant = assetChanges();
     const defects = defectChanges();
+    const notices = pendingNotices();
     const events: object[] = [];
+
+    function stateAfter(item: Admitted<DefectEventWrite>) {
+      const before = stateOf(defectOf(item.body));
+      const event = { ...item.body, assigneeId: assigneeOf(item, people) };
+      if (!item.first) return defectAfter(before, event);
+      if (item.first.conflict) return null;
+      const later = applied.flatMap(({ body, receivedAt }) =>
+        body.defectId === event.defectId && receivedAt > item.receivedAt ? body : [],
+      );
+      return defectAfterResent(before, event, later);
+    }
 
     return {
       refusal(body, access, replay) {
@@ -64,16 +98,14 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
       judge(item) {
         const { body } = item;
         const defect = defectOf(body);
-        if (isEarly(body)) throw new Refusal('predecessor_missing');
-        const after = defectAfter(stateOf(defect), {
-          ...body,
-          assigneeId: assigneeOf(item, people),
-        });
+        if (!item.first && isEarly(body)) throw new Refusal('predecessor_missing');
+        const after = stateAfter(item);
         return {
           ownerId: defect.id,
           conflict: after ? undefined : 'defect_changed',
-          apply(position) {
+          apply(position, journals) {
             followed.set(body.id, { defect_id: defect.id });
+            if (after) applied.push(item);
             events.push({
               id: body.id,
               defect_id: defect.id,
@@ -84,6 +116,13 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
               applied: after !== null,
             });
             const state = after ?? stateOf(defect);
+            if (state.assigneeId && state.assigneeId !== defect.assignee_id) {
+              notices.defectAssigned(item, position, state.assigneeId);
+            }
+            const asset = assets.get(defect.asset_id ?? '');
+            if (asset && stopsUse(defect) !== stopsUse({ ...defect, ...state })) {
+              plant.note(asset, 'asset.reassessed', item, journals);
+            }
             defects.change(defect, {
               status: state.status,
               reopen_count: state.reopenCount,
@@ -97,7 +136,13 @@ export const defectEventSubject: Subject<DefectEventWrite> = {
         };
       },
 
-      save: () => Promise.all([insertDefectEvents(db, events), defects.save(db)]),
+      save: () =>
+        Promise.all([
+          insertDefectEvents(db, events),
+          defects.save(db),
+          plant.save(db),
+          notices.save(db),
+        ]),
     };
   },
 };

@@ -1,5 +1,7 @@
-import { captureRefusal, writeRoutes, type DefectWrite } from '@toeboard/domain';
+import { captureRefusal, isSerious, writeRoutes, type DefectWrite } from '@toeboard/domain';
+import { assetChanges, projectsHolding } from '../assets/changes';
 import { findAssets } from '../assets/sql';
+import { pendingNotices } from '../notices/queue';
 import { findPeople } from '../people/sql';
 import { findRecords } from '../records/sql';
 import { Refusal } from '../refusal';
@@ -11,7 +13,7 @@ import { defectChanges } from './sql';
 // A pull adds these from columns. JSON leaves out what is undefined.
 const CHANGED_BY_EVENTS = { status: undefined, assigneeId: undefined, dueDate: undefined };
 
-const contentOf = (body: DefectWrite) =>
+export const defectContentOf = (body: DefectWrite) =>
   JSON.stringify({ ...body, ...CHANGED_BY_EVENTS, media: body.media ?? undefined });
 
 export const defectSubject: Subject<DefectWrite> = {
@@ -20,7 +22,11 @@ export const defectSubject: Subject<DefectWrite> = {
   singleUseTable: 'defects',
   filesOf: 'defect',
   deviceTime: ({ createdAt }) => createdAt,
-  locate: inNamedProject,
+
+  async locate(db, bodies) {
+    const stopped = bodies.map(({ severity, assetId }) => (isSerious(severity) ? assetId : null));
+    return { ...inNamedProject(db, bodies), alsoLock: await projectsHolding(db, stopped) };
+  },
 
   async open(db, items) {
     const named = (key: 'assetId' | 'assigneeId' | 'sourceRecordId') =>
@@ -31,6 +37,8 @@ export const defectSubject: Subject<DefectWrite> = {
       findRecords(db, named('sourceRecordId')),
     ]);
     const defects = defectChanges();
+    const plant = assetChanges();
+    const notices = pendingNotices();
 
     return {
       refusal: (_body, access) => captureRefusal(access, 'defect'),
@@ -44,24 +52,30 @@ export const defectSubject: Subject<DefectWrite> = {
         if (source && source.project_id !== body.projectId) {
           throw new Refusal('invalid', 'sourceRecordId: not a record of this project');
         }
+        const asset = assets.get(body.assetId ?? '');
         return {
           ownerId: body.id,
-          apply: (position) =>
-            defects.add({
+          apply(position, journals) {
+            if (asset && isSerious(body.severity))
+              plant.note(asset, 'asset.reassessed', item, journals);
+            if (body.severity === 'critical') notices.criticalDefect(item, position);
+            if (assigneeId) notices.defectAssigned(item, position, assigneeId);
+            return defects.add({
               ...firstColumns(item, position),
-              asset_id: body.assetId ?? null,
+              asset_id: asset?.id ?? null,
               severity: body.severity,
               status: 'open',
               reopen_count: 0,
               assignee_id: assigneeId ?? null,
               due_date: body.dueDate ?? null,
-              content: contentOf(body),
+              content: defectContentOf(body),
               lists_media: body.media != null,
-            }).reference,
+            }).reference;
+          },
         };
       },
 
-      save: defects.save,
+      save: () => Promise.all([defects.save(db), plant.save(db), notices.save(db)]),
     };
   },
 };

@@ -1,6 +1,7 @@
 import {
   dayInZone,
   excerptOf,
+  failedFields,
   fieldsOf,
   gistOf,
   type DefectWrite,
@@ -48,7 +49,7 @@ const selectDefects = sources<DefectSource>(
 );
 
 const CHANGEABLE =
-  'status date at asset_id taken_in title excerpt words failed_items assignee_id due_date';
+  'status date at asset_id taken_in title excerpt words failed_items failed_keys assignee_id due_date';
 
 const upsertListings = bulk(
   'listings',
@@ -67,15 +68,25 @@ function recordListing(
   const { kind, answers, attendees, lines } = content;
   const template = templateOf(columns.org_id, content);
   const { title, excerpt, failedItems } = gistOf(content, template);
+  const fields = fieldsOf(kind, template) ?? [];
+  const failed_keys = failedFields(fields, answers).map(({ key }) => key);
   const words = toVector([
     names,
     kind.replace(/[A-Z]/g, ' $&'),
     title,
     ...(attendees ?? []).flatMap(({ name, company }) => [name, company]),
     ...(lines ?? []).flatMap(({ label, operatives }) => [label, operatives]),
-    ...(fieldsOf(kind, template) ?? []).filter(isWorded).map(({ key }) => answers[key]),
+    ...fields.filter(isWorded).map(({ key }) => answers[key]),
   ]);
-  return { ...columns, type: 'record', title, excerpt, failed_items: failedItems, words };
+  return {
+    ...columns,
+    type: 'record',
+    title,
+    excerpt,
+    failed_items: failedItems,
+    failed_keys,
+    words,
+  };
 }
 
 const defectListing = ({ content, names, time_zone, assignee_name, ...columns }: DefectSource) => ({

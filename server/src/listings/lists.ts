@@ -53,33 +53,38 @@ async function openList(
   return { projects, shared };
 }
 
-export async function listRecords(backend: Backend, caller: Caller, query: RecordsQuery) {
+export async function recordFilters(backend: Backend, caller: Caller, query: RecordsQuery) {
   const { shared } = await openList(backend, caller, 'record', query);
   const visible = visibleRecordKinds(asMember(caller));
   const seesEveryKind = caller.oversees || visible.length === recordKindSchema.options.length;
-  const filters = allOf(
+  return allOf(
     shared,
     !seesEveryKind && is('kind', visible),
     is('kind', query.kind),
     is('template_id', query.templateId),
-    query.failed && sql`l.failed_items > 0`,
+    (query.failed || query.question) && sql`l.failed_items > 0`,
+    query.question && sql`${query.question} = any (l.failed_keys)`,
   );
-  return searchListings<RecordRow>(backend.pool, filters, query);
 }
 
-export async function listDefects(backend: Backend, caller: Caller, query: DefectsQuery) {
+export const listRecords = async (backend: Backend, caller: Caller, query: RecordsQuery) =>
+  searchListings<RecordRow>(backend.pool, await recordFilters(backend, caller, query), query);
+
+export async function defectFilters(backend: Backend, caller: Caller, query: DefectsQuery) {
   if (!caller.oversees) refuseIf(viewRefusal(asMember(caller), 'defect'));
   const { shared, projects } = await openList(backend, caller, 'defect', query);
   const todayAt = () =>
     Object.fromEntries(
       projects.map(({ id, timeZone }) => [id, dayInZone(backend.time.now(), timeZone)]),
     );
-  const filters = allOf(
+  return allOf(
     shared,
     is('severity', query.severity),
     is('assignee_id', query.assigneeId),
     query.overdue &&
       sql`${raw(NEEDS_FIXING)} and l.due_date < (${todayAt()}::jsonb ->> l.project_id::text)::date`,
   );
-  return searchListings<DefectRow>(backend.pool, filters, query);
 }
+
+export const listDefects = async (backend: Backend, caller: Caller, query: DefectsQuery) =>
+  searchListings<DefectRow>(backend.pool, await defectFilters(backend, caller, query), query);

@@ -5,6 +5,10 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  html?: string;
+  messageId?: string;
+  /** A prepared value is sent as it is, on one line. */
+  headers?: Record<string, string | { prepared: true; value: string }>;
 }
 
 export interface Mailer {

@@ -10,6 +10,7 @@ import { removalFeed } from '../projects/removals';
 import { selectProjectsJson } from '../projects/sql';
 import { recordFeed } from '../records/feed';
 import { templateFeed } from '../templates/feed';
+import { correctionFeed } from '../timesheets/feed';
 import { encodeCursor, fingerprintOf, grantBits, type Cursor, type Mark } from './cursor';
 import type { Head, Heads } from './heads';
 import { Room, stage, type Lists } from './stage';
@@ -24,6 +25,7 @@ const LIST_NAMES = [
   'records',
   'defects',
   'clockEvents',
+  'shiftCorrections',
   'removals',
 ] as const;
 
@@ -31,7 +33,11 @@ const LIST_NAMES = [
 const stages = [
   { of: 'organisation', moves: 'trailing', read: stage(templateFeed) },
   { of: 'projects', moves: 'position', read: stage(assetFeed, documentFeed, removalFeed) },
-  { of: 'projects', moves: 'trailing', read: stage(recordFeed, defectFeed, clockEventFeed) },
+  {
+    of: 'projects',
+    moves: 'trailing',
+    read: stage(recordFeed, defectFeed, clockEventFeed, correctionFeed),
+  },
 ] as const;
 
 /** One journal's end, and how far the phone has read it. */

@@ -1,5 +1,6 @@
-import { isReviewCurrent, reviewRefusal, writeRoutes, type ReviewWrite } from '@toeboard/domain';
+import { judgeReview, reviewRefusal, writeRoutes, type ReviewWrite } from '@toeboard/domain';
 import { bulkInsert } from '../database/statements';
+import { pendingNotices } from '../notices/queue';
 import { findRecords, recordChanges } from '../records/sql';
 import { Refusal } from '../refusal';
 import { predecessor } from '../writes/references';
@@ -20,6 +21,7 @@ export const reviewSubject: Subject<ReviewWrite> = {
     const recordOf = ({ recordId }: ReviewWrite) => predecessor(known.get(recordId));
     const records = recordChanges();
     const reviews: object[] = [];
+    const notices = pendingNotices();
 
     return {
       refusal: (body, access) => reviewRefusal(access, recordOf(body).kind),
@@ -29,21 +31,22 @@ export const reviewSubject: Subject<ReviewWrite> = {
         const comment = item.body.comment || null;
         const record = recordOf(item.body);
         if (!record.revisions.includes(revision)) throw new Refusal('predecessor_missing');
-        const current = isReviewCurrent(record, item.body);
+        const verdict = judgeReview(record, item.body, item.first);
         return {
           ownerId: record.id,
-          conflict: current ? undefined : 'review_stale',
+          conflict: verdict === 'stale' ? 'review_stale' : undefined,
           apply(position) {
             const { id: record_id, project_id, updated_at } = record;
             reviews.push({ id, record_id, project_id, position, revision, decision, comment });
-            if (current) {
+            if (verdict !== 'stale')
+              records.change(record, { bytes: record.bytes + pulledBytes(item), position });
+            if (verdict === 'decides') {
+              if (decision === 'returned') notices.recordReturned(item, position, record.author_id);
               records.change(record, {
                 status: decision,
                 reviewer_id: item.author.user.id,
                 review_comment: comment,
                 updated_at: item.actedAt > updated_at ? item.actedAt : updated_at,
-                bytes: record.bytes + pulledBytes(item),
-                position,
               });
             }
             return record.reference;
@@ -51,7 +54,7 @@ export const reviewSubject: Subject<ReviewWrite> = {
         };
       },
 
-      save: () => Promise.all([insertReviews(db, reviews), records.save(db)]),
+      save: () => Promise.all([insertReviews(db, reviews), records.save(db), notices.save(db)]),
     };
   },
 };

@@ -24,8 +24,8 @@ const TICK_MS = 5_000;
 
 export function ClockScreen() {
   const { t } = useTranslation();
-  const { cache, sync } = useWorkspace();
-  const { shifts, status } = useShifts();
+  const { sync } = useWorkspace();
+  const { shifts, corrections, status, reload } = useShifts();
   const { punch, dismiss, waitingFor, clocked, failure } = usePunch();
   const wrongClock = useStore(sync.status, (state) => state.wrongClock);
   const nowMs = useNow(TICK_MS);
@@ -78,12 +78,12 @@ export function ClockScreen() {
         />
       )}
       {status === 'ready' ? (
-        <WeekShifts shifts={shifts} nowMs={nowMs} />
+        <WeekShifts shifts={shifts} corrections={corrections} nowMs={nowMs} />
       ) : status === 'failed' ? (
         <ErrorState
           title={t('clock.failedTitle')}
           message={wordsForCode('unreadable')}
-          onRetry={cache.ownClockEvents.reload}
+          onRetry={reload}
         />
       ) : (
         <ListSkeleton />
@@ -94,8 +94,8 @@ export function ClockScreen() {
           icon="clock-check-outline"
           title={wordsForCode('already_clocked_in')}
           message={t('clock.refusal.alreadyIn', {
-            project: siteOf(alreadyIn).name,
-            when: timeOfPunch(alreadyIn.first, siteOf(alreadyIn).timeZone, nowMs),
+            project: siteOf(alreadyIn.first).name,
+            when: timeOfPunch(alreadyIn.first, siteOf(alreadyIn.first).timeZone, nowMs),
           })}
           cancelLabel={t('clock.refusal.stayIn')}
           onCancel={dismiss}

@@ -16,7 +16,7 @@ import { useSiteOf } from './use-site-of';
 import type { OwnShift } from './weeks';
 
 /** "07:30", "07:30 yesterday" or "07:30 on Mon 4 Jan". */
-export function timeOfPunch({ at }: OwnPunch, timeZone: string, nowMs: number) {
+export function timeOfPunch({ at }: { at: string }, timeZone: string, nowMs: number) {
   const [day, today] = [dayInZone(at, timeZone), dayInZone(nowMs, timeZone)];
   const time = formatTime(at, timeZone);
   if (day === today) return time;
@@ -45,6 +45,7 @@ export function ClockState({ shifts, nowMs }: { shifts: OwnShift[]; nowMs: numbe
   const siteOf = useSiteOf();
   const running = openShift(shifts);
   const last = shifts.at(-1);
+  const lastAt = last?.correction ? last.correction.times?.outAt : (last?.out ?? last?.first)?.at;
   const state = running ? 'in' : 'out';
   const tone = running ? 'success' : 'primary';
 
@@ -65,12 +66,12 @@ export function ClockState({ shifts, nowMs }: { shifts: OwnShift[]; nowMs: numbe
           : formatTime(nowMs, project.timeZone)}
       </Text>
       <Text variant="strong" className="text-center">
-        {running ? siteOf(running).name : project.name}
+        {running ? siteOf(running.first).name : project.name}
       </Text>
-      {last && (
+      {last && lastAt && (
         <Text tone="neutral" className="text-center">
           {t(running ? 'clock.state.since' : 'clock.state.lastOut', {
-            when: timeOfPunch(last.out ?? last.first, siteOf(last).timeZone, nowMs),
+            when: timeOfPunch({ at: lastAt }, siteOf(last.first).timeZone, nowMs),
           })}
         </Text>
       )}

@@ -1,31 +1,22 @@
-import {
-  dayInZone,
-  shiftDate,
-  shiftDurationMs,
-  shiftFlags,
-  type ShiftFlag,
-} from '@toeboard/domain';
+import { dayInZone, isException, type ShiftNote } from '@toeboard/domain';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  formatDistance,
-  formatDuration,
-  formatNearDay,
-  formatTime,
-  joinDetails,
-} from '~/lib/format';
+import { formatDistance, formatDuration, formatNearDay, joinDetails } from '~/lib/format';
 import { useProject } from '~/providers/workspace';
 import { SyncPill } from '../pills';
 import { DeliveryNotices } from '../records/delivery';
 import type { IconName } from '../ui/icon';
 import { Pill } from '../ui/pill';
 import { Text } from '../ui/text';
+import { CorrectionNote, formatSpan } from './correction-note';
 import { useSiteOf } from './use-site-of';
-import { punchesOf, type OwnShift } from './weeks';
+import { punchesOf, type OwnWorkedShift } from './weeks';
 
-const flagIcons: Record<ShiftFlag, IconName> = {
-  overlap: 'logout',
-  unmatchedOut: 'login',
+const noteIcons: Record<ShiftNote, IconName> = {
+  noOut: 'logout',
+  noIn: 'login',
+  overlap: 'layers-outline',
   long: 'timer-alert-outline',
   outsideFence: 'map-marker-alert-outline',
   noLocation: 'map-marker-off-outline',
@@ -33,54 +24,50 @@ const flagIcons: Record<ShiftFlag, IconName> = {
   clocksChanged: 'sun-clock-outline',
 };
 
-export function ShiftRow({ shift, nowMs }: { shift: OwnShift; nowMs: number }) {
+export function ShiftRow({ shift, nowMs }: { shift: OwnWorkedShift; nowMs: number }) {
   const { t } = useTranslation();
-  const elsewhere = useProject().id !== shift.first.projectId;
+  const { state, notes } = shift;
+  const elsewhere = useProject().id !== shift.projectId;
   const { name, timeZone } = useSiteOf()(shift);
-  const punches = punchesOf(shift);
-  const flags = shiftFlags(shift, timeZone, nowMs);
+  const punches = punchesOf(shift.clocked);
   const unsent = punches.find(({ syncState }) => syncState !== 'synced');
-  const durationMs = shiftDurationMs(shift);
-  const running = !shift.out && !shift.overlap;
-  const distance = formatDistance(Math.max(...punches.map(({ distanceM }) => distanceM ?? 0)));
-  const [from, to] = [shift.in, shift.out].map((punch) =>
-    punch ? formatTime(punch.at, timeZone) : t(running ? 'clock.shift.now' : 'clock.shift.unknown'),
-  );
+  const distance = formatDistance(Math.max(0, ...punches.map(({ distanceM }) => distanceM ?? 0)));
+  const missing = state === 'running' ? t('clock.shift.now') : undefined;
+  const span = state !== 'struckOut' && formatSpan([shift.inAt, shift.outAt], timeZone, missing);
 
   return (
     <View testID="shift" className="gap-2 px-4 py-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="label">
-            {formatNearDay(shiftDate(shift, timeZone), dayInZone(nowMs, timeZone))}
-          </Text>
-          <Text variant="detail">
-            {joinDetails(t('clock.shift.span', { from, to }), elsewhere && name)}
-          </Text>
+          <Text variant="label">{formatNearDay(shift.date, dayInZone(nowMs, timeZone))}</Text>
+          {(span || elsewhere) && (
+            <Text variant="detail">{joinDetails(span, elsewhere && name)}</Text>
+          )}
         </View>
-        {durationMs === null ? (
-          <Text variant="strong" tone={running ? 'success' : 'neutral'}>
-            {t(running ? 'clock.shift.running' : 'clock.shift.uncounted')}
+        {state !== 'counted' ? (
+          <Text variant="strong" tone={state === 'running' ? 'success' : 'neutral'}>
+            {t(state === 'running' ? 'clock.shift.running' : 'clock.shift.uncounted')}
           </Text>
         ) : (
           <Text variant="label" tone="primary">
-            {formatDuration(durationMs)}
+            {formatDuration(minutesToMilliseconds(shift.minutes))}
           </Text>
         )}
       </View>
-      {(flags.length > 0 || unsent) && (
+      {(notes.length > 0 || unsent) && (
         <View className="flex-row flex-wrap gap-1.5">
-          {flags.map((flag) => (
+          {notes.map((note) => (
             <Pill
-              key={flag}
-              icon={flagIcons[flag]}
-              tone={flag === 'clocksChanged' ? 'neutral' : 'warning'}
-              label={t(`clock.flag.${flag}`, { distance })}
+              key={note}
+              icon={noteIcons[note]}
+              tone={isException(note) ? 'warning' : 'neutral'}
+              label={t(`clock.flag.${note}`, { distance })}
             />
           ))}
           {unsent && <SyncPill state={unsent.syncState} />}
         </View>
       )}
+      <CorrectionNote shift={shift} timeZone={timeZone} />
       {unsent && <DeliveryNotices of={unsent} />}
     </View>
   );

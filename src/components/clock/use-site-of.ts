@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProject, useWorkspace } from '~/providers/workspace';
-import type { OwnShift } from './weeks';
 
 /** Where a shift was worked. The user may have left that project since. */
 export function useSiteOf() {
@@ -9,8 +8,8 @@ export function useSiteOf() {
   const { cache } = useWorkspace();
   const { timeZone } = useProject();
   return useCallback(
-    ({ first }: OwnShift) =>
-      cache.projectOf(first.projectId) ?? { name: t('clock.otherProject'), timeZone },
+    ({ projectId }: { projectId: string }) =>
+      cache.projectOf(projectId) ?? { name: t('clock.otherProject'), timeZone },
     [cache, timeZone, t],
   );
 }

@@ -1,4 +1,5 @@
-import { mondayOf, shiftDay } from '@toeboard/domain';
+import { mondayOf, shiftDay, totalMinutes, workedShifts, type Correction } from '@toeboard/domain';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,25 +11,38 @@ import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
 import { ShiftRow } from './shift-row';
 import { useSiteOf } from './use-site-of';
-import { isRefused, totalOf, weeksOf, type OwnShift } from './weeks';
+import { isRefused, weeksOf, type OwnShift, type OwnWorkedShift } from './weeks';
 
-export function WeekShifts({ shifts, nowMs }: { shifts: OwnShift[]; nowMs: number }) {
+interface WeekShiftsProps {
+  shifts: OwnShift[];
+  corrections: readonly Correction[];
+  nowMs: number;
+}
+
+export function WeekShifts({ shifts, corrections, nowMs }: WeekShiftsProps) {
   const { t } = useTranslation();
   const today = useToday();
   const siteOf = useSiteOf();
-  const weeks = useMemo(
-    () => weeksOf(shifts, today, (shift) => siteOf(shift).timeZone),
-    [shifts, today, siteOf],
-  );
+  const minuteMs = nowMs - (nowMs % minutesToMilliseconds(1));
+  const weeks = useMemo(() => {
+    const zoneOf = (projectId: string) => siteOf({ projectId }).timeZone;
+    const accepted = shifts.filter((shift) => !isRefused(shift));
+    const worked = [
+      ...workedShifts(accepted, corrections, zoneOf, minuteMs),
+      ...workedShifts(shifts.filter(isRefused), [], zoneOf, minuteMs),
+    ];
+    return weeksOf(worked, today);
+  }, [shifts, corrections, minuteMs, today, siteOf]);
   const [chosen, setChosen] = useState<string>();
   const thisMonday = mondayOf(today);
   const monday = chosen ?? thisMonday;
   const earlier = [...weeks.keys()].findLast((each) => each < monday);
   const later = [...weeks.keys()].find((each) => each > monday);
   const week = weeks.get(monday) ?? [];
-  const refused = week.filter(isRefused);
-  const total = totalOf(week);
-  const rowOf = (shift: OwnShift) => <ShiftRow key={shift.first.id} shift={shift} nowMs={nowMs} />;
+  const refused = week.filter(({ clocked }) => isRefused(clocked));
+  const accepted = week.filter(({ clocked }) => !isRefused(clocked));
+  const count = accepted.filter(({ state }) => state === 'counted').length;
+  const rowOf = (shift: OwnWorkedShift) => <ShiftRow key={shift.id} shift={shift} nowMs={nowMs} />;
 
   function title() {
     if (monday === thisMonday) return t('clock.week.this');
@@ -59,15 +73,15 @@ export function WeekShifts({ shifts, nowMs }: { shifts: OwnShift[]; nowMs: numbe
         <ListRow
           testID="week-total"
           title={t('clock.week.total')}
-          detail={t('clock.week.finishedShifts', { count: total.count })}
+          detail={t('clock.week.finishedShifts', { count })}
           trailing={
             <Text tone="primary" className="text-xl font-bold">
-              {formatDuration(total.durationMs)}
+              {formatDuration(minutesToMilliseconds(totalMinutes(accepted)))}
             </Text>
           }
           className="bg-primary-tint"
         />
-        {week.filter((shift) => !isRefused(shift)).map(rowOf)}
+        {accepted.map(rowOf)}
       </RowGroup>
       {refused.length > 0 && (
         <>

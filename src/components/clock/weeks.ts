@@ -1,27 +1,21 @@
-import { mondayOf, shiftDate, shiftDurationMs, type Shift } from '@toeboard/domain';
+import { mondayOf, type Shift, type WorkedShift } from '@toeboard/domain';
 import type { OwnPunch } from '~/services/clock';
 
 export type OwnShift = Shift<OwnPunch>;
+export type OwnWorkedShift = WorkedShift<OwnPunch>;
 
-export const punchesOf = (shift: OwnShift) => [shift.in, shift.out].filter((each) => each !== null);
+export const punchesOf = (shift: OwnShift | null) =>
+  [shift?.in, shift?.out].filter((each) => each != null);
 
-export const isRefused = (shift: OwnShift) =>
+export const isRefused = (shift: OwnShift | null) =>
   punchesOf(shift).some(({ syncState }) => syncState === 'refused');
 
 /** This week and every week with a shift, oldest first. A shift belongs to the day it began. */
-export function weeksOf(shifts: OwnShift[], today: string, zoneOf: (shift: OwnShift) => string) {
-  const weeks = new Map<string, OwnShift[]>([[mondayOf(today), []]]);
+export function weeksOf(shifts: OwnWorkedShift[], today: string) {
+  const weeks = new Map<string, OwnWorkedShift[]>([[mondayOf(today), []]]);
   for (const shift of shifts) {
-    const monday = mondayOf(shiftDate(shift, zoneOf(shift)));
+    const monday = mondayOf(shift.date);
     weeks.set(monday, [shift, ...(weeks.get(monday) ?? [])]);
   }
   return new Map([...weeks].sort(([a], [b]) => a.localeCompare(b)));
-}
-
-/** The hours of finished shifts, leaving out any that the server refused. */
-export function totalOf(shifts: OwnShift[]) {
-  const durations = shifts.flatMap((shift) =>
-    isRefused(shift) ? [] : (shiftDurationMs(shift) ?? []),
-  );
-  return { count: durations.length, durationMs: durations.reduce((sum, each) => sum + each, 0) };
 }

@@ -1,3 +1,4 @@
+import { withCorrections } from '@toeboard/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '~/providers/workspace';
@@ -6,8 +7,21 @@ import { useOutboxItems } from './use-outbox';
 /** The user's shifts on every project, oldest first. They are whole only once `status` is ready. */
 export function useShifts() {
   const { cache, clock } = useWorkspace();
-  const { items: synced, status } = useStore(cache.ownClockEvents.watch());
+  const synced = useStore(cache.ownClockEvents.watch());
+  const { items: corrections, status } = useStore(cache.ownCorrections.watch());
   const unsent = useOutboxItems();
-  const shifts = useMemo(() => clock.shiftsOf(synced, unsent), [clock, synced, unsent]);
-  return { shifts, status };
+  const shifts = useMemo(
+    () => withCorrections(clock.shiftsOf(synced.items, unsent), corrections),
+    [clock, synced.items, unsent, corrections],
+  );
+  function reload() {
+    cache.ownClockEvents.reload();
+    cache.ownCorrections.reload();
+  }
+  return {
+    shifts,
+    corrections,
+    reload,
+    status: synced.status === 'ready' ? status : synced.status,
+  };
 }

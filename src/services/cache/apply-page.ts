@@ -1,11 +1,11 @@
 import { freeze, type Project, type PullPage } from '@toeboard/domain';
 import type { Cache } from './cache';
-import { bucketOfId } from './project-cache';
 import { summariseDefect, summariseRecord } from './summaries';
 
 async function startAfresh(cache: Cache, page: PullPage) {
   await cache.templates.dropDamaged();
   await cache.ownClockEvents.dropDamaged();
+  await cache.ownCorrections.dropDamaged();
   // Drafts still need their versions, but only what the server offers again may be started.
   const resent = new Set(page.templates.map(({ id, version }) => `${id} ${version}`));
   const offered = (await cache.templates.all()).filter(
@@ -38,7 +38,7 @@ async function applyProject(cache: Cache, page: PullPage, { id, timeZone }: Proj
   const removed = (type: 'asset' | 'document') =>
     own(page.removals)
       .filter((removal) => removal.type === type)
-      .map((removal) => ({ id: removal.id, bucket: bucketOfId(removal) }));
+      .map((removal) => removal.id);
   const project = cache.project(id);
   const [records, defects] = [own(page.records), own(page.defects)];
   const templates = records.length > 0 ? await cache.templates.all() : [];
@@ -62,6 +62,14 @@ async function applyProject(cache: Cache, page: PullPage, { id, timeZone }: Proj
   ]);
 }
 
+/** A project that starts from nothing sends its corrections again, less any that a restore lost. */
+async function applyCorrections({ ownCorrections }: Cache, page: PullPage) {
+  const held = page.resetProjectIds.length > 0 ? await ownCorrections.all() : [];
+  const outdated = held.filter(({ projectId }) => page.resetProjectIds.includes(projectId));
+  await ownCorrections.remove(outdated.map(({ id }) => id));
+  await ownCorrections.put(page.shiftCorrections);
+}
+
 /** Stores a page and then its cursor. Every step can be repeated after a kill. */
 export async function applyPage(
   cache: Cache,
@@ -77,6 +85,7 @@ export async function applyPage(
   }
   await cache.templates.put(page.templates);
   await cache.ownClockEvents.put(page.clockEvents.filter(({ userId }) => userId === page.user.id));
+  await applyCorrections(cache, page);
   for (const project of await applySetup(cache, page)) await applyProject(cache, page, project);
 
   const syncedAt = page.more

@@ -1,4 +1,4 @@
-import { accessOf, type ClockEvent, type Template } from '@toeboard/domain';
+import { accessOf, type ClockEvent, type Correction, type Template } from '@toeboard/domain';
 import { createStore } from 'zustand/vanilla';
 import { Failure } from '~/api/failure';
 import type { Files } from '~/device/types';
@@ -6,10 +6,11 @@ import type { PullPosition, Setup } from '~/models/cache';
 import { folders, keys } from '~/models/keys';
 import { nullIfDamaged, type Store } from '../storage/store';
 import { openCollection } from './collection';
-import { bucketOfId, openProjectCache, utcDayOf, type ProjectCache } from './project-cache';
+import { openProjectCache, utcDayOf, type ProjectCache } from './project-cache';
 
 export type Cache = Awaited<ReturnType<typeof openCache>>;
 
+const TEMPLATES_PER_BUCKET = 32;
 const NEVER_PULLED: PullPosition = { cursor: null, syncedAt: {} };
 
 /** What the server has told this user. All of it can be pulled again. */
@@ -40,8 +41,12 @@ export async function openCache(files: Files, store: Store, scope: string) {
 
   async function savePosition(next: PullPosition) {
     await store.set(keys.cursor, next);
-    position.setState(next);
+    position.setState(next, true);
   }
+
+  /** Has the next pull start from nothing. */
+  const spendCursor = (syncedAt: PullPosition['syncedAt'] = {}) =>
+    savePosition({ ...position.getState(), spent: true, syncedAt });
 
   /** Every project of which anything is held, even after a kill halfway through a page. */
   function heldProjectIds(): string[] {
@@ -55,7 +60,7 @@ export async function openCache(files: Files, store: Store, scope: string) {
     const stillSynced = Object.entries(position.getState().syncedAt).filter(
       ([id]) => !projectIds.includes(id),
     );
-    await savePosition({ cursor: null, syncedAt: Object.fromEntries(stillSynced) });
+    await spendCursor(Object.fromEntries(stillSynced));
     for (const id of projectIds) {
       await files.removeFolder(folders.fetchedMedia(scope, id));
       for (const collection of Object.values(project(id))) await collection.clear();
@@ -72,14 +77,21 @@ export async function openCache(files: Files, store: Store, scope: string) {
     templates: openCollection<Template>(
       store,
       keys.templates,
-      { bucketOf: bucketOfId, idOf: ({ id, version }) => `${id} ${version}` },
+      { buckets: TEMPLATES_PER_BUCKET, idOf: ({ id, version }) => `${id} ${version}` },
       onDamage,
     ),
     /** Kept apart from projects, so that reloading one never forgets who is clocked in. */
     ownClockEvents: openCollection<ClockEvent>(
       store,
       keys.ownClockEvents,
-      { bucketOf: (event) => utcDayOf(event).slice(0, 7) },
+      { buckets: (event) => utcDayOf(event).slice(0, 7) },
+      onDamage,
+    ),
+    /** Like the events that they correct, they outlast leaving a project. */
+    ownCorrections: openCollection<Correction>(
+      store,
+      keys.ownCorrections,
+      { buckets: ({ madeAt }) => madeAt.slice(0, 7) },
       onDamage,
     ),
     project,
@@ -90,5 +102,6 @@ export async function openCache(files: Files, store: Store, scope: string) {
     clearProjects,
     saveSetup,
     savePosition,
+    spendCursor,
   };
 }

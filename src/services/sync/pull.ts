@@ -1,9 +1,7 @@
 import { limits, REQUEST_TIMEOUT_MS, type PullPage } from '@toeboard/domain';
 import { applyPage } from '../cache/apply-page';
 import { nowIso } from '../ids';
-import { isDelivered, isUnseenConflict } from '../outbox/delivery';
-import { expireSent } from '../outbox/sent';
-import { resendDelivered, retireWrites } from './retire';
+import { resendDelivered, retireWrites, trimSent } from './retire';
 import { blameRequest, type Round } from './round';
 
 // A page that came this quickly would still be in good time at twice the size.
@@ -17,6 +15,7 @@ const changeCount = (page: PullPage) =>
     page.records,
     page.defects,
     page.clockEvents,
+    page.shiftCorrections,
   ].reduce((count, list) => count + list.length, 0);
 
 /** Pulls pages, and remembers between rounds how large a page the link can carry. */
@@ -42,9 +41,12 @@ export function createPuller(onPage: (page: PullPage) => void) {
 
   async function pullPage(round: Round, receipts: string[]) {
     const { cache } = round;
-    const since = (!cache.damage.found && cache.position.getState().cursor) || undefined;
-    const page = await fetchPage(round, since, receipts);
-    const fromNothing = page.restored || !since;
+    const { cursor, spent } = cache.position.getState();
+    const afresh = !cursor || spent || cache.damage.found;
+    let page = await fetchPage(round, cursor ?? undefined, receipts);
+    // That page only served to ask whether the server still has the cursor's history.
+    if (cursor && afresh && !page.restored) page = await fetchPage(round, undefined, receipts);
+    const fromNothing = page.restored || afresh;
     // Without a cursor a restore would go unnoticed, so that counts as one too.
     if (fromNothing) await resendDelivered(round, page);
     await applyPage(cache, page, { fromNothing, at: nowIso(round.device) });
@@ -68,13 +70,9 @@ export function createPuller(onPage: (page: PullPage) => void) {
       if (page.more || unverified.length > 0) continue;
       // Everything acknowledged before this pull began is now both verified and cached.
       limit = limits.pullPageItems;
-      await retireWrites(
-        round,
-        (write) => isDelivered(write) && !isUnseenConflict(write),
-        page.serverTime,
-      );
+      await retireWrites(round, page.serverTime);
       await round.outbox.mark(({ receipts }) => receipts.length > 0 && { receipts: [] });
-      await expireSent(round.store, page.serverTime);
+      await trimSent(round, page.serverTime);
       return true;
     }
   };

@@ -46,7 +46,13 @@ test('a forgotten password is reset by mail', async ({ desk, server }) => {
 test('a supervisor sees their own projects and no set-up', async ({ desk }) => {
   const page = await desk('supervisor', 'people');
   await expect(page.getByText('This page is for admins')).toBeVisible();
-  await expect(page.getByRole('navigation').getByRole('link')).toHaveText(['Records', 'Defects']);
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
+    'Dashboard',
+    'Records',
+    'Defects',
+    'Timesheets',
+    'Cross-checks',
+  ]);
   await goTo(page, 'Records');
   await button(page, 'Project').click();
   await expect(page.getByRole('menuitemradio')).toHaveText([

@@ -33,6 +33,16 @@ button {
 }
 button:active { opacity: 0.85; }
 :focus-visible { outline: 3px solid var(--primary); outline-offset: 2px; }
+.choice {
+  display: flex; align-items: center; gap: 14px; margin: 12px 0 0; padding: 12px 16px;
+  border: 1px solid var(--border); border-radius: 12px; cursor: pointer;
+}
+.choice input { flex: none; width: 24px; min-height: 24px; accent-color: var(--primary); }
+.choice small { display: block; color: var(--muted-foreground); font-size: 14px; font-weight: 400; }
+.saved {
+  margin-top: 16px; padding: 12px 16px; border-radius: 12px; background: var(--success-tint);
+  color: var(--success); font-weight: 600;
+}
 .notice { text-align: center; }
 .disc {
   display: block; width: 64px; height: 64px; margin: 0 auto 16px; padding: 16px; border-radius: 50%;

@@ -1,0 +1,142 @@
+import { severitySchema, weekOf, type Severity } from '@toeboard/domain';
+import {
+  ACTIVITY_WEEKS,
+  daysOfAges,
+  defectAgeSchema,
+  FAILURE_DAYS,
+  lastDays,
+} from '@toeboard/domain/admin';
+import { useTranslation } from 'react-i18next';
+import { formatDayAs } from '../reports/format';
+import { Card } from '../ui/card';
+import { NothingHere } from '../ui/listing';
+import { ColumnChart, RowChart } from './charts';
+import { formatBacklog, UNFIXED, type PartProps } from './figures';
+
+const severityFills: Record<Severity, string> = {
+  critical: 'fill-destructive',
+  high: 'fill-accent',
+  medium: 'fill-primary',
+  low: 'fill-input',
+};
+
+const WORST_FIRST = severitySchema.options.toReversed();
+
+export function DefectsCard({ dashboard: { defects, today }, list }: PartProps) {
+  const { t } = useTranslation();
+  if (!defects) return null;
+  const groups = defectAgeSchema.options.map((age) => ({
+    label: t(`dashboard.defects.age.${age}`),
+    bars: WORST_FIRST.map((severity) => {
+      const count =
+        defects.open.find((cell) => cell.age === age && cell.severity === severity)?.count ?? 0;
+      const figure = formatBacklog({ count });
+      return {
+        count,
+        figure,
+        name: `${t(`common.severity.${severity}`)}, ${t(`dashboard.defects.age.${age}`)}: ${figure}`,
+        to: list('defects', { status: UNFIXED, severity, ...daysOfAges(today)[age] }),
+      };
+    }),
+  }));
+  const series = WORST_FIRST.map((severity) => ({
+    label: t(`common.severity.${severity}`),
+    fill: severityFills[severity],
+  }));
+  return (
+    <Card title={t('dashboard.defects.title')} description={t('dashboard.defects.lead')}>
+      {defects.open.some(({ count }) => count > 0) ? (
+        <ColumnChart series={series} groups={groups} />
+      ) : (
+        <NothingHere>{t('dashboard.defects.empty')}</NothingHere>
+      )}
+    </Card>
+  );
+}
+
+export function QuestionsCard({ dashboard: { failingQuestions, today }, list }: PartProps) {
+  const { t } = useTranslation();
+  const rows = failingQuestions.map(({ templateId, key, label, templateTitle, count, outOf }) => {
+    const figure = t('dashboard.questions.figure', { failed: count, outOf });
+    return {
+      label,
+      detail: templateTitle,
+      count,
+      figure,
+      name: `${label} ${templateTitle}: ${figure}`,
+      to: list('records', { templateId, question: key, ...lastDays(FAILURE_DAYS, today) }),
+    };
+  });
+  return (
+    <Card
+      title={t('dashboard.questions.title')}
+      description={t('common.days.recent', { count: FAILURE_DAYS })}
+    >
+      {rows.length > 0 ? (
+        <RowChart rows={rows} fill="fill-accent" />
+      ) : (
+        <NothingHere>{t('dashboard.questions.empty')}</NothingHere>
+      )}
+    </Card>
+  );
+}
+
+export function ReviewCard({ dashboard: { awaitingReview }, list }: PartProps) {
+  const { t } = useTranslation();
+  const rows = awaitingReview
+    .filter(({ count }) => count > 0)
+    .toSorted((a, b) => b.count - a.count)
+    .map(({ kind, count }) => {
+      const [label, figure] = [t(`common.kind.${kind}`), formatBacklog({ count })];
+      return {
+        label,
+        count,
+        figure,
+        name: `${label}: ${figure}`,
+        to: list('records', { status: 'submitted', kind }),
+      };
+    });
+  return (
+    <Card title={t('dashboard.review.title')} description={t('dashboard.review.lead')}>
+      {rows.length > 0 ? (
+        <RowChart rows={rows} fill="fill-primary" />
+      ) : (
+        <NothingHere>{t('dashboard.review.empty')}</NothingHere>
+      )}
+    </Card>
+  );
+}
+
+const activityFills = { records: 'fill-primary', defects: 'fill-accent' };
+const ACTIVITIES = ['records', 'defects'] as const;
+
+export function ActivityCard({ dashboard: { activity, defects }, list }: PartProps) {
+  const { t, i18n } = useTranslation();
+  const shown = ACTIVITIES.filter((section) => defects || section === 'records');
+  const groups = activity.map((week) => {
+    const label = formatDayAs('short', week.monday);
+    const bars = shown.map((section) => ({
+      count: week[section],
+      figure: week[section].toLocaleString(i18n.language),
+      name: t(`dashboard.activity.${section}`, { count: week[section], week: label }),
+      to: list(section, { ...weekOf(week.monday) }),
+    }));
+    return { label, bars };
+  });
+  const series = shown.map((section) => ({
+    label: t(`${section}.title`),
+    fill: activityFills[section],
+  }));
+  return (
+    <Card
+      title={t('dashboard.activity.title')}
+      description={t('dashboard.activity.lead', { weeks: ACTIVITY_WEEKS })}
+    >
+      {activity.some((week) => week.records + week.defects > 0) ? (
+        <ColumnChart series={series} groups={groups} />
+      ) : (
+        <NothingHere>{t('dashboard.activity.empty')}</NothingHere>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import type { VisibleProject } from '@toeboard/domain/admin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../auth/use-session';
+import { NeedsProject } from '../projects/needs-project';
+import { optionsOf } from '../projects/project-choices';
+import { sectionIcons } from '../shell/sections';
+import { EmptyState } from '../ui/empty-state';
+import { Select } from '../ui/inputs';
+import { NotFound } from '../ui/loaded';
+import { Page } from '../ui/page';
+
+interface ReportPageProps {
+  section: 'dashboard' | 'timesheets' | 'checks';
+  project: VisibleProject | undefined;
+  onProject: (projectId: string) => void;
+  children: ReactNode;
+}
+
+function NoProject() {
+  const { t } = useTranslation();
+  const { user, projects } = useSession();
+  if (projects.length > 0) return <NotFound />;
+  if (user.admin) return <NeedsProject />;
+  return (
+    <EmptyState
+      icon={sectionIcons.projects}
+      title={t('dashboard.noProject.title')}
+      message={t('dashboard.noProject.message')}
+    />
+  );
+}
+
+/** A page that is about one project at a time. */
+export function ReportPage({ section, project, onProject, children }: ReportPageProps) {
+  const { t } = useTranslation();
+  const { projects } = useSession();
+  const chooser = project && (
+    <Select
+      aria-label={t('common.project')}
+      className="w-64 font-semibold"
+      value={project.id}
+      options={optionsOf(projects)}
+      onChange={({ target }) => onProject(target.value)}
+    />
+  );
+  return (
+    <Page title={t(`${section}.title`)} description={t(`${section}.lead`)} actions={chooser}>
+      {project ? children : <NoProject />}
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import { hasException, idSchema } from '@toeboard/domain';
+import {
+  flagSchema,
+  reportDaySchema,
+  timesheetQuerySchema,
+  type TimesheetPerson,
+} from '@toeboard/domain/admin';
+import type { useFilters } from '../lib/use-filters';
+
+export const filtersSchema = timesheetQuerySchema.extend({
+  projectId: idSchema.optional(),
+  userId: idSchema.optional(),
+  day: reportDaySchema.optional(),
+  exceptions: flagSchema,
+});
+
+export type TimesheetFilters = ReturnType<typeof useFilters<typeof filtersSchema>>;
+
+/** The filters that turn the week's grid into a list of shifts. The project and week stay. */
+export const narrowingOf = ({ values, set }: TimesheetFilters) => ({
+  active: Boolean(values.userId || values.day || values.exceptions || values.onSite),
+  clear: () => set({ userId: undefined, day: undefined, exceptions: undefined, onSite: undefined }),
+});
+
+export const matchingShifts = (
+  people: TimesheetPerson[],
+  { userId, day, exceptions, onSite }: TimesheetFilters['values'],
+) =>
+  people
+    .filter(({ id }) => !userId || id === userId)
+    .flatMap((person) => person.shifts.map((shift) => ({ person, shift })))
+    .filter(
+      ({ shift }) =>
+        (!day || shift.date === day) &&
+        (!exceptions || hasException(shift)) &&
+        (!onSite || shift.state === 'running'),
+    );

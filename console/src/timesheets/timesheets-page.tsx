@@ -1,0 +1,119 @@
+import { mdiPlus } from '@mdi/js';
+import { crewClockRefusal, weekOf } from '@toeboard/domain';
+import type { VisibleProject } from '@toeboard/domain/admin';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '../api/queries';
+import { useSession, useSite } from '../auth/use-session';
+import { ExportButton } from '../exports/export-button';
+import { useFilters } from '../lib/use-filters';
+import { ModuleNotice } from '../organisation/module-notice';
+import { formatDayAs } from '../reports/format';
+import { ReportPage } from '../reports/report-page';
+import { useReportProject } from '../reports/use-report-project';
+import { WeekStepper } from '../reports/week-stepper';
+import { Button } from '../ui/button';
+import { openDialog } from '../ui/dialog-host';
+import { FilterBar, FlagFilter, OneFilter } from '../ui/filters';
+import { Loaded } from '../ui/loaded';
+import { CorrectionDialog } from './correction-dialog';
+import { filtersSchema, narrowingOf, type TimesheetFilters } from './filters';
+import { Timesheet } from './timesheet';
+
+function ProjectWeek({ project, filters }: { project: VisibleProject; filters: TimesheetFilters }) {
+  const { t } = useTranslation();
+  const { today, access } = useSite(project.id);
+  const { values, set } = filters;
+  const { userId, day, exceptions, onSite } = values;
+  const week = weekOf(values.week ?? today);
+  const query = useRead('getTimesheet', {
+    params: { id: project.id },
+    query: { week: week.from, onSite },
+  });
+  const people = query.data?.people ?? [];
+  const chosen = people.filter(({ id }) => id === userId);
+  const mayCorrect = !crewClockRefusal(access);
+  const addShift = () =>
+    openDialog(
+      <CorrectionDialog
+        project={project}
+        people={chosen.length > 0 ? chosen : people}
+        day={day ?? (week.to < today ? week.from : today)}
+      />,
+    );
+
+  return (
+    <>
+      <div className="flex items-start justify-between gap-3">
+        <FilterBar filters={narrowingOf(filters)}>
+          {onSite ? (
+            <FlagFilter
+              label={t('dashboard.onSite.title')}
+              value
+              onChange={() => set({ onSite: undefined })}
+            />
+          ) : (
+            <WeekStepper
+              span={week}
+              today={today}
+              onChange={(last) => set({ week: last, day: undefined })}
+            />
+          )}
+          {day && (
+            <FlagFilter
+              label={formatDayAs('medium', day)}
+              value
+              onChange={() => set({ day: undefined })}
+            />
+          )}
+          <OneFilter
+            label={t('timesheets.person')}
+            value={userId}
+            options={people.map(({ id, name }) => ({ value: id, label: name }))}
+            onChange={(id) => set({ userId: id })}
+          />
+          <FlagFilter
+            label={t('timesheets.exceptions')}
+            value={exceptions}
+            onChange={(on) => set({ exceptions: on })}
+          />
+        </FilterBar>
+        <div className="flex flex-wrap justify-end gap-2 md:shrink-0">
+          {mayCorrect && (
+            <Button icon={mdiPlus} disabled={!query.data} onClick={addShift}>
+              {t('timesheets.form.add.title')}
+            </Button>
+          )}
+          {!onSite && (
+            <ExportButton
+              lists={['weekly-hours', 'timesheets']}
+              filters={{ projectId: project.id, ...week }}
+            />
+          )}
+        </div>
+      </div>
+      <Loaded query={query}>
+        {(sheet) => (
+          <Timesheet project={project} sheet={sheet} filters={filters} mayCorrect={mayCorrect} />
+        )}
+      </Loaded>
+    </>
+  );
+}
+
+export default function TimesheetsPage() {
+  const { admin, modules } = useSession().user;
+  const filters = useFilters(filtersSchema);
+  const project = useReportProject(filters.values.projectId);
+  return (
+    <ReportPage
+      section="timesheets"
+      project={project}
+      onProject={(projectId) => filters.set({ projectId, userId: undefined })}
+    >
+      <ModuleNotice module="clock" />
+      {project && (admin || modules.includes('clock')) && (
+        <ProjectWeek project={project} filters={filters} />
+      )}
+    </ReportPage>
+  );
+}

@@ -1,0 +1,55 @@
+import { likelyTimeOf, LONG_SHIFT_MS, openShift, pairShifts, type Punch } from './shifts';
+
+/** Someone who forgot to clock out yesterday is still looked for. Nobody else is on site so long. */
+export const ROLL_CALL_DAYS = 2;
+
+export interface Mustered {
+  id: string;
+  name: string;
+  /** When they clocked in. Null for someone who was added at the muster point. */
+  sinceMs: number | null;
+  here: boolean;
+  /** A later sync showed that they had clocked out. They stay on the list to be accounted for. */
+  clockedOut?: boolean;
+}
+
+export interface RollCall {
+  startedAt: string;
+  /** The sync that the list comes from. Null if the project has never synced to its end. */
+  asOf: string | null;
+  people: Mustered[];
+  finishedAt: string | null;
+}
+
+/** Those whose last event is an In, by name. */
+export function whoIsClockedIn(events: readonly Punch[]): Mustered[] {
+  const byPerson = new Map<string, Map<string, Punch>>();
+  for (const event of events) {
+    const own = byPerson.get(event.userId) ?? new Map<string, Punch>();
+    byPerson.set(event.userId, own.set(event.id, event));
+  }
+  return [...byPerson.values()]
+    .flatMap((own) => openShift(pairShifts([...own.values()]))?.first ?? [])
+    .map((event) => ({
+      id: event.userId,
+      name: event.userName,
+      sinceMs: likelyTimeOf(event),
+      here: false,
+    }))
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
+
+/** Newer knowledge adds people at the end. It removes nobody and moves no row under a thumb. */
+export function withClockedIn(listed: readonly Mustered[], clockedIn: readonly Mustered[]) {
+  const newcomers = new Map(clockedIn.map((person) => [person.id, person]));
+  const kept = listed.map((person): Mustered => {
+    const stillIn = newcomers.delete(person.id);
+    return { ...person, clockedOut: person.sinceMs !== null && !stillIn };
+  });
+  return [...kept, ...newcomers.values()];
+}
+
+export const missingFrom = ({ people }: RollCall) => people.filter(({ here }) => !here);
+
+export const mayHaveLeft = ({ sinceMs }: Mustered, { startedAt }: RollCall) =>
+  sinceMs !== null && Date.parse(startedAt) - sinceMs > LONG_SHIFT_MS;

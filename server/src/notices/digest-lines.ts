@@ -1,0 +1,111 @@
+import {
+  defectStatusSchema,
+  hasException,
+  mayView,
+  needsFixing,
+  reviewRefusal,
+  seesCrewClockEvents,
+  shiftDay,
+  visibleRecordKinds,
+} from '@toeboard/domain';
+import { MOST_COUNTED, type QueryValues } from '@toeboard/domain/admin';
+import sql from 'sql-template-tag';
+import type { Db } from '../database/statements';
+import { backlogs, countListings } from '../reports/counts';
+import { crossCheck } from '../reports/cross-checks';
+import type { Link } from './letter';
+import type { Reader } from './reader';
+
+/** Something that needs a supervisor, with the console's list of it. */
+interface Item {
+  count: number;
+  words: [one: string, many: string];
+  path: string;
+  query: QueryValues;
+}
+
+type Section = (db: Db, reader: Reader) => Promise<Item[]>;
+
+const defects: Section = async (db, { site, access }) => {
+  if (!mayView(access, 'defect')) return [];
+  const [critical = 0, overdue = 0, resolved = 0] = await countListings(db, site, [
+    backlogs.open('critical'),
+    backlogs.overdue(site.today),
+    backlogs.resolved(),
+  ]);
+  return [
+    {
+      count: critical,
+      words: ['critical defect is still open', 'critical defects are still open'],
+      path: 'defects',
+      query: { severity: 'critical', status: defectStatusSchema.options.filter(needsFixing) },
+    },
+    {
+      count: overdue,
+      words: ['defect is overdue', 'defects are overdue'],
+      path: 'defects',
+      query: { overdue: true },
+    },
+    {
+      count: access.grants.includes('closeDefect') ? resolved : 0,
+      words: ['resolved defect is ready to close', 'resolved defects are ready to close'],
+      path: 'defects',
+      query: { status: 'resolved' },
+    },
+  ];
+};
+
+const records: Section = async (db, { site, access }) => {
+  const [kinds, yesterday] = [visibleRecordKinds(access), shiftDay(site.today, -1)];
+  const [failed = 0, ...waiting] = await countListings(db, site, [
+    sql`type = 'record' and date = ${yesterday} and failed_items > 0 and kind = any (${kinds})`,
+    ...kinds.filter((kind) => !reviewRefusal(access, kind)).map(backlogs.awaitingReview),
+  ]);
+  return [
+    {
+      count: failed,
+      words: ['record had a failed item yesterday', 'records had failed items yesterday'],
+      path: 'records',
+      query: { failed: true, from: yesterday, to: yesterday },
+    },
+    {
+      count: waiting.reduce((sum, count) => sum + count, 0),
+      words: ['record awaits review', 'records await review'],
+      path: 'records',
+      query: { status: 'submitted' },
+    },
+  ];
+};
+
+const hoursAndChecks: Section = async (db, { site, access }) => {
+  const yesterday = shiftDay(site.today, -1);
+  const { findings, crew } = await crossCheck(db, site, { from: yesterday, to: yesterday });
+  const shifts = seesCrewClockEvents(access) ? crew.flatMap((person) => person.shifts) : [];
+  return [
+    {
+      count: shifts.filter((shift) => shift.date === yesterday && hasException(shift)).length,
+      words: ['of yesterday’s shifts has an exception', 'of yesterday’s shifts have exceptions'],
+      path: 'timesheets',
+      query: { week: yesterday, exceptions: true },
+    },
+    {
+      count: findings.length,
+      words: ['cross-check needs a look', 'cross-checks need a look'],
+      path: 'checks',
+      query: { to: yesterday },
+    },
+  ];
+};
+
+const sections = [defects, records, hoursAndChecks];
+
+/** Most pressing first. It is empty when nothing needs this supervisor. */
+export async function digestLines(db: Db, reader: Reader): Promise<Link[]> {
+  const items = (await Promise.all(sections.map((read) => read(db, reader)))).flat();
+  return items
+    .filter(({ count }) => count > 0)
+    .map(({ count, words: [one, many], path, query }) => ({
+      label: `${count.toLocaleString('en-GB')}${count >= MOST_COUNTED ? '+' : ''} ${count === 1 ? one : many}`,
+      href: reader.consoleLink(path, { projectId: reader.site.id, ...query }),
+    }));
+}
