@@ -1,7 +1,9 @@
 import { mdiAlertCircleOutline, mdiCloudUploadOutline } from '@mdi/js';
+import { outcomeOf, statusOf } from '@toeboard/domain';
 import type { DeviceDetail, HeldItem } from '@toeboard/domain/admin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Failure, wordsForError } from '../api/failure';
 import { useSite } from '../auth/use-session';
 import { formatInstant, joinDetails } from '../lib/format';
 import { toggled } from '../lib/lists';
@@ -22,6 +24,10 @@ const looks = {
   waiting: { icon: mdiCloudUploadOutline, tone: 'neutral' },
 } as const;
 
+/** The server refused what it says and not who sent it, so taking it in would change nothing. */
+const isUnacceptable = ({ refusal }: HeldItem) =>
+  refusal != null && outcomeOf(refusal) === 'refused' && statusOf(refusal) !== 403;
+
 interface HeldRowProps {
   item: HeldItem;
   selected: boolean;
@@ -33,7 +39,7 @@ function HeldRow({ item, selected, onToggle }: HeldRowProps) {
   const { type, kind, files, stranded, refusal } = item;
   const site = useSite(item.projectId);
   const name =
-    type === 'review' || type === 'defectEvent'
+    type !== 'record' && type !== 'defect' && type !== 'clockEvent'
       ? t(`devices.write.${type}`)
       : t(`common.kind.${kind}`);
   const when = formatInstant(item.queuedAt, site.timeZone);
@@ -46,7 +52,9 @@ function HeldRow({ item, selected, onToggle }: HeldRowProps) {
           title={name}
           detail={joinDetails(
             files > 0 && t('devices.fileCount', { count: files }),
-            refusal && !stranded && t('devices.refused'),
+            refusal &&
+              isUnacceptable(item) &&
+              t('devices.refused', { reason: wordsForError(new Failure(refusal)) }),
           )}
         />
       </Cell>
@@ -77,7 +85,8 @@ export function HeldWork({ device }: { device: DeviceDetail }) {
     stranded && !decision !== flipped.includes(hash + decision);
   const flip = ({ hash, decision }: HeldItem) =>
     setFlipped(toggled(flipped, hash + decision, !flipped.includes(hash + decision)));
-  const hashes = device.held.filter(isSelected).map(({ hash }) => hash);
+  const selected = device.held.filter(isSelected);
+  const itemsTo = { discard: selected, take: selected.filter((item) => !isUnacceptable(item)) };
   return (
     <Card
       flush
@@ -95,9 +104,15 @@ export function HeldWork({ device }: { device: DeviceDetail }) {
                 key={decision}
                 variant={decision === 'take' ? 'primary' : 'outline'}
                 icon={decisionLooks[decision].icon}
-                disabled={hashes.length === 0}
+                disabled={itemsTo[decision].length === 0}
                 onClick={() =>
-                  openDialog(<HandoverDialog device={device} decision={decision} hashes={hashes} />)
+                  openDialog(
+                    <HandoverDialog
+                      device={device}
+                      decision={decision}
+                      hashes={itemsTo[decision].map(({ hash }) => hash)}
+                    />,
+                  )
                 }
               >
                 {t(`devices.${decision}.open`)}

@@ -1,4 +1,4 @@
-import { searchable } from '@toeboard/domain/admin';
+import { searchable } from '@toeboard/domain';
 
 /** The list with this item in it, or without. */
 export const toggled = <Item>(list: readonly Item[], item: Item, included: boolean) => [

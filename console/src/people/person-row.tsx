@@ -32,7 +32,7 @@ export function PersonRow({ person }: { person: Person }) {
           to={`/people/${person.id}`}
           picture={<Avatar name={person.name} />}
           title={person.name}
-          detail={person.email}
+          detail={<span className="line-clamp-1">{person.email}</span>}
         />
       </Cell>
       <Cell>

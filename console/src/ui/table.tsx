@@ -15,7 +15,7 @@ interface TableProps {
   children: ReactNode;
 }
 
-const CELL = 'px-3 first:pl-5 last:pr-5';
+const CELL = 'px-2 first:pl-5 last:pr-5 lg:px-3';
 
 export function Table({ label, columns, actions, flush, children }: TableProps) {
   const { t } = useTranslation();
@@ -75,7 +75,7 @@ interface SubjectProps {
 export function Subject({ picture, title, detail, to }: SubjectProps) {
   return (
     <div className="flex min-w-40 items-center gap-3">
-      {picture}
+      {picture && <span className="max-lg:[td_&]:hidden">{picture}</span>}
       <div className="min-w-0 [overflow-wrap:anywhere]">
         {to ? (
           <Link

@@ -33,6 +33,7 @@ test('work from someone taken off a project is taken in or cleared, item by item
     hash: String(index).repeat(64),
     queuedAt: new Date().toISOString(),
     files: index,
+    refusal: type === 'defect' ? 'unknown_asset' : null,
   }));
   const report = () =>
     request.post(`${server.url}/sync/held`, { headers, data: { drafts: 1, writes } });
@@ -46,11 +47,13 @@ test('work from someone taken off a project is taken in or cleared, item by item
   await expectAccessible(page);
   await rows(page).click();
 
-  await tick(page, /^Select Defect/).uncheck();
+  await expect(row(page, 'Defect')).toContainText('Can only be cleared');
   await expectAccessible(page);
   await button(page, 'Take in').click();
   await confirm(page, 'Take work in');
   await expect(row(page, 'Inspection')).toContainText('To be taken in');
+  await tick(page, /^Select Defect/).uncheck();
+  await expect(button(page, 'Clear')).toBeDisabled();
   await tick(page, /^Select Defect/).check();
   await button(page, 'Clear').click();
   await expect(dialog(page)).toContainText(/Clear 1 item\?.*lost for good/);
