@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { execa } from 'execa';
 import getPort from 'get-port';
+import { afterOtherBuilds } from '../../../../dev/console';
 import { throwawayDatabase } from '../../../../dev/database';
 import { REPOSITORY } from '../../../../dev/expo';
 import { startGateway } from '../../../../dev/gateway';
@@ -11,7 +12,7 @@ import { createAuthority } from './authority';
 
 /** Builds and starts Toeboard as its operator would: over TLS, on an empty database. */
 export async function startProduction(folder: string) {
-  await execa('npm', ['run', 'build'], { cwd: REPOSITORY });
+  await afterOtherBuilds(() => execa('npm', ['run', 'build'], { cwd: REPOSITORY }));
   const authority = await createAuthority(folder);
   const [database, mail] = await Promise.all([throwawayDatabase(), startMailCatcher()]);
   const port = await getPort({ host: '127.0.0.1' });
