@@ -7,6 +7,7 @@ import type {
   PullPage,
   PullQuery,
   RecordCopy,
+  Resend,
   UploadReply,
   WriteBody,
   WriteResult,
@@ -21,7 +22,7 @@ export interface FileUpload {
 }
 
 export interface FileDownload {
-  of: 'media' | 'document';
+  of: 'media' | 'document' | 'recordPdf' | 'defectPdf';
   id: string;
   name: string;
   signal?: AbortSignal;
@@ -40,7 +41,7 @@ export interface ApiClient {
 
   pull(token: string, query: PullQuery): Promise<PullPage>;
   /** Resolves with one result for each body, in order. */
-  send(token: string, type: WriteType, bodies: WriteBody[]): Promise<WriteResult[]>;
+  send(token: string, type: WriteType, bodies: (WriteBody & Resend)[]): Promise<WriteResult[]>;
   upload(token: string, file: FileUpload): Promise<UploadReply>;
   /** The caller checks the bytes: a Wi-Fi portal's page also downloads. */
   download(token: string, file: FileDownload): Promise<void>;

@@ -44,6 +44,8 @@ export interface Delivery {
   state: 'pending' | 'accepted' | 'conflict' | 'refused';
   code?: ErrorCode;
   reference?: number;
+  /** The server's word for how it stored the write. It goes with any resend. */
+  voucher?: string;
   /** The files that the server has not confirmed, and the reason for any that it refused. */
   unsentFiles: { id: string; refusal?: ErrorCode }[];
   /** Acknowledgements that no pull has verified yet. */

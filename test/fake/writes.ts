@@ -3,9 +3,10 @@ import {
   dayInZone,
   defectActionRefusal,
   defectAfter,
+  defectAfterResent,
   fieldsOf,
   freeze,
-  isReviewCurrent,
+  judgeReview,
   judgeRevision,
   limits,
   readFence,
@@ -13,6 +14,7 @@ import {
   replayRefusal,
   statusOf,
   trustedTime,
+  withoutHidden,
   writeRoutes,
   type Arrival,
   type ErrorCode,
@@ -22,8 +24,10 @@ import {
   type WriteType,
 } from '@toeboard/domain';
 import { Failure } from '~/api/failure';
+import { assetNamed, plantEffects } from './plant';
 import { accessTo, findRecord, journal, latestReceipt } from './tables';
 import type { StoredWrite, Tables } from './tables';
+import { redeem, takeReference, vouch, type FirstStoring } from './vouchers';
 
 export interface Caller {
   tables: Tables;
@@ -40,7 +44,7 @@ interface Stamp {
 }
 
 type Apply<Type extends WriteType> = (
-  caller: Caller & { hash: string; stamp: Stamp },
+  caller: Caller & { hash: string; stamp: Stamp; first: FirstStoring | null },
   body: WriteBody<Type>,
 ) => Pick<StoredWrite, 'code' | 'reference'>;
 
@@ -50,9 +54,9 @@ export function refuse(code: ErrorCode): never {
 
 const iso = (ms: number) => new Date(ms).toISOString();
 
-function checkNames({ assets, users }: Tables, body: { assetId?; assigneeId? }) {
-  if (body.assetId && !assets.has(body.assetId)) refuse('unknown_asset');
-  if (body.assigneeId && !users.has(body.assigneeId)) refuse('unknown_person');
+function checkNames(tables: Tables, body: { assetId?; assigneeId? }) {
+  if (body.assetId && !assetNamed(tables, body.assetId)) refuse('unknown_asset');
+  if (body.assigneeId && !tables.users.has(body.assigneeId)) refuse('unknown_person');
 }
 
 export function copyOf({ writes }: Tables, authorId: string, revision: string) {
@@ -62,7 +66,7 @@ export function copyOf({ writes }: Tables, authorId: string, revision: string) {
   );
 }
 
-const record: Apply<'record'> = ({ tables, user, arrival, hash: revision, stamp }, body) => {
+const record: Apply<'record'> = ({ tables, user, arrival, hash: revision, stamp, first }, body) => {
   const project = tables.projects.get(body.projectId)!;
   const template = tables.templates.get(`${body.templateId} ${body.templateVersion}`);
   const fields = fieldsOf(body.kind, template) ?? refuse('unknown_template');
@@ -77,11 +81,20 @@ const record: Apply<'record'> = ({ tables, user, arrival, hash: revision, stamp 
   const updatedAtMs = trustedTime(body.updatedAt, arrival);
   const verdict = judgeRevision(
     stored ? { ...stored, updatedAtMs: Date.parse(stored.updatedAt) } : null,
-    { ...body, updatedAtMs, baseKnown: tables.writes.has(`${user.id} ${body.baseRevision}`) },
+    {
+      ...body,
+      first,
+      updatedAtMs,
+      baseKnown: tables.writes.has(`${user.id} ${body.baseRevision}`),
+    },
   );
   if (verdict.outcome === 'waits') refuse(verdict.code);
 
-  const { id = body.id, reference = ++project.lastReference, history = [] } = stored ?? {};
+  const {
+    id = body.id,
+    reference = takeReference(tables, project.id, first),
+    history = [],
+  } = stored ?? {};
   const [conflicts, aliases] = [stored?.conflicts ?? [], stored?.aliases ?? []];
   if (id !== body.id && !aliases.includes(body.id)) aliases.push(body.id);
   tables.aliases.set(body.id, id);
@@ -94,7 +107,7 @@ const record: Apply<'record'> = ({ tables, user, arrival, hash: revision, stamp 
   const at = iso(updatedAtMs);
   history.push({ action: 'submitted', revision, actorId: user.id, actorName: user.name, at });
   tables.records.set(id, {
-    ...body,
+    ...withoutHidden(body, fields),
     ...stamp,
     ...{ id, reference, revision, date, history, conflicts, aliases },
     status: 'submitted',
@@ -103,31 +116,32 @@ const record: Apply<'record'> = ({ tables, user, arrival, hash: revision, stamp 
     updatedAt: at,
     submittedAt: at,
   });
-  const asset = body.kind === 'assetCheck' && tables.assets.get(body.assetId!);
-  if (asset) Object.assign(asset, { lastCheckAt: at, position: stamp.position });
   return { reference };
 };
 
-const review: Apply<'review'> = ({ tables, user, arrival, stamp }, body) => {
+const review: Apply<'review'> = ({ tables, user, arrival, stamp, first }, body) => {
   const stored = findRecord(tables, body.recordId)!;
   const { revision, decision, comment } = body;
   if (!copyOf(tables, stored.authorId, revision)) refuse('predecessor_missing');
-  if (!isReviewCurrent(stored, body)) return { code: 'review_stale' };
+  const verdict = judgeReview(stored, body, first);
+  if (verdict === 'stale') return { code: 'review_stale' };
   const at = iso(trustedTime(body.at ?? stamp.receivedAt, arrival));
   const by = { actorId: user.id, actorName: user.name };
-  stored.history.push({ action: decision, revision, comment, at, ...by });
+  const place = stored.history.findLastIndex((entry) => entry.revision === revision) + 1;
+  stored.history.splice(place || Infinity, 0, { action: decision, revision, comment, at, ...by });
+  stored.position = stamp.position;
+  if (verdict === 'history') return {};
   Object.assign(stored, {
     status: decision,
     reviewerId: user.id,
     reviewComment: comment,
     updatedAt: at,
-    position: stamp.position,
   });
   return {};
 };
 
-const defect: Apply<'defect'> = ({ tables, user, stamp }, body) => {
-  const reference = ++tables.projects.get(body.projectId)!.lastReference;
+const defect: Apply<'defect'> = ({ tables, user, stamp, first }, body) => {
+  const reference = takeReference(tables, body.projectId, first);
   tables.defects.set(body.id, {
     ...body,
     ...stamp,
@@ -142,12 +156,15 @@ const defect: Apply<'defect'> = ({ tables, user, stamp }, body) => {
   return { reference };
 };
 
-const defectEvent: Apply<'defectEvent'> = ({ tables, user, stamp }, body) => {
+const defectEvent: Apply<'defectEvent'> = ({ tables, user, stamp, first }, body) => {
   const stored = tables.defects.get(body.defectId)!;
-  const after = defectAfter(stored, body);
+  const later = stored.events.filter((each) => each.applied && each.receivedAt > stamp.receivedAt);
+  const resent = () => (first.conflict ? null : defectAfterResent(stored, body, later));
+  const after = first ? resent() : defectAfter(stored, body);
   const named = ({ assigneeId }) => ({ assigneeName: tables.users.get(assigneeId)?.name });
   const by = { actorId: user.id, actorName: user.name };
-  stored.events.push({ ...body, ...by, ...named(body), applied: after !== null });
+  stored.events.push({ ...body, ...by, ...named(body), ...stamp, applied: after !== null });
+  stored.events.sort((a, b) => a.receivedAt.localeCompare(b.receivedAt));
   Object.assign(stored, after, named(after ?? stored), { position: stamp.position });
   return after ? {} : { code: 'defect_changed' };
 };
@@ -173,6 +190,8 @@ function ownerOf(tables: Tables, type: WriteType, body): StoredWrite['owner'] {
     defect: () => ({ ...body, kind: 'defect' }),
     defectEvent: () => ({ ...tables.defects.get(body.defectId), kind: 'defect' }),
     clockEvent: () => ({ ...body, kind: 'clock' }),
+    siteAsset: () => ({ ...body, kind: 'assetCheck' }),
+    serviceReturn: () => ({ ...body, kind: 'assetCheck' }),
   }[type]();
   if (!owner?.id) refuse('predecessor_missing');
   return { id: owner.id, projectId: owner.projectId, kind: owner.kind };
@@ -186,7 +205,7 @@ export function admit({ tables, user, handingOver }: Caller, hash: string, refus
 }
 
 function store(caller: Caller, type: WriteType, sent: unknown): StoredWrite {
-  const { tables, user, arrival } = caller;
+  const { tables, user } = caller;
   const body = writeRoutes[type].schema.safeParse(sent).data ?? refuse('invalid');
   const { hash, bytes } = freeze(body);
   if (bytes > limits.recordBytes) refuse('record_too_large');
@@ -196,7 +215,9 @@ function store(caller: Caller, type: WriteType, sent: unknown): StoredWrite {
   const earlier = tables.writes.get(`${user.id} ${hash}`);
   if (earlier) return earlier;
 
-  if (type === 'defectEvent') {
+  const first = redeem(tables, user.id + hash, sent.voucher);
+  const { arrival } = first ?? caller;
+  if (type === 'defectEvent' && !first) {
     const stored = tables.defects.get(owner.id)!;
     if (awaitsEarlierStep(body, { ...stored, eventIds: tables.usedIds }))
       refuse('predecessor_missing');
@@ -205,11 +226,27 @@ function store(caller: Caller, type: WriteType, sent: unknown): StoredWrite {
   if (type !== 'record' && tables.usedIds.has(body.id)) refuse('id_taken');
   checkNames(tables, body);
   const receivedAt = iso(arrival.receivedAtMs);
-  const stamp = { position: tables.journal.length + 1, receivedAt, takenIn };
-  const outcome = appliers[type]({ ...caller, hash, stamp }, body);
+  const stamp = {
+    position: tables.journal.length + 1,
+    receivedAt,
+    takenIn: takenIn || Boolean(first?.takenIn),
+  };
+  const outcome = appliers[type]?.({ ...caller, arrival, hash, stamp, first }, body) ?? {};
   journal(tables);
-  const write = { ...outcome, type, body, hash, owner, receivedAt, receipt: latestReceipt(tables) };
+  const { code: conflict, reference } = outcome;
+  const voucher = vouch(tables, user.id + hash, { ...stamp, conflict, reference, arrival });
+  const write = {
+    ...outcome,
+    voucher,
+    type,
+    body,
+    hash,
+    owner,
+    receivedAt,
+    receipt: latestReceipt(tables),
+  };
   tables.writes.set(`${user.id} ${hash}`, write);
+  plantEffects[type]?.({ ...caller, arrival }, body, tables.usedIds.has(body.id));
   tables.usedIds.add(body.id);
   for (const media of body.media ?? []) {
     tables.media.set(media.id, {
@@ -226,11 +263,11 @@ function store(caller: Caller, type: WriteType, sent: unknown): StoredWrite {
 export function receive(caller: Caller, type: WriteType, sent: WriteBody): WriteResult {
   const { id } = sent;
   try {
-    const { code, hash, reference, receipt, body } = store(caller, type, sent);
+    const { code, hash, reference, receipt, voucher, body } = store(caller, type, sent);
     const named = (body.media ?? []).map((media) => media.id);
     const missingMedia = named.filter((each) => !caller.tables.media.get(each)?.content);
     const status = code ? statusOf(code) : 200;
-    return { id, status, code, revision: hash, reference, receipt, missingMedia };
+    return { id, status, code, revision: hash, reference, receipt, voucher, missingMedia };
   } catch (error) {
     if (!(error instanceof Failure)) throw error;
     return { id, status: statusOf(error.code), code: error.code };

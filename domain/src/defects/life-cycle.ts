@@ -2,6 +2,7 @@ import { accessRefusal, type Access } from '../access';
 import type { ErrorCode } from '../errors';
 import {
   defectActionSchema,
+  defectStatusSchema,
   type Defect,
   type DefectAction,
   type DefectEventWrite,
@@ -55,6 +56,34 @@ export function defectAfter(defect: DefectState, event: DefectEventWrite): Defec
     assigneeId,
     dueDate,
   };
+}
+
+const statuses = defectStatusSchema.options;
+
+/** It only ever grows: each reopen starts another lap of the statuses. */
+const progressOf = ({ status, reopenCount }: DefectState) =>
+  reopenCount * statuses.length + statuses.indexOf(status);
+
+/**
+ * The state after a step that had taken effect before a restore lost it. Such steps give the same
+ * state in any order, so none waits for one that may never be resent, such as the console's.
+ */
+export function defectAfterResent(
+  defect: DefectState,
+  event: DefectEventWrite,
+  laterAssignments: readonly DefectEventWrite[],
+): DefectState {
+  const { to } = steps[event.action];
+  if (to) {
+    const reopenCount = (event.reopenCount ?? 0) + (event.action === 'reopen' ? 1 : 0);
+    const reached = { ...defect, status: to, reopenCount };
+    return progressOf(reached) > progressOf(defect) ? reached : defect;
+  }
+  const latest = (key: 'assigneeId' | 'dueDate') => {
+    const sets = (step: DefectEventWrite) => step.action === 'assign' && step[key] !== undefined;
+    return sets(event) && !laterAssignments.some(sets) ? event[key] : defect[key];
+  };
+  return { ...defect, assigneeId: latest('assigneeId'), dueDate: latest('dueDate') };
 }
 
 export const defectActionsFor = (access: Access | null, defect: DefectState): DefectAction[] =>

@@ -22,6 +22,21 @@ export const isReviewCurrent = (
   review: Pick<ReviewWrite, 'revision'>,
 ) => record.status === 'submitted' && record.revision === review.revision;
 
+/** A write's outcome before a restore lost it. It is null for a new write. */
+export type FirstOutcome = { conflict: ErrorCode | null } | null;
+
+/** `history` keeps a resent Return in the record's past, behind the edit that answered it. */
+export function judgeReview(
+  record: { status: RecordStatus; revision: string },
+  review: Pick<ReviewWrite, 'revision' | 'decision'>,
+  first: FirstOutcome,
+): 'decides' | 'history' | 'stale' {
+  if (first?.conflict) return 'stale';
+  if (isReviewCurrent(record, review)) return 'decides';
+  const answered = review.decision === 'returned' && record.revision !== review.revision;
+  return first && answered ? 'history' : 'stale';
+}
+
 export interface StoredRevision {
   id: string;
   status: RecordStatus;
@@ -35,6 +50,7 @@ export interface IncomingRevision extends Pick<RecordWrite, 'id' | 'baseRevision
   updatedAtMs: number;
   /** Whether the server holds `baseRevision`, as a winner or a loser. */
   baseKnown: boolean;
+  first?: FirstOutcome;
 }
 
 export type RevisionVerdict =
@@ -46,14 +62,19 @@ export type RevisionVerdict =
   /** Nothing is stored, and the phone tries again. */
   | { outcome: 'waits'; code: ErrorCode };
 
+const WAITS = { outcome: 'waits', code: 'predecessor_missing' } as const;
+
 /** `stored` is the record with this id or alias or, for a diary, the author's diary of that day. */
 export function judgeRevision(
   stored: StoredRevision | null,
   incoming: IncomingRevision,
 ): RevisionVerdict {
   const { baseRevision } = incoming;
-  if (baseRevision && !incoming.baseKnown) return { outcome: 'waits', code: 'predecessor_missing' };
-  if (!stored) return { outcome: 'creates' };
+  if (baseRevision && !incoming.baseKnown) return WAITS;
+  // A copy that lost before a restore must not win by being resent first.
+  const lostTo = incoming.first?.conflict;
+  if (!stored) return lostTo ? WAITS : { outcome: 'creates' };
+  if (lostTo) return { outcome: 'loses', code: lostTo };
   if (stored.status === 'approved') return { outcome: 'loses', code: 'record_approved' };
   if (baseRevision === stored.revision) return { outcome: 'follows' };
   if (incoming.updatedAtMs < stored.updatedAtMs)

@@ -5,15 +5,23 @@ import { defectActionRefusal } from '../defects/life-cycle';
 import { defectEventWriteSchema, defectWriteSchema } from '../defects/schemas';
 import { errorCodeSchema, statusOf, type ErrorCode } from '../errors';
 import { idSchema, sha256Schema } from '../primitives';
+import {
+  serviceReturnRefusal,
+  serviceReturnWriteSchema,
+  siteAssetWriteSchema,
+} from '../readiness/writes';
 import { recordWriteSchema, reviewWriteSchema } from '../records/schemas';
 
 /** Everything that a phone can send. Each path takes one item, or a JSON array of them. */
 export const writeRoutes = {
+  // A phone sends the types in this order, and checks and defects can name plant that it added.
+  siteAsset: { path: '/assets', schema: siteAssetWriteSchema },
   record: { path: '/records', schema: recordWriteSchema },
   defect: { path: '/defects', schema: defectWriteSchema },
   clockEvent: { path: '/clock-events', schema: clockEventWriteSchema },
   review: { path: '/reviews', schema: reviewWriteSchema },
   defectEvent: { path: '/defect-events', schema: defectEventWriteSchema },
+  serviceReturn: { path: '/service-returns', schema: serviceReturnWriteSchema },
 } as const;
 
 export type WriteType = keyof typeof writeRoutes;
@@ -24,12 +32,22 @@ export type WriteBody<Type extends WriteType = WriteType> = z.infer<
 >;
 export type Write = { [Type in WriteType]: { type: Type; body: WriteBody<Type> } }[WriteType];
 
+/** Why this person may send no write of this type. A step on a defect can need more. */
+export function writeRefusal(access: Access | null, kind: CaptureKind, type: WriteType) {
+  if (type === 'serviceReturn') return serviceReturnRefusal(access);
+  return (type === 'review' ? reviewRefusal : captureRefusal)(access, kind);
+}
+
 /** Why even a replay of this write would be refused. Who has a defect now has no bearing on that. */
 export function replayRefusal(access: Access | null, kind: CaptureKind, write: Write) {
   if (write.type === 'defectEvent')
     return defectActionRefusal(access, { assigneeId: access?.userId }, write.body.action);
-  return (write.type === 'review' ? reviewRefusal : captureRefusal)(access, kind);
+  return writeRefusal(access, kind, write.type);
 }
+
+/** What a resend carries beside the body's own fields. It is no part of the hash. */
+export const resendSchema = z.object({ voucher: z.string().max(200).optional() });
+export type Resend = z.infer<typeof resendSchema>;
 
 /** The answer to one write. Alone, it is the body of a reply with that status. */
 export const writeResultSchema = z.object({
@@ -44,6 +62,8 @@ export const writeResultSchema = z.object({
   reference: z.int().optional(),
   /** The write's place in the journal, for a later pull to verify. */
   receipt: z.string().optional(),
+  /** Sent back with the write after a restore, it keeps the write's reference, times and outcome. */
+  voucher: resendSchema.shape.voucher,
   /** The write's files that the server does not hold yet. */
   missingMedia: z.array(idSchema).optional(),
 });
@@ -54,9 +74,14 @@ export const writeResultsSchema = z.array(writeResultSchema);
 
 export type WriteOutcome = 'accepted' | 'conflict' | 'refused' | 'retry';
 
+/** The write names something that this phone or another has yet to deliver. */
+export const isWaiting = (code: string | undefined) =>
+  code === 'predecessor_missing' || code === 'unknown_asset';
+
 /** What one of our own codes means for a queued item. */
 export function outcomeOf(code: ErrorCode | undefined): WriteOutcome {
   if (!code) return 'accepted';
+  if (isWaiting(code)) return 'retry';
   const status = statusOf(code);
   // After every other 409 the server keeps the losing copy; after this one only the phone has it.
   if (code === 'id_taken') return 'refused';

@@ -3,13 +3,13 @@ import { nameSql } from '../people/sql';
 import type { Feed } from '../pull/feeds';
 
 const EVENTS = `(
-  select coalesce(json_agg((
-    select join_objects(w.body, json_build_object(
+  select coalesce(json_agg(step.json order by step.received_at, v.position), '[]')
+  from defect_events v, lateral (
+    select w.received_at, join_objects(w.body, json_build_object(
       'actorId', w.author_id, 'actorName', ${nameSql('w.author_id')},
-      'assigneeName', ${nameSql('v.assignee_id')}, 'applied', v.applied))::json
-    from writes w where w.project_id = v.project_id and w.position = v.position
-  ) order by v.position), '[]')
-  from defect_events v where v.defect_id = e.id)`;
+      'assigneeName', ${nameSql('v.assignee_id')}, 'applied', v.applied))::json as json
+    from writes w where w.project_id = v.project_id and w.position = v.position offset 0) step
+  where v.defect_id = e.id)`;
 
 export const defectFeed: Feed = {
   list: 'defects',

@@ -1,6 +1,6 @@
-import type { DefectStatus, Severity } from '@toeboard/domain';
+import type { DefectEventWrite, DefectStatus, Severity } from '@toeboard/domain';
 import { rowChanges } from '../database/row-changes';
-import { bulkInsert, bulkUpdate, lookupById } from '../database/statements';
+import { bulkInsert, bulkUpdate, lookup, lookupById } from '../database/statements';
 import type { FirstColumns } from '../writes/subject';
 
 export interface DefectRow extends FirstColumns {
@@ -35,6 +35,16 @@ export const defectChanges = () => rowChanges(insertDefects, updateDefects);
 
 export const findDefectEvents = lookupById<{ defect_id: string }>(
   'select defect_id from defect_events where id = wanted.id',
+);
+
+export const selectAssignments = lookup<
+  { id: string },
+  { body: DefectEventWrite; receivedAt: Date }
+>(
+  'id uuid',
+  `select w.body::json, w.received_at as "receivedAt"
+   from defect_events v join writes w using (project_id, position)
+   where v.defect_id = wanted.id and v.action = 'assign' and v.applied`,
 );
 
 export const insertDefectEvents = bulkInsert('defect_events');

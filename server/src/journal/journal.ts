@@ -24,9 +24,10 @@ interface JournalRow extends Place {
   id: string;
   org_id: string;
   last_reference: number;
+  voucher_key: string;
 }
 
-interface EntryRow {
+export interface EntryRow {
   journal_id: string;
   position: number;
   org_id: string;
@@ -75,16 +76,17 @@ export class Journal {
     return { number: head.number, position: head.position, hash: head.hash };
   }
 
-  /** Records and defects share these numbers, and none is skipped. */
-  nextReference(): number {
-    return (this.head.last_reference += 1);
+  /** Records and defects share these numbers, and only a restore skips any. */
+  takeReference(reference = this.head.last_reference + 1): number {
+    this.head.last_reference = Math.max(this.head.last_reference, reference);
+    return reference;
   }
 }
 
 export type Journals = ReadonlyMap<string, Journal>;
 
 const lock = statement<JournalRow>(`
-  select id, org_id, number, position, hash, last_reference from journals
+  select id, org_id, number, position, hash, last_reference, voucher_key from journals
   where id = any ($1) and array_position($2, org_id) is not null
   order by id for no key update`);
 

@@ -6,13 +6,18 @@ import type { Feed } from '../pull/feeds';
 export const COPY_JSON = `format('{"revision":"%s","receivedAt":"%s","content":%s}',
   w.hash, iso_instant(w.received_at), w.body)`;
 
+// A review follows its own revision, even when it was resent after a later one.
 const HISTORY = `(
   select json_agg(json_build_object(
     'action', coalesce(v.decision, 'submitted'), 'revision', coalesce(v.revision, w.hash),
     'actorId', w.author_id, 'actorName', ${nameSql('w.author_id')},
-    'at', iso_instant(w.acted_at), 'comment', v.comment) order by w.position)
+    'at', iso_instant(w.acted_at), 'comment', v.comment)
+    order by coalesce(v.revision_position, w.position), w.position)
   from writes w
-  left join lateral (select * from reviews where w.type = 'review' and id = w.id offset 0) v on true
+  left join lateral (
+    select *, (select position from writes where owner_id = e.id and hash = reviews.revision limit 1)
+      as revision_position
+    from reviews where w.type = 'review' and id = w.id offset 0) v on true
   where w.owner_id = e.id and w.type in ('record', 'review') and w.conflict is null)`;
 
 const CONFLICTS = `

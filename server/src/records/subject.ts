@@ -1,8 +1,9 @@
 import { captureRefusal, judgeRevision, writeRoutes, type RecordWrite } from '@toeboard/domain';
-import { lastChecks } from '../assets/last-checks';
+import { projectsHolding } from '../assets/changes';
 import { findAssets } from '../assets/sql';
 import type { Db } from '../database/statements';
 import { findPeople } from '../people/sql';
+import { assetChecks } from '../readiness/checks';
 import { Refusal } from '../refusal';
 import { createTemplateFinder, type TemplateFinder } from '../templates/cache';
 import { checkInOrganisation } from '../writes/references';
@@ -13,7 +14,7 @@ import {
   type Item,
   type Subject,
 } from '../writes/subject';
-import { assetIdsOf, attendeeIdsOf, checkAnswers, checkSameRecord, workingDay } from './checks';
+import { assetIdsOf, attendeeIdsOf, checkedContent, checkSameRecord, workingDay } from './checks';
 import { editedAtMs, newRecord, revisedColumns } from './columns';
 import { loadKnownRecords } from './known-records';
 import { recordChanges, type RecordRow } from './sql';
@@ -27,6 +28,7 @@ function compete(stored: RecordRow | undefined, item: Admitted<RecordWrite>) {
     {
       id,
       baseRevision,
+      first: item.first,
       updatedAtMs: editedAtMs(item),
       baseKnown: Boolean(baseRevision && stored?.revisions.includes(baseRevision)),
     },
@@ -48,7 +50,7 @@ async function openBatch(
     findPeople(db, bodies.flatMap(attendeeIdsOf)),
   ]);
   const records = recordChanges();
-  const checks = lastChecks();
+  const checks = assetChecks();
 
   return {
     refusal: ({ kind }, access) => captureRefusal(access, kind),
@@ -58,7 +60,7 @@ async function openBatch(
       const date = workingDay(item, known.named(body.id));
       const stored = known.named(body.id) ?? known.diaryOf(item, date);
       if (stored) checkSameRecord(item, stored, date);
-      checkAnswers(item, templateOf);
+      const reading = { date, content: checkedContent(item, templateOf) };
       checkInOrganisation(item, assetIdsOf(body), assets, 'unknown_asset');
       checkInOrganisation(item, attendeeIdsOf(body), people, 'unknown_person');
       const verdict = compete(stored, item);
@@ -66,17 +68,20 @@ async function openBatch(
 
       const asset = assets.get(checkedAssetId(body) ?? '');
       // Mending a returned check is paperwork, not another look at the machine.
-      const isNewCheck = asset && !conflict && stored?.asset_id !== asset.id;
+      const isNewCheck = !conflict && stored?.asset_id !== asset?.id;
+      const fields = templateOf(item.author.user.orgId, body)?.fields ?? [];
 
       return {
         ownerId: stored?.id ?? body.id,
         conflict,
         apply(position, journals) {
-          const row = stored ?? records.add(newRecord(item, date, position));
+          const row = stored ?? records.add(newRecord(item, reading, position));
           if (stored)
-            records.change(row, { ...revisedColumns(row, item, date, verdict), position });
+            records.change(row, { ...revisedColumns(row, item, reading, verdict), position });
           known.name(body.id, row);
-          if (isNewCheck) checks.note(asset, item, journals);
+          // The content keeps the id that was signed, which may be an alias.
+          row.asset_id = assets.get(row.asset_id ?? '')?.id ?? row.asset_id;
+          if (asset) checks.note(asset, { item, fields, isNewCheck }, journals);
           return row.reference;
         },
       };
@@ -94,8 +99,7 @@ export function createRecordSubject(): Subject<RecordWrite> {
     filesOf: 'record',
     deviceTime: ({ submittedAt, updatedAt }) => submittedAt ?? updatedAt,
     async locate(db, bodies) {
-      const assets = await findAssets(db, bodies.map(checkedAssetId));
-      const alsoLock = [...assets.values()].map((asset) => asset.project_id);
+      const alsoLock = await projectsHolding(db, bodies.map(checkedAssetId));
       return { ...inNamedProject(db, bodies), alsoLock };
     },
     open: (db, items) => openBatch(db, items, findTemplates),

@@ -1,16 +1,24 @@
 import { trustedTime, type WriteResult, type WriteType } from '@toeboard/domain';
 import type { JournalAction } from '@toeboard/domain/admin';
 import { lookupById, type Db } from '../database/statements';
-import { transaction } from '../database/transactions';
 import { accountRefusal } from '../handover/admission';
+import { tryLocking } from '../journal/held-locks';
 import { lockedJournal, lockJournals, saveJournals } from '../journal/journal';
 import { openClaims } from '../media/claims';
 import { findStandings } from '../projects/sql';
 import { Refusal, refuseIf } from '../refusal';
 import type { Backend } from '../services';
+import { openResends } from './resends';
 import { refusedResult, storedResult } from './results';
 import { findPasts, identityOf, insertWrites, type Outcome, type WriteRow } from './sql';
-import type { Admitted, AnyBody, Item, Subject, Verdict } from './subject';
+import {
+  journalsOf,
+  type Admitted,
+  type AnyBody,
+  type Item,
+  type Subject,
+  type Verdict,
+} from './subject';
 
 function actionOf(type: WriteType, { takenIn }: Admitted, { conflict }: Verdict): JournalAction {
   if (conflict) return `${type}.conflicted`;
@@ -49,6 +57,7 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
       openClaims(db, items),
       subject.open(db, items),
     ]);
+    const resends = await openResends(db, journals, items, projectIds);
     const writes: WriteRow[] = [];
 
     function store(item: Admitted<Body>): Outcome {
@@ -83,38 +92,44 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
         body: frozen.json,
       });
       usedIds?.add(body.id);
-      return { conflict, reference, place };
+      return { conflict, reference, place, takenIn: item.takenIn, arrival: item.arrival };
     }
 
-    function settle(item: Item<Body>, projectId: string | undefined): Outcome {
-      const { author, body, arrival } = item;
+    function settle(item: Item<Body>, projectId: string | undefined): WriteResult {
+      const { author, body } = item;
       const { outcome: earlier = null, taken = false } = pasts.get(identityOf(item)) ?? {};
       const standing = projectId ? standingOf(author.user.id, projectId) : undefined;
       const barred = accountRefusal(author, standing);
       if (!taken) refuseIf(barred);
       if (!projectId) throw new Refusal('predecessor_missing');
       if (!standing) throw new Refusal('not_member');
-      const refusal = barred ?? batch.refusal(body, standing.access, earlier !== null);
+      const first = resends.firstStoringOf(item);
+      const refusal = barred ?? batch.refusal(body, standing.access, (earlier ?? first) !== null);
       if (!taken) refuseIf(refusal);
-      if (earlier) return earlier;
+      const journal = lockedJournal(journals, projectId);
+      if (earlier) return storedResult(journal, item, earlier, claims.missing(item));
 
+      const { arrival } = first ?? item;
       const deviceTime = subject.deviceTime(body);
       const outcome = store({
         ...item,
         projectId,
         standing,
-        journal: lockedJournal(journals, projectId),
+        journal,
+        first,
+        arrival,
+        takeReference: () => resends.takeReference(item, journal),
         actedAt: new Date(deviceTime ? trustedTime(deviceTime, arrival) : arrival.receivedAtMs),
         receivedAt: new Date(arrival.receivedAtMs),
-        takenIn: refusal !== null,
+        takenIn: refusal !== null || Boolean(first?.takenIn),
       });
       pasts.set(identityOf(item), { outcome, taken });
-      return outcome;
+      return storedResult(journal, item, outcome, claims.missing(item));
     }
 
     const results = items.map((item, index) => {
       try {
-        return storedResult(item, settle(item, projectIds[index]), claims.missing(item));
+        return settle(item, projectIds[index]);
       } catch (error) {
         return refusedResult(item.body.id, error);
       }
@@ -131,6 +146,7 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
   return async (items: Item<Body>[]): Promise<WriteResult[]> => {
     const bodies = items.map(({ body }) => body);
     const { projectIds, alsoLock = [] } = await subject.locate(backend.pool, bodies);
-    return transaction(backend.pool, (db) => settleAll(db, items, projectIds, alsoLock));
+    const ids = journalsOf({ projectIds, alsoLock });
+    return tryLocking(backend.pool, ids, (db) => settleAll(db, items, projectIds, alsoLock));
   };
 }

@@ -1,8 +1,10 @@
 import { errorCodeSchema, messageOf, statusOf, type WriteResult } from '@toeboard/domain';
+import type { Journal } from '../journal/journal';
 import { receiptOf } from '../journal/places';
 import { Refusal } from '../refusal';
 import type { Outcome } from './sql';
 import type { Item } from './subject';
+import { issueVoucher } from './vouchers';
 
 /** Any error but a `Refusal` is thrown again. */
 export function refusedResult(id: string | null, error: unknown): WriteResult {
@@ -11,7 +13,12 @@ export function refusedResult(id: string | null, error: unknown): WriteResult {
   return { id, status: statusOf(code), code, message: error.message };
 }
 
-export function storedResult(item: Item, outcome: Outcome, missingMedia: string[]): WriteResult {
+export function storedResult(
+  journal: Journal,
+  item: Item,
+  outcome: Outcome,
+  missingMedia: string[],
+): WriteResult {
   const { conflict, reference, place } = outcome;
   return {
     id: item.body.id,
@@ -20,6 +27,7 @@ export function storedResult(item: Item, outcome: Outcome, missingMedia: string[
     revision: item.frozen.hash,
     reference: reference ?? undefined,
     receipt: receiptOf(place),
+    voucher: issueVoucher(journal, item, outcome),
     missingMedia,
   };
 }

@@ -1,5 +1,6 @@
 import {
   limits,
+  resendSchema,
   SENT_AT_HEADER,
   writeResultSchema,
   writeResultsSchema,
@@ -18,8 +19,9 @@ export const fieldWriteRoutes: Routes = (app, services, guards) => {
   const byToken = guards.signedInOrHandingOver;
 
   for (const type of writeTypeSchema.options) {
-    const { path, schema } = writeRoutes[type];
-    const alsoInConsole = type === 'review' || type === 'defectEvent';
+    const { path } = writeRoutes[type];
+    const schema = z.object({ ...writeRoutes[type].schema.shape, ...resendSchema.shape });
+    const alsoInConsole = ['review', 'defectEvent', 'serviceReturn'].includes(type);
     app.post(
       path,
       {

@@ -1,13 +1,12 @@
-import type { ErrorCode, WriteType } from '@toeboard/domain';
+import type { WriteType } from '@toeboard/domain';
 import { bulkInsert, lookup, type Db } from '../database/statements';
 import type { Place } from '../journal/journal';
 import { placeSql } from '../journal/places';
 import type { Item } from './subject';
+import type { FirstStoring } from './vouchers';
 
 /** All that a replay needs in order to get the same answer. */
-export interface Outcome {
-  conflict: ErrorCode | null;
-  reference: number | null;
+export interface Outcome extends FirstStoring {
   place: Place;
 }
 
@@ -17,7 +16,7 @@ interface Identity {
   hash: string;
 }
 
-export interface WriteRow extends Identity, Omit<Outcome, 'place'> {
+export interface WriteRow extends Identity, Pick<Outcome, 'conflict' | 'reference'> {
   project_id: string;
   position: number;
   type: WriteType;
@@ -41,7 +40,10 @@ const selectPasts = lookup<Identity, Identity & Past>(
   'author_id uuid, id uuid, hash sha256',
   `select wanted.*, d.hash is not null as taken,
      case when w.id is not null then
-       json_build_object('conflict', w.conflict, 'reference', w.reference, 'place', ${placeSql('w')})
+       json_build_object('conflict', w.conflict, 'reference', w.reference, 'place', ${placeSql('w')},
+         'takenIn', w.taken_in, 'arrival', json_build_object(
+           'receivedAtMs', round(extract(epoch from w.received_at) * 1000),
+           'clockErrorMs', w.clock_error_ms))
      end as outcome
    from (select) one
    left join writes w on w.author_id = wanted.author_id and w.id = wanted.id and w.hash = wanted.hash

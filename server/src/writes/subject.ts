@@ -4,6 +4,7 @@ import type { Author } from '../auth/callers';
 import type { Db } from '../database/statements';
 import type { Journal, Journals } from '../journal/journal';
 import type { Standing } from '../projects/sql';
+import type { FirstStoring } from './vouchers';
 
 export interface AnyBody {
   id: string;
@@ -16,6 +17,7 @@ export interface Item<Body extends AnyBody = AnyBody> {
   body: Body;
   frozen: Frozen;
   arrival: Arrival;
+  voucher: string | undefined;
 }
 
 /** A write that has passed the access checks and is no replay. */
@@ -27,10 +29,13 @@ export interface Admitted<Body extends AnyBody = AnyBody> extends Item<Body> {
   actedAt: Date;
   receivedAt: Date;
   takenIn: boolean;
+  /** Set when it is resent after a restore lost it. */
+  first: FirstStoring | null;
+  takeReference(): number;
 }
 
 export interface Verdict {
-  /** The record, defect or clock event that the write belongs to. */
+  /** The record, defect, clock event or asset that the write belongs to. */
   ownerId: string;
   /** Why it is kept without taking effect. */
   conflict?: ErrorCode;
@@ -68,6 +73,9 @@ interface Located {
   alsoLock?: string[];
 }
 
+export const journalsOf = ({ projectIds, alsoLock = [] }: Located) =>
+  [...new Set([...projectIds, ...alsoLock])].filter((id) => id !== undefined);
+
 export const inNamedProject = (_db: Db, bodies: { projectId: string }[]): Located => ({
   projectIds: bodies.map(({ projectId }) => projectId),
 });
@@ -90,12 +98,12 @@ const ADDED_BYTES = 600;
 /** How much a write adds to its owner in a pull. */
 export const pulledBytes = ({ frozen }: Item) => frozen.bytes + ADDED_BYTES;
 
-/** The columns with which a record and a defect both begin. It takes the next reference. */
+/** The columns with which a record and a defect both begin. It takes a reference. */
 export const firstColumns = (item: Admitted, position: number) => ({
   id: item.body.id,
   org_id: item.author.user.orgId,
   project_id: item.projectId,
-  reference: item.journal.nextReference(),
+  reference: item.takeReference(),
   author_id: item.author.user.id,
   received_at: item.receivedAt,
   taken_in: item.takenIn,

@@ -1,15 +1,23 @@
-import { arrivalOf, idSchema, instantSchema, limits, type WriteResult } from '@toeboard/domain';
+import {
+  arrivalOf,
+  idSchema,
+  instantSchema,
+  limits,
+  resendSchema,
+  type WriteResult,
+} from '@toeboard/domain';
 import pg from 'pg';
 import { z } from 'zod';
 import type { Author } from '../auth/callers';
 import { batched } from '../database/batched';
 import { freezeNatively } from '../hashing';
+import { whenUnlocked } from '../journal/held-locks';
 import { LockMissed } from '../journal/journal';
 import { parseOrRefuse, Refusal } from '../refusal';
 import type { Backend } from '../services';
 import { createCommitter } from './commit';
 import { refusedResult } from './results';
-import type { AnyBody, Item, Subject } from './subject';
+import { journalsOf, type AnyBody, type Item, type Subject } from './subject';
 
 /** Answers each input, in order. `sentAt` is the sender's clock at the time of sending. */
 export type Writer = (
@@ -70,6 +78,13 @@ export function createWriter<Body extends AnyBody>(
     },
   );
 
+  /** A list that needs a held journal waits outside the shared commits, and holds up no other. */
+  function commitInTurn(items: Item<Body>[]) {
+    const bodies = items.map(({ body }) => body);
+    const journalIds = async () => journalsOf(await subject.locate(backend.pool, bodies));
+    return whenUnlocked(backend.pool, journalIds, () => shareCommit(items));
+  }
+
   return async (author, inputs, sentAt) => {
     if (inputs.length > limits.listItems) throw new Refusal('list_too_long');
     const arrival = arrivalOf(sentAtSchema.safeParse(sentAt).data, backend.time.now());
@@ -79,13 +94,14 @@ export function createWriter<Body extends AnyBody>(
         const body = parseOrRefuse(subject.schema, input);
         const frozen = freezeNatively(body);
         if (frozen.bytes > limits.recordBytes) throw new Refusal('record_too_large');
-        items.push({ author, body, frozen, arrival });
+        const voucher = resendSchema.safeParse(input).data?.voucher;
+        items.push({ author, body, frozen, arrival, voucher });
         return null;
       } catch (error) {
         return refusedResult(withIdSchema.safeParse(input).data?.id ?? null, error);
       }
     });
-    const settled = items.length > 0 ? await shareCommit(items) : [];
+    const settled = items.length > 0 ? await commitInTurn(items) : [];
     return malformed.flatMap((result) => result ?? settled.splice(0, 1));
   };
 }

@@ -29,10 +29,17 @@ async function noteResults(
 ) {
   const progress = new Map<string, Partial<Delivery>>();
   const events: SyncEvent[] = [];
-  for (const [index, { code, reference, receipt, missingMedia }] of results.entries()) {
+  for (const [index, result] of results.entries()) {
     const entry = list[index];
     if (!entry) continue;
     const { item, write } = entry;
+    const {
+      code,
+      receipt,
+      missingMedia,
+      reference = write.reference,
+      voucher = write.voucher,
+    } = result;
     const state = outcomeOf(code);
     if (state === 'retry') {
       setbacks.add(write.hash, code ?? 'unexpected', { blamed: false });
@@ -44,6 +51,7 @@ async function noteResults(
       state,
       code,
       reference,
+      voucher,
       unsentFiles,
       receipts: receipt ? [receipt] : [],
     });
@@ -66,7 +74,7 @@ async function sendAll(round: Round, type: WriteType, waiting: QueueEntry[]) {
   let oneByOne = waiting.every(({ write }) => round.setbacks.has(write.hash));
   while (waiting.length > 0) {
     const list = nextList(waiting, oneByOne ? 1 : maxItems);
-    const bodies = list.map(({ write }) => write.body);
+    const bodies = list.map(({ write }) => ({ ...write.body, voucher: write.voucher }));
     const reply = await round
       .authorise((token) => round.api.send(token, type, bodies))
       .catch((error: unknown) => blameRequest(round, error));
