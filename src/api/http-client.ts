@@ -12,7 +12,7 @@ import {
   writeResultsSchema,
   writeRoutes,
 } from '@toeboard/domain';
-import { create, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosRequestConfig, type CreateAxiosDefaults } from 'axios';
 import type { ZodType } from 'zod';
 import type { Device } from '~/device/types';
 import type { ApiClient } from './client';
@@ -28,14 +28,22 @@ interface Call extends Pick<AxiosRequestConfig<unknown>, 'data' | 'params'> {
 const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
 
 // Without one of our codes, a status says little: any proxy or Wi-Fi portal can send one.
+const downloadPaths = {
+  media: (id: string) => `/media/${id}`,
+  document: (id: string) => `/documents/${id}/file`,
+  recordPdf: (id: string) => `/records/${id}/pdf`,
+  defectPdf: (id: string) => `/defects/${id}/pdf`,
+};
+
 const foreignFailure = (status: number): FailureCode =>
   status >= 500 && status <= 504 ? 'unavailable' : 'unexpected_reply';
 
 export function createHttpClient(
   serverUrl: string,
   { files, time }: Pick<Device, 'files' | 'time'>,
+  transport: Pick<CreateAxiosDefaults, 'adapter'> = {},
 ): ApiClient {
-  const http = create({ baseURL: serverUrl, validateStatus: null });
+  const http = create({ ...transport, baseURL: serverUrl, validateStatus: null });
 
   async function call<T>(
     url: string,
@@ -104,7 +112,7 @@ export function createHttpClient(
     },
     async download(token, file) {
       if (file.signal?.aborted) throw new Failure('unreachable');
-      const path = file.of === 'media' ? `/media/${file.id}` : `/documents/${file.id}/file`;
+      const path = downloadPaths[file.of](file.id);
       const status = await withDeadline(time, ({ signal, extend, abort }) => {
         file.signal?.addEventListener('abort', abort);
         return files.download({

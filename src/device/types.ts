@@ -97,7 +97,7 @@ export interface Location {
 /** What the system believes. It starts a sync and never prevents one. */
 export interface Network {
   /** Also calls the listener with the present state. Returns a function that unsubscribes. */
-  subscribe(listener: (connected: boolean) => void): () => void;
+  subscribe(listener: (connected: boolean, onWifi?: boolean) => void): () => void;
 }
 
 export interface System {

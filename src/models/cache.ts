@@ -16,6 +16,8 @@ export interface Setup {
 
 export interface PullPosition {
   cursor: string | null;
+  /** Some of what the cursor covers has been dropped. It can still show a server restore. */
+  spent?: boolean;
   /** When each project was last pulled to its end. */
   syncedAt: Record<string, string>;
 }
@@ -38,8 +40,11 @@ export interface Summary {
   at: string;
   authorId: string;
   authorName: string;
+  templateId?: string;
   assetId?: string;
   failedItems?: number;
+  /** A percentage. */
+  score?: number;
   aliases?: string[];
   /** The revisions of its losing copies. */
   conflictRevisions?: string[];

@@ -79,3 +79,28 @@ test('a record is in the list once at every moment, from its first save until it
   expect(new Set(counts)).toEqual(new Set([1]));
   expect(await phone.rows(site.projectId)).toMatchObject([{ syncState: 'synced', reference: 1 }]);
 });
+
+test('20,000 assets are written about once, and a later change rewrites few of them', async () => {
+  const { site, phone } = await signInWith(0);
+  const { projectId, admin } = site;
+  async function bytesOfSync() {
+    const before = phone.disk.usage.bytesWritten;
+    await phone.launch();
+    return phone.disk.usage.bytesWritten - before;
+  }
+  const assets = [];
+  for (let tag = 0; tag < 20_000; tag++)
+    assets.push(await admin.addAsset({ projectId, tag: `${tag}`, name: 'Prop', type: 'Prop' }));
+  const size = JSON.stringify(assets).length;
+  expect(await bytesOfSync()).toBeLessThan(1.2 * size);
+
+  const elsewhere = (await site.addProject('B')).id;
+  for (const [index, to] of [
+    [7, elsewhere],
+    [9000, elsewhere],
+    [9000, projectId],
+  ])
+    await admin.moveAsset(assets[index].id, to);
+  expect(await bytesOfSync()).toBeLessThan(size / 20);
+  expect(await phone.app.cache.project(projectId).assets.all()).toHaveLength(19_999);
+});

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createServer as createTlsServer } from 'node:https';
 import { buffer } from 'node:stream/consumers';
+import { generate } from 'selfsigned';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createHttpClient } from '~/api/http-client';
+import { syncCondition } from '~/components/sync/sync-condition';
 import { inspect } from '../support/capture';
 import { codeOf } from '../support/code-of';
 import { createHardware, jpegBytes, startProcess } from '../support/device';
@@ -11,11 +14,14 @@ import { manualClock, MINUTE, SECOND } from '../support/manual-clock';
 import { createPhone } from '../support/phone';
 import { openSite } from '../support/site';
 
-async function listen(handler?) {
-  const server = createServer(handler).listen(0, '127.0.0.1');
+async function listen(handler?, tls?) {
+  const server = (tls ? createTlsServer(tls, handler) : createServer(handler)).listen(
+    0,
+    '127.0.0.1',
+  );
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
-  return { server, url: `http://127.0.0.1:${server.address().port}` };
+  return { server, url: `${tls ? 'https' : 'http'}://127.0.0.1:${server.address().port}` };
 }
 
 const SIGN_IN_PAGE = '<html>Sign in to the site Wi-Fi</html>';
@@ -24,7 +30,10 @@ const answer =
   (_, response) =>
     response.writeHead(status).end(body);
 
+const { cert, private: key } = await generate([{ name: 'commonName', value: 'wifi.example' }]);
+
 test.each([
+  ['with its own certificate', () => expect.unreachable('It got a request'), { cert, key }],
   ['200 and HTML', answer(200)],
   ['200 and nothing', answer(200, '')],
   ['200 and its own JSON', answer(200, '{"ok":true}')],
@@ -36,9 +45,9 @@ test.each([
     ({ url }, response) =>
       response.writeHead(url === '/wifi' ? 200 : 302, { location: '/wifi' }).end(SIGN_IN_PAGE),
   ],
-])('a Wi-Fi portal that answers %s changes nothing', async (_, handler) => {
+])('a Wi-Fi portal that answers %s changes nothing', async (_, handler, tls = null) => {
   const site = await openSite();
-  const portal = await listen(handler);
+  const portal = await listen(handler, tls);
   let captive = false;
   const phone = createPhone({
     ...site,
@@ -55,6 +64,7 @@ test.each([
     mime: 'application/pdf',
     content,
   });
+  phone.hardware.onWifi = true;
   await phone.launch();
   await phone.signIn(site.worker);
   phone.link.tell({ drop: 'before' }, { on: 'upload', times: 1 });
@@ -68,11 +78,15 @@ test.each([
   await phone.settle();
   const [document] = await phone.app.cache.project(site.projectId).documents.all();
   expect(await codeOf(phone.app.documents.fetch(document))).toMatch(
-    /download_damaged|unexpected_reply/,
+    tls ? /unreachable/ : /download_damaged|unexpected_reply/,
   );
   expect([...phone.disk.files.values()].join()).not.toContain(SIGN_IN_PAGE);
-  expect([phone.phase, phone.status.trouble]).toEqual(['signedIn', 'unexpected_reply']);
+  expect([phone.phase, phone.status.trouble]).toEqual([
+    'signedIn',
+    tls ? 'unreachable' : 'unexpected_reply',
+  ]);
   expect(phone.counts).toMatchObject({ pending: 2, refused: 0 });
+  expect(syncCondition(phone.status, { pending: 2, attention: 0, caughtUp: true })).toBe('portal');
   expect(phone.app.cache.position.getState()).toEqual(position);
 
   await phone.session.signOut();

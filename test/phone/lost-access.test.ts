@@ -8,6 +8,7 @@ import {
   punch,
   raiseDefect,
   recordOn,
+  shiftsOn,
   startInspection,
   syncInTurn,
 } from '../support/capture';
@@ -115,6 +116,23 @@ onBothServers((newSite) => {
     });
   });
 
+  test('a clock-out that arrived just before its owner left the project still ends their shift', async () => {
+    await phone.setOnline(true);
+    phone.link.tell({ meanwhile: () => site.admin.removeMember(member) }, { on: 'pull' });
+    await punch(phone, 'out');
+    await phone.settle();
+    await phone.launch();
+    expect(await shiftsOn(phone)).toMatchObject([{ out: { syncState: 'synced' } }]);
+  });
+
+  test('work refused while its module was briefly off syncs, though no pull saw the change', async () => {
+    const { modules } = phone.app.cache.user();
+    await site.admin.setModules([]);
+    phone.link.tell({ meanwhile: () => site.admin.setModules(modules) }, { on: 'pull', times: 1 });
+    await phone.setOnline(true);
+    await expectAllSynced();
+  });
+
   describe('someone removed from a project while offline', () => {
     beforeEach(async () => {
       await site.admin.removeMember(member);
@@ -127,6 +145,13 @@ onBothServers((newSite) => {
       expect(holdsProjectData()).toBe(false);
       const reasons = phone.app.outbox.queue().map(({ write }) => refusalOf(write));
       expect(reasons).toEqual(['not_member', 'not_member']);
+    });
+
+    test('finds each refusal in the log once, however often it is judged', async () => {
+      await phone.launch();
+      const { entries } = phone.app.sync.log.getState();
+      const refused = entries.filter(({ event }) => event === 'refused');
+      expect(refused.map(({ type }) => type).sort()).toEqual(['clockEvent', 'record']);
     });
 
     test('hands that work over in the same way', takeRecordAndDiscardClockIn);

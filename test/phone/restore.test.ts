@@ -54,12 +54,15 @@ onBothServers((newSite) => {
     await supervisor.sync();
     const [{ write }] = supervisor.app.outbox.queue();
     expect(setbackOf(supervisor.status.setbacks, write).code).toBe('predecessor_missing');
+    const [, report] = supervisor.link.callsTo('reportHeld').at(-1).args;
+    expect(report.writes[0].refusal).toBe('predecessor_missing');
     await syncInTurn(worker, supervisor, worker);
     expect(await recordOn(worker, id)).toMatchObject({
       status: 'approved',
       answers: { notes: 'Bay 4' },
     });
-    expect(supervisor.counts.unsynced).toBe(0);
+    expect((await recordOn(worker, id)).history[1].comment).toBe('Which bay?');
+    expect(supervisor.counts).toMatchObject({ unsynced: 0, conflict: 0 });
   });
 
   test('a defect is resent before its steps, even if its photo had come after them', async () => {
@@ -99,6 +102,33 @@ onBothServers((newSite) => {
       }
     },
   );
+
+  test('a restore is noticed by a phone that was blocked, even for a project since left', async () => {
+    const restore = await site.backUp();
+    await inspect(worker);
+    await worker.settle();
+    await site.admin.updatePerson(site.worker.id, { active: false });
+    await worker.sync();
+    await restore();
+    await site.admin.removeMember({ projectId: site.projectId, userId: site.worker.id });
+    await worker.sync();
+    expect(worker.counts.refused).toBe(1);
+  });
+
+  test('a record on a lost template version syncs once that is published again', async () => {
+    const restore = await site.backUp();
+    await site.admin.publishTemplate(site.inspection);
+    await worker.sync();
+    await inspect(worker);
+    await worker.settle();
+    await restore();
+    await worker.sync();
+    expect(worker.counts.refused).toBe(1);
+
+    await site.admin.publishTemplate(site.inspection);
+    await worker.sync();
+    expect(worker.counts.unsynced).toBe(0);
+  });
 
   test('what the backup held is not sent twice over', async () => {
     const kept = await inspect(worker, { photos: 1 });

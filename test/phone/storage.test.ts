@@ -38,6 +38,24 @@ describe.each(platforms)('with each write failing in turn on %s', (platform) => 
       return failed;
     }));
 
+  test('whatever signing out and in then shows survives a kill', () =>
+    atEachWrite(async (nth) => {
+      const site = await openSite();
+      const phone = await site.phoneOf(site.worker, platform);
+      const draft = await startInspection(phone, { notes: 'Old' });
+      await phone.app.drafts.save(draft);
+      phone.disk.plan(nth, noSpace);
+      await codeOf(phone.app.drafts.save(answered(draft, { notes: 'New' })));
+      const failed = !phone.disk.cancelPlan();
+      await phone.session.signOut();
+      await phone.signIn(site.worker);
+      const shown = savedDraft(phone, draft);
+      await phone.launch();
+
+      expect(savedDraft(phone, draft)).toEqual(shown);
+      return failed;
+    }));
+
   test('a first save that is tried again survives a kill', () =>
     atEachWrite(async (nth) => {
       const site = await openSite();
@@ -144,6 +162,25 @@ describe('when Android deletes its database', () => {
     await phone.settle();
     expect(site.tables.writes.size).toBe(3);
     expect(phone.counts.unsynced).toBe(0);
+  });
+
+  test('second copies that are missing hold up neither the launch nor a save', async () => {
+    const site = await openSite();
+    const phone = await site.phoneOf(site.worker, 'android');
+    await phone.setOnline(false);
+    for (let count = 0; count < 50; count++) await inspect(phone);
+    await phone.settle();
+    phone.disk.files.clear();
+    await phone.start();
+    await inspect(phone);
+    expect(phone.disk.files.size).toBe(2);
+
+    await site.clock.advance(1);
+    phone.disk.deleteDatabase();
+    await phone.launch();
+    await phone.setOnline(true);
+    await phone.signIn(site.worker);
+    expect(site.tables.records.size).toBe(51);
   });
 
   test('so does work whose second copy an earlier kill cut short', () =>

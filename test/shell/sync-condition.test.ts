@@ -19,6 +19,7 @@ test.each([
   [{ historyProgress: 0 }, {}, 'history'],
   [{ trouble: 'internal' }, {}, 'failed'],
   [{ trouble: 'unreachable' }, {}, 'offline'],
+  [{ trouble: 'unreachable', onWifi: true }, {}, 'portal'],
   [{ trouble: 'unexpected_reply', connected: false }, {}, 'offline'],
   [{ trouble: 'signed_out', connected: false }, {}, 'offline'],
   [{ connected: false }, { attention: 1 }, 'attention'],

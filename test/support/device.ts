@@ -22,10 +22,14 @@ export const createHardware = (clock: ManualClock, platform: Platform) => ({
   disk: createDisk(),
   clockErrorMs: 0,
   connected: true,
+  onWifi: false,
+  /** What downloads go through. */
+  fetch,
   gps: ON_SITE as typeof ON_SITE | 'hangs' | 'stale' | 'servicesOff' | 'denied',
   camera: 'works' as 'works' | 'staysOpen' | 'cancelled' | 'denied',
   /** How many photos Android hands back after it killed the app behind the camera. */
   pendingPhotos: 0,
+  randomBytes: randomBytes as Device['crypto']['randomBytes'],
 });
 
 function createSensors(hardware: Hardware, now: () => number) {
@@ -105,7 +109,7 @@ export function startProcess(hardware: Hardware) {
   const { camera, images, location } = createSensors(hardware, now);
   const device: Device = {
     storage: whileAlive(openStorage(disk, hardware.platform)),
-    files: whileAlive(openFiles(disk)),
+    files: whileAlive(openFiles(disk, hardware.fetch)),
     secrets: whileAlive<Device['secrets']>({
       get: async (key) => disk.secrets.get(key) ?? null,
       set: async (key, value) => disk.write(value.length, () => disk.secrets.set(key, value)),
@@ -121,8 +125,8 @@ export function startProcess(hardware: Hardware) {
     location: whileAlive(location),
     network: {
       subscribe(listener) {
-        listener(hardware.connected);
-        return network.subscribe(listener);
+        listener(hardware.connected, hardware.onWifi);
+        return network.subscribe((connected) => listener(connected, hardware.onWifi));
       },
     },
     system: {
@@ -132,7 +136,7 @@ export function startProcess(hardware: Hardware) {
     },
     time: { now, after: (delayMs, run) => clock.after(delayMs, () => isAlive() && run()) },
     crypto: {
-      randomBytes,
+      randomBytes: hardware.randomBytes,
       sha256: async (bytes) => hash('sha256', bytes),
     },
   };
@@ -142,11 +146,13 @@ export function startProcess(hardware: Hardware) {
     network,
     foreground,
     whileAlive,
+    isAlive,
     died: new Promise<void>((resolve) => life.signal.addEventListener('abort', () => resolve())),
     kill: () => life.abort(),
-    killAtWrite: (nth: number) =>
+    killAtWrite: (nth: number, onKill?: () => void) =>
       disk.plan(nth, () => {
         life.abort();
+        onKill?.();
         throw new Killed();
       }),
   };

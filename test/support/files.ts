@@ -3,7 +3,7 @@ import type { Files } from '~/device/types';
 import type { Disk } from './disk';
 
 /** expo-file-system: a write can be cut short, and a move deletes its target first. */
-export function openFiles(disk: Disk): Files {
+export function openFiles(disk: Disk, fetch: typeof globalThis.fetch): Files {
   const { files } = disk;
   const inside = (folder: string) => [...files.keys()].filter((n) => n.startsWith(`${folder}/`));
 

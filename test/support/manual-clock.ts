@@ -13,13 +13,13 @@ export const drainPromises = () => setImmediate();
 /** True time, shared by a server and its phones. It moves only when a test moves it. */
 export function manualClock(start = '2027-03-01T08:00:00Z') {
   let nowMs = Date.parse(start);
-  const timers = new Set<{ atMs: number; callback(): void }>();
+  const timers = new Set<{ atMs: number; callback(): unknown }>();
 
   return {
     now: () => nowMs,
     iso: () => new Date(nowMs).toISOString(),
 
-    after(delayMs: number, callback: () => void) {
+    after(delayMs: number, callback: () => unknown) {
       const timer = { atMs: nowMs + delayMs, callback };
       timers.add(timer);
       return () => void timers.delete(timer);
@@ -27,7 +27,10 @@ export function manualClock(start = '2027-03-01T08:00:00Z') {
 
     cancelTimers: () => timers.clear(),
 
-    /** Fires each timer at its own time, and lets its work run before the next. */
+    /** Time passes with every app suspended, so their timers fire late. */
+    skip: (byMs: number) => void (nowMs += byMs),
+
+    /** Fires each timer at its own time. Time stands still until its work has run. */
     async advance(byMs: number) {
       const endMs = nowMs + byMs;
       for (;;) {
@@ -35,8 +38,8 @@ export function manualClock(start = '2027-03-01T08:00:00Z') {
         const [next] = [...timers].sort((a, b) => a.atMs - b.atMs);
         if (!next || next.atMs > endMs) break;
         timers.delete(next);
-        nowMs = next.atMs;
-        next.callback();
+        nowMs = Math.max(nowMs, next.atMs);
+        await next.callback();
       }
       nowMs = endMs;
     },

@@ -1,6 +1,7 @@
+import type { Device } from '~/device/types';
 import { countOutbox } from '~/services/outbox/delivery';
 import { selectRows } from '~/services/records/filters';
-import { createSession, type Session } from '~/services/session/session';
+import { createSession, type Session, type SessionOptions } from '~/services/session/session';
 import { createLink } from '../fake/link';
 import { createHardware, startProcess, type AppProcess } from './device';
 import { drainPromises } from './manual-clock';
@@ -9,10 +10,15 @@ import type { Platform } from './storage';
 
 export type Phone = ReturnType<typeof createPhone>;
 
+interface Fittings extends Pick<SessionOptions, 'hashPassword'> {
+  wrapDevice?(device: Device): Device;
+}
+
 /** Runs the app's real services on in-memory hardware. */
 export function createPhone(
   server: Pick<TestServer, 'url' | 'clock' | 'connect'>,
   platform: Platform = 'ios',
+  { wrapDevice = (device) => device, hashPassword }: Fittings = {},
 ) {
   const hardware = createHardware(server.clock, platform);
   const link = createLink(server.clock);
@@ -25,6 +31,9 @@ export function createPhone(
     link,
     get session() {
       return session;
+    },
+    get alive() {
+      return process.isAlive();
     },
     get phase() {
       return session.state.getState().phase;
@@ -45,9 +54,11 @@ export function createPhone(
     /** Starts the app, killing it first if it is running. It does not wait for the first sync. */
     async start() {
       process.kill();
-      const { device, whileAlive } = (process = startProcess(hardware));
+      const { whileAlive } = (process = startProcess(hardware));
+      const device = wrapDevice(process.device);
       session = createSession({
         device,
+        hashPassword,
         settings: { serverUrl: server.url, allowHttp: true },
         createApi: () => whileAlive(link.carry(server.connect(device))),
       });
@@ -58,6 +69,7 @@ export function createPhone(
       await phone.settle();
     },
     kill: () => process.kill(),
+    killAtWrite: (nth: number, onKill: () => void) => process.killAtWrite(nth, onKill),
 
     /** Kills the app in place of the nth write of `action`. False if it made fewer writes. */
     async killDuring(nth: number, action: () => Promise<unknown>) {
@@ -76,14 +88,16 @@ export function createPhone(
       await session.signIn(email, password);
       await phone.settle();
     },
+    bringToFront: () => process.foreground.emit(true),
+    tellNetwork: (connected: boolean) => process.network.emit((hardware.connected = connected)),
+
     /** A sync such as any trigger starts. Unlike Sync now, it leaves refused work alone. */
     async sync() {
-      process.foreground.emit(true);
+      phone.bringToFront();
       await phone.settle();
     },
     async setOnline(online: boolean) {
-      link.up = hardware.connected = online;
-      process.network.emit(online);
+      phone.tellNetwork((link.up = online));
       await phone.settle();
     },
 

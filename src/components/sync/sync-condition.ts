@@ -35,6 +35,8 @@ export function syncCondition(
   if (status.wrongClock) return 'clock';
   if (trouble === 'unexpected_reply' && !isOffline(status)) return 'portal';
   if (attention > 0) return 'attention';
+  // A portal that answers HTTPS has the wrong certificate, which a phone reports as no answer.
+  if (trouble === 'unreachable' && status.connected && status.onWifi) return 'portal';
   if (isOffline(status)) return 'offline';
   if (trouble) return 'failed';
   if (status.historyProgress !== null) return 'history';

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { failureCodeOf } from '~/api/failure';
 import { nullIfDamaged, type Store } from '../storage/store';
+import { placeByArrival } from './placement';
 
 export interface Loaded<T> {
   items: readonly T[];
@@ -9,8 +10,11 @@ export interface Loaded<T> {
 }
 
 export interface CollectionRules<T> {
-  /** Worked out from what never changes about an item, so that it never moves between keys. */
-  bucketOf(item: T): string;
+  /**
+   * Worked out from what never changes about an item, so that it never moves between keys. Items
+   * with nothing of the kind fill buckets of the given size as they arrive.
+   */
+  buckets: ((item: T) => string) | number;
   idOf?(item: T): string;
   compare?(this: void, a: T, b: T): number;
 }
@@ -30,6 +34,7 @@ export function openCollection<T extends { id: string }>(
   const state = createStore<Loaded<T>>(() => ({ items: [], status: 'loading' }));
   const inMemory = new Map<string, T[]>();
   let loading: Promise<void> | null = null;
+  let place: ((id: string) => string) | null = null;
 
   function publish(status = state.getState().status) {
     const items = [...inMemory.values()].flat();
@@ -66,6 +71,18 @@ export function openCollection<T extends { id: string }>(
   // A failure shows in the state.
   const reload = () => void load().catch(() => undefined);
 
+  const readIds = async () =>
+    [...(await readKeys(store.keys(prefix)))].map(([key, items]) => ({
+      bucket: key.slice(prefix.length),
+      ids: items.map(idOf),
+    }));
+
+  async function bucketsOf(items: readonly T[]) {
+    if (typeof rules.buckets !== 'number') return items.map(rules.buckets);
+    place ??= placeByArrival(await readIds(), rules.buckets);
+    return items.map(idOf).map(place);
+  }
+
   async function rewrite(buckets: string[], edit: (items: Map<string, T>, key: string) => void) {
     if (buckets.length === 0) return;
     const stored = await readKeys([...new Set(buckets)].map((bucket) => prefix + bucket));
@@ -81,6 +98,7 @@ export function openCollection<T extends { id: string }>(
   }
 
   async function drop(keys: string[]) {
+    place = null;
     await store.remove(keys);
     for (const key of keys) inMemory.delete(key);
     publish();
@@ -102,17 +120,25 @@ export function openCollection<T extends { id: string }>(
     async read(buckets: string[]) {
       return [...(await readKeys(buckets.map((bucket) => prefix + bucket))).values()].flat();
     },
-    put(items: readonly T[]) {
-      const buckets = items.map((item) => rules.bucketOf(item));
-      return rewrite(buckets, (byId, bucket) =>
+    async readLast(buckets: number) {
+      return [...(await readKeys(store.keys(prefix).slice(-buckets))).values()].flat();
+    },
+    async put(items: readonly T[]) {
+      if (items.length === 0) return;
+      const buckets = await bucketsOf(items);
+      await rewrite(buckets, (byId, bucket) =>
         items.forEach((item, index) => buckets[index] === bucket && byId.set(idOf(item), item)),
       );
     },
-    remove: (gone: readonly { id: string; bucket: string }[]) =>
-      rewrite(
-        gone.map(({ bucket }) => bucket),
-        (byId) => gone.forEach(({ id }) => byId.delete(id)),
-      ),
+    async remove(ids: readonly string[]) {
+      if (ids.length === 0) return;
+      const gone = new Set(ids);
+      const holding = (await readIds()).filter((held) => held.ids.some((id) => gone.has(id)));
+      await rewrite(
+        holding.map(({ bucket }) => bucket),
+        (byId) => ids.forEach((id) => byId.delete(id)),
+      );
+    },
     clear: () => drop(store.keys(prefix)),
     async dropDamaged() {
       for (const key of store.keys(prefix)) {

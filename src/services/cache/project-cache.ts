@@ -1,21 +1,29 @@
-import type { Asset, ClockEvent, Defect, SiteDocument, SiteRecord } from '@toeboard/domain';
+import {
+  likelyTimeOf,
+  type Asset,
+  type ClockEvent,
+  type Defect,
+  type SiteDocument,
+  type SiteRecord,
+} from '@toeboard/domain';
 import type { Summary } from '~/models/cache';
 import { keys } from '~/models/keys';
 import type { Store } from '../storage/store';
 import { openCollection, type CollectionRules } from './collection';
+import { bucketName } from './placement';
 import { newestFirst } from './summaries';
 
 const WHOLE_ITEMS_PER_BUCKET = 64;
-const SUMMARIES_PER_BUCKET = 400;
+const ROWS_PER_BUCKET = 400;
 
 // References are dense and never change, so they place an item with no index and no splitting.
 const referenceBucket = (reference: number, size: number) =>
-  String(Math.floor(reference / size)).padStart(6, '0');
+  bucketName(Math.floor(reference / size));
 
 export const bucketOfReference = ({ reference }: { reference: number | null }) =>
   referenceBucket(reference ?? 0, WHOLE_ITEMS_PER_BUCKET);
-export const bucketOfId = ({ id }: { id: string }) => String(parseInt(id.slice(-1), 16) % 8);
-export const utcDayOf = ({ at }: { at: string }) => new Date(at).toISOString().slice(0, 10);
+export const utcDayOf = ({ at }: { at: string | number }) =>
+  new Date(at).toISOString().slice(0, 10);
 
 const naturally = new Intl.Collator(undefined, { numeric: true });
 
@@ -26,20 +34,22 @@ export function openProjectCache(store: Store, projectId: string, onDamage: () =
     openCollection(store, `${keys.projects}${projectId}/${name}/`, rules, onDamage);
 
   return {
-    records: open<SiteRecord>('records', { bucketOf: bucketOfReference }),
-    defects: open<Defect>('defects', { bucketOf: bucketOfReference }),
+    records: open<SiteRecord>('records', { buckets: bucketOfReference }),
+    defects: open<Defect>('defects', { buckets: bucketOfReference }),
     summaries: open<Summary>('list', {
-      bucketOf: ({ reference }) => referenceBucket(reference ?? 0, SUMMARIES_PER_BUCKET),
+      buckets: ({ reference }) => referenceBucket(reference ?? 0, ROWS_PER_BUCKET),
       compare: newestFirst,
     }),
     assets: open<Asset>('assets', {
-      bucketOf: bucketOfId,
+      buckets: ROWS_PER_BUCKET,
       compare: (a, b) => naturally.compare(a.tag, b.tag),
     }),
     documents: open<SiteDocument>('documents', {
-      bucketOf: bucketOfId,
+      buckets: ROWS_PER_BUCKET,
       compare: (a, b) => naturally.compare(a.name, b.name),
     }),
-    clockEvents: open<ClockEvent>('clock', { bucketOf: utcDayOf }),
+    clockEvents: open<ClockEvent>('clock', {
+      buckets: (event) => utcDayOf({ at: likelyTimeOf(event) }),
+    }),
   };
 }

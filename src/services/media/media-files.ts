@@ -5,8 +5,7 @@ import { folders, mediaFileName, ownMediaPath } from '~/models/keys';
 import type { Context } from '../context';
 import { downloadVerified } from '../download';
 import { newId, nowIso } from '../ids';
-import { mediaOf } from '../outbox/delivery';
-import { readSent } from '../outbox/sent';
+import { removeIfUnnamed } from '../outbox/own-files';
 import { writeText } from '../storage/text-files';
 
 const DOWNLOADS_AT_ONCE = 3;
@@ -15,7 +14,7 @@ export type MediaFiles = ReturnType<typeof createMediaFiles>;
 
 /** Photos and signatures on this phone: the user's own, and those fetched to be looked at. */
 export function createMediaFiles(context: Context) {
-  const { device, scope, store, outbox } = context;
+  const { device, scope } = context;
   const { files, crypto } = device;
   const withLane = pLimit(DOWNLOADS_AT_ONCE);
   const fetching = new Map<string, Promise<void>>();
@@ -59,6 +58,14 @@ export function createMediaFiles(context: Context) {
     return download;
   }
 
+  async function onPhone(projectId: string, media: Media): Promise<string> {
+    const own = ownMediaPath(scope, media);
+    if ((await files.size(own)) !== null) return own;
+    const fetched = `${folders.fetchedMedia(scope, projectId)}/${mediaFileName(media)}`;
+    if ((await files.size(fetched)) === null) await fetchOnce(media, fetched);
+    return fetched;
+  }
+
   return {
     keep,
 
@@ -68,29 +75,23 @@ export function createMediaFiles(context: Context) {
       ),
 
     /** An address to show, after a download if need be. Rejects `not_uploaded` or `unreachable`. */
-    async uri(projectId: string, media: Media): Promise<string> {
-      const own = ownMediaPath(scope, media);
-      if ((await files.size(own)) !== null) return files.uri(own, media.mime);
-      const fetched = `${folders.fetchedMedia(scope, projectId)}/${mediaFileName(media)}`;
-      if ((await files.size(fetched)) === null) await fetchOnce(media, fetched);
-      return files.uri(fetched, media.mime);
+    uri: async (projectId: string, media: Media) =>
+      files.uri(await onPhone(projectId, media), media.mime),
+
+    /** The same photo under a new id, since a file belongs to one record or defect. */
+    async copy(projectId: string, media: Media): Promise<Media> {
+      const content = await files.read(await onPhone(projectId, media));
+      const { id } = await keep(media, (name) => files.write(name, content));
+      return { ...media, id };
     },
 
     /** Removes the user's own files that no draft, queued write or kept copy names any more. */
     async sweep() {
       const present = await files.list(folders.ownMedia(scope));
-      if (present.length === 0) return;
-      // The outbox is read first, since writes move from there to the kept copies.
-      const unsent = [...outbox.items().values()].flatMap(({ draft, writes }) => [
-        ...(draft?.value.media ?? []),
-        ...writes.flatMap(mediaOf),
-      ]);
-      const kept = (await readSent(store)).flatMap(({ write }) => mediaOf(write));
-      const named = new Set([...madeSinceLaunch, ...[...unsent, ...kept].map(mediaFileName)]);
-      store.assertOpen();
-      for (const file of present.filter((each) => !named.has(each))) {
-        await files.remove(`${folders.ownMedia(scope)}/${file}`);
-      }
+      await removeIfUnnamed(
+        context,
+        present.filter((name) => !madeSinceLaunch.has(name)),
+      );
     },
   };
 }

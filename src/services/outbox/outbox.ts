@@ -10,6 +10,7 @@ import type { ScopedStore } from '../storage/scoped-store';
 import { nullIfDamaged } from '../storage/store';
 import { queueOf, subjectOf, undelivered, type OutboxItems } from './delivery';
 import { openMirror } from './mirror';
+import { openSent } from './sent';
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
@@ -34,17 +35,31 @@ export async function openOutbox(device: Device, store: ScopedStore, scope: stri
       const item = mirrored.has(id)
         ? ((await read.catch(nullIfDamaged)) ?? (await mirror.read(id)))
         : await read;
-      if (!item) continue;
-      items.set(id, item);
-      if (!mirrored.has(id)) await copyToMirror(item);
+      if (item) items.set(id, item);
     }
-    return items;
+    return { loaded: items, unmirrored: [...items.keys()].filter((id) => !mirrored.has(id)) };
   }
 
-  const loaded = await load().catch(failAs('unreadable'));
+  const { loaded, unmirrored } = await load().catch(failAs('unreadable'));
   const state = createStore<{ items: OutboxItems }>(() => ({ items: loaded }));
   const items = () => state.getState().items;
   let lastOrder = Math.max(0, queueOf(loaded).at(-1)?.write.order ?? 0);
+
+  /** Each file takes a turn of its own, so neither the launch nor a save waits for them all. */
+  async function fillMirror() {
+    for (const id of unmirrored) {
+      await inTurn(async () => {
+        store.assertOpen();
+        const item = items().get(id);
+        if (item) await copyToMirror(item);
+      });
+      // A file is written on the app's only thread, which must get back to the screen in between.
+      await new Promise<void>((resolve) => device.time.after(0, resolve));
+    }
+  }
+
+  // Signing out stops it, and the next launch carries on.
+  void fillMirror().catch(() => undefined);
 
   async function commit(changed: OutboxItem[], { mirrored }: { mirrored: boolean }) {
     if (changed.length === 0) return;
@@ -84,6 +99,7 @@ export async function openOutbox(device: Device, store: ScopedStore, scope: stri
     items,
     queue: () => queueOf(items()),
     change,
+    sent: openSent(store),
 
     /** Freezes a write at the back of the queue. Its body must be its schema's output. */
     queued(write: Write): QueuedWrite {

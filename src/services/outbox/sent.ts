@@ -1,37 +1,81 @@
-import { shiftDay } from '@toeboard/domain';
+import { limits, shiftDay } from '@toeboard/domain';
 import { keys } from '~/models/keys';
 import type { SentWrite } from '~/models/outbox';
 import { nullIfDamaged, type Store } from '../storage/store';
+import { mediaOf } from './delivery';
 
-const KEPT_DAYS = 30;
 // Adding to a part rewrites it, so a busy day has several.
 const FULL_PART = 32;
 
 // Days come from the server's clock, so a phone set a year ahead does not throw everything away.
 const keyOfDay = (serverTime: string) => keys.sent + serverTime.slice(0, 10);
 
-const readPart = async (store: Store, key: string) =>
-  (await store.get<SentWrite[]>(key).catch(nullIfDamaged)) ?? [];
+type Sizes = (readonly [name: string, bytes: number])[];
 
-/** Oldest first. */
-export async function readSent(store: Store): Promise<SentWrite[]> {
-  const byHash = new Map<string, SentWrite>();
-  for (const key of store.keys(keys.sent)) {
-    for (const sent of await readPart(store, key)) byHash.set(sent.write.hash, sent);
+const sizesOf = (part: readonly SentWrite[]): Sizes =>
+  part.flatMap(({ write }) => [
+    [write.hash, write.bytes] as const,
+    ...mediaOf(write).map(({ id, bytes }) => [id, bytes] as const),
+  ]);
+
+/** Copies of delivered writes, kept for a time and within a budget in case the server is restored. */
+export function openSent(store: Store) {
+  const sizes = new Map<string, Sizes>();
+  let hasGrown = false;
+
+  const readPart = async (key: string) =>
+    (await store.get<SentWrite[]>(key).catch(nullIfDamaged)) ?? [];
+
+  /** The oldest parts, for which the newer ones leave no room. */
+  async function overBudget() {
+    const newestFirst = store.keys(keys.sent).reverse();
+    const counted = new Set<string>();
+    let total = 0;
+    for (const [index, key] of newestFirst.entries()) {
+      const own = sizes.get(key) ?? sizesOf(await readPart(key));
+      sizes.set(key, own);
+      for (const [name, bytes] of own) {
+        if (!counted.has(name)) total += bytes;
+        counted.add(name);
+      }
+      if (total > limits.keptCopiesBytes) return newestFirst.slice(index);
+    }
+    return [];
   }
-  return [...byHash.values()];
-}
 
-export async function keepSent(store: Store, sent: readonly SentWrite[], serverTime: string) {
-  const day = keyOfDay(serverTime);
-  const keyOfPart = (part: number) => `${day}/${String(part).padStart(4, '0')}`;
-  const last = Math.max(0, store.keys(day).length - 1);
-  const earlier = await readPart(store, keyOfPart(last));
-  if (earlier.length < FULL_PART) await store.set(keyOfPart(last), [...earlier, ...sent]);
-  else await store.set(keyOfPart(last + 1), sent);
-}
+  return {
+    /** Oldest first. */
+    async all(): Promise<SentWrite[]> {
+      const byHash = new Map<string, SentWrite>();
+      for (const key of store.keys(keys.sent)) {
+        for (const sent of await readPart(key)) byHash.set(sent.write.hash, sent);
+      }
+      return [...byHash.values()];
+    },
 
-export async function expireSent(store: Store, serverTime: string) {
-  const oldestKept = keyOfDay(shiftDay(serverTime.slice(0, 10), -KEPT_DAYS));
-  await store.remove(store.keys(keys.sent).filter((key) => key < oldestKept));
+    async keep(sent: readonly SentWrite[], serverTime: string) {
+      const day = keyOfDay(serverTime);
+      const keyOfPart = (part: number) => `${day}/${String(part).padStart(4, '0')}`;
+      let number = Number(store.keys(day).at(-1)?.split('/').at(-1) ?? 0);
+      const waiting = [...(await readPart(keyOfPart(number))), ...sent];
+      hasGrown = true;
+      while (waiting.length > 0) {
+        const [key, part] = [keyOfPart(number++), waiting.splice(0, FULL_PART)];
+        await store.set(key, part);
+        sizes.set(key, sizesOf(part));
+      }
+    },
+
+    /** Drops what is too old or over the budget, and resolves with it. */
+    async trim(serverTime: string): Promise<SentWrite[]> {
+      const oldestKept = keyOfDay(shiftDay(serverTime.slice(0, 10), -limits.keptCopiesDays));
+      const tooOld = store.keys(keys.sent).filter((key) => key < oldestKept);
+      const unwanted = [...new Set([...tooOld, ...(hasGrown ? await overBudget() : [])])];
+      const dropped = (await Promise.all(unwanted.map(readPart))).flat();
+      await store.remove(unwanted);
+      for (const key of unwanted) sizes.delete(key);
+      hasGrown = false;
+      return dropped;
+    },
+  };
 }

@@ -3,7 +3,7 @@ import type { ApiClient } from '~/api/client';
 import { failureCodeOf } from '~/api/failure';
 import type { Device } from '~/device/types';
 import { openVault } from './vault';
-import { createVerifiers } from './verifiers';
+import { createVerifiers, type HashPassword } from './verifiers';
 
 export interface Password {
   email: string;
@@ -13,9 +13,15 @@ export interface Password {
 export type Connection = ReturnType<typeof connect>;
 
 /** This install's dealings with one server, before anyone in particular is signed in. */
-export function connect(device: Device, deviceId: string, serverUrl: string, api: ApiClient) {
+export function connect(
+  device: Device,
+  deviceId: string,
+  serverUrl: string,
+  api: ApiClient,
+  hashPassword: HashPassword,
+) {
   const vault = openVault(device.secrets, deviceId);
-  const verifiers = createVerifiers(device, vault, serverUrl);
+  const verifiers = createVerifiers(device, vault, serverUrl, hashPassword);
 
   return {
     serverUrl,

@@ -13,6 +13,7 @@ import { createCredentials, type Credentials } from './credentials';
 import { openInstall, type OpenInstall } from './install';
 import { readServerAddress } from './server-address';
 import { identify, type SignedIn } from './sign-in';
+import { hashWithScrypt, type HashPassword } from './verifiers';
 
 export interface AppSettings {
   /** From the build. Where it is null, the app asks once. */
@@ -30,12 +31,18 @@ export interface SessionOptions {
   device: Device;
   settings: AppSettings;
   createApi?: (serverUrl: string, device: Device) => ApiClient;
+  hashPassword?: HashPassword;
 }
 
 export type Session = ReturnType<typeof createSession>;
 
 /** The app's root service: which server, who is signed in, and their workspace. */
-export function createSession({ device, settings, createApi = createHttpClient }: SessionOptions) {
+export function createSession({
+  device,
+  settings,
+  createApi = createHttpClient,
+  hashPassword = hashWithScrypt,
+}: SessionOptions) {
   const state = createStore<SessionState>(() => ({ phase: 'loading' }));
   const show = (next: SessionState) => state.setState(next, true);
   const inTurn = pLimit(1);
@@ -54,6 +61,7 @@ export function createSession({ device, settings, createApi = createHttpClient }
       opened.current().deviceId,
       serverUrl,
       createApi(serverUrl, device),
+      hashPassword,
     );
   }
 

@@ -12,7 +12,9 @@ const FREE_ATTEMPTS = 5;
 const FIRST_LOCK_MS = 60_000;
 const LONGEST_LOCK_MS = 15 * 60_000;
 
-const hashOf = async (password: string, salt: string) =>
+export type HashPassword = (password: string, salt: string) => Promise<string>;
+
+export const hashWithScrypt: HashPassword = async (password, salt) =>
   bytesToHex(await scryptAsync(password, salt, SCRYPT));
 
 const lockMs = (failures: number) =>
@@ -22,7 +24,12 @@ const lockMs = (failures: number) =>
 
 export type Verifiers = ReturnType<typeof createVerifiers>;
 
-export function createVerifiers({ crypto, time }: Device, vault: Vault, serverUrl: string) {
+export function createVerifiers(
+  { crypto, time }: Device,
+  vault: Vault,
+  serverUrl: string,
+  hashOf: HashPassword,
+) {
   const keyOf = (email: string) => secretKeys.verifier(serverUrl, email);
   const forget = (email: string) => vault.remove(keyOf(email));
   const save = (email: string, verifier: Verifier) => vault.set(keyOf(email), verifier);

@@ -41,6 +41,8 @@ export async function openStore({
   const largeFiles = new Set(await files.list(folders.largeValues).catch(failAs('unreadable')));
   const pathOf = (file: string) => `${folders.largeValues}/${file}`;
   const nonce = () => bytesToHex(crypto.randomBytes(6));
+  // After a failed write, iOS reads back a value that it may hold only in memory.
+  const doubtfulKeys = new Set<string>();
   let lastWriteWorked = false;
 
   async function encode(key: string, json: string) {
@@ -70,10 +72,25 @@ export async function openStore({
     }
   }
 
+  async function writeRows(rows: [string, string][]) {
+    const padded: typeof rows = rows.map(([key, row]) => [key, row.padEnd(OWN_FILE_CHARACTERS)]);
+    if (!lastWriteWorked) padded.push([NUDGE_KEY, nonce()]);
+    lastWriteWorked = false;
+    for (const [key] of rows) doubtfulKeys.add(key);
+    await storage.multiSet(padded);
+    for (const [key] of rows) doubtfulKeys.delete(key);
+    lastWriteWorked = true;
+  }
+
   const getMany = <T>(keys: readonly string[]) =>
     inTurn(async () => {
       if (keys.length === 0) return [];
       const rows = new Map(await storage.multiGet(keys).catch(failAs('unreadable')));
+      const doubtful = [...rows].filter(
+        (row): row is [string, string] => row[1] !== null && doubtfulKeys.has(row[0]),
+      );
+      // What is read will be shown as saved. A phone that is still full must be able to read, though.
+      if (doubtful.length > 0) await writeRows(doubtful).catch(() => undefined);
       return Promise.all(keys.map((key) => decode<T>(rows.get(key)))).catch(failAs('damaged'));
     });
 
@@ -85,11 +102,7 @@ export async function openStore({
         rows.push([key, await encode(key, JSON.stringify(value))]);
         knownKeys.add(key);
       }
-      const padded: typeof rows = rows.map(([key, row]) => [key, row.padEnd(OWN_FILE_CHARACTERS)]);
-      if (!lastWriteWorked) padded.push([NUDGE_KEY, nonce()]);
-      lastWriteWorked = false;
-      await storage.multiSet(padded);
-      lastWriteWorked = true;
+      await writeRows(rows);
       for (const [key, row] of rows) await dropReplacedFiles(key, row);
     }).catch(failAs('not_saved'));
 

@@ -15,6 +15,7 @@ export interface SyncStatus {
   running: boolean;
   /** What the system says of the network. */
   connected: boolean;
+  onWifi: boolean;
   /** Why the last try failed, or null if it worked. `signed_out` asks for the password. */
   trouble: FailureCode | null;
   nextTryAtMs: number | null;
@@ -40,6 +41,7 @@ export async function createSyncEngine(
   const status = createStore<SyncStatus>(() => ({
     running: false,
     connected: true,
+    onWifi: false,
     trouble: null,
     nextTryAtMs: null,
     historyProgress: null,
@@ -164,8 +166,8 @@ export async function createSyncEngine(
       running = requeueRefused(outbox).then(runWhileWanted, runWhileWanted);
       unsubscribers = [
         device.system.subscribeToForeground((inForeground) => inForeground && void tryAtOnce()),
-        device.network.subscribe((connected) => {
-          status.setState({ connected });
+        device.network.subscribe((connected, onWifi = false) => {
+          status.setState({ connected, onWifi });
           // The first try on a new link often fails, and must not be followed by a long wait.
           if (connected && wasConnected === false) failures = 0;
           if (connected && wasConnected !== undefined) void tryAtOnce();

@@ -1,4 +1,4 @@
-import { limits, type HeldReport } from '@toeboard/domain';
+import { isWaiting, limits, type HeldReport } from '@toeboard/domain';
 import type { QueuedWrite } from '~/models/outbox';
 import { countOutbox, isDelivered, refusalOf, subjectOf } from '../outbox/delivery';
 import type { Outbox } from '../outbox/outbox';
@@ -22,7 +22,9 @@ export async function requeueRefused(
   return requeued;
 }
 
-function heldReport(outbox: Outbox): HeldReport {
+function heldReport({ outbox, setbacks }: Round): HeldReport {
+  // What it waits for may never come, and only an admin can then clear it.
+  const waitOf = ({ hash }: QueuedWrite) => [setbacks.codeOf(hash)].find(isWaiting);
   const held = outbox.queue().filter(({ write }) => !isDelivered(write));
   return {
     drafts: countOutbox(outbox.items()).drafts,
@@ -34,7 +36,7 @@ function heldReport(outbox: Outbox): HeldReport {
       projectId: item.projectId,
       queuedAt: write.queuedAt,
       files: write.unsentFiles.length,
-      refusal: refusalOf(write),
+      refusal: refusalOf(write) ?? waitOf(write),
     })),
   };
 }
@@ -45,7 +47,7 @@ export function createReporter() {
 
   /** Resolves with the hashes of the writes that an admin has taken in. */
   return async function report(round: Round): Promise<Set<string>> {
-    const held = heldReport(round.outbox);
+    const held = heldReport(round);
     if (held.writes.length === 0 && JSON.stringify(held) === lastReported) return new Set();
 
     const { decisions } = await round.authorise((token) => round.api.reportHeld(token, held));

@@ -17,6 +17,14 @@ function merged(latest: SyncLogEntry | undefined, next: SyncLogEntry): SyncLogEn
     : null;
 }
 
+/** Refused work is judged afresh at each launch and change of access, which is no news. */
+const isSameRefusal = (earlier: SyncEvent, next: SyncEvent) =>
+  earlier.event === 'refused' &&
+  next.event === 'refused' &&
+  earlier.subject.id === next.subject.id &&
+  earlier.type === next.type &&
+  earlier.code === next.code;
+
 /** Recent activity, newest first. It is only for reading, so losing it never stops a sync. */
 export async function openSyncLog({ device, store }: Context) {
   let saved = (await store.get<SyncLogEntry[]>(keys.syncLog).catch(() => null)) ?? [];
@@ -26,8 +34,9 @@ export async function openSyncLog({ device, store }: Context) {
     state,
     add(...events: SyncEvent[]) {
       if (events.length === 0) return;
-      const entries = [...state.getState().entries];
+      let { entries } = state.getState();
       for (const event of events) {
+        entries = entries.filter((earlier) => !isSameRefusal(earlier, event));
         const entry = { ...event, at: nowIso(device) };
         const joined = merged(entries[0], entry);
         entries.splice(0, joined ? 1 : 0, joined ?? entry);

@@ -1,7 +1,16 @@
-import { accessOf, replayRefusal, type PullPage } from '@toeboard/domain';
+import { accessOf, mayView, replayRefusal, type PullPage } from '@toeboard/domain';
+import { mediaFileName } from '~/models/keys';
 import type { QueuedWrite, SentWrite } from '~/models/outbox';
-import { isStored, subjectOf, undelivered, type QueueEntry } from '../outbox/delivery';
-import { keepSent, readSent } from '../outbox/sent';
+import {
+  isDelivered,
+  isStored,
+  isUnseenConflict,
+  mediaOf,
+  subjectOf,
+  undelivered,
+  type QueueEntry,
+} from '../outbox/delivery';
+import { removeIfUnnamed } from '../outbox/own-files';
 import type { Round } from './round';
 
 export async function dropWrites({ outbox }: Round, entries: QueueEntry[]) {
@@ -12,12 +21,21 @@ export async function dropWrites({ outbox }: Round, entries: QueueEntry[]) {
   );
 }
 
+const isFinished = (write: QueuedWrite) => isDelivered(write) && !isUnseenConflict(write);
+
+/** No pull brings back a clock event from a project that its owner has since left. */
+function unpulledClockEvents({ cache }: Round, finished: QueueEntry[], receivedAt: string) {
+  const { id: userId, name: userName } = cache.user();
+  const unknown = { outsideFence: false, distanceM: null, clockErrorMs: null };
+  return finished.flatMap(({ item, write }) =>
+    write.type === 'clockEvent' && !mayView(cache.accessTo(item.projectId), 'clock')
+      ? { ...write.body, ...unknown, userId, userName, receivedAt }
+      : [],
+  );
+}
+
 /** Moves finished writes from the outbox to the copies kept against a server restore. */
-export async function retireWrites(
-  round: Round,
-  isFinished: (write: QueuedWrite) => boolean,
-  serverTime: string,
-) {
+export async function retireWrites(round: Round, serverTime: string) {
   // A subject's writes leave in their order, since that is the order of any resend.
   const finished = round.outbox
     .queue()
@@ -25,17 +43,23 @@ export async function retireWrites(
       item.writes.slice(0, item.writes.indexOf(write) + 1).every(isFinished),
     );
   if (finished.length === 0) return;
-  await keepSent(
-    round.store,
+  await round.cache.ownClockEvents.put(unpulledClockEvents(round, finished, serverTime));
+  await round.outbox.sent.keep(
     finished.map(({ item, write }) => ({ subject: subjectOf(item), write })),
     serverTime,
   );
   await dropWrites(round, finished);
 }
 
+/** Frees the space of kept copies that are too old or over the budget. */
+export async function trimSent(round: Round, serverTime: string) {
+  const dropped = await round.outbox.sent.trim(serverTime);
+  await removeIfUnnamed(round, dropped.flatMap(({ write }) => mediaOf(write)).map(mediaFileName));
+}
+
 /** Queues delivered work again. The server takes what it has lost, and the rest changes nothing. */
 export async function resendDelivered(
-  { outbox, store, log }: Round,
+  { outbox, log }: Round,
   page: Pick<PullPage, 'restored' | 'user' | 'projects'>,
 ) {
   if (page.restored) await outbox.mark((write) => isStored(write) && undelivered(write));
@@ -46,7 +70,7 @@ export async function resendDelivered(
   };
   const queue = outbox.queue();
   const queued = new Set(queue.map(({ write }) => write.hash));
-  const sent = (await readSent(store)).filter(
+  const sent = (await outbox.sent.all()).filter(
     (each) => include(each) && !queued.has(each.write.hash),
   );
   if (sent.length === 0) return;

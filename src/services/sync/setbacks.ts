@@ -25,6 +25,7 @@ export function createSetbacks(time: Time) {
   return {
     snapshot: (): ReadonlyMap<string, Setback> => new Map(setbacks),
     has: (key: string) => setbacks.has(key),
+    codeOf: (key: string) => setbacks.get(key)?.code,
     clear: (key: string) => setbacks.delete(key),
     add(key: string, code: FailureCode, { blamed }: { blamed: boolean }) {
       const backoff = backoffAfter(setbacks.get(key), time.now());

@@ -1,14 +1,12 @@
-import type { PullPage } from '@toeboard/domain';
+import { moduleOfKind, type PullPage } from '@toeboard/domain';
 import { Failure, failureCodeOf } from '~/api/failure';
 import type { Setup } from '~/models/cache';
 import type { QueuedWrite } from '~/models/outbox';
-import { nowIso } from '../ids';
-import { isDelivered } from '../outbox/delivery';
+import { refusalOf } from '../outbox/delivery';
 import type { Account } from './block';
 import { createReporter, requeueRefused } from './handover';
 import { createPuller } from './pull';
 import { pushWrites } from './push';
-import { retireWrites } from './retire';
 import type { Round } from './round';
 import { uploadFiles } from './upload';
 
@@ -17,16 +15,29 @@ async function deliver(round: Round) {
   return uploadFiles(round);
 }
 
+/** A module that was turned off and on again between two pulls shows in neither as a change. */
+const isModuleBack = ({ outbox, cache }: Round) =>
+  outbox
+    .queue()
+    .some(
+      ({ item, write }) =>
+        refusalOf(write) === 'module_off' && cache.user().modules.includes(moduleOfKind[item.kind]),
+    );
+
 /** What a sync does, in order. The engine decides when. */
 export function createSteps(
   account: Account,
   block: (refusal: Failure) => Promise<void>,
   onPage: (page: PullPage) => void,
 ) {
-  const pull = createPuller(onPage);
-  const report = createReporter();
   // Kept between rounds, since a pull can change the set-up and then fail.
   let judgedUnder: Setup | undefined;
+  let templatesChanged = false;
+  const report = createReporter();
+  const pull = createPuller((page) => {
+    templatesChanged ||= page.templates.length > 0;
+    onPage(page);
+  });
 
   async function deliverTakenWork(round: Round) {
     const taken = await report(round);
@@ -44,8 +55,10 @@ export function createSteps(
     // A blocked phone sends nothing until a pull shows that its account is back.
     const uploaded = !setup().blocked && (await deliver(round));
     const pulled = await pull(round);
-    const requeued = judgedUnder !== setup() && (await requeueRefused(round.outbox));
+    const changed = judgedUnder !== setup() || templatesChanged || isModuleBack(round);
+    const requeued = changed && (await requeueRefused(round.outbox));
     judgedUnder = setup();
+    templatesChanged = false;
     if (requeued) return false;
     return (await deliverTakenWork(round)) && uploaded && pulled;
   }
@@ -53,10 +66,8 @@ export function createSteps(
   async function handOver(round: Round) {
     const token = await account.handoverToken();
     if (!token) throw new Failure('signed_out');
-    const finished = await deliverTakenWork({ ...round, authorise: (call) => call(token) });
-    // No pull will come to verify these.
-    await retireWrites(round, isDelivered, nowIso(round.device));
-    return finished;
+    // What it delivers stays in the outbox, for a pull to verify if the account comes back.
+    return deliverTakenWork({ ...round, authorise: (call) => call(token) });
   }
 
   /** Resolves false if there is more to do at once. */
