@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['src/main.ts', 'src/operate.ts'],
+  entryPoints: ['src/main.ts', 'src/operate.ts', { in: 'src/threads/tasks.ts', out: 'thread' }],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,6 +1,7 @@
 import { grantSchema, type Asset, type Template } from '@toeboard/domain';
 import { setUp, type Actor, type FileBackend } from '@toeboard/server';
 import type { CompanyPlan, PersonPlan, SitePlan } from './companies';
+import { drawLogo } from './logo';
 import { firstSafetyWalk, templatePlans } from './templates';
 import { topicPlans } from './topics';
 
@@ -47,6 +48,7 @@ export async function foundCompany<Name extends string, SiteName extends string>
 ) {
   const organisation = await setUp.createOrganisation(backend, plan.organisation);
   const by = { orgId: organisation.id, id: null };
+  await setUp.setLogo(backend, by, await drawLogo());
   const people = await inTurn(plan.people, (person: PersonPlan) =>
     setUp.addPerson(backend, by, person),
   );

@@ -68,6 +68,7 @@ const consoleErrors = {
   name_taken: [409, 'This folder already has a document with this name.'],
   last_admin: [409, 'An organisation must keep at least one admin who can sign in.'],
   person_disabled: [409, 'This account is disabled. Enable it first.'],
+  already_added: [409, 'Your organisation already has one of these templates.'],
   draft_changed: [409, 'Someone else changed this template after you opened it.'],
   shift_changed: [409, 'This shift changed after you opened it.'],
   shift_overlaps: [409, 'These times overlap another of this person’s shifts on the project.'],
@@ -79,6 +80,11 @@ const consoleErrors = {
     413,
     `An import can hold at most ${limits.importRows} rows, ${limits.importColumns} columns and ` +
       `${megabytes(limits.importBytes)}.`,
+  ],
+  template_too_large: [
+    413,
+    `An imported template can have at most ${limits.templateFields} questions and ` +
+      `${megabytes(limits.importedTemplateBytes)} of text, from ${limits.templateImportRows} rows.`,
   ],
   pack_too_large: [
     413,

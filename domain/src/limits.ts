@@ -24,6 +24,8 @@ export const limits = {
   importBytes: 20 * MB,
   importRows: 50_000,
   importColumns: 200,
+  templateImportRows: 5_000,
+  importedTemplateBytes: 1 * MB,
   auditPackItems: 20_000,
   workbookCells: 1_000_000,
   workbookCharacters: 30_000_000,

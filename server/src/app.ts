@@ -27,6 +27,7 @@ import { mediaRoutes } from './media/routes';
 import { mailSettingsRoutes } from './notices/settings-routes';
 import { pdfRoutes } from './pdfs/routes';
 import { pullRoutes } from './pull/routes';
+import { readinessRoutes } from './readiness/routes';
 import { recordRoutes } from './records/routes';
 import { parseOrRefuse, Refusal } from './refusal';
 import type { Services } from './services';
@@ -46,6 +47,7 @@ const subjects = [
   handoverRoutes,
   exportRoutes,
   pdfRoutes,
+  readinessRoutes,
   auditPackRoutes,
   timesheetExportRoutes,
   adminRoutes,

@@ -5,3 +5,4 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const MIGRATIONS_DIR = beside('../migrations');
 export const CONSOLE_DIR = beside('../../console/dist');
+export const THREAD_ENTRY = new URL('./thread.js', import.meta.url).href;

@@ -1,6 +1,7 @@
 export { addAsset, moveAsset, updateAsset } from './assets/operations';
 export { addDocument, reviseDocument, withdrawDocument } from './documents/operations';
 export { decideHandover } from './handover/operations';
+export { setLogo } from './organisations/logo';
 export { createOrganisation, setModules } from './organisations/operations';
 export { addPerson, disablePerson, updatePerson } from './people/operations';
 export { createProject, removeMember, setMember, updateProject } from './projects/operations';

@@ -25,6 +25,7 @@ export const keys = {
   photoTarget: 'photo-target',
   documentShelf: 'document-shelf',
   seenConflicts: 'seen-conflicts',
+  rollCalls: 'roll-calls',
   syncLog: 'sync-log',
 } as const;
 
@@ -40,6 +41,8 @@ export const folders = {
   fetchedMedia: (scope: string, projectId: string) => `${scope}/fetched/${projectId}`,
   documents: (scope: string) => `${scope}/documents`,
 };
+
+export const sharedPdfPath = (scope: string) => `${scope}/shared.pdf`;
 
 export const mediaFileName = ({ id, mime }: Pick<Media, 'id' | 'mime'>) =>
   `${id}.${mediaExtensions[mime]}`;

@@ -6,7 +6,8 @@ import type { Context } from './context';
 const RESERVED_BYTES = 50 * 1024 * 1024;
 
 interface Expected {
-  bytes: number;
+  /** Unknown for a file that the server makes on request. */
+  bytes?: number;
   matches(name: string): Promise<boolean>;
 }
 
@@ -14,14 +15,15 @@ interface Expected {
 export async function downloadVerified(
   { device, api, authorise }: Context,
   file: FileDownload,
-  expected: Expected,
+  { bytes, matches }: Expected,
 ) {
   const { files } = device;
   const part = `${file.name}.part`;
-  if ((await files.freeBytes()) < expected.bytes + RESERVED_BYTES) throw new Failure('no_space');
+  if ((await files.freeBytes()) < (bytes ?? 0) + RESERVED_BYTES) throw new Failure('no_space');
   try {
     await authorise((token) => api.download(token, { ...file, name: part }));
-    const whole = (await files.size(part)) === expected.bytes && (await expected.matches(part));
+    const size = await files.size(part);
+    const whole = size !== null && size === (bytes ?? size) && (await matches(part));
     if (!whole) throw new Failure('download_damaged');
     await files.move(part, file.name).catch(failAs('not_saved'));
   } catch (error) {

@@ -9,9 +9,12 @@ import { locate } from './locate';
 import { createMediaFiles } from './media/media-files';
 import { createPhotos } from './media/photos';
 import { openOutbox } from './outbox/outbox';
+import { createPdfs } from './pdfs';
+import { createPlant } from './plant/plant';
 import { createLists } from './records/list';
 import { createRecords } from './records/records';
 import { openSeenConflicts } from './records/seen-conflicts';
+import { openRollCalls } from './roll-calls';
 import { createSyncEngine } from './sync/engine';
 import type { Account } from './sync/block';
 
@@ -50,9 +53,12 @@ export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, acc
     photos,
     clock,
     documents,
+    pdfs: createPdfs(context),
     records: createRecords(context, drafts),
     seenConflicts: await openSeenConflicts(context, sync),
     defects: createDefects(context, drafts),
+    plant: createPlant(context, drafts),
+    rollCalls: await openRollCalls(context, () => clock.unsentPunches(outbox.items())),
     listOf: createLists(context),
     currentProject: await openCurrentProject(context),
     locate: () => locate(device),

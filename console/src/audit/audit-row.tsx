@@ -15,14 +15,17 @@ const sections = {
   project: 'projects',
   template: 'templates',
   asset: 'assets',
+  schedule: 'schedules',
   document: 'documents',
+  apiKey: 'keys',
 } as const;
 
 const isCaptured = (type: string): type is CaptureKind =>
   captureKinds.some((kind) => kind === type);
 
 function addressOf({ projectId, subject: { type, id, name } }: AuditEntry) {
-  if (type === 'organisation') return '/organisation';
+  if (type === 'organisation' || type === 'apiKey' || type === 'schedule')
+    return `/${sections[type]}`;
   if (type === 'document')
     return `/documents?projectId=${projectId}&search=${encodeURIComponent(name)}`;
   if (isCaptured(type)) return `/${type === 'defect' ? 'defects' : 'records'}/${id}`;

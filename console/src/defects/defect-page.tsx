@@ -1,8 +1,9 @@
-import { defectActionsFor, type Defect, type DefectAction, type Media } from '@toeboard/domain';
+import { defectActionsFor, type Defect, type DefectAction } from '@toeboard/domain';
 import type { DefectDetail } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSite } from '../auth/use-session';
+import { PdfButton } from '../exports/pdf-button';
 import { formatDay, formatInstant, formatReference, joinDetails } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
 import { Whereabouts } from '../records/answers';
@@ -21,8 +22,6 @@ import { StepDialog, stepLooks } from './step-dialog';
 
 const FORWARD: DefectAction[] = ['start', 'resolve', 'close'];
 
-const idsOf = (media: Media[] | null | undefined) => (media ?? []).map(({ id }) => id);
-
 function DefectTimeline({ defect }: { defect: Defect }) {
   const { t } = useTranslation();
   const { timeZone } = useSite(defect.projectId);
@@ -34,7 +33,8 @@ function DefectTimeline({ defect }: { defect: Defect }) {
         title={t('defects.raisedByName', { name: defect.createdByName })}
         when={formatInstant(defect.createdAt, timeZone)}
       >
-        <Photos ids={idsOf(defect.media)} title={defect.title} />
+        <Quote>{defect.description}</Quote>
+        <Photos photos={defect.media ?? []} title={defect.title} />
       </Moment>
       {defect.events.map(
         ({ id, action, actorName, at, applied, note, media, assigneeName, dueDate }) => (
@@ -53,7 +53,7 @@ function DefectTimeline({ defect }: { defect: Defect }) {
               </p>
             )}
             <Quote>{note}</Quote>
-            <Photos ids={idsOf(media)} title={defect.title} />
+            <Photos photos={media ?? []} title={defect.title} />
           </Moment>
         ),
       )}
@@ -70,18 +70,23 @@ function DefectView({ defect, asset, source, missingMedia }: DefectDetail) {
       title={defect.title}
       description={joinDetails(formatReference('defect', defect.reference), site.name)}
       pills={<DefectStanding defect={defect} />}
-      actions={defectActionsFor(site.access, defect)
-        .toReversed()
-        .map((action) => (
-          <Button
-            key={action}
-            variant={FORWARD.includes(action) ? 'primary' : 'outline'}
-            icon={stepLooks[action].icon}
-            onClick={() => openDialog(<StepDialog defect={defect} action={action} />)}
-          >
-            {t(`defects.step.${action}.open`)}
-          </Button>
-        ))}
+      actions={
+        <>
+          <PdfButton item={{ ...defect, kind: 'defect' }} />
+          {defectActionsFor(site.access, defect)
+            .toReversed()
+            .map((action) => (
+              <Button
+                key={action}
+                variant={FORWARD.includes(action) ? 'primary' : 'outline'}
+                icon={stepLooks[action].icon}
+                onClick={() => openDialog(<StepDialog defect={defect} action={action} />)}
+              >
+                {t(`defects.step.${action}.open`)}
+              </Button>
+            ))}
+        </>
+      }
     >
       {!site.access && <Notice tone="neutral">{t('defects.membersOnly')}</Notice>}
       <Columns

@@ -3,6 +3,7 @@ import { defectsQuerySchema } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
 import { useSession } from '../auth/use-session';
+import { ExportButton } from '../exports/export-button';
 import { useFilters } from '../lib/use-filters';
 import { ModuleNotice } from '../organisation/module-notice';
 import { FieldWorkFilters } from '../records/field-work-filters';
@@ -21,7 +22,11 @@ export default function DefectsPage() {
   const { values, set } = filters;
   const query = usePages('listDefects', { query: values });
   return (
-    <Page title={t('defects.title')} description={t('defects.lead')}>
+    <Page
+      title={t('defects.title')}
+      description={t('defects.lead')}
+      actions={<ExportButton lists={['defects']} filters={values} />}
+    >
       <ModuleNotice module="defects" />
       <FieldWorkFilters filters={filters}>
         <ManyFilter

@@ -1,5 +1,5 @@
 import { mdiTrayArrowDown } from '@mdi/js';
-import { pdfPath, type Printable } from '@toeboard/domain';
+import type { Printable } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { formatReference } from '../lib/format';
 import { Button } from '../ui/button';
@@ -7,7 +7,7 @@ import { download, useDownloads } from './downloads';
 
 export function PdfButton({ item }: { item: Printable }) {
   const { t } = useTranslation();
-  const url = pdfPath(item);
+  const url = `/${item.kind === 'defect' ? 'defects' : 'records'}/${item.id}/pdf`;
   const label = t('exports.as.pdf', { name: formatReference(item.kind, item.reference) });
   const busy = useDownloads((downloads) => downloads.some((each) => each.url === url));
   return (

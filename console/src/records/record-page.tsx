@@ -1,16 +1,17 @@
-import { failedFields, fieldsOf, mayReviewRecord, reviewRefusal } from '@toeboard/domain';
+import { gistOf, mayReviewRecord, reviewRefusal } from '@toeboard/domain';
 import type { RecordDetail } from '@toeboard/domain/admin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSite } from '../auth/use-session';
+import { PdfButton } from '../exports/pdf-button';
 import { formatDay, formatInstant, formatReference, joinDetails } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
 import { Button } from '../ui/button';
 import { Card, Fact, Facts } from '../ui/card';
 import { openDialog } from '../ui/dialog-host';
 import { Loaded } from '../ui/loaded';
-import { FailedPill, statusLooks, StatusPill } from '../ui/looks';
+import { FailedPill, ScorePill, statusLooks, StatusPill } from '../ui/looks';
 import { Notice } from '../ui/notice';
 import { Columns, Page } from '../ui/page';
 import { LinkRow } from '../ui/table';
@@ -66,6 +67,7 @@ function RecordView(detail: RecordDetail) {
   const { record, template, missingMedia } = detail;
   const { kind, status } = record;
   const site = useSite(record.projectId);
+  const { failedItems, score } = gistOf(record, template);
   const [firstSeen] = useState(record.revision);
   const refusal = status === 'submitted' && reviewRefusal(site.access, kind);
   return (
@@ -76,28 +78,32 @@ function RecordView(detail: RecordDetail) {
       pills={
         <>
           <StatusPill status={status} />
-          <FailedPill count={failedFields(fieldsOf(kind, template) ?? [], record.answers).length} />
+          <FailedPill count={failedItems} />
+          <ScorePill percent={score} />
           {record.takenIn && <TakenInPill />}
         </>
       }
       actions={
-        mayReviewRecord(site.access, record) && (
-          <>
-            <Button
-              icon={statusLooks.returned.icon}
-              onClick={() => openDialog(<ReturnDialog record={record} />)}
-            >
-              {t('records.return.open')}
-            </Button>
-            <Button
-              variant="primary"
-              icon={statusLooks.approved.icon}
-              onClick={() => openDialog(<ApproveDialog record={record} />)}
-            >
-              {t('records.approve.open')}
-            </Button>
-          </>
-        )
+        <>
+          <PdfButton item={record} />
+          {mayReviewRecord(site.access, record) && (
+            <>
+              <Button
+                icon={statusLooks.returned.icon}
+                onClick={() => openDialog(<ReturnDialog record={record} />)}
+              >
+                {t('records.return.open')}
+              </Button>
+              <Button
+                variant="primary"
+                icon={statusLooks.approved.icon}
+                onClick={() => openDialog(<ApproveDialog record={record} />)}
+              >
+                {t('records.approve.open')}
+              </Button>
+            </>
+          )}
+        </>
       }
     >
       {firstSeen !== record.revision && (

@@ -1,7 +1,13 @@
 import { recordKindSchema } from '@toeboard/domain';
-import { recordRowSchema, recordsQuerySchema } from '@toeboard/domain/admin';
+import {
+  recordRowSchema,
+  recordsQuerySchema,
+  type ExportName,
+  type RecordsQuery,
+} from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
+import { ExportButton } from '../exports/export-button';
 import { useFilters } from '../lib/use-filters';
 import { sectionIcons } from '../shell/sections';
 import { EmptyState } from '../ui/empty-state';
@@ -13,13 +19,23 @@ import { FieldWorkFilters } from './field-work-filters';
 import { QuestionFilter } from './question-filter';
 import { RecordRow } from './record-row';
 
+const exportsFor = ({ kind = recordKindSchema.options }: RecordsQuery): ExportName[] => [
+  'records',
+  ...(kind.includes('daywork') ? (['daywork-lines'] as const) : []),
+  ...(kind.includes('briefing') ? (['attendance'] as const) : []),
+];
+
 export default function RecordsPage() {
   const { t } = useTranslation();
   const filters = useFilters(recordsQuerySchema);
   const { values, set } = filters;
   const query = usePages('listRecords', { query: values });
   return (
-    <Page title={t('records.title')} description={t('records.lead')}>
+    <Page
+      title={t('records.title')}
+      description={t('records.lead')}
+      actions={<ExportButton lists={exportsFor(values)} filters={values} />}
+    >
       <FieldWorkFilters filters={filters}>
         <ManyFilter
           label={t('common.type')}

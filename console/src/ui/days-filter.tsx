@@ -2,6 +2,7 @@ import { dayOfLocalDate, shiftDay } from '@toeboard/domain';
 import { Popover } from 'radix-ui';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../lib/format';
+import { i18n } from '../lib/i18n';
 import { Button } from './button';
 import { Field } from './field';
 import { chipFor, useSettledText } from './filters';
@@ -19,6 +20,13 @@ const recent = (count: number): Days => ({
   to: undefined,
 });
 
+/** Empty when neither end is set. */
+export function formatDays({ from, to }: Days) {
+  if (!from && !to) return '';
+  const span = from ? (to ? 'between' : 'since') : 'until';
+  return i18n.t(`common.days.${span}`, { from: from && formatDay(from), to: to && formatDay(to) });
+}
+
 export function DaysFilter({
   value: { from, to },
   onChange,
@@ -31,11 +39,7 @@ export function DaysFilter({
     from: useSettledText(from, (day) => onChange({ from: day })),
     to: useSettledText(to, (day) => onChange({ to: day })),
   };
-  const span = from ? (to ? 'between' : 'since') : 'until';
-  const chosen =
-    from || to
-      ? t(`common.days.${span}`, { from: from && formatDay(from), to: to && formatDay(to) })
-      : '';
+  const chosen = formatDays({ from, to });
   return (
     <Popover.Root>
       <Popover.Trigger asChild>{chipFor(t('common.date'), chosen)}</Popover.Trigger>

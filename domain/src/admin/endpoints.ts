@@ -7,6 +7,7 @@ import { deviceEndpoints } from './devices';
 import { documentEndpoints } from './documents';
 import { fieldWorkEndpoints } from './field-work';
 import { importEndpoints } from './imports';
+import { libraryEndpoints } from './library';
 import { organisationEndpoints } from './organisation';
 import { peopleEndpoints } from './people';
 import { projectEndpoints } from './projects';
@@ -14,6 +15,7 @@ import { queryString, type QueryValues } from './queries';
 import { readinessEndpoints } from './readiness';
 import { reportEndpoints } from './reports';
 import { sessionEndpoints } from './session';
+import { templateImportEndpoints } from './template-imports';
 import { templateEndpoints } from './templates';
 
 /** The whole admin API. The server's routes and the console's client both come from it. */
@@ -23,6 +25,8 @@ export const endpoints = {
   ...peopleEndpoints,
   ...projectEndpoints,
   ...templateEndpoints,
+  ...libraryEndpoints,
+  ...templateImportEndpoints,
   ...assetEndpoints,
   ...documentEndpoints,
   ...importEndpoints,

@@ -4,7 +4,7 @@ const MIN_INK = 40;
 const MIN_SPAN = 20;
 const MARGIN = 8;
 
-function boundsOf(strokes: readonly Stroke[]) {
+export function boundsOf(strokes: readonly Stroke[]) {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [x, y] of strokes.flat()) {
     [left, right] = [Math.min(left, x), Math.max(right, x)];
@@ -50,9 +50,26 @@ export function signatureSvg(strokes: readonly Stroke[]): string {
   return svgOf(size, strokesToPath(strokes, left - MARGIN, top - MARGIN));
 }
 
+const partsOf = (svg: string) => ({
+  size: /viewBox="0 0 (\d{1,4} \d{1,4})"/.exec(svg)?.[1],
+  path: / d="([ML\d. ]+)"/.exec(svg)?.[1],
+});
+
+/** A signature file's size, and its strokes, which are kept inside that size. */
+export function readSignatureSvg(svg: string) {
+  const { size = '', path = '' } = partsOf(svg);
+  const [width = 0, height = 0] = size.split(' ').map(Number);
+  const strokes = path.split('M').map((part): Stroke => {
+    const numbers = (part.match(/\d+(\.\d+)?/g) ?? []).map(Number);
+    return numbers.flatMap((y, index) =>
+      index % 2 === 1 ? [[Math.min(numbers[index - 1] ?? 0, width), Math.min(y, height)]] : [],
+    );
+  });
+  return { width, height, strokes };
+}
+
 /** SVG can carry scripts, so only the exact form that `signatureSvg` writes is accepted. */
 export function isSignatureSvg(text: string): boolean {
-  const size = /viewBox="0 0 (\d{1,4} \d{1,4})"/.exec(text)?.[1];
-  const path = / d="([ML\d. ]+)"/.exec(text)?.[1];
+  const { size, path } = partsOf(text);
   return size !== undefined && path !== undefined && text === svgOf(size, path);
 }

@@ -1,5 +1,6 @@
 import type { Audience } from '@toeboard/domain/admin';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { admitByKey, KEY_PREFIX } from '../api-keys/admit';
 import type { Services } from '../services';
 import { admit, bearerOf, sharingQueries, tokenReader, type Caller } from './callers';
 import { readCookie } from './console-cookie';
@@ -29,5 +30,11 @@ export function createGuards(app: FastifyInstance, backend: Services) {
     const byCookie = !request.headers.authorization && readCookie(request, backend.settings);
     return (byCookie ? inConsole('staff') : byToken)(request);
   };
-  return { signedIn: guard(false), signedInOrHandingOver: guard(true), inConsole, orInConsole };
+  const signedIn = guard(false);
+  /** The only guard that takes an API key. */
+  async function exporting(request: FastifyRequest) {
+    if (!request.headers.authorization?.includes(KEY_PREFIX)) return orInConsole(signedIn)(request);
+    request.caller = await admitByKey(backend, bearerOf(request));
+  }
+  return { signedIn, signedInOrHandingOver: guard(true), inConsole, orInConsole, exporting };
 }

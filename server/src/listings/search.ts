@@ -17,6 +17,15 @@ const newestFirst = {
   descending: true,
 };
 
+export function searchFilters(search = '') {
+  const reference = REFERENCE.exec(search)?.[1];
+  const words = toQuery(search.replace(REFERENCE, ''));
+  return {
+    byReference: reference ? sql`l.reference = ${reference}` : null,
+    byWords: words ? sql`l.words @@ ${words}::tsquery` : null,
+  };
+}
+
 /**
  * The planner cannot tell how common the start of a word is, and either wrong guess reads the whole
  * table. A common word fills its page from the newest rows; only a rare one needs the word index.
@@ -26,15 +35,12 @@ export async function searchListings<Row>(
   filters: Sql,
   query: PageQuery & { search?: string },
 ) {
-  const { search = '' } = query;
-  const reference = REFERENCE.exec(search)?.[1];
-  const where = allOf(filters, reference && sql`l.reference = ${reference}`);
+  const { byReference, byWords: matches } = searchFilters(query.search);
+  const where = allOf(filters, byReference);
   const read = (from: Sql, where: Sql) => readPage<Row>(db, { ...newestFirst, from, where }, query);
 
-  const words = toQuery(search.replace(REFERENCE, ''));
-  if (!words) return read(sql`listings`, where);
+  if (!matches) return read(sql`listings`, where);
 
-  const matches = sql`l.words @@ ${words}::tsquery`;
   const remaining = sql`select * from listings l where ${allOf(where, pastCursor(newestFirst, query))}`;
   const recent = sql`(${remaining} order by ${orderOf(newestFirst)} limit ${RECENT_ROWS})`;
   const page = await read(recent, matches);

@@ -1,3 +1,4 @@
+import { revokeApiKeys } from '../api-keys/operations';
 import { statement } from '../database/statements';
 import { changeAccess } from '../organisations/operations';
 import type { Backend } from '../services';
@@ -17,13 +18,15 @@ const skipReferences = statement(
 );
 
 /**
- * A backup brings back sign-ins and links that have ended since, and forgets references that people
- * have already quoted. This ends the former, and leaves room for the latter.
+ * A backup brings back sign-ins, links and keys that have ended since, and forgets references that
+ * people have already quoted. This ends the former, and leaves room for the latter.
  */
 export async function settleRestore(backend: Backend, referencesToSkip: number) {
   for (const { id } of await selectOrganisations(backend.pool)) {
-    await changeAccess(backend, { orgId: id, id: null }, async ({ db, log }) => {
+    await changeAccess(backend, { orgId: id, id: null }, async (scope) => {
+      const { db, log } = scope;
       await endSignInsAndLinks(db, id);
+      await revokeApiKeys(backend, scope, id);
       await skipReferences(db, id, referencesToSkip);
       log(id, 'organisation.restored', id, { referencesToSkip });
     });

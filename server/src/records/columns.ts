@@ -5,6 +5,12 @@ import type { RecordRow } from './sql';
 
 type Incoming = Admitted<RecordWrite>;
 
+/** What a write makes of its record. */
+interface Reading {
+  date: string;
+  content: RecordWrite;
+}
+
 export const editedAtMs = ({ body, arrival }: Incoming) => trustedTime(body.updatedAt, arrival);
 
 // A pull adds these from columns. JSON leaves out what is undefined.
@@ -16,14 +22,17 @@ const DECIDED_BY_SERVER = {
   updatedAt: undefined,
 };
 
-function currentColumns(item: Incoming, date: string) {
+export const recordContentOf = (body: RecordWrite) =>
+  JSON.stringify({ ...body, ...DECIDED_BY_SERVER, media: body.media ?? undefined });
+
+function currentColumns(item: Incoming, { date, content }: Reading) {
   const { body } = item;
   return {
     asset_id: body.assetId ?? null,
     date,
     status: 'submitted' as const,
     revision: item.frozen.hash,
-    content: JSON.stringify({ ...body, ...DECIDED_BY_SERVER, media: body.media ?? undefined }),
+    content: recordContentOf(content),
     lists_media: body.media != null,
     submitted_at: item.actedAt,
     received_at: item.receivedAt,
@@ -34,11 +43,11 @@ function currentColumns(item: Incoming, date: string) {
   };
 }
 
-export const newRecord = (item: Incoming, date: string, position: number): RecordRow =>
+export const newRecord = (item: Incoming, reading: Reading, position: number): RecordRow =>
   Object.assign(
     firstColumns(item, position),
     templateColumns(item.body),
-    currentColumns(item, date),
+    currentColumns(item, reading),
     {
       kind: item.body.kind,
       losing_revisions: [],
@@ -50,14 +59,14 @@ export const newRecord = (item: Incoming, date: string, position: number): Recor
 export function revisedColumns(
   stored: RecordRow,
   item: Incoming,
-  date: string,
+  reading: Reading,
   { outcome }: RevisionVerdict,
 ): Partial<RecordRow> {
   const losing = [...stored.losing_revisions];
   if (outcome === 'displaces') losing.push(stored.revision);
   if (outcome === 'loses') losing.push(item.frozen.hash);
   return {
-    ...(outcome !== 'loses' && currentColumns(item, date)),
+    ...(outcome !== 'loses' && currentColumns(item, reading)),
     losing_revisions: losing,
     revisions: [...stored.revisions, item.frozen.hash],
     bytes: stored.bytes + pulledBytes(item),

@@ -84,6 +84,23 @@ const supervisorsWith = (shows: keyof typeof headersFor) =>
     },
   ]);
 
+const newKey = async (admin) => admin.call('createApiKey', { body: { name: 'Payroll' } });
+
+const keyAfter = (end?: (world: World, key: { id: string }) => Promise<unknown>): Caller => ({
+  shows: 'key',
+  barred: end && 'key_ended',
+  async enter(world) {
+    const key = await newKey(world.ada);
+    await end?.(world, key);
+    return bearer(key.secret);
+  },
+});
+
+const replaceAda = (changes: object) => async (world: World) => {
+  await changeSam({ admin: true })(world);
+  await world.server.setUp.updatePerson(world.by, world.ada.id, changes);
+};
+
 export const callers: Record<string, Caller> = {
   ...Object.fromEntries([...supervisorsWith('token'), ...supervisorsWith('cookie')]),
   nobody: { outside: 'project', enter: () => ({}) },
@@ -138,6 +155,20 @@ export const callers: Record<string, Caller> = {
     ...NON_MEMBER,
     shows: 'token',
     enter: async ({ server, ada }) => bearer((await signIn(server, ada.email)).accessToken),
+  },
+  'an API key': keyAfter(),
+  'a revoked API key': keyAfter(({ ada }, key) => ada.call('revokeApiKey', { params: key })),
+  'the API key of a disabled admin': keyAfter(replaceAda({ active: false })),
+  'the API key of a former admin': keyAfter(replaceAda({ admin: false })),
+  'another organisation’s API key': {
+    ...STRANGER,
+    shows: 'key',
+    async enter({ server }) {
+      const headers = bearer((await newKey((await office(server)).ada)).secret);
+      // Its first use is noted, whatever the answer.
+      await server.app.inject({ url: '/projects', headers });
+      return headers;
+    },
   },
   'another organisation’s admin': {
     ...STRANGER,

@@ -1,7 +1,7 @@
 import type { Request } from './routes';
 import type { World } from './world';
 
-export type Credential = 'token' | 'handover' | 'cookie';
+export type Credential = 'token' | 'handover' | 'cookie' | 'key';
 
 export type Need =
   | 'admin'

@@ -10,12 +10,14 @@ import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
 import { summariseDefect } from '~/services/cache/summaries';
 import type { DefectView } from '~/services/defects/view';
 import { PhotoGrid } from '../media/photo-grid';
+import { SharePdf } from '../records/share-pdf';
 import { SummaryHeading } from '../records/summary-pills';
 import { referenceOf } from '../records/words';
 import { Button } from '../ui/button';
 import { Header } from '../ui/header';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
 import { toast } from '../ui/toast';
 import { AssignSheet } from './assign-sheet';
 import { DefectFacts } from './defect-facts';
@@ -82,9 +84,19 @@ export function DefectScreen({ defect }: { defect: DefectView }) {
   );
 
   return (
-    <Screen header={<Header title={referenceOf(summary)} />} footer={actions} className="gap-5">
+    <Screen
+      header={
+        <Header
+          title={referenceOf(summary)}
+          right={<SharePdf item={{ ...defect, kind: 'defect' }} />}
+        />
+      }
+      footer={actions}
+      className="gap-5"
+    >
       <SummaryHeading row={summary} today={today} />
       <UnsentNote defectId={defect.id} />
+      {defect.description ? <Text selectable>{defect.description}</Text> : null}
       <PhotoGrid projectId={defect.projectId} photos={defect.media ?? []} />
       <DefectProgress defect={defect} />
       <DefectFacts

@@ -19,6 +19,7 @@ import { Screen } from '../ui/screen';
 import { RecordContent } from './record-content';
 import { ConflictCopies, RecordHistory } from './record-history';
 import { ReviewActions } from './review-actions';
+import { SharePdf } from './share-pdf';
 import { SummaryCard } from './summary-card';
 import { SummaryHeading } from './summary-pills';
 import { referenceOf } from './words';
@@ -100,7 +101,7 @@ export function RecordScreen({ record: latest }: { record: RecordView }) {
   return (
     <Screen
       key={record.revision}
-      header={<Header title={referenceOf(record)} />}
+      header={<Header title={referenceOf(record)} right={<SharePdf item={latest} />} />}
       footer={actions()}
       className="gap-5"
     >

@@ -1,0 +1,139 @@
+import { mediaExtensions, moduleSchema, type MediaMime } from '@toeboard/domain';
+import { statement } from '../database/statements';
+import { writeCsv } from '../exports/csv';
+import { fieldWorkExports } from '../exports/routes';
+import { countOf, pageReader } from '../exports/selection';
+import type { Cell, Table } from '../exports/table';
+import { anchorOf, readEntries, readHead } from '../journal/read';
+import type { ListingType } from '../listings/sql';
+import { pdfOf } from '../pdfs/field-work';
+import { readIntact } from '../pdfs/pictures';
+import type { StoredFile } from '../files/put-hashed';
+import type { Letterhead } from '../pdfs/print';
+import { readinessExports } from '../readiness/exports';
+import { Refusal } from '../refusal';
+import type { FileBackend } from '../services';
+import { shiftsExport } from '../timesheets/exports';
+import { readMe } from './read-me';
+import type { Scope } from './scope';
+import type { Entry } from './zip';
+
+type NamedFile = { id: string; kind: string; sha256: string } & (
+  (StoredFile & { mime: MediaMime }) | { remote_key: null }
+);
+
+const sourcesOf = (type: ListingType, writeTypes: string) => ({
+  readPages: pageReader(`${type}s`, 'e.status'),
+  selectFiles: statement<NamedFile>(`
+    select id, kind, sha256, remote_key, mime, bytes from media
+    where ${type}_id = $1 and shared order by position, id`),
+  // A copy that lost on arrival is its author's alone.
+  selectWrites: statement<{ position: number; type: string; body: string }>(`
+    select position, type, body from writes
+    where owner_id = $1 and type in (${writeTypes}) and (type <> 'record' or conflict is null)
+    order by position`),
+});
+
+const sources = {
+  record: sourcesOf('record', `'record', 'review'`),
+  defect: sourcesOf('defect', `'defect', 'defectEvent'`),
+};
+
+const csvOf = <Key extends string>(keys: Key[], pages: Table<Record<Key, Cell>>['pages']) =>
+  writeCsv<Record<Key, Cell>>({
+    columns: keys.map((title) => ({ title, value: (row) => row[title] })),
+    pages,
+  });
+
+function unlessTurnedOff(error: unknown) {
+  if (error instanceof Refusal && error.code === 'module_off') return null;
+  throw error;
+}
+
+/** A pack's files, each made when it is asked for. `tally` says how far that has got. */
+export function packEntries(
+  backend: FileBackend,
+  { caller, filters, selected }: Scope,
+  site: Letterhead,
+  signal: AbortSignal,
+) {
+  const { pool, files } = backend;
+  const tally = {
+    done: 0,
+    missing: [] as Record<'folder' | 'id' | 'kind' | 'sha256' | 'reason', string>[],
+  };
+
+  async function* folderOf(type: ListingType, id: string): AsyncGenerator<Entry> {
+    const { name, content } = await pdfOf[type](backend, caller, id, signal);
+    const folder = `${type}s/${name}`;
+    yield { path: `${folder}/${name}.pdf`, content };
+    for (const { position, type: writeType, body } of await sources[type].selectWrites(pool, id)) {
+      yield { path: `${folder}/writes/${position}-${writeType}.json`, content: Buffer.from(body) };
+    }
+    for (const file of await sources[type].selectFiles(pool, id)) {
+      const original = file.remote_key !== null && (await readIntact(files, file));
+      if (original) {
+        yield {
+          path: `${folder}/files/${file.id}.${mediaExtensions[file.mime]}`,
+          content: original,
+        };
+      } else {
+        const reason = file.remote_key
+          ? 'Unreadable or changed in the file store'
+          : 'Not uploaded yet';
+        tally.missing.push({ ...file, folder, reason });
+      }
+    }
+    tally.done += 1;
+  }
+
+  async function* entries(): AsyncGenerator<Entry> {
+    for (const list of [...fieldWorkExports, shiftsExport, ...readinessExports]) {
+      const table = await list.open(backend, caller, filters).catch(unlessTurnedOff);
+      if (table) yield { path: `${list.name}.csv`, content: writeCsv(table) };
+    }
+    for (const type of ['record', 'defect'] as const) {
+      for await (const page of sources[type].readPages(pool, selected[type])) {
+        for (const { id } of page) yield* folderOf(type, id);
+      }
+    }
+    yield {
+      path: 'missing-files.csv',
+      content: csvOf(['folder', 'id', 'kind', 'sha256', 'reason'], [tally.missing]),
+    };
+
+    // Read last, so that it covers all of the above.
+    const head = await readHead(pool, filters.projectId);
+    yield {
+      path: 'journal.csv',
+      content: csvOf(
+        [
+          'position',
+          'actor_id',
+          'action',
+          'subject_id',
+          'at',
+          'content_hash',
+          'hash',
+          'actor_name',
+        ],
+        readEntries(pool, head),
+      ),
+    };
+    const { user, oversees } = caller;
+    const cover = {
+      ...filters,
+      site,
+      madeBy: user.name,
+      madeAt: new Date(backend.time.now()),
+      records: countOf(selected.record),
+      defects: countOf(selected.defect),
+      filesMissing: tally.missing.length,
+      leftOut: moduleSchema.options.filter((name) => !oversees && !user.modules.includes(name)),
+      anchor: anchorOf(head),
+    };
+    yield { path: 'README.txt', content: Buffer.from(readMe(cover)) };
+  }
+
+  return { entries: entries(), tally };
+}

@@ -1,0 +1,22 @@
+import { inTurns, type Cell, type Table } from './table';
+
+// Without it, Excel reads the file in the computer's own encoding.
+const BYTE_ORDER_MARK = '\ufeff';
+
+// Excel in Chinese and Japanese also starts a formula at the full-width signs.
+const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+const PLAIN_NUMBER = /^-\d+(\.\d+)?$/;
+const NEEDS_QUOTES = /[",;\t\r\n]/;
+
+function fieldOf(cell: Cell) {
+  if (typeof cell !== 'string') return cell ?? '';
+  const text = FORMULA.test(cell) && !PLAIN_NUMBER.test(cell) ? `'${cell}` : cell;
+  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+export async function* writeCsv<Row>(table: Table<Row>) {
+  const { columns } = table;
+  const lineOf = (row: Row) => `${columns.map((column) => fieldOf(column.value(row))).join()}\r\n`;
+  yield Buffer.from(`${BYTE_ORDER_MARK}${columns.map(({ title }) => fieldOf(title)).join()}\r\n`);
+  for await (const rows of inTurns(table)) yield Buffer.from(rows.map(lineOf).join(''));
+}

@@ -1,0 +1,101 @@
+import { isAnswered, type Attendee, type DayworkLine, type RecordKind } from '@toeboard/domain';
+import { recordsQuerySchema, type RecordsQuery } from '@toeboard/domain/admin';
+import { statement } from '../database/statements';
+import { readVersions, type Answered } from './questionnaires';
+import { readRecords, recordColumns, recordIdColumn, type ExportedRecord } from './record-rows';
+import { referenceColumns, selectRecords } from './selection';
+import { mapPages, yesOrNo, type Column } from './table';
+import type { TableExport } from './table-routes';
+import { lineWords } from './words';
+
+// These have a row for each line or attendee of the records in the list.
+
+const narrowedTo = (kind: RecordKind, filters: RecordsQuery) => ({
+  ...filters,
+  kind: (filters.kind ?? [kind]).filter((each) => each === kind),
+});
+
+type Line = ExportedRecord & { line: DayworkLine; tag?: string };
+
+const textColumn = (title: string, key: string): Column<Line> => ({
+  title,
+  value: ({ content: { answers } }) => (typeof answers[key] === 'string' ? answers[key] : null),
+});
+
+const lineColumns: Column<Line>[] = [
+  ...referenceColumns,
+  ...recordColumns,
+  textColumn('Description of work', 'description'),
+  textColumn('Instruction reference', 'instructionRef'),
+  { title: 'Type', value: ({ line }) => lineWords[line.type] },
+  { title: 'Item', value: ({ line }) => line.label },
+  { title: 'Quantity', value: ({ line }) => line.qty },
+  { title: 'Unit', value: ({ line }) => line.unit },
+  { title: 'Operatives', value: ({ line }) => line.operatives },
+  { title: 'Asset tag', value: ({ tag }) => tag },
+  textColumn('Client representative', 'clientName'),
+  textColumn('Client company', 'clientCompany'),
+  {
+    title: 'Signed by client',
+    value: ({ content }) => yesOrNo(isAnswered(content.answers.clientSignature)),
+  },
+  recordIdColumn,
+];
+
+const selectTags = statement<{ id: string; tag: string }>(
+  'select known.id, a.tag from asset_ids known join assets a on a.id = known.asset_id where org_id = $1',
+);
+
+export const dayworkLinesExport: TableExport<typeof recordsQuerySchema> = {
+  name: 'daywork-lines',
+  summary: 'Export the labour, plant and material lines of dayworks',
+  filters: recordsQuerySchema,
+  async open(backend, caller, filters) {
+    const shares = await selectRecords(backend, caller, narrowedTo('daywork', filters));
+    const assets = await selectTags(backend.pool, caller.user.orgId);
+    const tags = new Map(assets.map(({ id, tag }) => [id, tag]));
+    const linesOf = (record: ExportedRecord): Line[] =>
+      (record.content.lines ?? []).map((line) => ({
+        ...record,
+        line,
+        tag: tags.get(line.assetId ?? ''),
+      }));
+    return { columns: lineColumns, pages: mapPages(readRecords(backend.pool, shares), linesOf) };
+  },
+};
+
+type Attendance = Answered & { attendee: Attendee };
+
+const attendanceColumns: Column<Attendance>[] = [
+  ...referenceColumns,
+  { title: 'Topic', value: ({ asked }) => asked?.title },
+  { title: 'Template version', value: ({ asked }) => asked?.version },
+  ...recordColumns,
+  { title: 'Attendee', value: ({ attendee }) => attendee.name },
+  { title: 'Company', value: ({ attendee }) => attendee.company },
+  { title: 'Visitor', value: ({ attendee }) => yesOrNo(!attendee.userId) },
+  { title: 'Signed at', type: 'time', value: (row) => row.project.onSite(row.attendee.signedAt) },
+  { title: 'Time zone', value: ({ project }) => project.timeZone },
+  { title: 'Person id', value: ({ attendee }) => attendee.userId },
+  recordIdColumn,
+];
+
+export const attendanceExport: TableExport<typeof recordsQuerySchema> = {
+  name: 'attendance',
+  summary: 'Export who signed each briefing',
+  filters: recordsQuerySchema,
+  async open(backend, caller, filters) {
+    const shares = await selectRecords(backend, caller, narrowedTo('briefing', filters));
+    const { versionOf } = await readVersions(backend.pool, shares);
+    const attendeesOf = (record: ExportedRecord): Attendance[] =>
+      (record.content.attendees ?? []).map((attendee) => ({
+        ...record,
+        attendee,
+        asked: versionOf(record.content),
+      }));
+    return {
+      columns: attendanceColumns,
+      pages: mapPages(readRecords(backend.pool, shares), attendeesOf),
+    };
+  },
+};

@@ -1,0 +1,96 @@
+import type { DefectsQuery, RecordsQuery } from '@toeboard/domain/admin';
+import type { QueryResultRow } from 'pg';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Caller } from '../auth/callers';
+import { allOf } from '../database/lists';
+import { statement, type Db } from '../database/statements';
+import { uncompiled } from '../database/transactions';
+import { defectFilters, recordFilters } from '../listings/lists';
+import { searchFilters } from '../listings/search';
+import type { Backend } from '../services';
+import type { Column } from './table';
+import { wallClock } from './wall-clock';
+
+/** One project's share of a filtered list. */
+export interface Share {
+  id: string;
+  code: string;
+  name: string;
+  timeZone: string;
+  onSite: ReturnType<typeof wallClock>;
+  references: number[];
+  kinds: string[];
+  templateIds: string[];
+}
+
+/**
+ * Fixes what a list holds now, as references alone. Its rows can then be read at the pace of a slow
+ * download with no connection held, and none is missed or repeated when it changes meanwhile.
+ */
+async function select({ pool }: Backend, filters: Sql, search?: string): Promise<Share[]> {
+  const { byReference, byWords } = searchFilters(search);
+  const query = sql`
+    select p.id, p.code, p.name, p.time_zone as "timeZone", listed.*
+    from projects p join (
+      select l.project_id, json_agg(l.reference order by l.reference) as references,
+        array_agg(distinct l.kind) as kinds,
+        array_remove(array_agg(distinct l.template_id), null) as "templateIds"
+      from listings l where ${allOf(filters, byReference, byWords)} group by l.project_id
+    ) listed on listed.project_id = p.id order by p.code`;
+  const { rows } = await uncompiled(pool, (db) => db.query<Omit<Share, 'onSite'>>(query));
+  return rows.map((share) => ({ ...share, onSite: wallClock(share.timeZone) }));
+}
+
+export const selectRecords = async (backend: Backend, caller: Caller, query: RecordsQuery) =>
+  select(backend, await recordFilters(backend, caller, query), query.search);
+
+export const selectDefects = async (backend: Backend, caller: Caller, query: DefectsQuery) =>
+  select(backend, await defectFilters(backend, caller, query), query.search);
+
+export const countOf = (shares: Share[]) =>
+  shares.reduce((count, { references }) => count + references.length, 0);
+
+export interface Selected {
+  project: Share;
+  id: string;
+  reference: number;
+}
+
+const PAGE_ROWS = 250;
+const PAGE_BYTES = 1024 * 1024;
+
+/** Reads selected records or defects, `e`, in pages that are bounded in rows and in bytes. */
+export function pageReader<Row extends QueryResultRow>(
+  table: 'records' | 'defects',
+  columns: string,
+) {
+  const selectPage = statement<Row & Selected>(`
+    select e.id, e.reference, ${columns} from (
+      select one.*, sum(one.bytes) over (rows unbounded preceding) - one.bytes as bytes_before
+      from unnest($2::integer[]) as wanted (reference) cross join lateral (
+        select * from ${table} where project_id = $1 and reference = wanted.reference offset 0) one
+    ) e where e.bytes_before < ${PAGE_BYTES}`);
+
+  return async function* (db: Db, shares: Share[]) {
+    for (const project of shares) {
+      let rows;
+      for (let start = 0; start < project.references.length; start += rows.length) {
+        rows = await selectPage(db, project.id, project.references.slice(start, start + PAGE_ROWS));
+        if (rows.at(-1)?.reference !== project.references[start + Math.max(rows.length - 1, 0)]) {
+          throw new Error(`The listings name ${table} that are gone`);
+        }
+        for (const row of rows) row.project = project;
+        yield rows;
+      }
+    }
+  };
+}
+
+export const referenceColumns: Column<Selected>[] = [
+  { title: 'Project code', value: ({ project }) => project.code },
+  { title: 'Project', value: ({ project }) => project.name },
+  { title: 'Reference', value: ({ reference }) => reference },
+];
+
+/** SQL for an instant as milliseconds, which costs far less to read than a `Date`. */
+export const msSql = (instant: string) => `date_part('epoch', ${instant}) * 1000`;
