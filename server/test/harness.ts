@@ -30,7 +30,7 @@ type BoundOperations = {
     : never;
 };
 
-const bindOperations = (services: Services) =>
+export const bindOperations = (services: Services) =>
   Object.fromEntries(
     Object.entries<(services: Services, ...rest: never[]) => unknown>(setUp).map(
       ([name, operation]) => [name, operation.bind(null, services)],

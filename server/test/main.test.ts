@@ -54,6 +54,24 @@ describe('settings', () => {
     );
   });
 
+  const bucket = {
+    FILES_DIR: '',
+    S3_ENDPOINT: 'https://files.example',
+    S3_REGION: 'site',
+    S3_BUCKET: 'toeboard',
+    S3_ACCESS_KEY_ID: 'id',
+    S3_SECRET_ACCESS_KEY: 'secret',
+  };
+
+  test.each([
+    ...Object.entries(bucket).map(([name, value]) => [name, value ? '' : 'files']),
+    ['S3_ENDPOINT', 'http://files.example'],
+  ])('with a bucket, %s=%s is refused by name', (name, value) => {
+    const settings = { ...environment, ...bucket };
+    expect(readEnvironment(settings).filesAt).toMatchObject({ name: 'toeboard' });
+    expect(() => readEnvironment({ ...settings, [name]: value })).toThrow(new RegExp(`^${name} `));
+  });
+
   test('PostgreSQL and SMTP use TLS by default off loopback', () => {
     const sslFor = (rest: string) => connectionOf(`postgres://toeboard@${rest}`).ssl;
     expect(['db.example/t', '127.0.0.1.example/t'].map(sslFor)).toEqual([true, true]);

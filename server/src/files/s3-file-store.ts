@@ -56,7 +56,7 @@ export function s3FileStore(bucket: Bucket): FileStore {
   return {
     async put(content) {
       const key = newKey();
-      await client.putObject({ ...at(markOf(key)), Body: '' });
+      await client.putObject({ ...at(markOf(key)), Body: new Uint8Array() });
       try {
         // It holds one 5 MB part at a time.
         const Body = Readable.from(content, { objectMode: false });

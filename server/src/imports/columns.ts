@@ -24,7 +24,7 @@ const HEADERS: { [S in ImportSubject]: Record<(typeof importFields)[S][number], 
   },
 };
 
-const headerKey = (header: string) =>
+export const headerKey = (header: string) =>
   searchable(header)
     .replace(/\([^()]*\)/g, '')
     .replace(/[\s_](no|nr|num)\b|#/g, 'number')

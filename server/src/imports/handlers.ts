@@ -9,7 +9,7 @@ import { runImport } from './run';
 
 export const importHandlers: Handlers<typeof importEndpoints> = (services) => {
   // A whole table is held in memory while it is judged.
-  const inTurn = pLimit(2);
+  const inTurn = pLimit(1);
 
   const handler =
     (commit: boolean) =>

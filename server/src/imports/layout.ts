@@ -10,7 +10,7 @@ import { Refusal } from '../refusal';
 import { likenessTo, suggestHeaderRow, suggestUses } from './columns';
 import { readCsv } from './read-csv';
 import { readWorkbook } from './read-workbook';
-import type { Line } from './table';
+import { oneLine, type Likeness, type Line } from './table';
 
 /** One row of data, by field. */
 export interface Entry extends Pick<ImportRow, 'row' | 'values'> {
@@ -22,12 +22,31 @@ const ZIP = '504b0304';
 // An XLS file, or an XLSX file with a password.
 const OLD_OFFICE = 'd0cf11e0';
 
-function readTable(subject: ImportSubject, file: Buffer, options: ImportOptions) {
+export function readTable(
+  file: Buffer,
+  options: Pick<ImportOptions, 'sheet' | 'encoding'>,
+  likeness: Likeness,
+) {
   const signature = file.toString('hex', 0, 4);
   if (signature === OLD_OFFICE) throw new Refusal('import_unreadable');
   return signature === ZIP
-    ? readWorkbook(file, options.sheet, likenessTo(subject))
-    : readCsv(file, options.encoding ?? 'utf-8', likenessTo(subject));
+    ? readWorkbook(file, options.sheet, likeness)
+    : readCsv(file, options.encoding ?? 'utf-8', likeness);
+}
+
+export function rowsUnder(headerRow: number, lines: readonly Line[]) {
+  const headers = lines.find(({ row }) => row === headerRow)?.cells ?? [];
+  // A printed report repeats its header on every page.
+  const isHeader = ({ cells }: Line) => cells.every((cell, column) => cell === headers[column]);
+  return { headers, data: lines.filter((line) => line.row > headerRow && !isHeader(line)) };
+}
+
+export function columnsOf(headers: readonly string[], data: readonly Line[]) {
+  const widest = data.reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
+  return Array.from({ length: widest }, (_, column) => ({
+    header: oneLine(headers[column] ?? ''),
+    samples: data.slice(0, SAMPLES).map(({ cells }) => oneLine(cells[column] ?? '')),
+  }));
 }
 
 function placesOf(subject: ImportSubject, uses: readonly string[]) {
@@ -45,22 +64,17 @@ function placesOf(subject: ImportSubject, uses: readonly string[]) {
 
 /** Finds the header and the columns, and reads the rows below by them. */
 export async function readEntries(subject: ImportSubject, file: Buffer, options: ImportOptions) {
-  const { sheets, sheet, lines } = await readTable(subject, file, options);
+  const { sheets, sheet, lines } = await readTable(file, options, likenessTo(subject));
   if (lines.length === 0) throw new Refusal('import_empty');
 
   const headerRow = options.headerRow ?? suggestHeaderRow(subject, lines);
-  const headers = lines.find(({ row }) => row === headerRow)?.cells ?? [];
-  // A printed report repeats its header on every page.
-  const isHeader = ({ cells }: Line) => cells.every((cell, column) => cell === headers[column]);
-  const data = lines.filter((line) => line.row > headerRow && !isHeader(line));
+  const { headers, data } = rowsUnder(headerRow, lines);
   if (data.length > limits.importRows) throw new Refusal('import_too_large');
 
   const uses = options.columns ?? suggestUses(subject, headers);
-  const width = data.reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
-  const columns = Array.from({ length: width }, (_, column) => ({
-    header: headers[column] ?? '',
-    samples: data.slice(0, SAMPLES).map(({ cells }) => cells[column] ?? ''),
-    use: uses[column] ?? 'skip',
+  const columns = columnsOf(headers, data).map((column, index) => ({
+    ...column,
+    use: uses[index] ?? 'skip',
   }));
   const places = placesOf(
     subject,
@@ -72,7 +86,9 @@ export async function readEntries(subject: ImportSubject, file: Buffer, options:
   const expected = Math.max(headers.length, ...places.map(([, column]) => column + 1));
   const entries = data.map(({ row, cells }): Entry => ({
     row,
-    values: Object.fromEntries(places.map(([field, column]) => [field, cells[column] ?? ''])),
+    values: Object.fromEntries(
+      places.map(([field, column]) => [field, oneLine(cells[column] ?? '')]),
+    ),
     slipped: canSlip && cells.length > expected,
   }));
   return { layout: { sheets, sheet, headerRow, columns }, entries };

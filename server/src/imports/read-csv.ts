@@ -5,7 +5,15 @@ import type { Encoding } from '@toeboard/domain/admin';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { Refusal } from '../refusal';
-import { addLine, bestOf, HEADING_LINES, type Likeness, type Line, type Table } from './table';
+import {
+  addLine,
+  bestOf,
+  HEADING_LINES,
+  textAllowance,
+  type Likeness,
+  type Line,
+  type Table,
+} from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 16 * 1024;
@@ -20,7 +28,7 @@ const LENIENT: Options = {
 };
 
 // Given a whole file at once, some versions of Node read Windows-1252 as Latin-1, and lose € and ’.
-function* decode(file: Buffer, encoding: Encoding) {
+export function* decode(file: Buffer, encoding: Encoding) {
   const decoder = new TextDecoder(encoding, { fatal: true });
   try {
     for (let start = 0; start < file.length; start += CHUNK_BYTES) {
@@ -50,6 +58,7 @@ export async function readCsv(
   if (/\0.\0/.test(start)) throw new Refusal('wrong_encoding');
 
   const lines: Line[] = [];
+  const allow = textAllowance();
   let chunksInRow = 0;
   const parser = parse({
     ...LENIENT,
@@ -58,7 +67,11 @@ export async function readCsv(
       // The parser is slow on rows of uneven length, even empty ones.
       if (uneven > 2 * limits.importRows) throw new Refusal('import_too_large');
       chunksInRow = 0;
-      addLine(lines, records + empty_lines, cells);
+      addLine(
+        lines,
+        records + empty_lines,
+        cells.map((cell) => cell && allow(cell)),
+      );
       return null;
     },
   });

@@ -2,8 +2,17 @@ import { posix } from 'node:path';
 import { limits } from '@toeboard/domain';
 import { format } from 'numfmt';
 import { Refusal } from '../refusal';
-import { addLine, bestOf, HEADING_LINES, type Likeness, type Line, type Table } from './table';
-import { openParts, type Element, type WalkPart } from './workbook-parts';
+import {
+  addLine,
+  bestOf,
+  HEADING_LINES,
+  textAllowance,
+  tooMuchText,
+  type Likeness,
+  type Line,
+  type Table,
+} from './table';
+import { MOST_TEXT, openParts, type Element, type WalkPart } from './workbook-parts';
 
 // read-excel-file would be shorter, but it drops number formats, which turns the tag 00123 into
 // 123, and it builds every sheet in memory, out to the furthest cell, before a limit can apply.
@@ -14,16 +23,20 @@ const MOST_SHEETS = 1_000;
 async function readContents(walk: WalkPart) {
   // Each part's path, under both its id and its kind.
   const paths = new Map<string, string>();
+  const allow = textAllowance();
   await walk('xl/_rels/workbook.xml.rels', ({ attributes: { Id, Type, Target } }) => {
     if (!Id || !Type || !Target) return;
     const path = posix.resolve('/xl', Target).slice(1);
-    paths.set(Id, path).set(posix.basename(Type), path);
+    paths.set(allow(Id), allow(path)).set(posix.basename(allow(Type)), path);
   });
   const pathOf = (key = '') => paths.get(key) ?? '';
   const sheets: { name: string; path: string }[] = [];
   await walk(WORKBOOK, ({ name, attributes }) => {
     if (name !== 'sheet' || (attributes.state ?? 'visible') !== 'visible') return;
-    const count = sheets.push({ name: attributes.name ?? '', path: pathOf(attributes['r:id']) });
+    const count = sheets.push({
+      name: allow(attributes.name ?? ''),
+      path: pathOf(attributes['r:id']),
+    });
     if (count > MOST_SHEETS) throw new Refusal('import_too_large');
   });
   return { sheets, pathOf };
@@ -35,13 +48,19 @@ const textOf = ({ name, text, parent }: Element) =>
     ? text.replace(/_x([\dA-F]{4})_/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)))
     : '';
 
+function withTextOf(element: Element, start: string) {
+  if (start.length > MOST_TEXT) throw tooMuchText();
+  return start + textOf(element);
+}
+
 async function readStrings(walk: WalkPart, path: string) {
   const strings: string[] = [];
+  const allow = textAllowance();
   let text = '';
   await walk(path, (element) => {
-    text += textOf(element);
+    text = withTextOf(element, text);
     if (element.name !== 'si') return;
-    strings.push(text);
+    strings.push(allow(text));
     text = '';
   });
   return strings;
@@ -51,10 +70,11 @@ async function readStrings(walk: WalkPart, path: string) {
 async function readTagFormats(walk: WalkPart, path: string) {
   const custom = new Map<string | undefined, string>();
   const formats: (string | undefined)[] = [];
+  const allow = textAllowance();
   await walk(path, ({ parent, attributes: { numFmtId, formatCode = '' } }) => {
-    if (parent?.name === 'cellXfs') formats.push(custom.get(numFmtId));
+    if (parent?.name === 'cellXfs') formats.push(allow(custom.get(numFmtId)));
     if (parent?.name === 'numFmts' && !/[#0][.,][#0]/.test(formatCode)) {
-      custom.set(numFmtId, formatCode);
+      custom.set(allow(numFmtId), allow(formatCode));
     }
   });
   return formats;
@@ -82,16 +102,17 @@ function valueOf({ strings, formats }: Workbook, { attributes }: Element, stored
 
 async function readLines(workbook: Workbook, path: string, wanted = Infinity) {
   const lines: Line[] = [];
+  const allow = textAllowance();
   let [row, column, stored] = [0, 0, ''];
   let cells: (string | undefined)[] = [];
 
   function visit(element: Element) {
     const address = element.attributes.r;
-    stored += textOf(element);
+    stored = withTextOf(element, stored);
     if (element.name === 'c') {
       column = address ? columnOf(address) : column + 1;
       if (stored && column > limits.importColumns) throw new Refusal('import_too_large');
-      if (stored) cells[column - 1] = valueOf(workbook, element, stored);
+      if (stored) cells[column - 1] = allow(valueOf(workbook, element, stored));
       stored = '';
     } else if (element.name === 'row') {
       row = parseInt(address ?? '') || row + 1;

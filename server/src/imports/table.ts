@@ -23,10 +23,15 @@ const LAST_SPREADSHEET_ROW = 1_048_576;
 const TEXT_FORMULA = /^="(.*)"$/;
 const INVISIBLE = /[\u200b\ufeff]/g;
 
+export const oneLine = (cell: string) => cell.replaceAll('\n', ' ');
+
 function tidyCell(cell: string) {
-  const oneLine = cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
+  const spaced = cell
+    .replace(INVISIBLE, '')
+    .replace(/\s{2,}|[^\S ]/g, (gap) => (/[\r\n]/.test(gap) ? '\n' : ' '))
+    .trim();
   // Normalising long text is slow, and what is cut here is too long for any field either way.
-  const start = oneLine.slice(0, limits.labelCharacters);
+  const start = spaced.slice(0, limits.noteCharacters + 1);
   return storableText(start.normalize()).replace(TEXT_FORMULA, '$1');
 }
 
@@ -42,6 +47,25 @@ export function addLine(lines: Line[], row: number, given: readonly (string | un
   ) {
     throw new Refusal('import_too_large');
   }
+}
+
+// Enough for 50,000 rows of 40 short cells.
+const MOST_WEIGHT = 50_000_000;
+const WEIGHT_OF_ANY_TEXT = 16;
+
+export const tooMuchText = () =>
+  new Refusal(
+    'import_too_large',
+    'The file holds too much. Delete the columns that are not needed.',
+  );
+
+/** Its function passes on each text that is to be kept, until they would take too much memory. */
+export function textAllowance() {
+  let weight = 0;
+  return <Text extends string | undefined>(text: Text) => {
+    if ((weight += (text?.length ?? 0) + WEIGHT_OF_ANY_TEXT) > MOST_WEIGHT) throw tooMuchText();
+    return text;
+  };
 }
 
 /** How much these first lines look like the table that is wanted. */

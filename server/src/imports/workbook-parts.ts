@@ -2,6 +2,7 @@ import { limits } from '@toeboard/domain';
 import { SaxesParser } from 'saxes';
 import yauzl, { type Entry } from 'yauzl';
 import { Refusal } from '../refusal';
+import { tooMuchText } from './table';
 
 // A real workbook unpacks to about ten times its size.
 const MOST_UNPACKED_BYTES = 12 * limits.importBytes;
@@ -9,6 +10,9 @@ const MOST_INFLATION = 100;
 const SMALL_PART_BYTES = 1024 * 1024;
 const MOST_PARTS = 10_000;
 const MOST_DEPTH = 50;
+
+/** In one cell, element or tag. A spreadsheet's own limit for a cell is 32,767. */
+export const MOST_TEXT = 1_000_000;
 
 export interface Element {
   /** Without any namespace prefix. */
@@ -29,7 +33,7 @@ function parserFor(visit: (element: Element) => void) {
   const open: Element[] = [];
   const addText = (text: string) => {
     const element = open.at(-1);
-    if (element) element.text += text;
+    if (element && element.text.length <= MOST_TEXT) element.text += text;
   };
   const parser = new SaxesParser({ xmlns: false, position: false } as const);
   parser.on('opentag', ({ name, attributes }) => {
@@ -58,10 +62,15 @@ export async function openParts(file: Buffer): Promise<WalkPart> {
     if (entry.uncompressedSize > Math.min(likelyMost, MOST_UNPACKED_BYTES - unpacked)) {
       throw new Refusal('import_too_large');
     }
-    const parser = parserFor(visit);
+    let unvisited = 0;
+    const parser = parserFor((element) => {
+      unvisited = 0;
+      visit(element);
+    });
     const xml: AsyncIterable<string> = (await zip.openReadStreamPromise(entry)).setEncoding('utf8');
     for await (const chunk of xml) {
       unpacked += chunk.length;
+      if ((unvisited += chunk.length) > MOST_TEXT) throw tooMuchText();
       parser.write(chunk);
       if (enough?.()) return;
     }
