@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { startableTemplates, type Template } from './forms/templates';
-import { idSchema, instantSchema } from './primitives';
+import { daySchema, idSchema, instantSchema, nameSchema } from './primitives';
+import { NO_HISTORY, safetySchema } from './readiness/safety';
+
+export const assetNamingSchema = z.object({ tag: nameSchema, name: nameSchema, type: nameSchema });
+export type AssetNaming = z.infer<typeof assetNamingSchema>;
 
 export const assetSchema = z.object({
   id: idSchema,
@@ -9,13 +13,35 @@ export const assetSchema = z.object({
   name: z.string(),
   type: z.string(),
   lastCheckAt: instantSchema.nullable(),
+  /** The last day of its thorough examination or test certificate. */
+  certificateExpiresOn: daySchema.nullable(),
+  /** The ids that it was given on phones which added it without knowing that it existed. */
+  aliases: z.array(idSchema),
+  safety: safetySchema,
 });
 export type Asset = z.infer<typeof assetSchema>;
 
-export type TagMatch =
-  | { kind: 'exact'; asset: Asset }
+export function newAsset(
+  given: AssetNaming & { id: string; projectId: string; certificateExpiresOn?: string | null },
+): Asset {
+  const { id, projectId, tag, name, type, certificateExpiresOn = null } = given;
+  const unused = { lastCheckAt: null, aliases: [], safety: NO_HISTORY };
+  return { id, projectId, tag, name, type, certificateExpiresOn, ...unused };
+}
+
+/** A record or a defect may name an asset by any of these. */
+export const idsOfAsset = ({ id, aliases }: Asset) => [id, ...aliases];
+
+export const findAsset = <Found extends Asset>(
+  assets: readonly Found[],
+  wanted: string | null | undefined,
+) =>
+  wanted ? assets.find(({ id, aliases }) => id === wanted || aliases.includes(wanted)) : undefined;
+
+export type TagMatch<Found> =
+  | { kind: 'exact'; asset: Found }
   /** Same but for case, spaces, punctuation or leading zeros. The person must confirm one. */
-  | { kind: 'near'; assets: Asset[] }
+  | { kind: 'near'; assets: Found[] }
   | { kind: 'unknown' };
 
 const looseTag = (tag: string) =>
@@ -24,7 +50,10 @@ const looseTag = (tag: string) =>
     .replace(/[\s._/-]+/g, '')
     .replace(/(^|\D)0+(?=\d)/g, '$1');
 
-export function matchTag(assets: readonly Asset[], scanned: string): TagMatch {
+export function matchTag<Found extends Asset>(
+  assets: readonly Found[],
+  scanned: string,
+): TagMatch<Found> {
   const tag = scanned.trim();
   const exact = assets.find((asset) => asset.tag === tag);
   if (exact) return { kind: 'exact', asset: exact };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roleSchema } from './accounts';
 import { idSchema } from './primitives';
+import { scheduleSchema } from './readiness/schedules';
 
 export const DEFAULT_GEOFENCE_M = 300;
 
@@ -24,5 +25,7 @@ export const projectSchema = z.object({
   roster: z.array(rosterEntrySchema),
   /** The grants of the person who asked. */
   grants: z.array(grantSchema),
+  /** Those of its own templates, and those of the organisation's asset types. */
+  schedules: z.array(scheduleSchema),
 });
 export type Project = z.infer<typeof projectSchema>;

@@ -29,7 +29,7 @@ create function searchable(given text) returns text language sql immutable paral
   as $$ select lower(regexp_replace(normalize(given, NFD), '[\u0300-\u036f]', '', 'g')) $$;
 
 create function changes_set_up(action text) returns boolean language sql immutable parallel safe
-  as $$ select action !~ '^(record|review|defect|clockEvent|media|asset.checked)' $$;
+  as $$ select action !~ '^(record|review|defect|clockEvent|media|asset.checked|asset.reassessed)' $$;
 
 create table organisations (
   id uuid primary key,

@@ -43,6 +43,9 @@ create table assets (
   name text not null check (name <> ''),
   type text not null check (type <> ''),
   last_check_at timestamptz,
+  certificate_expires_on date,
+  -- When someone last said that it stands on this project.
+  placed_at timestamptz not null,
   position integer not null,
   constraint assets_tag_unique unique (org_id, tag),
   unique (id, org_id),

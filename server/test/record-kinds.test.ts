@@ -111,6 +111,11 @@ test('a check moves lastCheckAt on, wherever the asset has gone, and never back'
   ]);
   expect(later.map(({ status }) => status)).toEqual([200, 200]);
   expect((await sam.pull({ since: cursor })).assets).toEqual([
-    { ...asset, projectId: elsewhere.id, lastCheckAt: check.updatedAt },
+    {
+      ...asset,
+      projectId: elsewhere.id,
+      lastCheckAt: check.updatedAt,
+      safety: { ...asset.safety, lastCheck: expect.objectContaining({ recordId: check.id }) },
+    },
   ]);
 });

@@ -1,17 +1,21 @@
 import { z } from 'zod';
-import { assetSchema } from '../assets';
-import { idSchema, instantSchema, nameSchema } from '../primitives';
+import { assetNamingSchema } from '../assets';
+import { daySchema, idSchema, instantSchema, nameSchema } from '../primitives';
 import { byId, type EndpointTable } from './endpoint';
 import { defectRowSchema, recordRowSchema } from './field-work';
 import { commaList, countedPageOf, pageOf, pageQuerySchema, searchSchema } from './queries';
+import { judgedAssetSchema } from './readiness';
 
-export const assetDetailsSchema = z.object({ tag: nameSchema, name: nameSchema, type: nameSchema });
+export const assetDetailsSchema = assetNamingSchema.extend({
+  /** In a change, leaving it out keeps it and null clears it. */
+  certificateExpiresOn: daySchema.nullish(),
+});
 export type AssetDetails = z.infer<typeof assetDetailsSchema>;
 
 export const newAssetSchema = assetDetailsSchema.extend({ projectId: idSchema });
 export type NewAsset = z.infer<typeof newAssetSchema>;
 
-export const registeredAssetSchema = assetSchema.extend({
+export const registeredAssetSchema = judgedAssetSchema.extend({
   /** Those that are open or in progress. */
   openDefects: z.int(),
 });
@@ -82,7 +86,7 @@ export const assetEndpoints = {
     reply: registeredAssetSchema,
   },
   updateAsset: {
-    summary: 'Change an asset’s tag, name and type',
+    summary: 'Change an asset’s tag, name, type and certificate',
     method: 'PUT',
     path: '/admin/assets/:id',
     who: 'admin',

@@ -1,15 +1,16 @@
 import { z } from 'zod';
-import { captureRefusal, reviewRefusal, type Access } from '../access';
+import type { Access } from '../access';
 import { statusOf } from '../errors';
 import { limits } from '../limits';
 import { idSchema, instantSchema, sha256Schema } from '../primitives';
 import { handoverDecisionSchema, heldWriteSchema, type HeldWrite } from '../sync/handover';
+import { writeRefusal } from '../sync/writes';
 import type { EndpointTable } from './endpoint';
 import { countedPageOf, flagSchema, pageQuerySchema, searchSchema } from './queries';
 
 /** Whether only an admin's decision can move this write. `access` is null for a disabled account. */
 export function isStranded({ type, kind, refusal }: HeldWrite, access: Access | null): boolean {
-  if ((type === 'review' ? reviewRefusal : captureRefusal)(access, kind)) return true;
+  if (writeRefusal(access, kind, type)) return true;
   // A refusal of access is over by now, except that a report does not say which step a defect event is.
   return refusal != null && (statusOf(refusal) !== 403 || type === 'defectEvent');
 }

@@ -1,6 +1,6 @@
 import { likelyTimeOf, LONG_SHIFT_MS, openShift, pairShifts, type Punch } from './shifts';
 
-/** Someone who forgot to clock out yesterday is still looked for. Nobody else is on site so long. */
+/** It looks at this many of the latest days on which anyone clocked, whatever the phone's date. */
 export const ROLL_CALL_DAYS = 2;
 
 export interface Mustered {
@@ -48,6 +48,12 @@ export function withClockedIn(listed: readonly Mustered[], clockedIn: readonly M
   });
   return [...kept, ...newcomers.values()];
 }
+
+const LONGEST_ROLL_CALL_MS = 4 * 3_600_000;
+
+/** One that nobody finished lapses, so that its ticks never count at the next alarm. */
+export const isRunning = (call: RollCall | undefined, nowMs: number) =>
+  call?.finishedAt === null && nowMs - Date.parse(call.startedAt) < LONGEST_ROLL_CALL_MS;
 
 export const missingFrom = ({ people }: RollCall) => people.filter(({ here }) => !here);
 

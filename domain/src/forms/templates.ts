@@ -22,6 +22,21 @@ export const fieldKeySchema = z
   .regex(/^[A-Za-z][\w-]{0,63}$/)
   .refine((key) => !(key in Object.prototype) && key !== 'prototype', 'This key is reserved');
 
+export const optionTests = ['oneOf', 'notOneOf'] as const;
+export const numberTests = ['below', 'atMost', 'equals', 'atLeast', 'above'] as const;
+
+/** A test of the answer to an earlier question. */
+export const conditionSchema = z.object({
+  key: fieldKeySchema,
+  test: z.enum([...optionTests, ...numberTests, 'failed', 'answered']),
+  /** For the option tests. */
+  options: z.array(nameSchema).nullish(),
+  /** For the number tests. */
+  value: z.number().nullish(),
+});
+export type Condition = z.infer<typeof conditionSchema>;
+export type ConditionTest = Condition['test'];
+
 export const fieldSchema = z.object({
   key: fieldKeySchema,
   label: textSchema(limits.labelCharacters).trim().min(1),
@@ -32,6 +47,21 @@ export const fieldSchema = z.object({
   options: z.array(nameSchema).nullish(),
   /** The answers that fail this item. A yes/no/NA field without it fails on "no". */
   failOn: z.array(nameSchema).nullish(),
+  /** In an asset check, failing this item puts the asset out of use. */
+  critical: z.boolean().nullish(),
+  /** The heading of a section that starts here and runs to the next one. */
+  section: nameSchema.nullish(),
+  guidance: textSchema(limits.noteCharacters).nullish(),
+  showIf: conditionSchema.nullish(),
+  /** A choice takes a list of options. */
+  multiple: z.boolean().nullish(),
+  /** A date takes a time too. */
+  withTime: z.boolean().nullish(),
+  /** A number outside these is recorded, and fails. One outside `min` and `max` is refused. */
+  passMin: z.number().nullish(),
+  passMax: z.number().nullish(),
+  /** Its points in the score. The default is 1, and 0 leaves it out. */
+  weight: z.int().min(0).max(limits.scoreWeight).nullish(),
 });
 export type Field = z.infer<typeof fieldSchema>;
 

@@ -8,10 +8,10 @@ import { listAssets, listAssetTypes, readAsset } from './register';
 
 export const assetHandlers: Handlers<typeof assetEndpoints> = (services) => {
   const { pool } = services;
-  const read = (by: Actor, id: string) => readAsset(pool, by.orgId, id);
+  const read = (by: Actor, id: string) => readAsset(services, by.orgId, id);
 
   return {
-    listAssets: ({ by, query }) => listAssets(pool, by.orgId, query),
+    listAssets: ({ by, query }) => listAssets(services, by.orgId, query),
     listAssetTypes: ({ by }) => listAssetTypes(pool, by.orgId),
     getAsset: ({ by, params }) => read(by, params.id),
     addAsset: async ({ by, body }) => read(by, (await addAsset(services, by, body)).id),

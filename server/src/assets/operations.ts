@@ -1,26 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import type { Asset } from '@toeboard/domain';
+import { newAsset, type Asset } from '@toeboard/domain';
 import { newAssetSchema, type AssetDetails, type NewAsset } from '@toeboard/domain/admin';
-import { bulkInsert, statement, type Db } from '../database/statements';
+import { statement, type Db } from '../database/statements';
 import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
 import { forgetRemoval, noteRemoval } from '../projects/removals';
 import { found, parseOrRefuse } from '../refusal';
 import type { Backend } from '../services';
-import { findAssets } from './sql';
+import { insertAssets } from './sql';
 
-const insertAssets = bulkInsert('assets');
+const updateDetails = statement(`
+  update assets set position = $2, tag = $3, name = $4, type = $5,
+    certificate_expires_on = case when $6 then $7 else certificate_expires_on end
+  where id = $1`);
 
-const updateDetails = statement(
-  'update assets set position = $2, tag = $3, name = $4, type = $5 where id = $1',
+const updateSite = statement(
+  'update assets set project_id = $2, position = $3, placed_at = $4 where id = $1',
 );
 
-const updateSite = statement('update assets set project_id = $2, position = $3 where id = $1');
+const selectSite = statement<{ project_id: string }>('select project_id from assets where id = $1');
 
-const siteOf = async (db: Db, id: string) => found((await findAssets(db, [id])).get(id)).project_id;
+const siteOf = async (db: Db, id: string) => found((await selectSite(db, id))[0]).project_id;
 
 /** The journals of their projects must be locked. */
 export function storeAssets(
-  { db, log }: SetUpScope,
+  { db, log, at }: SetUpScope,
   by: Actor,
   assets: (NewAsset & { id: string })[],
 ) {
@@ -28,31 +31,34 @@ export function storeAssets(
     ...asset,
     org_id: by.orgId,
     project_id: asset.projectId,
+    certificate_expires_on: asset.certificateExpiresOn,
+    placed_at: at,
     position: log(asset.projectId, 'asset.added', asset.id, asset),
   }));
   return insertAssets(db, rows);
 }
 
 export async function addAsset(backend: Backend, by: Actor, input: NewAsset): Promise<Asset> {
-  const asset = { id: randomUUID(), ...parseOrRefuse(newAssetSchema, input), lastCheckAt: null };
+  const asset = { id: randomUUID(), ...parseOrRefuse(newAssetSchema, input) };
   await changeSetUp(backend, by, [asset.projectId], (scope) => storeAssets(scope, by, [asset]));
-  return asset;
+  return newAsset(asset);
 }
 
 export async function updateAsset(backend: Backend, by: Actor, id: string, details: AssetDetails) {
   await changeSetUp(backend, by, [await siteOf(backend.pool, id)], async ({ db, log }) => {
     const position = log(await siteOf(db, id), 'asset.updated', id, details);
-    await updateDetails(db, id, position, details.tag, details.name, details.type);
+    const { tag, name, type, certificateExpiresOn: expiry } = details;
+    await updateDetails(db, id, position, tag, name, type, expiry !== undefined, expiry);
   });
 }
 
 export async function moveAsset(backend: Backend, by: Actor, id: string, to: string) {
-  await changeSetUp(backend, by, [await siteOf(backend.pool, id), to], async ({ db, log }) => {
+  await changeSetUp(backend, by, [await siteOf(backend.pool, id), to], async ({ db, log, at }) => {
     const from = await siteOf(db, id);
     if (from === to) return;
     const move = { id, from, to };
     await noteRemoval(db, from, id, 'asset', log(from, 'asset.movedOut', id, move));
     await forgetRemoval(db, to, id);
-    await updateSite(db, id, to, log(to, 'asset.movedIn', id, move));
+    await updateSite(db, id, to, log(to, 'asset.movedIn', id, move), at);
   });
 }

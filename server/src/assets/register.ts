@@ -1,22 +1,36 @@
-import { assetTypeKey, textSchema } from '@toeboard/domain';
+import { assetTypeKey, dayInZone, readinessOf, textSchema } from '@toeboard/domain';
 import type { AssetType, QueryOf, RegisteredAsset } from '@toeboard/domain/admin';
-import type { Pool } from 'pg';
 import sql from 'sql-template-tag';
 import { allOf, holdsWords, readCountedPage } from '../database/lists';
 import { statement, type Db } from '../database/statements';
 import { NEEDS_FIXING } from '../listings/sql';
+import { selectSchedules } from '../readiness/schedules';
 import { found } from '../refusal';
+import type { Backend } from '../services';
 import { assetFeed } from './sql';
 
 const ASSET_JSON = `join_objects(${assetFeed.json}::text, json_build_object(
+  'timeZone', (select time_zone from projects where id = e.project_id),
   'openDefects', (select count(*) from defects where asset_id = e.id and ${NEEDS_FIXING})))::json`;
 
-const selectAsset = statement<{ asset: RegisteredAsset }>(
+type StoredAsset = Omit<RegisteredAsset, 'readiness'> & { timeZone: string };
+
+const selectAsset = statement<{ asset: StoredAsset }>(
   `select ${ASSET_JSON} as asset from assets e where e.org_id = $1 and e.id = $2`,
 );
 
-export const readAsset = async (db: Db, orgId: string, id: string) =>
-  found((await selectAsset(db, orgId, id))[0]).asset;
+async function judgeFor({ pool, time }: Backend, orgId: string) {
+  const schedules = await selectSchedules(pool, orgId);
+  return ({ timeZone, ...asset }: StoredAsset): RegisteredAsset => {
+    const today = dayInZone(time.now(), timeZone);
+    return { ...asset, readiness: readinessOf(asset, { schedules, timeZone, today }) };
+  };
+}
+
+export async function readAsset(backend: Backend, orgId: string, id: string) {
+  const judge = await judgeFor(backend, orgId);
+  return judge(found((await selectAsset(backend.pool, orgId, id))[0]).asset);
+}
 
 const selectSpellings = statement<AssetType>(`
   select type, count(*)::integer as assets, false as "hasCheck" from assets
@@ -45,7 +59,8 @@ const spellingsOf = async (db: Db, orgId: string, wanted: string) =>
     .map(({ type }) => type)
     .filter((type) => assetTypeKey(type) === assetTypeKey(wanted));
 
-export async function listAssets(db: Pool, orgId: string, query: QueryOf<'listAssets'>) {
+export async function listAssets(backend: Backend, orgId: string, query: QueryOf<'listAssets'>) {
+  const db = backend.pool;
   const where = allOf(
     sql`e.org_id = ${orgId}`,
     holdsWords(`e.tag || ' ' || e.name || ' ' || e.type`, query.search),
@@ -55,5 +70,6 @@ export async function listAssets(db: Pool, orgId: string, query: QueryOf<'listAs
   );
   const order = { 'e.tag': textSchema() };
   const list = { item: ASSET_JSON, alias: 'e', from: sql`assets`, where, order };
-  return readCountedPage<RegisteredAsset>(db, list, query);
+  const page = await readCountedPage<StoredAsset>(db, list, query);
+  return { ...page, items: page.items.map(await judgeFor(backend, orgId)) };
 }

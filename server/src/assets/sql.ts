@@ -1,26 +1,44 @@
-import { bulkUpdate, lookupById } from '../database/statements';
+import { bulkInsert, bulkUpdate, lookupById, type Db, type MaybeIds } from '../database/statements';
 import type { Feed } from '../pull/feeds';
+import { SAFETY_BYTES, SAFETY_JSON } from '../readiness/safety-sql';
 
 export interface AssetRow {
   id: string;
   org_id: string;
   project_id: string;
   last_check_at: Date | null;
+  placed_at: Date;
   position: number;
 }
 
-export const findAssets = lookupById<AssetRow>(
-  'select id, org_id, project_id, last_check_at, position from assets where id = wanted.id',
-);
+const selectAssets = lookupById<AssetRow>(`
+  select id, org_id, project_id, last_check_at, placed_at, position from assets
+  where id = (select asset_id from asset_ids where id = wanted.id limit 1)`);
 
-export const updateLastChecks = bulkUpdate<AssetRow>('assets', ['last_check_at', 'position']);
+/** By any of their ids. All of one asset's ids give the same object, so no change to it is lost. */
+export async function findAssets(db: Db, ids: MaybeIds) {
+  const found = await selectAssets(db, ids);
+  const rows = new Map([...found.values()].map((row) => [row.id, row]));
+  return new Map([...found].map(([wanted, row]) => [wanted, rows.get(row.id) ?? row]));
+}
+
+export const insertAssets = bulkInsert('assets');
+
+export const updateAssets = bulkUpdate<AssetRow>('assets', [
+  'project_id',
+  'last_check_at',
+  'placed_at',
+  'position',
+]);
 
 export const assetFeed: Feed = {
   list: 'assets',
   table: 'assets',
   visible: 'viewer.sees_assets',
-  bytes: 'octet_length(e.tag || e.name || e.type) + 200',
+  bytes: `octet_length(e.tag || e.name || e.type) + ${SAFETY_BYTES}`,
   json: `json_build_object(
     'id', e.id, 'projectId', e.project_id, 'tag', e.tag, 'name', e.name, 'type', e.type,
-    'lastCheckAt', iso_instant(e.last_check_at))`,
+    'lastCheckAt', iso_instant(e.last_check_at), 'certificateExpiresOn', e.certificate_expires_on,
+    'aliases', array (select id from asset_aliases where asset_id = e.id order by id),
+    'safety', ${SAFETY_JSON})`,
 };

@@ -11,6 +11,7 @@ import {
 import { MOST_COUNTED, type QueryValues } from '@toeboard/domain/admin';
 import sql from 'sql-template-tag';
 import type { Db } from '../database/statements';
+import { readReadiness } from '../readiness/site';
 import { backlogs, countListings } from '../reports/counts';
 import { crossCheck } from '../reports/cross-checks';
 import type { Link } from './letter';
@@ -51,6 +52,24 @@ const defects: Section = async (db, { site, access }) => {
       words: ['resolved defect is ready to close', 'resolved defects are ready to close'],
       path: 'defects',
       query: { status: 'resolved' },
+    },
+  ];
+};
+
+const readiness: Section = async (db, { site }) => {
+  const { doNotUse, overdue, due } = (await readReadiness(db, site)).counts;
+  const list = { path: 'readiness', query: {} };
+  return [
+    { ...list, count: doNotUse, words: ['asset must not be used', 'assets must not be used'] },
+    {
+      ...list,
+      count: overdue,
+      words: ['check or inspection is overdue', 'checks and inspections are overdue'],
+    },
+    {
+      ...list,
+      count: due,
+      words: ['check or inspection is due today', 'checks and inspections are due today'],
     },
   ];
 };
@@ -97,7 +116,7 @@ const hoursAndChecks: Section = async (db, { site, access }) => {
   ];
 };
 
-const sections = [defects, records, hoursAndChecks];
+const sections = [defects, readiness, records, hoursAndChecks];
 
 /** Most pressing first. It is empty when nothing needs this supervisor. */
 export async function digestLines(db: Db, reader: Reader): Promise<Link[]> {

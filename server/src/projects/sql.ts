@@ -49,7 +49,12 @@ export const selectProjectsJson = statement<{ json: string }>(`
   select json_build_object(
     'id', p.id, 'orgId', p.org_id, 'code', p.code, 'name', p.name, 'siteLat', p.site_lat,
     'siteLng', p.site_lng, 'geofenceM', p.geofence_m, 'timeZone', p.time_zone,
-    'memberIds', crew.ids, 'roster', crew.roster, 'grants', own.grants)::text as json
+    'memberIds', crew.ids, 'roster', crew.roster, 'grants', own.grants,
+    'schedules', array (
+      select json_build_object(
+        'assetType', asset_type, 'templateId', template_id, 'validDays', valid_days)
+      from schedules where org_id = p.org_id and coalesce(project_id, p.id) = p.id
+      order by position))::text as json
   from projects p
   join members own on own.project_id = p.id and own.user_id = $2
   cross join lateral (

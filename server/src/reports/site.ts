@@ -1,8 +1,9 @@
-import { dayInZone, type Module } from '@toeboard/domain';
+import { accessOf, dayInZone, type Module } from '@toeboard/domain';
 import type { Caller } from '../auth/callers';
 import { statement } from '../database/statements';
 import { checkViewAccess } from '../projects/view-access';
-import { found } from '../refusal';
+import { visibleProjects } from '../projects/visible';
+import { found, refuseIf } from '../refusal';
 import type { Backend } from '../services';
 
 /** A project at the moment of a report. */
@@ -36,4 +37,21 @@ export async function openSite(
 ) {
   await checkViewAccess(backend.pool, caller, projectId, refusalOf);
   return readSite(backend, projectId);
+}
+
+/** The one project or, without an id, all that the caller may see. */
+export async function openSites(
+  backend: Backend,
+  caller: Caller,
+  projectId: string | undefined,
+  refusalOf?: Parameters<typeof checkViewAccess>[3],
+) {
+  if (projectId) return [await openSite(backend, caller, projectId, refusalOf)];
+  const { user, oversees = false } = caller;
+  if (refusalOf && !oversees) refuseIf(refusalOf(accessOf(user, { grants: [] })));
+  const sites = [];
+  // On a phone, an admin is a member like any other.
+  for (const { id } of await visibleProjects(backend.pool, { ...user, admin: oversees }))
+    sites.push(await readSite(backend, id));
+  return sites;
 }

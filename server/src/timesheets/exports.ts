@@ -1,5 +1,4 @@
 import {
-  accessOf,
   crewClockRefusal,
   dayInZone,
   decimalHours,
@@ -21,9 +20,7 @@ import { mapPages, yesOrNo, type Column } from '../exports/table';
 import { serveTable, type TableExport } from '../exports/table-routes';
 import { wallClock } from '../exports/wall-clock';
 import type { Routes } from '../http/routes';
-import { visibleProjects } from '../projects/visible';
-import { refuseIf } from '../refusal';
-import { openSite, readSite, type Site } from '../reports/site';
+import { openSites, type Site } from '../reports/site';
 import type { Backend } from '../services';
 import { firstChanceOfWork, readWorkedShifts, type CrewMember } from './read';
 
@@ -64,18 +61,8 @@ async function* readWeeks({ pool }: Backend, sites: Site[], { from = '1970-01-01
   }
 }
 
-async function openWeeks(backend: Backend, caller: Caller, given: Filters) {
-  const { user, oversees } = caller;
-  if (given.projectId) {
-    const site = await openSite(backend, caller, given.projectId, crewClockRefusal);
-    return readWeeks(backend, [site], given);
-  }
-  if (!oversees) refuseIf(crewClockRefusal(accessOf(user, { grants: [] })));
-  const sites = [];
-  for (const { id } of await visibleProjects(backend.pool, user))
-    sites.push(await readSite(backend, id));
-  return readWeeks(backend, sites, given);
-}
+const openWeeks = async (backend: Backend, caller: Caller, given: Filters) =>
+  readWeeks(backend, await openSites(backend, caller, given.projectId, crewClockRefusal), given);
 
 const NOTE_WORDS: Record<ShiftNote, string> = {
   noOut: 'No Out',
