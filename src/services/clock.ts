@@ -118,6 +118,7 @@ export function createClock({ device, deviceId, store, cache, outbox }: Context,
 
   return {
     shiftsOf,
+    unsentPunches,
     finishLastTap: () => inTurn(finishLastTap),
 
     /** Records the time of the tap. Taps made while it waits for GPS share its result. */

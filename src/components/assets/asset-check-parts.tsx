@@ -1,31 +1,32 @@
-import { needsFixing } from '@toeboard/domain';
-import { useCallback } from 'react';
+import { findAsset, idsOfAsset, needsFixing } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import type { Summary } from '~/models/cache';
 import type { KindParts, PartProps } from '../form/kind-parts';
 import { useRows } from '../form/use-rows';
 import { statusLooks } from '../pills';
+import { CriticalItem } from '../readiness/critical-item';
+import { usePlant } from '../readiness/use-plant';
+import { VerdictBanner } from '../readiness/verdict';
 import { Pill } from '../ui/pill';
 import { AssetRow } from './asset-row';
-import { FailedItem } from './failed-item';
-import { useAsset } from './use-assets';
+
+const isOpenOnAsset = (row: Summary) => Boolean(row.assetId) && needsFixing(row.status);
 
 function CheckedAsset({ editor }: PartProps) {
   const { t } = useTranslation();
   const { projectId } = editor.subject;
-  const assetId = editor.form.getValues('assetId');
-  const asset = useAsset(projectId, assetId);
-  const isItsOpenDefect = useCallback(
-    (row: Summary) => row.assetId === assetId && needsFixing(row.status),
-    [assetId],
-  );
-  const count = useRows(projectId, isItsOpenDefect).rows.length;
+  const asset = findAsset(usePlant().plant, editor.form.getValues('assetId'));
+  const { rows } = useRows(projectId, isOpenOnAsset);
   if (!asset) return null;
+  const count = rows.filter(({ assetId = '' }) => idsOfAsset(asset).includes(assetId)).length;
   return (
-    <AssetRow asset={asset}>
-      {count > 0 && <Pill {...statusLooks.open} label={t('assets.openDefects', { count })} />}
-    </AssetRow>
+    <>
+      <VerdictBanner asset={asset} />
+      <AssetRow asset={asset}>
+        {count > 0 && <Pill {...statusLooks.open} label={t('assets.openDefects', { count })} />}
+      </AssetRow>
+    </>
   );
 }
 
-export const assetCheckParts: KindParts = { Intro: CheckedAsset, AfterField: FailedItem };
+export const assetCheckParts: KindParts = { Intro: CheckedAsset, AfterField: CriticalItem };

@@ -1,69 +1,94 @@
-import { checkTemplatesFor, matchTag, type Asset, type Template } from '@toeboard/domain';
+import {
+  checkTemplatesFor,
+  idsOfAsset,
+  matchTag,
+  nameSchema,
+  type Asset,
+  type Template,
+} from '@toeboard/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useAction } from '~/lib/hooks/use-action';
+import { Keyboard, View } from 'react-native';
 import { useWorkspace } from '~/providers/workspace';
 import { matcherFor } from '~/services/records/filters';
 import { useStartRecord } from '../form/use-start-record';
+import type { Plant } from '../readiness/use-plant';
+import { Button } from '../ui/button';
 import { List } from '../ui/list';
 import { Notice } from '../ui/notice';
 import { SearchField } from '../ui/search-field';
+import { AddPlant } from './add-plant';
 import { AssetRow } from './asset-row';
 import { Viewfinder } from './viewfinder';
-import { WhichCheck } from './which-check';
 
 // A stray QR code can hold a whole web page.
 const SHOWN_TAG_CHARACTERS = 60;
 
 /** The assets to offer for what was typed or scanned, and any doubt that goes with them. */
-function offerFor(assets: readonly Asset[], typed: string, scanned: string) {
-  const text = typed.trim() || scanned;
+function offerFor(assets: readonly Plant[], typed: string, text: string) {
   if (!text) return { assets };
-  const tag = text.slice(0, SHOWN_TAG_CHARACTERS);
   const match = matchTag(assets, text);
-  if (match.kind === 'near') return { assets: match.assets, doubt: 'near', tag } as const;
+  if (match.kind === 'near') return { assets: match.assets, doubt: 'near' } as const;
   const matches = matcherFor(typed);
   const found = assets.filter((asset) => matches(asset.tag, asset.name, asset.type));
-  if (match.kind === 'exact') return { assets: [...new Set([match.asset, ...found])] };
+  if (match.kind === 'exact') return { assets: [...new Set([match.asset, ...found])], known: true };
   if (typed.trim() && found.length > 0) return { assets: found };
-  return { assets: found, doubt: 'unknown', tag } as const;
+  return { assets: found, doubt: 'unknown' } as const;
 }
 
-/** Scan, type or search for an asset, and its check opens. */
-export function AssetFinder({ assets }: { assets: readonly Asset[] }) {
-  const { t } = useTranslation();
-  const { cache } = useWorkspace();
-  const { start, dialog } = useStartRecord();
-  const [{ typed, scanned }, setSought] = useState({ typed: '', scanned: '' });
-  const [undecided, setUndecided] = useState<{ asset: Asset; checks: Template[] } | null>(null);
-  const offer = offerFor(assets, typed, scanned);
+interface AssetFinderProps {
+  assets: readonly Plant[];
+  templates: readonly Template[];
+}
 
-  function startCheck(asset: Asset, from: Template) {
-    setUndecided(null);
-    start({ from, assetId: asset.id });
+/** Scan, type or search for an asset. Its check opens under its status, unless it must not be used. */
+export function AssetFinder({ assets, templates }: AssetFinderProps) {
+  const { t } = useTranslation();
+  const { outbox } = useWorkspace();
+  const { start } = useStartRecord();
+  const [{ typed, scanned }, setSought] = useState({ typed: '', scanned: '' });
+  const [adding, setAdding] = useState(false);
+  const tag = typed.trim() || scanned.trim();
+  const offer = offerFor(assets, typed, tag);
+
+  const hasDraft = (asset: Asset) =>
+    [...outbox.items().values()].some(
+      ({ draft }) =>
+        draft?.type === 'record' && idsOfAsset(asset).includes(draft.value.assetId ?? ''),
+    );
+
+  // Wherever a question would come before the check, the status comes before the question.
+  function open(asset: Asset & Partial<Plant>) {
+    Keyboard.dismiss();
+    setAdding(false);
+    const [from, another] = checkTemplatesFor(templates, asset);
+    if (!from || another || hasDraft(asset) || asset.readiness?.status === 'doNotUse')
+      router.navigate(`/asset/${asset.id}`);
+    else start({ from, assetId: asset.id });
   }
 
-  const choose = useAction(async (asset: Asset) => {
-    const checks = checkTemplatesFor(await cache.templates.all(), asset);
-    if (checks[0] && checks.length === 1) startCheck(asset, checks[0]);
-    else setUndecided({ asset, checks });
-  });
-
-  function chooseExactly(tag: string) {
-    const match = matchTag(assets, tag);
-    if (match.kind === 'exact') choose.run(match.asset);
+  function openExactly(text: string) {
+    const match = matchTag(assets, text);
+    if (match.kind === 'exact') open(match.asset);
     return match.kind === 'exact';
   }
 
-  function takeScan(tag: string) {
-    const taken = chooseExactly(tag);
-    setSought({ typed: '', scanned: taken ? '' : tag });
+  function takeScan(text: string) {
+    const taken = openExactly(text);
+    setSought({ typed: '', scanned: taken ? '' : text });
     return taken;
   }
 
-  const busy = choose.busy || dialog || undecided;
-  const count = offer.assets.length;
+  const addButton = !offer.known && nameSchema.safeParse(tag).success && (
+    <Button
+      variant="outline"
+      icon="plus"
+      label={t('readiness.add.open')}
+      onPress={() => setAdding(true)}
+    />
+  );
+  const unknown = offer.doubt === 'unknown';
   return (
     <>
       <View className="px-5 py-1">
@@ -72,30 +97,42 @@ export function AssetFinder({ assets }: { assets: readonly Asset[] }) {
           autoCapitalize="characters"
           value={typed}
           onChangeText={(text) => setSought({ typed: text, scanned: '' })}
-          onSubmitEditing={() => chooseExactly(typed)}
+          onSubmitEditing={() => openExactly(typed)}
         />
       </View>
       <List
         data={offer.assets}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <AssetRow asset={item} onPress={() => choose.run(item)} />}
+        renderItem={({ item }) => <AssetRow asset={item} onPress={() => open(item)} />}
         ListHeaderComponent={
           <View className={typed && !offer.doubt ? undefined : 'gap-3 pb-3'}>
-            <Viewfinder mode={typed ? 'hidden' : busy ? 'paused' : 'scanning'} onTag={takeScan} />
+            <Viewfinder mode={typed ? 'hidden' : adding ? 'paused' : 'scanning'} onTag={takeScan} />
             {offer.doubt && (
               <Notice
                 tone="warning"
-                title={t(`assets.${offer.doubt}.title`, { tag: offer.tag })}
-                message={t(`assets.${offer.doubt}.message`, { count })}
-              />
+                title={t(`assets.${offer.doubt}.title`, {
+                  tag: tag.slice(0, SHOWN_TAG_CHARACTERS),
+                })}
+                message={t(`assets.${offer.doubt}.message`, { count: offer.assets.length })}
+              >
+                {unknown && addButton}
+              </Notice>
+            )}
+            {assets.length === 0 && !tag && (
+              <Notice title={t('assets.empty.title')} message={t('assets.empty.message')} />
             )}
           </View>
         }
+        ListFooterComponent={<View className="pt-3">{!unknown && addButton}</View>}
       />
-      {undecided && (
-        <WhichCheck {...undecided} onChoose={startCheck} onCancel={() => setUndecided(null)} />
-      )}
-      {dialog}
+      <AddPlant
+        key={tag}
+        open={adding}
+        tag={tag}
+        templates={templates}
+        onAdded={open}
+        onClose={() => setAdding(false)}
+      />
     </>
   );
 }

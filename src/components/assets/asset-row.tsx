@@ -1,28 +1,20 @@
-import type { Asset } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { formatAgo, joinDetails } from '~/lib/format';
 import { useNow } from '~/lib/hooks/use-now';
-import { useOutboxItems } from '~/lib/hooks/use-outbox';
 import { kindIcons } from '../kind-icons';
+import { DuePill, ReadinessPill } from '../readiness/looks';
+import type { Plant } from '../readiness/use-plant';
 import { ListRow, type ListRowProps } from '../ui/list-row';
 
-/** A check made with no signal counts, though the server has not heard of it. */
-function useLastCheck({ id, lastCheckAt }: Asset) {
-  const unsent = [...useOutboxItems().values()]
-    .flatMap(({ writes }) => writes)
-    .flatMap(({ type, body }) => (type === 'record' && body.assetId === id ? body.createdAt : []));
-  const times = [...unsent, lastCheckAt].flatMap((at) => (at ? Date.parse(at) : []));
-  return times.length > 0 ? Math.max(...times) : null;
-}
-
-export function AssetRow({ asset, ...row }: Partial<ListRowProps> & { asset: Asset }) {
+/** Children take the place of its status. */
+export function AssetRow({ asset, children, ...row }: Partial<ListRowProps> & { asset: Plant }) {
   const { t } = useTranslation();
   const now = useNow();
-  const lastCheck = useLastCheck(asset);
-  const checked =
-    lastCheck === null
-      ? t('assets.neverChecked')
-      : t('assets.lastChecked', { ago: formatAgo(lastCheck, now) });
+  const { lastCheck } = asset.safety;
+  const { status, dueness } = asset.readiness;
+  const checked = lastCheck
+    ? t('assets.lastChecked', { ago: formatAgo(lastCheck.at, now) })
+    : t('assets.neverChecked');
   return (
     <ListRow
       card
@@ -30,6 +22,13 @@ export function AssetRow({ asset, ...row }: Partial<ListRowProps> & { asset: Ass
       title={asset.name}
       detail={joinDetails(asset.tag, checked)}
       {...row}
-    />
+    >
+      {children ?? (
+        <>
+          <ReadinessPill status={status} />
+          {dueness?.state === 'overdue' && <DuePill dueness={dueness} />}
+        </>
+      )}
+    </ListRow>
   );
 }

@@ -10,9 +10,11 @@ import type { Summary } from '~/models/cache';
 import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
 import { forYou } from '~/services/records/filters';
 import { statusLooks } from '../pills';
+import { DueRow, OverduePill } from '../readiness/due-row';
+import { useDueWork } from '../readiness/use-due-work';
 import { RowGroup, Section } from '../ui/card';
 import { ListRow } from '../ui/list-row';
-import { Pill, type PillLook } from '../ui/pill';
+import type { PillLook } from '../ui/pill';
 
 const NAMED_TITLES = 3;
 
@@ -55,15 +57,7 @@ function GroupRow({ group, rows }: { group: Group; rows: Summary[] }) {
       tone={group.tone}
       title={t(`capture.forYou.${group.name}`, { count: rows.length })}
       detail={[...new Set(rows.slice(0, NAMED_TITLES).map(titleOf))].join(', ')}
-      trailing={
-        overdue > 0 ? (
-          <Pill
-            icon="calendar-alert"
-            tone="destructive"
-            label={t('capture.forYou.overdue', { count: overdue })}
-          />
-        ) : undefined
-      }
+      trailing={overdue > 0 ? <OverduePill count={overdue} /> : undefined}
       onPress={open}
     />
   );
@@ -75,11 +69,16 @@ export function ForYou() {
   const list = useStore(useWorkspace().listOf(useProject().id));
   const waiting = useMemo(() => forYou(list, access), [list, access]);
   const shown = groups.filter(({ name }) => waiting[name].length > 0);
-  if (shown.length === 0) return null;
+  const due = useDueWork();
+  const dueRows = (['stopped', 'owed'] as const).filter((name) => due[name].length > 0);
+  if (shown.length + dueRows.length === 0) return null;
 
   return (
     <Section title={t('capture.forYou.title')}>
       <RowGroup>
+        {dueRows.map((name) => (
+          <DueRow key={name} name={name} work={due[name]} />
+        ))}
         {shown.map((group) => (
           <GroupRow key={group.name} group={group} rows={waiting[group.name]} />
         ))}

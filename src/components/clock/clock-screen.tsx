@@ -7,6 +7,7 @@ import { wordsForCode } from '~/lib/failure-words';
 import { useNow } from '~/lib/hooks/use-now';
 import { useShifts } from '~/lib/hooks/use-shifts';
 import { useWorkspace } from '~/providers/workspace';
+import { RollCallTile } from '../roll-call/roll-call-tile';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { ErrorState } from '../ui/empty-state';
@@ -77,6 +78,7 @@ export function ClockScreen() {
           message={t('clock.wrongClock')}
         />
       )}
+      <RollCallTile />
       {status === 'ready' ? (
         <WeekShifts shifts={shifts} corrections={corrections} nowMs={nowMs} />
       ) : status === 'failed' ? (

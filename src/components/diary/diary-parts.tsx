@@ -62,7 +62,7 @@ function CheckedPlant(props: FieldProps) {
   );
   const checkedIds = new Set(useRows(projectId, isCheckThatDay).rows.map(({ assetId }) => assetId));
   const unlisted = useAssets(projectId)
-    .items.filter(({ id }) => checkedIds.has(id))
+    .items.filter(({ id, aliases }) => [id, ...aliases].some((each) => checkedIds.has(each)))
     .map(nameAndTag)
     .filter((plant) => !typed.includes(plant));
 

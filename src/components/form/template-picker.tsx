@@ -9,6 +9,8 @@ import { useProject, useWorkspace } from '~/providers/workspace';
 import { matcherFor } from '~/services/records/filters';
 import { kindIcons } from '../kind-icons';
 import { statusLooks } from '../pills';
+import { DuePill } from '../readiness/looks';
+import { useScheduled } from '../readiness/use-scheduled';
 import { Header } from '../ui/header';
 import { List } from '../ui/list';
 import { ListRow } from '../ui/list-row';
@@ -41,6 +43,7 @@ export function TemplatePicker({ purpose }: { purpose: keyof typeof kindsOfPurpo
   const draftedIds = [...useOutboxItems().values()].flatMap(({ draft, projectId }) =>
     projectId === project.id && draft?.type === 'record' ? [draft.value.templateId] : [],
   );
+  const scheduled = useScheduled();
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
   const { start, dialog } = useStartRecord();
@@ -49,6 +52,7 @@ export function TemplatePicker({ purpose }: { purpose: keyof typeof kindsOfPurpo
   function renderTemplate({ item: template }: { item: Template }) {
     const { id, kind, title, fields } = template;
     const drafts = draftedIds.filter((drafted) => drafted === id).length;
+    const dueness = scheduled.find((work) => work.template.id === id)?.dueness;
     const detail =
       kind === 'briefing'
         ? t('forms.picker.readingTime', { minutes: minutesToRead(template) })
@@ -64,8 +68,13 @@ export function TemplatePicker({ purpose }: { purpose: keyof typeof kindsOfPurpo
         detail={detail}
         onPress={() => start({ from: template })}
       >
-        {drafts > 0 && (
-          <Pill {...statusLooks.draft} label={t('forms.picker.drafts', { count: drafts })} />
+        {(dueness || drafts > 0) && (
+          <>
+            {dueness && <DuePill dueness={dueness} />}
+            {drafts > 0 && (
+              <Pill {...statusLooks.draft} label={t('forms.picker.drafts', { count: drafts })} />
+            )}
+          </>
         )}
       </ListRow>
     );

@@ -32,6 +32,7 @@ export function QueuedItem({ item }: { item: OutboxItem }) {
     writes.map(refusalOf).find(Boolean) ?? setback?.code ?? writes.find(isUnseenConflict)?.code;
   if (!reason) return <OutboxCard item={item} />;
 
+  const aboutPlant = writes.some(({ type }) => type === 'siteAsset' || type === 'serviceReturn');
   const action = (label: string) =>
     ({
       label,
@@ -50,7 +51,7 @@ export function QueuedItem({ item }: { item: OutboxItem }) {
         {state === 'refused' && <Text variant="detail">{t('sync.log.kept')}</Text>}
       </View>
       <View className="flex-row gap-3">
-        {kind !== 'clock' && item.projectId === site?.project.id && (
+        {kind !== 'clock' && !aboutPlant && item.projectId === site?.project.id && (
           <Button
             {...action(t('sync.log.view'))}
             onPress={() => router.push(detailPath({ kind, id }))}

@@ -4,6 +4,7 @@ import type { Subject } from '~/models/outbox';
 
 /** "Inspection" or "Review", to go under a title. Null where the title already says it. */
 export function workName({ kind, title }: Subject, type: WriteType | undefined) {
-  if (type === 'review' || type === 'defectEvent') return i18n.t(`sync.write.${type}`);
+  if (type && type !== 'record' && type !== 'defect' && type !== 'clockEvent')
+    return i18n.t(`sync.write.${type}`);
   return title ? i18n.t(`common.kind.${kind}`) : null;
 }

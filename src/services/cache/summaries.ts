@@ -34,7 +34,7 @@ type RecordFacts = Progress & { answers: Answers } & Pick<
 
 export function summariseRecord(record: RecordFacts, templates: readonly Template[]): Summary {
   const { id, kind, reference, status, syncState, date, authorId, authorName } = record;
-  const { title, excerpt, failedItems } = gistOf(record, templateOf(templates, record));
+  const { title, excerpt, failedItems, score } = gistOf(record, templateOf(templates, record));
   return {
     id,
     kind,
@@ -47,8 +47,10 @@ export function summariseRecord(record: RecordFacts, templates: readonly Templat
     title,
     excerpt,
     at: record.submittedAt,
+    templateId: record.templateId ?? undefined,
     assetId: record.assetId ?? undefined,
     failedItems: failedItems || undefined,
+    score,
     aliases: record.aliases?.length ? record.aliases : undefined,
     conflictRevisions: record.conflicts?.length
       ? record.conflicts.map(({ revision }) => revision)

@@ -1,4 +1,6 @@
 import {
+  findAsset,
+  idsOfAsset,
   isOverdue,
   mayReviewRecord,
   mayView,
@@ -77,7 +79,7 @@ function rowMatcherFor(query: string, { assets, kindName }: Viewpoint) {
     const holdsWord = matcherFor(word);
     const kinds = listedKinds.filter((kind) => holdsWord(kindName(kind)));
     const assetIds = new Set(
-      assets.filter(({ tag, name }) => holdsWord(tag, name)).map(({ id }) => id),
+      assets.filter(({ tag, name }) => holdsWord(tag, name)).flatMap(idsOfAsset),
     );
     return (row: Summary) =>
       kinds.includes(row.kind) || assetIds.has(row.assetId ?? '') || textOf(row).includes(word);
@@ -92,6 +94,8 @@ export function filterRows(
 ): Summary[] {
   const { search = '', kinds, statuses, from, to } = filter;
   const found = rowMatcherFor(search, viewpoint);
+  const asset = findAsset(viewpoint.assets, filter.assetId);
+  const assetIds = asset ? idsOfAsset(asset) : [filter.assetId];
 
   return selectRows(
     list,
@@ -102,7 +106,7 @@ export function filterRows(
         (row.hasDraft === true && statuses.includes('draft'))) &&
       (!from || row.date >= from) &&
       (!to || row.date <= to) &&
-      (!filter.assetId || row.assetId === filter.assetId) &&
+      (!filter.assetId || assetIds.some((id) => id === row.assetId)) &&
       (!filter.mine || row.authorId === viewpoint.userId) &&
       (!filter.assignedToMe || row.assigneeId === viewpoint.userId) &&
       (!filter.overdue || isOverdue(row, viewpoint.today)) &&

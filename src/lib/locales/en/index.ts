@@ -12,7 +12,9 @@ import errors from './errors.json';
 import forms from './forms.json';
 import me from './me.json';
 import projects from './projects.json';
+import readiness from './readiness.json';
 import records from './records.json';
+import rollCall from './roll-call.json';
 import sync from './sync.json';
 
 export const en = {
@@ -30,6 +32,8 @@ export const en = {
   forms,
   me,
   projects,
+  readiness,
   records,
+  rollCall,
   sync,
 };
