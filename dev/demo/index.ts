@@ -4,7 +4,9 @@ import { defects } from './defects';
 import { documents } from './documents';
 import { createFieldWork } from './field-work';
 import { foundCompany } from './found-company';
+import { manhole } from './manhole';
 import { paperwork } from './paperwork';
+import { plant } from './plant';
 import { returned } from './returned';
 import { diaries, plantChecks, shifts, toolboxTalks } from './routine';
 import { createTimeline } from './timeline';
@@ -46,8 +48,10 @@ export async function seedDemo({ pool, files, time }: FileBackend) {
     toolboxTalks(work, wharf, helen),
     toolboxTalks(work, culvert, culvert.supervisor),
     ...paperwork(cast),
+    manhole(cast),
     returned(cast),
     ...defects(cast),
+    ...plant(backend, cast),
     today(cast),
   ]);
   await pool.query(DROP_QUEUED_MAIL);

@@ -12,6 +12,7 @@ const optional = (type: FieldType, key: string, label: string, more?: Partial<Fi
 });
 const required: typeof optional = (...field) => ({ ...optional(...field), required: true });
 const check = (key: string, label: string) => required('yesNoNa', key, label);
+const vital = (key: string, label: string) => required('yesNoNa', key, label, { critical: true });
 const fault = (key: string, label: string) => required('yesNoNa', key, label, { failOn: ['yes'] });
 
 const photos = optional('photo', 'photos', 'Photos');
@@ -87,6 +88,50 @@ export const templatePlans = {
       photos,
     ],
   },
+  manhole: {
+    kind: 'inspection',
+    title: 'Manhole entry inspection',
+    fields: [
+      required('text', 'manhole', 'Which manhole?', { section: 'The job' }),
+      required('date', 'testedAt', 'When was the air tested?', { withTime: true }),
+      optional('choice', 'work', 'What work will be done inside?', {
+        multiple: true,
+        options: ['Survey', 'Benching', 'Jetting', 'Cutting or grinding'],
+      }),
+      required('yesNoNa', 'extraction', 'Is dust extraction set up?', {
+        showIf: { key: 'work', test: 'oneOf', options: ['Cutting or grinding'] },
+      }),
+      required('number', 'oxygen', 'Oxygen, in %', {
+        section: 'Air',
+        guidance: 'Lower the monitor to the bottom, and wait two minutes.',
+        min: 0,
+        max: 100,
+        passMin: 19.5,
+        passMax: 23.5,
+        critical: true,
+        weight: 3,
+      }),
+      required('number', 'sulphide', 'Hydrogen sulphide, in ppm', {
+        min: 0,
+        passMax: 5,
+        critical: true,
+        weight: 3,
+      }),
+      required('yesNoNa', 'fan', 'Is a fan running?', {
+        showIf: { key: 'oxygen', test: 'failed' },
+      }),
+      required('number', 'retest', 'Minutes until the next test', {
+        min: 1,
+        showIf: { key: 'fan', test: 'oneOf', options: ['yes'] },
+      }),
+      required('yesNoNa', 'winch', 'Are the tripod and winch rigged?', {
+        section: 'Access and rescue',
+        critical: true,
+      }),
+      check('barriers', 'Is the opening fenced on all sides?'),
+      required('signature', 'signature', 'Top person’s signature'),
+    ],
+  },
   hotWorks: {
     kind: 'form',
     title: 'Hot works permit',
@@ -112,18 +157,18 @@ export const templatePlans = {
   },
   Excavator: plantCheck('Excavator', [
     check('tracks', 'Are the tracks and rollers sound?'),
-    check('hitch', 'Is the quick hitch locked?'),
+    vital('hitch', 'Is the quick hitch locked?'),
     check('vision', 'Are mirrors, cameras and glass clean?'),
     check('seatBelt', 'Do the seat belt and beacon work?'),
   ]),
   Dumper: plantCheck('Dumper', [
     check('tyres', 'Are the tyres and wheel nuts sound?'),
-    check('brakes', 'Do the brakes and steering work?'),
+    vital('brakes', 'Do the brakes and steering work?'),
     check('rollBar', 'Is the roll bar up and pinned?'),
   ]),
   Telehandler: plantCheck('Telehandler', [
     check('forks', 'Are the forks and carriage free of cracks?'),
-    check('indicator', 'Does the load indicator work?'),
+    vital('indicator', 'Does the load indicator work?'),
     check('alarm', 'Do the horn and reversing alarm work?'),
   ]),
 } satisfies Record<string, TemplatePlan>;

@@ -41,7 +41,7 @@ export const fetchFile = (url: string, transfer: Transfer) =>
 
 // The rest are the phone's own routes.
 
-export const sendWrite = <Type extends 'review' | 'defectEvent'>(
+export const sendWrite = <Type extends 'review' | 'defectEvent' | 'serviceReturn'>(
   type: Type,
   data: WriteBody<Type>,
 ) =>

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Asset } from '@toeboard/domain';
+import { daySchema, type Asset } from '@toeboard/domain';
 import { newAssetSchema } from '@toeboard/domain/admin';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { call } from '../api/client';
 import { useProjectOptions } from '../projects/project-choices';
 import { sectionIcons } from '../shell/sections';
@@ -11,6 +12,13 @@ import { SelectField, TextField } from '../ui/form-fields';
 import { toast } from '../ui/toast';
 import { useAssetTypeNames } from './use-asset-types';
 
+const typedSchema = newAssetSchema.extend({
+  certificateExpiresOn: z
+    .string()
+    .transform((day) => day || null)
+    .pipe(daySchema.nullable()),
+});
+
 /** Edits an asset or, without one, adds it. `projectId` is the project to suggest. */
 export function AssetDialog({ asset, projectId }: { asset?: Asset; projectId?: string }) {
   const { t } = useTranslation();
@@ -18,8 +26,11 @@ export function AssetDialog({ asset, projectId }: { asset?: Asset; projectId?: s
   const types = useAssetTypeNames();
   const suggested = projects.find(({ value }) => value === projectId) ?? projects[0];
   const form = useForm({
-    resolver: zodResolver(newAssetSchema),
-    defaultValues: asset ?? { name: '', tag: '', type: '', projectId: suggested?.value ?? '' },
+    resolver: zodResolver(typedSchema),
+    defaultValues: {
+      ...(asset ?? { name: '', tag: '', type: '', projectId: suggested?.value ?? '' }),
+      certificateExpiresOn: asset?.certificateExpiresOn ?? '',
+    },
   });
   const { control } = form;
   return (
@@ -47,6 +58,13 @@ export function AssetDialog({ asset, projectId }: { asset?: Asset; projectId?: s
         label={t('common.type')}
         hint={t('assets.form.typeHint')}
         suggestions={types}
+      />
+      <TextField
+        control={control}
+        name="certificateExpiresOn"
+        type="date"
+        label={t('readiness.certificate')}
+        hint={t('readiness.certificateHint')}
       />
       {!asset && (
         <SelectField

@@ -3,8 +3,10 @@ import type { RegisteredAsset } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSite } from '../auth/use-session';
-import { joinDetails } from '../lib/format';
+import { formatDay, joinDetails } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
+import { ReadinessPill, validityWords } from '../readiness/looks';
+import { StatusCard } from '../readiness/status-card';
 import { Ago } from '../ui/ago';
 import { Button, ButtonLink, TextLink } from '../ui/button';
 import { Card, Fact, Facts } from '../ui/card';
@@ -27,7 +29,12 @@ function AssetView({ asset }: { asset: RegisteredAsset }) {
     <Page
       parent={{ to: '/assets', label: t('assets.title') }}
       title={asset.name}
-      pills={<OpenDefectsPill count={asset.openDefects} />}
+      pills={
+        <>
+          <ReadinessPill status={asset.readiness.status} />
+          <OpenDefectsPill count={asset.openDefects} />
+        </>
+      }
       description={joinDetails(asset.type, asset.tag)}
       actions={
         <>
@@ -62,6 +69,14 @@ function AssetView({ asset }: { asset: RegisteredAsset }) {
                 <Fact label={t('assets.lastCheck')}>
                   <Ago instant={asset.lastCheckAt} />
                 </Fact>
+                <Fact label={t('schedules.validity')}>
+                  <TextLink to="/schedules">
+                    {validityWords(asset.readiness.dueness?.validDays)}
+                  </TextLink>
+                </Fact>
+                <Fact label={t('readiness.certificate')}>
+                  {asset.certificateExpiresOn && formatDay(asset.certificateExpiresOn)}
+                </Fact>
               </Facts>
             </Card>
             <Card title={t('assets.label')}>
@@ -79,6 +94,10 @@ function AssetView({ asset }: { asset: RegisteredAsset }) {
           </>
         }
       >
+        <StatusCard
+          asset={asset}
+          action={<TextLink to={`/readiness/${asset.id}`}>{t('readiness.register.open')}</TextLink>}
+        />
         <AssetHistory id={asset.id} />
       </Columns>
     </Page>

@@ -2,12 +2,13 @@ import { mdiPencilOutline, mdiTruckOutline } from '@mdi/js';
 import type { RegisteredAsset } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
+import { DuePill, ReadinessPill } from '../readiness/looks';
 import { Ago } from '../ui/ago';
 import { openDialog } from '../ui/dialog-host';
 import { Tick } from '../ui/inputs';
 import { statusLooks } from '../ui/looks';
 import { ActionsMenu } from '../ui/menu';
-import { Pill } from '../ui/pill';
+import { Pill, Pills } from '../ui/pill';
 import { ActionsCell, Cell, Row, Subject } from '../ui/table';
 import { AssetDialog } from './asset-dialog';
 import { MoveAssetDialog } from './move-asset-dialog';
@@ -27,6 +28,7 @@ interface AssetRowProps {
 export function AssetRow({ asset, selected, selectable, onSelect }: AssetRowProps) {
   const { t } = useTranslation();
   const site = useSite(asset.projectId);
+  const { status, dueness } = asset.readiness;
   return (
     <Row>
       <Cell className="w-0 !p-0">
@@ -44,6 +46,12 @@ export function AssetRow({ asset, selected, selectable, onSelect }: AssetRowProp
       </Cell>
       <Cell className="font-mono text-[13px]">{asset.tag}</Cell>
       <Cell>{site.name}</Cell>
+      <Cell>
+        <Pills>
+          <ReadinessPill status={status} />
+          {dueness?.state === 'overdue' && <DuePill dueness={dueness} />}
+        </Pills>
+      </Cell>
       <Cell>
         <Ago instant={asset.lastCheckAt} />
       </Cell>

@@ -98,6 +98,7 @@ export default function AssetsPage() {
               t('common.asset'),
               t('assets.tag'),
               t('common.project'),
+              t('common.statusLabel'),
               t('assets.lastCheck'),
               t('defects.title'),
             ]}

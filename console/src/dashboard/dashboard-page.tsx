@@ -3,6 +3,7 @@ import type { VisibleProject } from '@toeboard/domain/admin';
 import { z } from 'zod';
 import { useRead } from '../api/queries';
 import { useFilters } from '../lib/use-filters';
+import { DueCard } from '../readiness/due-card';
 import { listsOf } from '../reports/format';
 import { ReportPage } from '../reports/report-page';
 import { useReportProject } from '../reports/use-report-project';
@@ -22,6 +23,7 @@ function ProjectDashboard({ project: { id, timeZone } }: { project: VisibleProje
         return (
           <>
             <Tiles {...part} />
+            <DueCard projectId={id} />
             <div className="grid gap-5 lg:grid-cols-2 lg:[&>:last-child:nth-child(odd)]:col-span-2">
               <DefectsCard {...part} />
               <QuestionsCard {...part} />

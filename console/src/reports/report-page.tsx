@@ -11,7 +11,7 @@ import { NotFound } from '../ui/loaded';
 import { Page } from '../ui/page';
 
 interface ReportPageProps {
-  section: 'dashboard' | 'timesheets' | 'checks';
+  section: 'dashboard' | 'readiness' | 'timesheets' | 'checks' | 'pack';
   project: VisibleProject | undefined;
   onProject: (projectId: string) => void;
   children: ReactNode;

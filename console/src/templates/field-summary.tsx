@@ -6,14 +6,15 @@ import {
   mdiDraw,
   mdiFormatListBulleted,
   mdiNumeric,
+  mdiSubdirectoryArrowRight,
   mdiText,
 } from '@mdi/js';
-import type { Field, FieldType } from '@toeboard/domain';
+import { canFail, type Field, type FieldType } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../lib/format';
-import { IconBadge } from '../ui/icon';
+import { Icon, IconBadge } from '../ui/icon';
 import { Detail } from '../ui/table';
-import { failingChoicesOf, rangeOf } from './field-words';
+import { conditionWords, failingChoicesOf, nameOf, passRangeOf, rangeOf } from './field-words';
 
 export const fieldIcons: Record<FieldType, string> = {
   text: mdiText,
@@ -26,7 +27,14 @@ export const fieldIcons: Record<FieldType, string> = {
   location: mdiCrosshairsGps,
 };
 
-export function FieldSummary({ field, number }: { field: Field; number: number }) {
+interface FieldSummaryProps {
+  field: Field;
+  number: number;
+  /** The question that its condition names. */
+  source?: Field;
+}
+
+export function FieldSummary({ field, number, source }: FieldSummaryProps) {
   const { t } = useTranslation();
   const answers = failingChoicesOf(field)
     .map(({ label }) => label)
@@ -35,16 +43,25 @@ export function FieldSummary({ field, number }: { field: Field; number: number }
     <span className="flex min-w-0 items-center gap-3">
       <IconBadge icon={fieldIcons[field.type]} />
       <span className="min-w-0 font-semibold">
-        <span className="tabular-nums text-muted-foreground">{number}.</span>{' '}
-        {field.label.trim() || t('builder.newQuestion')}
+        <span className="tabular-nums text-muted-foreground">{number}.</span> {nameOf(field)}
         <Detail>
           {joinDetails(
             t(`templates.fieldType.${field.type}`),
             field.required && t('common.required'),
+            field.multiple && t('templates.multiple'),
+            field.withTime && t('templates.withTime'),
             rangeOf(field),
+            passRangeOf(field),
             answers && t('templates.failsOn', { answers }),
+            canFail(field) && field.critical && t('templates.critical'),
           )}
         </Detail>
+        {field.showIf && source && (
+          <span className="flex gap-1 text-[13px] font-medium text-primary">
+            <Icon icon={mdiSubdirectoryArrowRight} className="size-4" />
+            {conditionWords(field.showIf, source)}
+          </span>
+        )}
       </span>
     </span>
   );

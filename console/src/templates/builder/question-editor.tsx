@@ -1,81 +1,19 @@
 import { mdiArrowDown, mdiArrowUp, mdiContentCopy, mdiTrashCanOutline } from '@mdi/js';
-import { fieldTypeSchema, limits } from '@toeboard/domain';
+import { canFail, fieldTypeSchema, limits } from '@toeboard/domain';
 import type { MouseEvent } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import { toggled } from '../../lib/lists';
 import { IconButton } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Input, onEnter, Select, Tick } from '../../ui/inputs';
-import type { Editor } from './editor';
-import { OptionsEditor } from './options-editor';
-import type { Faults } from './problems';
-import { isUnreadableLimit, newKey, newQuestion, type Question } from './questions';
-
-export interface QuestionProps {
-  editor: Editor;
-  question: Question;
-  index: number;
-  faults?: Faults;
-}
+import { AnswerSettings, FailureSettings } from './answer-settings';
+import { Extras } from './extras';
+import type { QuestionProps } from './question-props';
+import { newKey, newQuestion } from './questions';
 
 /** Brings the whole of the question that this is in out from under the palette. */
 function reveal(element: Element | null) {
   element?.closest('li')?.scrollIntoView({ block: 'nearest' });
-}
-
-function Settings({ editor, question, faults }: QuestionProps) {
-  const { t } = useTranslation();
-  const edit = (changes: Partial<Question>) => editor.edit(question.key, changes);
-  switch (question.type) {
-    case 'number':
-      return (
-        <div className="grid grid-cols-2 gap-3">
-          {(['min', 'max'] as const).map((end) => (
-            <Field
-              key={end}
-              label={t(`builder.${end}`)}
-              error={isUnreadableLimit(question[end]) ? t('common.invalid.number') : faults?.[end]}
-            >
-              {(ties) => (
-                <Input
-                  {...ties}
-                  placeholder={t('builder.noLimit')}
-                  value={question[end]}
-                  onChange={({ target }) => edit({ [end]: target.value })}
-                />
-              )}
-            </Field>
-          ))}
-        </div>
-      );
-    case 'yesNoNa':
-      return (
-        <div className="flex flex-wrap items-center gap-x-6">
-          {(['no', 'yes'] as const).map((answer) => (
-            <Tick
-              key={answer}
-              label={t('templates.failsOn', { answers: t(`common.answer.${answer}`) })}
-              checked={question.failOn.includes(answer)}
-              onChange={({ target }) =>
-                edit({ failOn: toggled(question.failOn, answer, target.checked) })
-              }
-            />
-          ))}
-          <p className="text-[13px] text-muted-foreground">{t('builder.failHint')}</p>
-        </div>
-      );
-    case 'choice':
-      return (
-        <OptionsEditor
-          options={question.options}
-          error={faults?.options}
-          onChange={(options) => edit({ options })}
-        />
-      );
-    default:
-      return null;
-  }
 }
 
 export function QuestionEditor(props: QuestionProps) {
@@ -122,7 +60,9 @@ export function QuestionEditor(props: QuestionProps) {
           )}
         </Field>
       </div>
-      <Settings {...props} />
+      <AnswerSettings {...props} />
+      {canFail(props.field) && <FailureSettings {...props} />}
+      <Extras {...props} />
       <div className="-mr-2 flex items-center">
         <Tick
           label={t('common.required')}
@@ -143,13 +83,13 @@ export function QuestionEditor(props: QuestionProps) {
         <IconButton
           icon={mdiContentCopy}
           label={t('builder.duplicate')}
-          onClick={() => editor.insert({ ...question, key: newKey() }, index + 1)}
+          onClick={() => editor.insert({ ...question, key: newKey(), section: null }, index + 1)}
         />
         <IconButton
           icon={mdiTrashCanOutline}
           label={t('builder.remove')}
           className="hover:text-destructive"
-          onClick={() => editor.remove(question, index)}
+          onClick={() => editor.remove(question)}
         />
       </div>
     </div>

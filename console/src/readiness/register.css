@@ -1,0 +1,7 @@
+@page register {
+  margin: 14mm;
+}
+
+[data-register] {
+  page: register;
+}
