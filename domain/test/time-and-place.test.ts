@@ -12,11 +12,9 @@ import {
   clockRefusal,
   pairShifts,
   readFence,
-  shiftDate,
   shiftDay,
-  shiftDurationMs,
-  shiftFlags,
   trustedTime,
+  workedShifts,
 } from '../src';
 import { NOW } from './fixtures';
 
@@ -64,11 +62,9 @@ describe('shifts', () => {
     ...more,
   });
   const summary = (events, now = events.at(-1).at) =>
-    pairShifts(events).map((shift) => [
-      shiftDate(shift, LONDON),
-      shiftDurationMs(shift) && shiftDurationMs(shift) / 60_000,
-      ...shiftFlags(shift, LONDON, Date.parse(now)),
-    ]);
+    workedShifts(pairShifts(events), [], () => LONDON, Date.parse(now)).map(
+      ({ date, state, minutes, notes }) => [date, state === 'counted' ? minutes : null, ...notes],
+    );
 
   test('a night shift is one shift, on the day that it began, in whatever order events come', () => {
     const events = [
@@ -97,7 +93,7 @@ describe('shifts', () => {
     expect(clockRefusal(pairShifts(monday), 'in')).toBe('already_clocked_in');
     expect(clockRefusal(pairShifts(monday), 'out')).toBeNull();
     expect(clockRefusal([], 'out')).toBe('not_clocked_in');
-    expect(summary(monday, '2027-03-02T07:00Z')).toEqual([['2027-03-01', null, 'long']]);
+    expect(summary(monday, '2027-03-02T07:00Z')).toEqual([['2027-03-01', null, 'noOut']]);
   });
 
   test('two Ins and two Outs, as two phones can make, are kept and flagged', () => {
@@ -108,9 +104,9 @@ describe('shifts', () => {
       punch('out', '2027-03-01T10:00Z'),
     ];
     expect(summary(events)).toEqual([
-      ['2027-03-01', null, 'overlap'],
-      ['2027-03-01', 60, 'outsideFence', 'noLocation'],
-      ['2027-03-01', null, 'unmatchedOut'],
+      ['2027-03-01', null, 'noOut', 'overlap'],
+      ['2027-03-01', 60, 'outsideFence', 'noLocation', 'overlap'],
+      ['2027-03-01', null, 'noIn'],
     ]);
     expect(
       headCount([...events, punch('out', NOW, { userId: 'night' })], '2027-03-01', LONDON),

@@ -44,7 +44,7 @@ function describe(finding: Finding, list: ListLink) {
           ...linksTo('daywork', finding.dayworks),
           {
             label: t('checks.itsChecks'),
-            to: list('records', { kind: 'assetCheck', assetId: finding.asset.id }),
+            to: list('records', { kind: 'assetCheck', search: finding.asset.tag }),
           },
         ],
       };

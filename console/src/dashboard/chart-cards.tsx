@@ -46,7 +46,7 @@ export function DefectsCard({ dashboard: { defects, today }, list }: PartProps) 
   return (
     <Card title={t('dashboard.defects.title')} description={t('dashboard.defects.lead')}>
       {defects.open.some(({ count }) => count > 0) ? (
-        <ColumnChart series={series} groups={groups} />
+        <ColumnChart series={series} groups={groups} height={290} />
       ) : (
         <NothingHere>{t('dashboard.defects.empty')}</NothingHere>
       )}
@@ -61,6 +61,7 @@ export function QuestionsCard({ dashboard: { failingQuestions, today }, list }: 
     return {
       label,
       detail: templateTitle,
+      share: count / outOf,
       count,
       figure,
       name: `${label} ${templateTitle}: ${figure}`,
@@ -83,6 +84,7 @@ export function QuestionsCard({ dashboard: { failingQuestions, today }, list }: 
 
 export function ReviewCard({ dashboard: { awaitingReview }, list }: PartProps) {
   const { t } = useTranslation();
+  const most = Math.max(...awaitingReview.map(({ count }) => count));
   const rows = awaitingReview
     .filter(({ count }) => count > 0)
     .toSorted((a, b) => b.count - a.count)
@@ -92,6 +94,7 @@ export function ReviewCard({ dashboard: { awaitingReview }, list }: PartProps) {
         label,
         count,
         figure,
+        share: count / most,
         name: `${label}: ${figure}`,
         to: list('records', { status: 'submitted', kind }),
       };
@@ -133,7 +136,7 @@ export function ActivityCard({ dashboard: { activity, defects }, list }: PartPro
       description={t('dashboard.activity.lead', { weeks: ACTIVITY_WEEKS })}
     >
       {activity.some((week) => week.records + week.defects > 0) ? (
-        <ColumnChart series={series} groups={groups} />
+        <ColumnChart series={series} groups={groups} height={200} />
       ) : (
         <NothingHere>{t('dashboard.activity.empty')}</NothingHere>
       )}

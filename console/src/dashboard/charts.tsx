@@ -3,7 +3,7 @@ import { Link } from 'react-router';
 import { Bar, BarChart, Rectangle, XAxis, YAxis, type BarShapeProps } from 'recharts';
 
 /** One bar. It is a link, so the keyboard and a screen reader reach every figure. */
-export interface Datum {
+interface Datum {
   count: number;
   /** The count as it is printed. */
   figure: string;
@@ -31,7 +31,7 @@ function Lane({ datum, bar, children }: { datum: Datum; bar: BarShapeProps; chil
   );
 }
 
-export interface Series {
+interface Series {
   label: string;
   /** A class that sets `fill`. */
   fill: string;
@@ -74,7 +74,13 @@ function Column({ datum, fill, bar }: { datum?: Datum; fill: string; bar: BarSha
 // No lane may be narrower than a pointer's target.
 const LEAST_LANE_PX = 32;
 
-export function ColumnChart({ series, groups }: { series: Series[]; groups: Group[] }) {
+interface ColumnChartProps {
+  series: Series[];
+  groups: Group[];
+  height: number;
+}
+
+export function ColumnChart({ series, groups, height }: ColumnChartProps) {
   return (
     <>
       <div className="overflow-x-auto">
@@ -84,14 +90,14 @@ export function ColumnChart({ series, groups }: { series: Series[]; groups: Grou
           data={groups}
           barGap={0}
           barCategoryGap="10%"
-          style={{ height: 200, minWidth: groups.length * series.length * LEAST_LANE_PX }}
+          style={{ height, minWidth: groups.length * series.length * LEAST_LANE_PX }}
         >
           <XAxis
             dataKey="label"
             interval={0}
             tickLine={false}
             stroke="hsl(var(--border))"
-            tick={{ className: 'fill-muted-foreground text-[13px]' }}
+            tick={{ fill: 'hsl(var(--muted-foreground))', fontSize: 13 }}
           />
           <YAxis hide domain={[0, withHeadroom]} />
           {series.map(({ label, fill }, index) => (
@@ -120,7 +126,12 @@ export function ColumnChart({ series, groups }: { series: Series[]; groups: Grou
   );
 }
 
-type RowDatum = Datum & { label: string; detail?: string };
+interface RowDatum extends Datum {
+  label: string;
+  detail?: string;
+  /** How much of its track the bar fills, from 0 to 1. */
+  share: number;
+}
 
 const TRACK_PX = 8;
 
@@ -158,11 +169,11 @@ export function RowChart({ rows, fill }: { rows: RowDatum[]; fill: string }) {
       barCategoryGap={0}
       style={{ height: rows.length * rowHeight + 10 }}
     >
-      <XAxis hide type="number" domain={[0, 'dataMax']} />
+      <XAxis hide type="number" domain={[0, 1]} />
       <YAxis hide type="category" dataKey="to" />
       <Bar
         isAnimationActive={false}
-        dataKey="count"
+        dataKey="share"
         shape={(bar: BarShapeProps) => <LabelledRow bar={bar} fill={fill} />}
       />
     </BarChart>

@@ -12,7 +12,7 @@ function Tile({ icon, tone, label, figure, detail, to }: TileProps) {
   return (
     <Link
       to={to}
-      className="flex flex-1 basis-52 items-start justify-between gap-3 rounded-2xl border bg-card px-5 py-4 hover:border-primary/40 hover:bg-primary-tint/60"
+      className="flex flex-1 basis-2/5 lg:basis-44 items-start justify-between gap-3 rounded-2xl border bg-card px-5 py-4 hover:border-primary/40 hover:bg-primary-tint/60"
     >
       <div>
         <p className="font-semibold">{label}</p>
@@ -65,9 +65,9 @@ export function Tiles({
       <Tile
         icon={sectionIcons.checks}
         tone={findings > 0 ? 'warning' : 'neutral'}
-        label={t('dashboard.findings.title')}
+        label={t('checks.title')}
         figure={findings}
-        detail={t('common.days.recent', { count: FINDING_DAYS })}
+        detail={t('dashboard.findings', { count: findings, days: FINDING_DAYS })}
         to={list('checks')}
       />
     </div>

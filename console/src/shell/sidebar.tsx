@@ -15,7 +15,7 @@ function SectionLink({ to, icon, label }: { to: string; icon: string; label: str
   return (
     <NavLink
       to={to}
-      className="group flex min-h-control items-center rounded-lg font-medium text-primary-foreground/80 hover:bg-primary-foreground/10 aria-[current]:bg-primary-foreground/15 aria-[current]:text-primary-foreground max-xl:flex-col max-xl:justify-center max-xl:py-1.5 max-xl:text-center max-xl:text-xs xl:gap-3 xl:px-3"
+      className="group flex min-h-control items-center rounded-lg font-medium text-primary-foreground/80 hover:bg-primary-foreground/10 aria-[current]:bg-primary-foreground/15 aria-[current]:text-primary-foreground max-xl:flex-col max-xl:justify-center max-xl:py-1.5 max-xl:text-center max-xl:text-xs xl:gap-3 xl:px-3 [@media(pointer:fine)_and_(max-height:900px)]:min-h-8"
     >
       <Icon icon={icon} className="group-aria-[current]:text-accent" />
       {label}

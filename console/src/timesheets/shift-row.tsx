@@ -97,7 +97,7 @@ export function ShiftRow({ project, person, shift, mayCorrect }: ShiftRowProps) 
   const exceptionTone = state === 'unknown' ? 'destructive' : 'warning';
   return (
     <Row>
-      <Cell>
+      <Cell className="xl:min-w-56">
         <Subject picture={<Avatar name={person.name} />} title={person.name} detail={day} />
       </Cell>
       <End shift={shift} end="in" timeZone={timeZone} />

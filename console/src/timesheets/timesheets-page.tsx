@@ -11,8 +11,10 @@ import { formatDayAs } from '../reports/format';
 import { ReportPage } from '../reports/report-page';
 import { useReportProject } from '../reports/use-report-project';
 import { WeekStepper } from '../reports/week-stepper';
+import { sectionIcons } from '../shell/sections';
 import { Button } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
+import { EmptyState } from '../ui/empty-state';
 import { FilterBar, FlagFilter, OneFilter } from '../ui/filters';
 import { Loaded } from '../ui/loaded';
 import { CorrectionDialog } from './correction-dialog';
@@ -101,6 +103,7 @@ function ProjectWeek({ project, filters }: { project: VisibleProject; filters: T
 }
 
 export default function TimesheetsPage() {
+  const { t } = useTranslation();
   const { admin, modules } = useSession().user;
   const filters = useFilters(filtersSchema);
   const project = useReportProject(filters.values.projectId);
@@ -110,9 +113,15 @@ export default function TimesheetsPage() {
       project={project}
       onProject={(projectId) => filters.set({ projectId, userId: undefined })}
     >
-      <ModuleNotice module="clock" />
-      {project && (admin || modules.includes('clock')) && (
-        <ProjectWeek project={project} filters={filters} />
+      {admin && <ModuleNotice module="clock" />}
+      {admin || modules.includes('clock') ? (
+        project && <ProjectWeek project={project} filters={filters} />
+      ) : (
+        <EmptyState
+          icon={sectionIcons.timesheets}
+          title={t('timesheets.off.title')}
+          message={t('timesheets.off.message')}
+        />
       )}
     </ReportPage>
   );

@@ -64,7 +64,10 @@ export function WeekGrid({ week, people, list }: WeekGridProps) {
   const days = daysIn(week);
   const everyone = people.flatMap(({ shifts }) => shifts);
   const on = (day: string, shifts: TimesheetShift[]) => shifts.filter(({ date }) => date === day);
-  const totalOf = (shifts: TimesheetShift[]) => formatMinutesBriefly(totalMinutes(shifts));
+  const totalOf = (shifts: TimesheetShift[]) =>
+    shifts.some(({ state }) => state === 'counted')
+      ? formatMinutesBriefly(totalMinutes(shifts))
+      : '–';
   const figureColumns = [...days.map((day) => formatDayAs('weekday', day)), t('timesheets.total')];
   return (
     <Table

@@ -1,5 +1,4 @@
-import { dayInZone, utcOffsetMinutes } from '../dates';
-import { positionOf } from '../geo';
+import { dayInZone } from '../dates';
 import { isClockWrong, trustedTime } from '../sync/device-time';
 import type { Correction } from './corrections';
 import type { ClockEvent } from './schemas';
@@ -8,15 +7,6 @@ export const LONG_SHIFT_MS = 16 * 3_600_000;
 
 /** A clock event that may not have reached the server yet. */
 export type Punch = Omit<ClockEvent, 'receivedAt'> & { receivedAt?: string };
-
-export type ShiftFlag =
-  | 'overlap'
-  | 'unmatchedOut'
-  | 'long'
-  | 'outsideFence'
-  | 'noLocation'
-  | 'wrongClock'
-  | 'clocksChanged';
 
 export interface Shift<Event extends Punch = Punch> {
   /** The event that the shift is dated by: its In or, lacking one, its Out. */
@@ -29,9 +19,7 @@ export interface Shift<Event extends Punch = Punch> {
   correction?: Correction;
 }
 
-const timeOf = (event: Punch) => Date.parse(event.at);
-
-type Timed = Pick<Punch, 'at' | 'receivedAt' | 'clockErrorMs'>;
+export type Timed = Pick<Punch, 'at' | 'receivedAt' | 'clockErrorMs'>;
 
 /** Never for hours. Without it, a phone with a wrong clock could never end another's shift. */
 export const likelyTimeOf = ({ at, receivedAt, clockErrorMs }: Timed) =>
@@ -79,33 +67,6 @@ export function clockRefusal(shifts: readonly Shift[], type: Punch['type']) {
   const clockedIn = openShift(shifts) !== null;
   if (type === 'in') return clockedIn ? 'already_clocked_in' : null;
   return clockedIn ? null : 'not_clocked_in';
-}
-
-/** Null unless both ends are known and in order: hours are never invented. */
-export function shiftDurationMs(shift: Shift): number | null {
-  if (!shift.in || !shift.out) return null;
-  const duration = timeOf(shift.out) - timeOf(shift.in);
-  return duration < 0 ? null : duration;
-}
-
-export const shiftDate = (shift: Shift, timeZone: string) => dayInZone(shift.first.at, timeZone);
-
-export function shiftFlags(shift: Shift, timeZone: string, nowMs: number): ShiftFlag[] {
-  const ends = [shift.in, shift.out].filter((event) => event !== null);
-  const running = !shift.out && !shift.overlap;
-  const duration = running ? nowMs - timeOf(shift.first) : shiftDurationMs(shift);
-  const raised: Record<ShiftFlag, boolean> = {
-    overlap: shift.overlap,
-    unmatchedOut: !shift.in,
-    long: duration !== null && duration > LONG_SHIFT_MS,
-    outsideFence: ends.some((event) => event.outsideFence),
-    noLocation: ends.some((event) => !positionOf(event)),
-    wrongClock:
-      ends.some((event) => isClockWrong(event.clockErrorMs)) ||
-      (ends.length === 2 && duration === null),
-    clocksChanged: new Set(ends.map((event) => utcOffsetMinutes(event.at, timeZone))).size > 1,
-  };
-  return (Object.keys(raised) as ShiftFlag[]).filter((flag) => raised[flag]);
 }
 
 /** How many different people clocked in on a day. */

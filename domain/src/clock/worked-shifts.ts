@@ -1,20 +1,14 @@
 import { z } from 'zod';
 import { dayInZone, utcOffsetMinutes } from '../dates';
 import { positionOf } from '../geo';
+import { isClockWrong } from '../sync/device-time';
 import {
   FURTHEST_MOVE_MS,
   type CorrectedTimes,
   type Correction,
   type CorrectionWrite,
 } from './corrections';
-import {
-  likelyTimeOf,
-  LONG_SHIFT_MS,
-  shiftDurationMs,
-  shiftFlags,
-  type Punch,
-  type Shift,
-} from './shifts';
+import { likelyTimeOf, LONG_SHIFT_MS, type Punch, type Shift, type Timed } from './shifts';
 
 const MINUTE_MS = 60_000;
 const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;
@@ -57,8 +51,6 @@ export interface WorkedShift<Event extends Punch = Punch> {
   /** Oldest first. */
   corrections: Correction[];
 }
-
-type Timed = Parameters<typeof likelyTimeOf>[0];
 
 // A phone that lost its date may have found it again before sending, so no error was measured.
 const lostItsDate = (event: Timed) =>
@@ -103,14 +95,19 @@ export const withCorrections = <Event extends Punch>(
 
 type Reading = Pick<WorkedShift, 'inAt' | 'outAt' | 'state' | 'notes'>;
 
+const clocksChanged = (from: string, to: string, timeZone: string) =>
+  utcOffsetMinutes(from, timeZone) !== utcOffsetMinutes(to, timeZone);
+
 function asClocked(shift: Shift, timeZone: string, nowMs: number): Reading {
   const { first, out } = shift;
-  const flags = shiftFlags(shift, timeZone, nowMs + Date.parse(first.at) - datedAtOf(first));
-  const long = flags.includes('long');
-  const wrongClock = flags.includes('wrongClock') || endsOf(shift).some(lostItsDate);
+  const lengthMs = out ? Date.parse(out.at) - Date.parse(first.at) : nowMs - datedAtOf(first);
+  const long = lengthMs > LONG_SHIFT_MS;
+  const backwards = out !== null && lengthMs < 0;
+  const wrongClock =
+    backwards || endsOf(shift).some((end) => isClockWrong(end.clockErrorMs) || lostItsDate(end));
   const running = !out && !shift.overlap && !long;
   // A clock that was put right between In and Out would otherwise make up days of work.
-  const known = shiftDurationMs(shift) !== null && !(long && wrongClock);
+  const known = shift.in !== null && out !== null && !backwards && !(long && wrongClock);
   const here = endsOf(shift).filter(({ projectId }) => projectId === first.projectId);
   const raised: Record<ShiftNote, boolean> = {
     noOut: !out && !running,
@@ -120,7 +117,7 @@ function asClocked(shift: Shift, timeZone: string, nowMs: number): Reading {
     wrongClock,
     outsideFence: here.some((event) => event.outsideFence),
     noLocation: here.some((event) => !positionOf(event)),
-    clocksChanged: known && flags.includes('clocksChanged'),
+    clocksChanged: known && clocksChanged(first.at, out.at, timeZone),
   };
   return {
     inAt: shift.in?.at ?? null,
@@ -133,8 +130,7 @@ function asClocked(shift: Shift, timeZone: string, nowMs: number): Reading {
 /** A supervisor has vouched for it, so nothing about its events needs looking at again. */
 function asCorrected({ times }: Correction, timeZone: string): Reading {
   if (!times) return { inAt: null, outAt: null, state: 'struckOut', notes: [] };
-  const changed =
-    utcOffsetMinutes(times.inAt, timeZone) !== utcOffsetMinutes(times.outAt, timeZone);
+  const changed = clocksChanged(times.inAt, times.outAt, timeZone);
   return { ...times, state: 'counted', notes: changed ? ['clocksChanged'] : [] };
 }
 

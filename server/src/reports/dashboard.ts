@@ -51,8 +51,9 @@ function readFailingQuestions(db: Db, site: Site, kinds: RecordKind[]) {
         group by 1, 2 order by 3 desc, 1, 2 limit ${QUESTIONS_SHOWN})
       select ${questionSql(site.orgId, sql`w.template_id`, sql`w.key`)} || jsonb_build_object(
           'templateId', w.template_id, 'key', w.key, 'count', w.count,
-          'outOf', (select count(*) from recent where template_id = w.template_id)) as item
-      from worst w order by w.count desc, w.template_id, w.key`,
+          'outOf', asked.count) as item
+      from worst w, lateral (select count(*) from recent where template_id = w.template_id) asked
+      order by w.count desc, asked.count, w.template_id, w.key`,
   );
 }
 

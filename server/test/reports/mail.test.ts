@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { backUp } from '../../../test/support/backup';
 import { queueDigests } from '../../src/notices/digest';
 import { newEmail, pluck } from '../admin/support';
 import { serverForFile, times } from '../support';
@@ -108,6 +109,18 @@ describe('mail about a write', () => {
       await site.leave(ned);
       expect(await queued()).toBe(2);
     });
+    expect(await sent()).toEqual([]);
+  });
+
+  test('a write that is resent after a restore is not announced again', async () => {
+    const restore = await backUp(pool);
+    const defect = critical();
+    const { voucher } = await wendy.write('defect', defect);
+    expect(await sent()).toHaveLength(1);
+    await restore();
+    expect(await wendy.defect(defect.id)).toBeUndefined();
+    await wendy.write('defect', { ...defect, voucher });
+    expect(await wendy.defect(defect.id)).toBeDefined();
     expect(await sent()).toEqual([]);
   });
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { pluck } from '../admin/support';
 import { readCsv, readXlsx } from '../exports/reading';
-import { clientOf, serverForFile } from '../support';
+import { clientOf, serverForFile, signIn } from '../support';
 import { siteOffice } from './support';
 
 const server = await serverForFile({ time: { now: () => Date.parse('2027-11-10T12:00Z') } });
@@ -131,6 +131,17 @@ test('someone who has left keeps their hours, which can still be corrected', asy
     body: site.correction(shift, at('11-08 07:00'), at('11-08 12:00')),
   });
   expect(await weekOf(site)).toMatchObject([{ minutes: 300 }]);
+});
+
+test('on a phone, an admin exports only the projects that they are on', async () => {
+  const site = await siteOffice(server);
+  await site.work(at('11-08 07:00'), at('11-08 15:00'));
+  await server.setUp.updatePerson(site.by, site.ada.id, { role: 'supervisor' });
+  const exported = async (who) => (await who.get('/exports/timesheets.csv')).body;
+  expect(await exported(site.ada)).toContain('Wendy');
+  expect((await exported(await signIn(server, site.ada.email))).trim()).toMatch(
+    /^Name,.*Shift ID$/,
+  );
 });
 
 test('the exports give payroll the same hours, by cookie or by API key', async () => {

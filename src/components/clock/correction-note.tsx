@@ -40,14 +40,17 @@ export function CorrectionNote({ shift, timeZone }: { shift: OwnWorkedShift; tim
           {deedOf(latest)}
         </Text>
         <Text>{latest.reason}</Text>
+        {clocked && (
+          <Text variant="detail">
+            {t('clock.correction.clocked', {
+              span: formatSpan([clocked.in?.at, clocked.out?.at], timeZone),
+            })}
+          </Text>
+        )}
         <Text variant="detail">
-          {joinDetails(
-            formatNearDay(dayInZone(latest.madeAt, timeZone), today),
-            clocked &&
-              t('clock.correction.clocked', {
-                span: formatSpan([clocked.in?.at, clocked.out?.at], timeZone),
-              }),
-          )}
+          {t('clock.correction.made', {
+            day: formatNearDay(dayInZone(latest.madeAt, timeZone), today),
+          })}
         </Text>
         {superseded.map((each) => (
           <Text key={each.id} variant="detail">
