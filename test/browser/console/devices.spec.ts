@@ -33,7 +33,7 @@ test('work from someone taken off a project is taken in or cleared, item by item
     hash: String(index).repeat(64),
     queuedAt: new Date().toISOString(),
     files: index,
-    refusal: type === 'defect' ? 'unknown_asset' : null,
+    refusal: type === 'defect' ? 'invalid' : null,
   }));
   const report = () =>
     request.post(`${server.url}/sync/held`, { headers, data: { drafts: 1, writes } });

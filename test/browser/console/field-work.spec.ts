@@ -90,7 +90,11 @@ test('approving takes the grant, even for an admin, and self-approval is labelle
 test('a defect goes through each step, offering only what the rules allow', async ({ desk }) => {
   const page = await desk('supervisor', 'defects', { timezoneId: 'Pacific/Pago_Pago' });
   await row(page, 'Hairline crack').click();
-  const steps = page.getByRole('main').locator('header').getByRole('button');
+  const steps = page
+    .getByRole('main')
+    .locator('header')
+    .getByRole('button')
+    .filter({ hasNotText: 'PDF' });
   await expect(steps).toHaveText(['Comment', 'Assign']);
   await button(page, 'Assign').click();
   await page.getByLabel('Assigned to').selectOption('Sarah Okafor');
