@@ -2,15 +2,9 @@
 
 @layer base {
   :root {
-    --control: 2.5rem;
+    --control: 3rem;
     /* Keeps the keyboard's focus clear of the bars that stick to a page's edges. */
     scroll-padding-block: 4rem 8rem;
-  }
-
-  @media (pointer: coarse) {
-    :root {
-      --control: 3rem;
-    }
   }
 
   body {
