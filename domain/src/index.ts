@@ -24,6 +24,7 @@ export * from './forms/sections';
 export * from './forms/signatures';
 export * from './forms/templates';
 export * from './forms/times';
+export * from './forms/yes-no';
 export * from './geo';
 export * from './hashing';
 export * from './limits';

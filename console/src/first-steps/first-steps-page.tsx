@@ -4,8 +4,7 @@ import { useSession } from '../auth/use-session';
 import { InviteDialog } from '../people/invite-dialog';
 import { ProjectDialog } from '../projects/project-dialog';
 import { sectionIcons } from '../shell/sections';
-import { NewTemplateDialog } from '../templates/new-template-dialog';
-import { Button } from '../ui/button';
+import { Button, ButtonLink } from '../ui/button';
 import { Card } from '../ui/card';
 import { CopyBox } from '../ui/copy-box';
 import { openDialog } from '../ui/dialog-host';
@@ -23,7 +22,6 @@ const EXTRAS = ['assets', 'documents', 'organisation'] as const;
 const dialogs = {
   projects: <ProjectDialog />,
   people: <InviteDialog />,
-  templates: <NewTemplateDialog />,
 };
 
 function Step({
@@ -56,6 +54,14 @@ function Step({
         <div className="w-96 max-w-full">
           <CopyBox label={t('firstSteps.devices.address')} text={location.origin} />
         </div>
+      ) : step === 'templates' ? (
+        <ButtonLink
+          to="/templates/library"
+          variant={next ? 'primary' : 'outline'}
+          className="min-w-36"
+        >
+          {t('library.open')}
+        </ButtonLink>
       ) : (
         <Button
           variant={next ? 'primary' : 'outline'}

@@ -1,36 +1,29 @@
-import {
-  columnUseSchema,
-  importFields,
-  type ColumnUse,
-  type ImportReport,
-  type ImportSubject,
-} from '@toeboard/domain/admin';
+import type { ImportReport } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
 import { Card } from '../ui/card';
 import { Select } from '../ui/inputs';
 
-interface ColumnMatcherProps {
-  subject: ImportSubject;
-  report: ImportReport;
+interface ColumnMatcherProps<Use> {
+  columns: (Omit<ImportReport['columns'][number], 'use'> & { use: Use })[];
+  offered: readonly Use[];
+  nameOf: (use: Use) => string;
   /** What the person has chosen, once they have changed what was suggested. */
-  uses: ColumnUse[] | undefined;
-  onChange: (uses: ColumnUse[]) => void;
+  uses: Use[] | undefined;
+  onChange: (uses: Use[]) => void;
 }
 
-export function ColumnMatcher({
-  subject,
-  report,
-  uses = report.columns.map(({ use }) => use),
+export function ColumnMatcher<Use extends string>({
+  columns,
+  offered,
+  nameOf,
+  uses = columns.map(({ use }) => use),
   onChange,
-}: ColumnMatcherProps) {
+}: ColumnMatcherProps<Use | 'skip'>) {
   const { t } = useTranslation();
-  const options = (['skip', ...importFields[subject]] as const).map((value) => ({
-    value,
-    label: t(`imports.field.${value}`),
-  }));
+  const options = offered.map((value) => ({ value, label: nameOf(value) }));
   // A field comes from one column, so giving it to this one takes it from any other.
-  const assign = (index: number, use: ColumnUse) =>
+  const assign = (index: number, use: Use | 'skip') =>
     onChange(uses.map((other) => (other === use ? 'skip' : other)).with(index, use));
   return (
     <Card
@@ -39,7 +32,7 @@ export function ColumnMatcher({
       description={t('imports.columns.lead', { count: uses.length })}
     >
       <ul className="flex divide-x overflow-x-auto">
-        {report.columns.map(({ header, samples }, index) => {
+        {columns.map(({ header, samples }, index) => {
           const name = header || t('imports.columns.unnamed', { number: index + 1 });
           return (
             <li
@@ -54,7 +47,7 @@ export function ColumnMatcher({
                 className="mb-3"
                 value={uses[index]}
                 options={options}
-                onChange={({ target }) => assign(index, columnUseSchema.parse(target.value))}
+                onChange={({ target }) => assign(index, offered[target.selectedIndex] ?? 'skip')}
               />
               <p title={name} className="truncate font-semibold">
                 {name}

@@ -1,6 +1,6 @@
 import { mdiCheck } from '@mdi/js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { ImportOptions, ImportSubject } from '@toeboard/domain/admin';
+import { importFields, type ImportOptions, type ImportSubject } from '@toeboard/domain/admin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
@@ -15,6 +15,7 @@ import { EmptyState } from '../ui/empty-state';
 import { Tick } from '../ui/inputs';
 import { Loaded } from '../ui/loaded';
 import { FailureNotice, Notice } from '../ui/notice';
+import { PageFoot } from '../ui/page';
 import { ColumnMatcher } from './column-matcher';
 import { ReadingOptions } from './reading-options';
 import { RowsCard } from './rows-card';
@@ -84,8 +85,9 @@ export function FileImport({
           {(report) => (
             <>
               <ColumnMatcher
-                subject={subject}
-                report={report}
+                columns={report.columns}
+                offered={['skip', ...importFields[subject]]}
+                nameOf={(use) => t(`imports.field.${use}`)}
                 uses={options.columns}
                 onChange={(columns) => change({ columns, headerRow: report.headerRow })}
               />
@@ -109,29 +111,23 @@ export function FileImport({
                     report={report}
                     outcomes={['wrong', 'new', 'present']}
                   />
-                  <div className="sticky bottom-0 z-10 space-y-3 border-t bg-background py-4">
-                    <FailureNotice error={commit.error} />
-                    <div className="flex flex-wrap items-center justify-end gap-x-6 gap-y-2">
-                      <p className="mr-auto text-muted-foreground">
-                        {t('imports.summary', report.counts)}
-                      </p>
-                      {subject === 'people' && (
-                        <Tick
-                          label={t('imports.invite')}
-                          checked={invite}
-                          onChange={({ target }) => setInvite(target.checked)}
-                        />
-                      )}
-                      <Button
-                        variant="primary"
-                        busy={commit.isPending || preview.isPlaceholderData}
-                        disabled={report.counts.new === 0}
-                        onClick={() => commit.mutate()}
-                      >
-                        {t(`imports.${subject}.confirm`, { count: report.counts.new })}
-                      </Button>
-                    </div>
-                  </div>
+                  <PageFoot error={commit.error} summary={t('imports.summary', report.counts)}>
+                    {subject === 'people' && (
+                      <Tick
+                        label={t('imports.invite')}
+                        checked={invite}
+                        onChange={({ target }) => setInvite(target.checked)}
+                      />
+                    )}
+                    <Button
+                      variant="primary"
+                      busy={commit.isPending || preview.isPlaceholderData}
+                      disabled={report.counts.new === 0}
+                      onClick={() => commit.mutate()}
+                    >
+                      {t(`imports.${subject}.confirm`, { count: report.counts.new })}
+                    </Button>
+                  </PageFoot>
                 </>
               )}
             </>

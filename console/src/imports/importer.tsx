@@ -3,25 +3,19 @@ import { useMutation } from '@tanstack/react-query';
 import { limits, megabytes } from '@toeboard/domain';
 import type { ImportSubject } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { Failure } from '../api/failure';
 import { Card, Fact, Facts } from '../ui/card';
 import { FileButton, FileDrop } from '../ui/file-drop';
 import { FailureNotice } from '../ui/notice';
 import { Page } from '../ui/page';
 import { FileImport } from './file-import';
 import { storedFieldsOf } from './rows-card';
-
-/** A copy, so that what is imported is what was previewed, even if the file is saved again. */
-async function snapshotOf(file: File) {
-  if (file.size > limits.importBytes) throw new Failure('import_too_large');
-  return { id: crypto.randomUUID(), file: new File([await file.arrayBuffer()], file.name) };
-}
+import { snapshotOf, TABLE_FILES } from './snapshot';
 
 export function Importer({ subject }: { subject: ImportSubject }) {
   const { t } = useTranslation();
   const { mutate, data: chosen, error } = useMutation({ mutationFn: snapshotOf });
   const picking = {
-    accept: '.csv,.tsv,.txt,.xlsx',
+    accept: TABLE_FILES,
     onFiles: ([file]: [File, ...File[]]) => mutate(file),
   };
   return (

@@ -1,4 +1,4 @@
-import { mdiPlus } from '@mdi/js';
+import { mdiBookshelf, mdiPlus, mdiTableArrowUp } from '@mdi/js';
 import { templateKindSchema } from '@toeboard/domain';
 import { searchSchema, templateStatusSchema } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useRead } from '../api/queries';
 import { matches } from '../lib/lists';
 import { useFilters } from '../lib/use-filters';
 import { sectionIcons } from '../shell/sections';
-import { Button } from '../ui/button';
+import { Button, ButtonLink } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
 import { EmptyState } from '../ui/empty-state';
 import { FilterBar, OneFilter, SearchFilter } from '../ui/filters';
@@ -34,9 +34,21 @@ export default function TemplatesPage() {
       title={t('templates.title')}
       description={t('templates.lead')}
       actions={
-        <Button variant="primary" icon={mdiPlus} onClick={() => openDialog(<NewTemplateDialog />)}>
-          {t('templates.add')}
-        </Button>
+        <>
+          <ButtonLink to="import" icon={mdiTableArrowUp}>
+            {t('imports.open')}
+          </ButtonLink>
+          <ButtonLink to="library" icon={mdiBookshelf}>
+            {t('library.title')}
+          </ButtonLink>
+          <Button
+            variant="primary"
+            icon={mdiPlus}
+            onClick={() => openDialog(<NewTemplateDialog />)}
+          >
+            {t('templates.add')}
+          </Button>
+        </>
       }
     >
       <FilterBar filters={filters}>
@@ -97,7 +109,11 @@ export default function TemplatesPage() {
               icon={sectionIcons.templates}
               title={t('templates.empty.title')}
               message={t('templates.empty.message')}
-            />
+            >
+              <ButtonLink to="library" variant="primary">
+                {t('library.open')}
+              </ButtonLink>
+            </EmptyState>
           );
         }}
       </Loaded>

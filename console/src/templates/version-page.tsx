@@ -6,13 +6,12 @@ import { call } from '../api/client';
 import { useRead } from '../api/queries';
 import { useIdParam } from '../lib/use-id-param';
 import { Button } from '../ui/button';
-import { Card } from '../ui/card';
 import { ConfirmDialog } from '../ui/confirm-dialog';
 import { openDialog } from '../ui/dialog-host';
 import { Loaded } from '../ui/loaded';
 import { Page } from '../ui/page';
-import { FieldSummary } from './field-summary';
 import { BesidePreview } from './preview/phone-preview';
+import { TemplateContents } from './template-contents';
 
 function RestoreDialog({ template }: { template: Template }) {
   const { t } = useTranslation();
@@ -60,22 +59,7 @@ export default function VersionPage() {
           }
         >
           <BesidePreview kind={template.kind} draft={template}>
-            {template.content && (
-              <Card title={t('builder.content')}>
-                <p className="whitespace-pre-wrap">{template.content}</p>
-              </Card>
-            )}
-            {template.fields.length > 0 && (
-              <Card flush title={t('templates.questions')}>
-                <ol className="divide-y">
-                  {template.fields.map((field, index) => (
-                    <li key={field.key} className="px-5 py-2.5">
-                      <FieldSummary field={field} number={index + 1} />
-                    </li>
-                  ))}
-                </ol>
-              </Card>
-            )}
+            <TemplateContents draft={template} />
           </BesidePreview>
         </Page>
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { withLastFilters } from '../lib/use-filters';
 import { Icon } from './icon';
+import { FailureNotice } from './notice';
 
 interface PageProps {
   title: string;
@@ -44,6 +45,27 @@ export function Page({ title, description, parent, pills, actions, children }: P
         {actions && <div className="flex flex-wrap items-center gap-2 print:hidden">{actions}</div>}
       </header>
       {children}
+    </div>
+  );
+}
+
+interface PageFootProps {
+  summary: string;
+  error?: unknown;
+  children: ReactNode;
+}
+
+/** A long page's main action, which stays in view. */
+export function PageFoot({ summary, error, children }: PageFootProps) {
+  return (
+    <div className="sticky bottom-0 z-10 space-y-3 border-t bg-background py-4">
+      <FailureNotice error={error} />
+      <div className="flex flex-wrap items-center justify-end gap-x-6 gap-y-2">
+        <p aria-live="polite" className="mr-auto text-muted-foreground">
+          {summary}
+        </p>
+        {children}
+      </div>
     </div>
   );
 }

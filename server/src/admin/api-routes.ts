@@ -15,12 +15,14 @@ import { deviceHandlers } from '../devices/handlers';
 import { documentHandlers } from '../documents/handlers';
 import { COOKIE_ONLY, NO_SIGN_IN, OPEN_BODY_BYTES, replies, type Routes } from '../http/routes';
 import { importHandlers } from '../imports/handlers';
+import { libraryHandlers } from '../library/handlers';
 import { fieldWorkHandlers } from '../listings/handlers';
 import { organisationHandlers } from '../organisations/handlers';
 import { peopleHandlers } from '../people/handlers';
 import { projectHandlers } from '../projects/handlers';
 import { readinessHandlers } from '../readiness/handlers';
 import { reportHandlers } from '../reports/handlers';
+import { templateImportHandlers } from '../template-imports/handlers';
 import { templateHandlers } from '../templates/handlers';
 import type { Handlers } from './handlers';
 import { uploadOf } from './uploads';
@@ -31,6 +33,8 @@ const allHandlers: Handlers<Endpoints> = (services) => ({
   ...peopleHandlers(services),
   ...projectHandlers(services),
   ...templateHandlers(services),
+  ...libraryHandlers(services),
+  ...templateImportHandlers(services),
   ...assetHandlers(services),
   ...documentHandlers(services),
   ...importHandlers(services),

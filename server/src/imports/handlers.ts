@@ -7,10 +7,10 @@ import { readEntries } from './layout';
 import { assetRegister, peopleRegister } from './registers';
 import { runImport } from './run';
 
-export const importHandlers: Handlers<typeof importEndpoints> = (services) => {
-  // A whole table is held in memory while it is judged.
-  const inTurn = pLimit(1);
+/** A whole table is held in memory while it is judged. */
+export const inTurn = pLimit(1);
 
+export const importHandlers: Handlers<typeof importEndpoints> = (services) => {
   const handler =
     (commit: boolean) =>
     async ({

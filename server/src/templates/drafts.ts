@@ -20,7 +20,7 @@ const upsertDraft = statement(`
 
 const deleteDraft = statement('delete from template_drafts where id = $1');
 
-const store = (db: Db, { time }: Backend, by: Actor, { id, kind, draft }: Drafted) =>
+export const storeDraft = (db: Db, { time }: Backend, by: Actor, { id, kind, draft }: Drafted) =>
   upsertDraft(db, id, by.orgId, kind, draft, by.id, new Date(time.now()));
 
 function checkSeen(current: TemplateDetail, seen: Seen) {
@@ -30,7 +30,7 @@ function checkSeen(current: TemplateDetail, seen: Seen) {
 
 export async function startDraft(backend: Backend, by: Actor, template: Omit<Drafted, 'id'>) {
   const id = randomUUID();
-  await store(backend.pool, backend, by, { ...template, id });
+  await storeDraft(backend.pool, backend, by, { ...template, id });
   return id;
 }
 
@@ -40,7 +40,7 @@ export const saveDraft = (backend: Backend, by: Actor, seen: Seen, draft: Templa
     const current = await readTemplate(db, by.orgId, seen.id);
     // A save that is sent again, after its reply was lost, is no conflict.
     if (freezeNatively(draft).hash === current.revision) return current;
-    await store(db, backend, by, { ...checkSeen(current, seen), draft });
+    await storeDraft(db, backend, by, { ...checkSeen(current, seen), draft });
     return readTemplate(db, by.orgId, seen.id);
   });
 
