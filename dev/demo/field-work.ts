@@ -5,6 +5,7 @@ import {
   fieldsOf,
   submitRecordDraft,
   type Answers,
+  type Markup,
   type Media,
   type RecordDraft,
   type ReviewWrite,
@@ -15,7 +16,7 @@ import {
 import { attachMedia, createWriters, receiveMedia, type FileBackend } from '@toeboard/server';
 import { TIME_ZONE, type Person, type Site } from './found-company';
 import { signatureOf } from './handwriting';
-import { photoOf, type Scene } from './scenes';
+import { markupOf, photoOf, type Scene } from './scenes';
 
 export type FieldWork = ReturnType<typeof createFieldWork>;
 
@@ -44,7 +45,7 @@ export function createFieldWork(backend: FileBackend) {
   const kept = new Map<string, { media: Media; content: Buffer }>();
   const now = () => new Date(backend.time.now()).toISOString();
 
-  function keep(kind: Media['kind'], mime: Media['mime'], content: Buffer): Media {
+  function keep(kind: Media['kind'], mime: Media['mime'], content: Buffer, markup?: Markup): Media {
     const sha256 = hash('sha256', content);
     const media = {
       id: randomUUID(),
@@ -53,13 +54,18 @@ export function createFieldWork(backend: FileBackend) {
       bytes: content.length,
       sha256,
       capturedAt: now(),
+      markup,
     };
     kept.set(media.id, { media, content });
     return media;
   }
 
   const photos = (scenes: Scene[] = []) =>
-    Promise.all(scenes.map(async (scene) => keep('photo', 'image/jpeg', await photoOf(scene))));
+    Promise.all(
+      scenes.map(async (scene) =>
+        keep('photo', 'image/jpeg', await photoOf(scene), markupOf(scene)),
+      ),
+    );
 
   async function send<Type extends WriteType>(user: Person, type: Type, body: WriteBody<Type>) {
     const author = { user, handingOver: false };

@@ -1,3 +1,4 @@
+import { blankMarkup, type Mark } from '@toeboard/domain';
 import sharp from 'sharp';
 import { chanceFrom } from './chance';
 
@@ -78,6 +79,15 @@ const excavator = () =>
 
 const slab = () => box(0, 0, WIDTH, HEIGHT, '#a9abaa') + grit(0, '#939695');
 
+const trench = () =>
+  outdoors(330) +
+  shape('M500 380h200l260 520h-720z', '#4a3a28') +
+  line('M600 420V900', '#c2602c', 54) +
+  times(4, (index) =>
+    line(`M${470 - index * 58} ${450 + index * 115}h${260 + index * 116}`, '#9aa4ad', 16),
+  ) +
+  [cone(290, 500), cone(120, 760), cone(830, 500), cone(1000, 760)].join('');
+
 const scenes = {
   scaffold: () => scaffold([0, 1, 2]),
   missingToeboard: () => scaffold([0, 2]),
@@ -96,14 +106,8 @@ const scenes = {
     shape('M570 390h500l-140 210h-310z', '#f2b705') +
     wheel(350, 700, 110) +
     wheel(810, 700, 110),
-  trench: () =>
-    outdoors(330) +
-    shape('M500 380h200l260 520h-720z', '#4a3a28') +
-    line('M600 420V900', '#c2602c', 54) +
-    times(4, (index) =>
-      line(`M${470 - index * 58} ${450 + index * 115}h${260 + index * 116}`, '#9aa4ad', 16),
-    ) +
-    [cone(290, 500), cone(120, 760), cone(830, 500), cone(1000, 760)].join(''),
+  trench,
+  unfencedTrench: trench,
   rebar: () =>
     slab() +
     times(12, (index) => line(`M0 ${60 + index * 72}H1200`, '#6e3f25', 12)) +
@@ -129,6 +133,19 @@ const scenes = {
 };
 
 export type Scene = keyof typeof scenes;
+
+const marks: Partial<Record<Scene, Mark[]>> = {
+  missingToeboard: [{ shape: 'circle', x: 500, y: 510, radius: 170 }],
+  oilLeak: [{ shape: 'arrow', x: 600, y: 560, tailX: 770, tailY: 620 }],
+  unfencedTrench: [
+    { shape: 'circle', x: 728, y: 372, radius: 100 },
+    { shape: 'arrow', x: 720, y: 560, tailX: 420, tailY: 640 },
+  ],
+};
+
+/** What the photographer drew on it. */
+export const markupOf = (scene: Scene) =>
+  marks[scene] && { ...blankMarkup({ width: WIDTH, height: HEIGHT }), marks: marks[scene] };
 
 const drawn = new Map<Scene, Promise<Buffer>>();
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { markupSchema } from './forms/markup';
 import { limits } from './limits';
 import { idSchema, instantSchema, sha256Schema } from './primitives';
 
@@ -20,6 +21,8 @@ export const mediaSchema = z.object({
   capturedAt: instantSchema.nullish(),
   /** On a signature: the hash of the content that it was given for. */
   signs: sha256Schema.nullish(),
+  /** On a photo: the arrows and circles to show over it. */
+  markup: markupSchema.nullish(),
 });
 export type Media = z.infer<typeof mediaSchema>;
 

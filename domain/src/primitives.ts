@@ -12,6 +12,12 @@ export const instantSchema = z.iso.datetime({ offset: true }).max(40).refine(inS
 /** A date with no time, as YYYY-MM-DD. It is never turned into an instant. */
 export const daySchema = z.iso.date().refine(inStorableYears);
 
+/** A date and a time as the site's clocks showed them, as YYYY-MM-DDTHH:MM. It is never shifted. */
+export const wallTimeSchema = z.iso
+  .datetime({ local: true, precision: -1 })
+  .length(16)
+  .refine(inStorableYears);
+
 // NUL and half a surrogate pair can be pasted, but PostgreSQL stores neither.
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 

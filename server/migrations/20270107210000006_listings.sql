@@ -20,6 +20,7 @@ create table listings (
   template_id uuid,
   failed_items integer,
   failed_keys text[],
+  score smallint,
   -- A defect's.
   severity text,
   assignee_id uuid,

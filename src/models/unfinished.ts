@@ -13,5 +13,7 @@ export interface PhotoTarget {
   subjectId: string;
   /** Null on a defect, whose photos are one list. */
   fieldKey: string | null;
+  /** It goes with that field's note, and is not its answer. */
+  asRemark?: boolean;
   room: number;
 }

@@ -185,3 +185,25 @@ test.each([
   await phone.launch();
   expect(phone.app.photos.interrupted.getState().photo).toBeNull();
 });
+
+test('killed behind the camera, an item’s photo comes back beside its note', async () => {
+  const site = await openSite();
+  const phone = await site.phoneOf(site.worker, 'android');
+  const draft = await startInspection(phone);
+  draft.value.remarks = { secure: { note: 'One tie loose' } };
+  phone.hardware.camera = 'staysOpen';
+  void phone.app.photos.add({
+    draft,
+    source: 'camera',
+    fieldKey: 'secure',
+    asRemark: true,
+    room: 1,
+  });
+  await phone.settle();
+  phone.hardware.pendingPhotos = 1;
+  await phone.launch();
+
+  const { answers, remarks, media } = phone.app.drafts.find('record', draft.subject.id).value;
+  expect(answers).toEqual({ secure: 'yes' });
+  expect(remarks).toEqual({ secure: { note: 'One tie loose', photos: [media[0].id] } });
+});

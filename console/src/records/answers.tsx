@@ -1,20 +1,25 @@
 import {
+  chosenIn,
+  dayAndTimeIn,
+  hasRemark,
   isAnswered,
   isFailing,
   mediaIdsOfAnswer,
   positionOf,
-  type Answer,
-  type Answers,
   type Field,
   type MaybePositioned,
+  type RecordWrite,
 } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
-import { formatDay, formatPosition } from '../lib/format';
-import { choicesOf } from '../templates/field-words';
-import { FailedPill } from '../ui/looks';
+import { formatDay, formatPosition, joinDetails } from '../lib/format';
+import { passRangeOf } from '../templates/field-words';
+import { CriticalPill, FailedPill } from '../ui/looks';
+import { Pills } from '../ui/pill';
 import { Detail } from '../ui/table';
+import { Quote } from '../ui/timeline';
 import { Photos, Signature } from './media';
+import { labelOf, optionNameOf } from './question-words';
 
 export function Whereabouts({ of }: { of: MaybePositioned }) {
   const { t } = useTranslation();
@@ -30,30 +35,46 @@ export function Whereabouts({ of }: { of: MaybePositioned }) {
   );
 }
 
-function AnswerValue({ field, answer }: { field: Field; answer: Answer | undefined }) {
+type Content = Pick<RecordWrite, 'kind' | 'answers' | 'remarks' | 'media'>;
+
+const photosOf = (ids: string[], { media }: Content) =>
+  ids.map((id) => media?.find((file) => file.id === id) ?? { id });
+
+function AnswerValue({ field, content }: { field: Field; content: Content }) {
   const { t } = useTranslation();
+  const answer = content.answers[field.key];
+  const label = labelOf(content.kind, field);
   if (!isAnswered(answer)) {
     return (
       <span className="font-normal italic text-muted-foreground">{t('records.notAnswered')}</span>
     );
   }
-  if (Array.isArray(answer)) return <Photos ids={answer} title={field.label} />;
-  if (typeof answer === 'object') return <Whereabouts of={answer} />;
-  const [signature] = mediaIdsOfAnswer(field, answer);
-  if (signature) return <Signature id={signature} label={field.label} />;
-  if (field.type === 'date') return formatDay(String(answer));
+  const files = mediaIdsOfAnswer(field, answer);
+  if (field.type === 'photo') return <Photos photos={photosOf(files, content)} title={label} />;
+  if (files[0]) return <Signature id={files[0]} label={label} />;
+  if (typeof answer === 'object' && !Array.isArray(answer)) return <Whereabouts of={answer} />;
+  if (field.type === 'date') {
+    const { day, time } = dayAndTimeIn(answer);
+    return time ? t('records.dayAndTime', { day: formatDay(day), time }) : formatDay(day);
+  }
+  const passes = passRangeOf(field);
   return (
     <span className="min-w-0 whitespace-pre-wrap">
-      {choicesOf(field).find(({ value }) => value === answer)?.label ?? answer}
+      {typeof answer === 'number'
+        ? answer
+        : joinDetails(...chosenIn(answer).map((value) => optionNameOf(content.kind, field, value)))}
+      {passes && <Detail>{passes}</Detail>}
     </span>
   );
 }
 
-export function AnswerList({ fields, answers }: { fields: Field[]; answers: Answers }) {
+export function AnswerList({ fields, content }: { fields: Field[]; content: Content }) {
   return (
     <dl className="divide-y">
       {fields.map((field) => {
-        const answer = answers[field.key];
+        const answer = content.answers[field.key];
+        const remark = content.remarks?.[field.key];
+        const label = labelOf(content.kind, field);
         const failed = isFailing(field, answer);
         const hasPhotos = field.type === 'photo' && isAnswered(answer);
         return (
@@ -65,11 +86,24 @@ export function AnswerList({ fields, answers }: { fields: Field[]; answers: Answ
               failed && 'bg-destructive-tint',
             )}
           >
-            <dt className="text-muted-foreground">{field.label}</dt>
+            <dt className="text-muted-foreground">
+              {label}
+              {field.critical && (
+                <Pills>
+                  <CriticalPill />
+                </Pills>
+              )}
+            </dt>
             <dd className="flex items-start justify-between gap-3 font-medium">
-              <AnswerValue field={field} answer={answer} />
+              <AnswerValue field={field} content={content} />
               {failed && <FailedPill />}
             </dd>
+            {hasRemark(remark) && (
+              <dd className="col-span-full space-y-2">
+                <Quote>{remark.note}</Quote>
+                <Photos photos={photosOf(remark.photos ?? [], content)} title={label} />
+              </dd>
+            )}
           </div>
         );
       })}

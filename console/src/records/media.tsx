@@ -1,4 +1,5 @@
 import { mdiCameraOutline, mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { markupFrame, markupPaths, type Media } from '@toeboard/domain';
 import { createContext, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mediaUrl } from '../api/client';
@@ -7,11 +8,20 @@ import { useOnline } from '../lib/use-online';
 import { IconButton } from '../ui/button';
 import { ViewDialog } from '../ui/dialog';
 import { openDialog } from '../ui/dialog-host';
+import { Tick } from '../ui/inputs';
 
 /** The files that a phone has named and not yet uploaded. */
 export const MissingMedia = createContext<string[]>([]);
 
-function MediaImage({ id, label, className }: { id: string; label: string; className: string }) {
+type Photo = Pick<Media, 'id' | 'markup'>;
+
+interface MediaImageProps extends Photo {
+  label: string;
+  fit?: 'cover' | 'contain';
+  className: string;
+}
+
+function MediaImage({ id, markup, label, fit = 'contain', className }: MediaImageProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const [failedWhileOnline, setFailedWhileOnline] = useState<boolean>();
@@ -29,26 +39,41 @@ function MediaImage({ id, label, className }: { id: string; label: string; class
     );
   }
   return (
-    <img
-      src={mediaUrl(id)}
-      alt={label}
-      loading="lazy"
-      className={className}
-      onError={() => setFailedWhileOnline(online)}
-    />
+    <span className={cn('relative block overflow-hidden', className)}>
+      <img
+        src={mediaUrl(id)}
+        alt={label}
+        loading="lazy"
+        className={cn('size-full', fit === 'cover' ? 'object-cover' : 'object-contain')}
+        onError={() => setFailedWhileOnline(online)}
+      />
+      {markup && (
+        <svg
+          aria-hidden
+          data-testid="marks"
+          className="absolute inset-0 size-full"
+          {...markupFrame(markup, fit)}
+        >
+          {markupPaths(markup).map((path) => (
+            <path key={path.stroke} {...path} />
+          ))}
+        </svg>
+      )}
+    </span>
   );
 }
 
 export const Signature = (props: { id: string; label: string }) => (
-  <MediaImage {...props} className="h-16 w-44 rounded-lg border object-contain p-1" />
+  <MediaImage {...props} className="h-16 w-44 rounded-lg border p-1" />
 );
 
-function PhotoDialog({ ids, first, title }: { ids: string[]; first: number; title: string }) {
+function PhotoDialog({ photos, first, title }: { photos: Photo[]; first: number; title: string }) {
   const { t } = useTranslation();
   const [index, setIndex] = useState(first);
-  const turn = (step: number) => setIndex((index + step + ids.length) % ids.length);
-  const id = ids[index];
-  const label = t('records.media.photo', { number: index + 1, total: ids.length });
+  const [marked, setMarked] = useState(true);
+  const turn = (step: number) => setIndex((index + step + photos.length) % photos.length);
+  const { id, markup } = photos[index] ?? {};
+  const label = t('records.media.photo', { number: index + 1, total: photos.length });
   return (
     <ViewDialog wide icon={mdiCameraOutline} title={title} description={label}>
       {id && (
@@ -62,12 +87,21 @@ function PhotoDialog({ ids, first, title }: { ids: string[]; first: number; titl
           <MediaImage
             key={id}
             id={id}
+            markup={marked ? markup : null}
             label={label}
-            className="h-[55dvh] w-full rounded-xl bg-muted object-contain"
+            className="h-[55dvh] w-full rounded-xl bg-muted"
           />
         </a>
       )}
-      {ids.length > 1 && (
+      {markup && (
+        <Tick
+          label={t('records.media.showMarks')}
+          className="mx-auto w-fit"
+          checked={marked}
+          onChange={({ target }) => setMarked(target.checked)}
+        />
+      )}
+      {photos.length > 1 && (
         <div className="flex justify-center gap-2">
           <IconButton
             variant="outline"
@@ -87,26 +121,34 @@ function PhotoDialog({ ids, first, title }: { ids: string[]; first: number; titl
   );
 }
 
-export function Photos({ ids, title }: { ids: string[]; title: string }) {
+export function Photos({ photos, title }: { photos: Photo[]; title: string }) {
   const { t } = useTranslation();
   const missing = use(MissingMedia);
-  const arrived = ids.filter((id) => !missing.includes(id));
+  const arrived = photos.filter(({ id }) => !missing.includes(id));
   return (
     <div className="flex flex-wrap gap-2 empty:hidden">
-      {ids.map((id, index) => (
+      {photos.map(({ id, markup }, index) => (
         <button
           key={id}
           type="button"
           disabled={missing.includes(id)}
           className="overflow-hidden rounded-xl border enabled:hover:opacity-90"
           onClick={() =>
-            openDialog(<PhotoDialog ids={arrived} first={arrived.indexOf(id)} title={title} />)
+            openDialog(
+              <PhotoDialog
+                photos={arrived}
+                first={arrived.findIndex((photo) => photo.id === id)}
+                title={title}
+              />,
+            )
           }
         >
           <MediaImage
             id={id}
-            label={t('records.media.photo', { number: index + 1, total: ids.length })}
-            className="h-32 w-44 object-cover"
+            label={t('records.media.photo', { number: index + 1, total: photos.length })}
+            markup={markup}
+            fit="cover"
+            className="h-32 w-44"
           />
         </button>
       ))}

@@ -1,6 +1,7 @@
 import {
   dayworkTotals,
   fieldsOf,
+  shownSections,
   type Attendee,
   type DayworkLine,
   type RecordWrite,
@@ -102,11 +103,11 @@ export function RecordContent({
           <p className="whitespace-pre-wrap">{template.content}</p>
         </Card>
       )}
-      {fields.length > 0 && (
-        <Card flush title={t('records.answers')}>
-          <AnswerList fields={fields} answers={content.answers} />
+      {shownSections(fields, content.answers).map((section) => (
+        <Card flush key={section.key} title={section.title ?? t('records.answers')}>
+          <AnswerList fields={section.fields} content={content} />
         </Card>
-      )}
+      ))}
       {attendees.length > 0 && <Attendees attendees={attendees} timeZone={timeZone} />}
       {lines.length > 0 && <Lines lines={lines} />}
     </>

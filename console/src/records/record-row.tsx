@@ -42,6 +42,9 @@ export function RecordRow({ record }: { record: ListedRecord }) {
       <Cell>{site.name}</Cell>
       <Cell>{record.authorName}</Cell>
       <Cell className="whitespace-nowrap">{formatDay(record.date)}</Cell>
+      <Cell className="font-medium tabular-nums">
+        {record.score !== null && t('records.percent', { percent: record.score })}
+      </Cell>
       <Cell className="w-36">
         <Pills>
           <StatusPill status={record.status} />

@@ -87,6 +87,7 @@ export default function RecordsPage() {
               t('common.project'),
               t('records.author'),
               t('records.day'),
+              t('records.scoreColumn'),
               t('common.statusLabel'),
             ]}
           >

@@ -1,4 +1,4 @@
-import { isFailing, yesNoNa, type Field } from '@toeboard/domain';
+import { isFailing, yesNoNa, type Condition, type Field } from '@toeboard/domain';
 import { i18n } from '../lib/i18n';
 
 /** What can be picked in answer to a question. Most types have nothing. */
@@ -12,8 +12,28 @@ export function choicesOf({ type, options }: Field): { value: string; label: str
 export const failingChoicesOf = (field: Field) =>
   choicesOf(field).filter(({ value }) => isFailing(field, value));
 
-export function rangeOf({ min, max }: Field) {
-  if (min != null && max != null) return i18n.t('templates.range.between', { min, max });
-  if (min != null) return i18n.t('templates.range.atLeast', { min });
-  return max != null && i18n.t('templates.range.atMost', { max });
+function spanOf(of: 'range' | 'passes', min: Field['min'], max: Field['max']) {
+  if (min != null && max != null) return i18n.t(`templates.${of}.between`, { min, max });
+  if (min != null) return i18n.t(`templates.${of}.atLeast`, { min });
+  return max != null && i18n.t(`templates.${of}.atMost`, { max });
 }
+
+export const rangeOf = ({ min, max }: Field) => spanOf('range', min, max);
+export const passRangeOf = ({ passMin, passMax }: Field) => spanOf('passes', passMin, passMax);
+
+export const nameOf = ({ label }: Pick<Field, 'label'>) =>
+  label.trim() || i18n.t('builder.newQuestion');
+
+/** "Only if “Any leaks?” is Yes". `source` is the question that the condition names. */
+export function conditionWords({ test, options, value }: Condition, source: Field) {
+  const named = choicesOf(source).filter((choice) => options?.includes(choice.value));
+  const either = new Intl.ListFormat(i18n.language, { type: 'disjunction' });
+  return i18n.t(`templates.onlyIf.${test}`, {
+    question: nameOf(source),
+    options: either.format(named.map(({ label }) => label)) || '…',
+    value: value ?? '…',
+  });
+}
+
+export const sourceOf = ({ showIf }: Field, fields: readonly Field[]) =>
+  showIf ? fields.find(({ key }) => key === showIf.key) : undefined;

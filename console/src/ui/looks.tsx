@@ -1,6 +1,7 @@
 import {
   mdiAlertCircleOutline,
   mdiAlertOctagon,
+  mdiAlertOctagonOutline,
   mdiAlertOutline,
   mdiArrowULeftTop,
   mdiBullhornOutline,
@@ -14,6 +15,7 @@ import {
   mdiClose,
   mdiEqual,
   mdiExcavator,
+  mdiGauge,
   mdiHammerWrench,
   mdiLockCheckOutline,
   mdiNotebookOutline,
@@ -72,6 +74,25 @@ export function FailedPill({ count }: { count?: number }) {
   return (
     <Pill icon={mdiClose} tone="destructive">
       {count ? t('common.failedCount', { count }) : t('common.failed')}
+    </Pill>
+  );
+}
+
+export function CriticalPill() {
+  const { t } = useTranslation();
+  return (
+    <Pill icon={mdiAlertOctagonOutline} tone="warning">
+      {t('records.criticalItem')}
+    </Pill>
+  );
+}
+
+export function ScorePill({ percent }: { percent?: number }) {
+  const { t } = useTranslation();
+  if (percent === undefined) return null;
+  return (
+    <Pill icon={mdiGauge} tone="neutral">
+      {t('records.score', { percent })}
     </Pill>
   );
 }

@@ -20,7 +20,8 @@ function show(words: string, failed: boolean) {
 export const toast = (words: string) => show(words, false);
 
 /** It stays until it is dismissed. */
-export const toastFailure = (error: unknown) => show(wordsForError(error), true);
+export const toastRefusal = (words: string) => show(words, true);
+export const toastFailure = (error: unknown) => toastRefusal(wordsForError(error));
 
 export function ToastHost() {
   const { t } = useTranslation();

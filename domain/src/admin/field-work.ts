@@ -31,6 +31,8 @@ export const recordRowSchema = rowSchema.extend({
   kind: recordKindSchema,
   status: siteRecordSchema.shape.status,
   failedItems: z.int(),
+  /** A percentage, where anything in it is scored. */
+  score: z.int().nullable(),
 });
 export type RecordRow = z.infer<typeof recordRowSchema>;
 

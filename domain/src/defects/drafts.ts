@@ -29,7 +29,8 @@ export function submitDefectDraft(draft: DefectDraft): Checked<DefectWrite> {
   ];
   if (problems.length > 0) return { ok: false, problems };
   const locationNote = draft.locationNote.trim() || undefined;
-  return checkedBy(defectWriteSchema, { ...draft, locationNote });
+  const description = draft.description?.trim() || undefined;
+  return checkedBy(defectWriteSchema, { ...draft, locationNote, description });
 }
 
 export function submitDefectEventDraft(

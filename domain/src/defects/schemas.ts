@@ -20,6 +20,8 @@ export const defectWriteSchema = z.object({
   sourceRecordId: idSchema.nullish(),
   sourceFieldKey: fieldKeySchema.nullish(),
   title: nameSchema,
+  /** It starts as the note on the item that failed. */
+  description: textSchema(limits.noteCharacters).nullish(),
   severity: severitySchema,
   status: z.literal('open').optional(),
   locationNote: textSchema(limits.labelCharacters).nullish(),

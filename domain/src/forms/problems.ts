@@ -3,7 +3,7 @@ import type { z } from 'zod';
 export type ProblemDetail =
   | { code: 'required' | 'not_a_number' | 'not_whole' | 'not_positive' | 'not_an_option' }
   | { code: 'wrong_type' | 'unknown_field' | 'file_not_named' | 'repeated' }
-  | { code: 'needs_attendee' | 'needs_line' | 'sign_again' | 'record_too_large' }
+  | { code: 'needs_attendee' | 'needs_line' | 'needs_time' | 'sign_again' | 'record_too_large' }
   | { code: 'below_min' | 'above_max' | 'too_long' | 'too_many'; limit: number }
   | { code: 'ambiguous_number'; readings: [decimal: number, thousands: number] };
 
@@ -19,6 +19,8 @@ export function textProblem(text: string, limit: number, required: boolean): Pro
   if (required && !text.trim()) return { code: 'required' };
   return text.length > limit ? { code: 'too_long', limit } : null;
 }
+
+export const hasRepeats = (values: readonly string[]) => new Set(values).size < values.length;
 
 export const countProblem = (count: number, limit: number): ProblemDetail | null =>
   count > limit ? { code: 'too_many', limit } : null;

@@ -1,4 +1,5 @@
 import { mediaIdsOfAnswer, type Answers } from '../forms/answers';
+import { shownFields } from '../forms/conditions';
 import type { Field } from '../forms/templates';
 import type { Media } from '../media';
 import type { DayworkLine, RecordWrite } from './schemas';
@@ -6,13 +7,13 @@ import type { DayworkLine, RecordWrite } from './schemas';
 /** What the rules look at: a write, or a draft in which some numbers may still be text. */
 export interface RecordContent extends Pick<
   RecordWrite,
-  'kind' | 'date' | 'assetId' | 'attendees' | 'media'
+  'kind' | 'date' | 'assetId' | 'remarks' | 'attendees' | 'media'
 > {
   answers: Answers;
   lines?: (Omit<DayworkLine, 'qty'> & { qty: number | string })[] | null;
 }
 
-/** Every file that the answers and attendees point at. */
+/** Every file that the answers, remarks and attendees point at. */
 export function filesUsedBy(
   content: RecordContent,
   fields: readonly Field[],
@@ -23,12 +24,35 @@ export function filesUsedBy(
       kind: field.type === 'photo' ? ('photo' as const) : ('signature' as const),
     })),
   );
+  const remarked = fields.flatMap(({ key }) =>
+    (content.remarks?.[key]?.photos ?? []).map((id) => ({ id, kind: 'photo' as const })),
+  );
   const signedIn = (content.attendees ?? []).map(({ signatureMediaId }) => ({
     id: signatureMediaId,
     kind: 'signature' as const,
   }));
-  return [...answered, ...signedIn];
+  return [...answered, ...remarked, ...signedIn];
 }
 
-export const photoCount = (content: RecordContent, fields: readonly Field[]) =>
-  filesUsedBy(content, fields).filter(({ kind }) => kind === 'photo').length;
+/** The content less the answers, notes and files of hidden questions. With none, it is the same object. */
+export function withoutHidden<Content extends RecordContent>(
+  content: Content,
+  fields: readonly Field[],
+): Content {
+  const { answers, remarks, media } = content;
+  const shown = new Set(shownFields(fields, answers));
+  const hidden = fields.filter(
+    (field) => !shown.has(field) && (field.key in answers || remarks?.[field.key]),
+  );
+  if (hidden.length === 0) return content;
+  const keys = new Set(hidden.map(({ key }) => key));
+  const files = new Set(filesUsedBy({ ...content, attendees: [] }, hidden).map(({ id }) => id));
+  const rest = <Value>(byKey: Record<string, Value>) =>
+    Object.fromEntries(Object.entries(byKey).filter(([key]) => !keys.has(key)));
+  return {
+    ...content,
+    answers: rest(answers),
+    remarks: remarks && rest(remarks),
+    media: media?.filter(({ id }) => !files.has(id)),
+  };
+}

@@ -1,7 +1,10 @@
-import { isAnswered, type Answers } from '../forms/answers';
-import { numberAsTyped, readNumber } from '../forms/numbers';
+import { dayAndTimeIn, isAnswered, numberIn, type Answers } from '../forms/answers';
+import { shownFields } from '../forms/conditions';
+import { numberAsTyped } from '../forms/numbers';
 import { checkedBy, problemAt, type Checked } from '../forms/problems';
+import { hasRemark, type Remarks } from '../forms/remarks';
 import type { Field } from '../forms/templates';
+import { readTime } from '../forms/times';
 import { positionOf, positionSchema } from '../geo';
 import { freeze } from '../hashing';
 import { limits } from '../limits';
@@ -18,7 +21,7 @@ export type DraftAttendee = Pick<Attendee, 'userId' | 'name' | 'company'> &
 
 export type DraftLine = Omit<DayworkLine, 'qty'> & { qty: string };
 
-/** A record being filled in. It keeps what was typed, so its numbers are text. */
+/** A record being filled in. It keeps what was typed, so its numbers and times are text. */
 export interface RecordDraft extends Pick<
   RecordWrite,
   | 'id'
@@ -34,7 +37,9 @@ export interface RecordDraft extends Pick<
   | 'accuracyM'
 > {
   date: string;
+  /** These and the remarks are kept for hidden questions too, in case they show again. */
   answers: Answers;
+  remarks?: Remarks;
   attendees: DraftAttendee[];
   lines: DraftLine[];
   media: Media[];
@@ -43,21 +48,38 @@ export interface RecordDraft extends Pick<
 export const hasSigned = (attendee: DraftAttendee): attendee is Attendee =>
   Boolean(attendee.signatureMediaId && attendee.signedAt);
 
-function numberOrText(typed: string): number | string {
-  const read = readNumber(typed);
-  return read.kind === 'number' ? read.value : typed;
-}
+const numberOrText = (typed: string) => numberIn(typed) ?? typed;
 
 const tidy = (text: string) => storableText(text).trim();
 
-/** The draft as it would be submitted: numbers read, and blanks and removed files left out. */
+function readTyped({ type, withTime }: Field, typed: string) {
+  if (type === 'number') return numberOrText(typed);
+  if (type !== 'date' || !withTime) return tidy(typed);
+  const { day, time } = dayAndTimeIn(typed);
+  const read = readTime(time);
+  return read ? `${day}T${read}` : day;
+}
+
+function remarksOn(fields: readonly Field[], draft: RecordDraft): Remarks | undefined {
+  const remarks = fields.flatMap(({ key }) => {
+    const remark = draft.remarks?.[key];
+    if (!hasRemark(remark)) return [];
+    const photos = remark.photos?.length ? remark.photos : undefined;
+    return [[key, { note: tidy(remark.note ?? '') || undefined, photos }] as const];
+  });
+  return remarks.length > 0 ? Object.fromEntries(remarks) : undefined;
+}
+
+/** The draft as it would be submitted: numbers read, and whatever is blank or hidden left out. */
 export function contentOfDraft(draft: RecordDraft, fields: readonly Field[]): RecordContent {
+  const shown = shownFields(fields, draft.answers);
   const answers: Answers = {};
-  for (const { key, type } of fields) {
+  for (const field of shown) {
+    const { key } = field;
     const answer = draft.answers[key];
     if (!isAnswered(answer)) continue;
     if (typeof answer !== 'string') answers[key] = positionSchema.safeParse(answer).data ?? answer;
-    else answers[key] = type === 'number' ? numberOrText(answer) : tidy(answer);
+    else answers[key] = readTyped(field, answer);
   }
   const lines = draft.lines.map((line) => ({
     type: line.type,
@@ -72,6 +94,7 @@ export function contentOfDraft(draft: RecordDraft, fields: readonly Field[]): Re
     date: draft.date,
     assetId: draft.assetId,
     answers,
+    remarks: remarksOn(shown, draft),
     attendees: draft.kind === 'briefing' ? draft.attendees.filter(hasSigned) : undefined,
     lines: draft.kind === 'daywork' ? lines : undefined,
   };
@@ -106,13 +129,21 @@ function firstLocation({ answers }: RecordContent, fields: readonly Field[]) {
   return field && positionSchema.parse(answers[field.key]);
 }
 
+/** The server takes a day alone, from a client that knows no better. A draft must give the time. */
+const missingTimes = ({ answers }: RecordContent, fields: readonly Field[]) =>
+  fields.flatMap(({ key, withTime }) =>
+    withTime && isAnswered(answers[key]) && !dayAndTimeIn(answers[key]).time
+      ? problemAt(`answers.${key}`, { code: 'needs_time' })
+      : [],
+  );
+
 export function submitRecordDraft(
   draft: RecordDraft,
   fields: readonly Field[],
   now: string,
 ): Checked<RecordWrite> {
   const content = contentOfDraft(draft, fields);
-  const problems = recordProblems(content, fields);
+  const problems = [...recordProblems(content, fields), ...missingTimes(content, fields)];
   if (problems.length > 0) return { ok: false, problems };
   const checked = checkedBy(recordWriteSchema, {
     ...draft,
@@ -147,6 +178,7 @@ export function draftOfRecord(
     ...positionOf(record),
     baseRevision: record.revision,
     answers: Object.fromEntries(answers),
+    remarks: record.remarks ?? undefined,
     attendees: record.attendees ?? [],
     lines: (record.lines ?? []).map((line) => ({ ...line, qty: numberAsTyped(line.qty) })),
     media: record.media ?? [],

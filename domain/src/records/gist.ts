@@ -1,4 +1,6 @@
-import { failedFields, type Answers } from '../forms/answers';
+import type { Answers } from '../forms/answers';
+import { shownFields } from '../forms/conditions';
+import { failedFields, scoreOf } from '../forms/results';
 import type { Template } from '../forms/templates';
 import { storableText } from '../primitives';
 import { fieldsOf } from './kinds';
@@ -30,12 +32,13 @@ export function gistOf(
   { kind, answers }: { kind: RecordKind; answers: Answers },
   template: Pick<Template, 'kind' | 'title' | 'fields'> | null | undefined,
 ) {
-  const fields = fieldsOf(kind, template) ?? [];
+  const fields = shownFields(fieldsOf(kind, template) ?? [], answers);
   const notes = fields.filter(({ key, type }) => type === 'text' && key !== leftOutOfExcerpt[kind]);
   return {
     title: recordTitle({ kind, answers }, template),
     excerpt: excerptOf(notes.map(({ key }) => answers[key])),
     failedItems: failedFields(fields, answers).length,
+    score: scoreOf(fields, answers)?.percent,
   };
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { answersSchema } from '../forms/answers';
+import { remarksSchema } from '../forms/remarks';
 import { optionalPositionShape } from '../geo';
 import { limits } from '../limits';
 import { mediaListSchema } from '../media';
@@ -60,6 +61,8 @@ export const recordWriteSchema = z.object({
   /** Drafts stay on the phone, and only a review approves or returns. */
   status: z.literal('submitted').optional(),
   answers: answersSchema,
+  /** By question key. */
+  remarks: remarksSchema.nullish(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
   submittedAt: instantSchema.nullish(),

@@ -18,8 +18,17 @@ export function signedContentHash(
     .filter(({ key, type }) => type !== 'signature' && !leftOut.includes(key))
     .map(({ key }) => [key, content.answers[key]] as const)
     .filter(([, answer]) => isAnswered(answer));
-  const { date, assetId, lines } = content;
-  return freeze({ answers, date: date ?? null, assetId: assetId ?? null, lines: lines ?? [] }).hash;
+  const markups = (content.media ?? []).flatMap(({ id, markup }) =>
+    markup ? [[id, markup] as const] : [],
+  );
+  return freeze({
+    answers,
+    remarks: content.remarks ?? {},
+    markups: Object.fromEntries(markups),
+    date: content.date ?? null,
+    assetId: content.assetId ?? null,
+    lines: content.lines ?? [],
+  }).hash;
 }
 
 /** True when the content has changed since this field was signed. */

@@ -1,12 +1,11 @@
 import { answerProblem, isAnswered, untypedNumberProblem } from '../forms/answers';
-import { countProblem, problemAt, textProblem, type Problem } from '../forms/problems';
+import { shownFields } from '../forms/conditions';
+import { countProblem, hasRepeats, problemAt, textProblem, type Problem } from '../forms/problems';
 import type { Field } from '../forms/templates';
 import { limits } from '../limits';
-import { filesUsedBy, type RecordContent } from './content';
+import { filesUsedBy, withoutHidden, type RecordContent } from './content';
 import type { RecordKind } from './schemas';
 import { isSignatureStale } from './signing';
-
-const hasRepeats = (ids: readonly string[]) => new Set(ids).size < ids.length;
 
 function briefingProblems({ attendees }: RecordContent): Problem[] {
   if (!attendees?.length) return problemAt('attendees', { code: 'needs_attendee' });
@@ -68,18 +67,21 @@ function fileProblems(content: RecordContent, fields: readonly Field[]): Problem
 
 function strayProblems(content: RecordContent, fields: readonly Field[]): Problem[] {
   const asked = new Set(fields.map(({ key }) => key));
-  const paths = Object.keys(content.answers)
-    .filter((key) => !asked.has(key))
-    .map((key) => `answers.${key}`);
+  const paths = (['answers', 'remarks'] as const).flatMap((part) =>
+    Object.keys(content[part] ?? {})
+      .filter((key) => !asked.has(key))
+      .map((key) => `${part}.${key}`),
+  );
   if (content.kind !== 'briefing' && content.attendees?.length) paths.push('attendees');
   if (content.kind !== 'daywork' && content.lines?.length) paths.push('lines');
   return paths.map((path) => ({ path, code: 'unknown_field' }));
 }
 
 /** Everything that blocks Submit, judged against the record's own template version. */
-export function recordProblems(content: RecordContent, fields: readonly Field[]): Problem[] {
+export function recordProblems(sent: RecordContent, fields: readonly Field[]): Problem[] {
+  const content = withoutHidden(sent, fields);
   return [
-    ...fields.flatMap((field) =>
+    ...shownFields(fields, content.answers).flatMap((field) =>
       problemAt(
         `answers.${field.key}`,
         answerProblem(field, content.answers[field.key]) ??

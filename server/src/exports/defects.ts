@@ -58,6 +58,7 @@ const columnsAt = (nowMs: number): Column<ExportedDefect>[] => [
   { title: 'Title', value: ({ content }) => content.title },
   { title: 'Severity', value: ({ content }) => severityWords[content.severity] },
   { title: 'Status', value: ({ status }) => statusWords[status] },
+  { title: 'What was found', value: ({ content }) => content.description },
   { title: 'Where', value: ({ content }) => content.locationNote },
   { title: 'Raised by', value: ({ author }) => author },
   { title: 'Raised at', type: 'time', value: (row) => row.project.onSite(row.raised_ms) },

@@ -1,9 +1,16 @@
-import { builtInFields, type Field, type RecordWrite, type Template } from '@toeboard/domain';
+import {
+  builtInFields,
+  hasRemark,
+  shownFields,
+  type Field,
+  type RecordWrite,
+  type Template,
+} from '@toeboard/domain';
 import { statement, type Db } from '../database/statements';
 import type { ExportedRecord } from './record-rows';
 import type { Share } from './selection';
 import type { Column } from './table';
-import { answerWords, kindWords } from './words';
+import { answerWords, counted, kindWords } from './words';
 
 const NOT_ASKED = '(not asked)';
 
@@ -33,7 +40,20 @@ export async function readVersions(db: Db, shares: Share[]) {
   return { versions, versionOf };
 }
 
-export type Answered = ExportedRecord & { asked: Version | undefined };
+export type Answered = ExportedRecord & {
+  asked: Version | undefined;
+  /** The questions that its answers led to, unless they led to all. */
+  shown: Set<Field> | null;
+};
+
+export function asAnswered(record: ExportedRecord, asked: Version | undefined): Answered {
+  const fields = asked?.fields ?? [];
+  const shown = shownFields(fields, record.content.answers);
+  return Object.assign(record, {
+    asked,
+    shown: shown.length < fields.length ? new Set(shown) : null,
+  });
+}
 
 interface Question {
   newest: Field;
@@ -73,12 +93,30 @@ function titleOf({ group, newest, wordings }: Question) {
   return group + newest.label + earlier.join('');
 }
 
+function cellTypeOf({ type, withTime }: Field) {
+  if (type !== 'date') return undefined;
+  return withTime ? 'time' : 'day';
+}
+
+/** Few items have one, so they share a column, a line each. */
+export function remarkLines({ asked, content: { remarks } }: Answered) {
+  if (!remarks) return null;
+  const lines = (asked?.fields ?? []).flatMap(({ key, label }) => {
+    const remark = remarks[key];
+    if (!hasRemark(remark)) return [];
+    const photos = remark.photos?.length && `(${counted(remark.photos.length, 'photo')})`;
+    return [`[${label}]`, remark.note, photos].filter(Boolean).join(' ');
+  });
+  return lines.join('\n');
+}
+
 export const questionColumns = (versions: Version[]) =>
   questionsOf(versions).map((question): Column<Answered> => ({
     title: titleOf(question),
-    type: question.newest.type === 'date' ? 'day' : undefined,
-    value({ asked, content }) {
+    type: cellTypeOf(question.newest),
+    value({ asked, shown, content }) {
       const field = question.askedAs.get(asked);
-      return field ? answerWords(field, content.answers[field.key]) : NOT_ASKED;
+      if (!field || (shown && !shown.has(field))) return NOT_ASKED;
+      return answerWords(field, content.answers[field.key]);
     },
   }));

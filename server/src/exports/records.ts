@@ -1,6 +1,12 @@
-import { failedFields, recordTitle } from '@toeboard/domain';
+import { failedFields, isFailing, recordTitle, scoreOf } from '@toeboard/domain';
 import { recordsQuerySchema } from '@toeboard/domain/admin';
-import { questionColumns, readVersions, type Answered } from './questionnaires';
+import {
+  asAnswered,
+  questionColumns,
+  readVersions,
+  remarkLines,
+  type Answered,
+} from './questionnaires';
 import { capturedColumns, readRecords, recordColumns, recordIdColumn } from './record-rows';
 import { countOf, referenceColumns, selectRecords } from './selection';
 import { mapPages, type Column } from './table';
@@ -20,9 +26,20 @@ const leading: Column<Answered>[] = [
     title: 'Failed items',
     value: ({ asked, content }) => failedFields(asked?.fields ?? [], content.answers).length,
   },
+  {
+    title: 'Critical failures',
+    value: ({ asked, content }) =>
+      asked?.fields.filter(
+        (field) => field.critical && isFailing(field, content.answers[field.key]),
+      ).length,
+  },
+  {
+    title: 'Score (%)',
+    value: ({ asked, content }) => scoreOf(asked?.fields ?? [], content.answers)?.percent,
+  },
 ];
 
-const trailing = [...capturedColumns, recordIdColumn];
+const trailing = [{ title: 'Item notes', value: remarkLines }, ...capturedColumns, recordIdColumn];
 
 /** Tools find a column by its title, so a question that repeats one is numbered. */
 function distinctlyTitled(questions: Column<Answered>[]) {
@@ -47,7 +64,7 @@ export const recordsExport: TableExport<typeof recordsQuerySchema> = {
       columns: [...leading, ...distinctlyTitled(questionColumns(versions)), ...trailing],
       rowCount: countOf(shares),
       pages: mapPages(readRecords(backend.pool, shares), (record) =>
-        Object.assign(record, { asked: versionOf(record.content) }),
+        asAnswered(record, versionOf(record.content)),
       ),
     };
   },

@@ -1,4 +1,5 @@
 import {
+  dayAndTimeIn,
   isAnswered,
   type Answer,
   type CaptureKind,
@@ -56,11 +57,16 @@ const degrees = (value: number, [positive, negative]: string) =>
 export const positionWords = ({ lat, lng }: Position) =>
   `${degrees(lat, 'NS')}, ${degrees(lng, 'EW')}`;
 
-/** A number stays a number, and a date stays YYYY-MM-DD. Null where it was left blank. */
+/** A number stays a number, and a date is written as a workbook reads it. Null where it was left blank. */
 export function answerWords({ type }: Field, answer: Answer | undefined) {
   if (!isAnswered(answer)) return null;
-  if (Array.isArray(answer)) return counted(answer.length, 'photo');
+  if (Array.isArray(answer))
+    return type === 'photo' ? counted(answer.length, 'photo') : answer.join('; ');
   if (typeof answer === 'object') return positionWords(answer);
   if (type === 'signature') return 'Signed';
+  if (type === 'date') {
+    const { day, time } = dayAndTimeIn(answer);
+    return time ? `${day} ${time}:00` : day;
+  }
   return (type === 'yesNoNa' && yesNoNaWords[answer]) || answer;
 }

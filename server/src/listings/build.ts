@@ -1,4 +1,5 @@
 import {
+  chosenIn,
   dayInZone,
   excerptOf,
   failedFields,
@@ -49,7 +50,7 @@ const selectDefects = sources<DefectSource>(
 );
 
 const CHANGEABLE =
-  'status date at asset_id taken_in title excerpt words failed_items failed_keys assignee_id due_date';
+  'status date at asset_id taken_in title excerpt words failed_items failed_keys score assignee_id due_date';
 
 const upsertListings = bulk(
   'listings',
@@ -67,7 +68,7 @@ function recordListing(
 ) {
   const { kind, answers, attendees, lines } = content;
   const template = templateOf(columns.org_id, content);
-  const { title, excerpt, failedItems } = gistOf(content, template);
+  const { title, excerpt, failedItems, score } = gistOf(content, template);
   const fields = fieldsOf(kind, template) ?? [];
   const failed_keys = failedFields(fields, answers).map(({ key }) => key);
   const words = toVector([
@@ -76,7 +77,8 @@ function recordListing(
     title,
     ...(attendees ?? []).flatMap(({ name, company }) => [name, company]),
     ...(lines ?? []).flatMap(({ label, operatives }) => [label, operatives]),
-    ...fields.filter(isWorded).map(({ key }) => answers[key]),
+    ...fields.filter(isWorded).flatMap(({ key }) => chosenIn(answers[key])),
+    ...Object.values(content.remarks ?? {}).map(({ note }) => note),
   ]);
   return {
     ...columns,
@@ -85,6 +87,7 @@ function recordListing(
     excerpt,
     failed_items: failedItems,
     failed_keys,
+    score,
     words,
   };
 }
@@ -97,7 +100,7 @@ const defectListing = ({ content, names, time_zone, assignee_name, ...columns }:
   title: content.title,
   excerpt: excerptOf([content.locationNote]),
   source_record_id: content.sourceRecordId,
-  words: toVector([names, assignee_name, content.title, content.locationNote]),
+  words: toVector([names, assignee_name, content.title, content.locationNote, content.description]),
 });
 
 async function build(db: Db, type: ListingType, keys: { id: string }[], templates: TemplateFinder) {

@@ -15,5 +15,6 @@ export const LISTING_JSON = `json_build_object(
   'excerpt', l.excerpt, 'date', l.date, 'at', iso_instant(l.at), 'status', l.status,
   'authorId', l.author_id, 'authorName', ${nameSql('l.author_id')},
   'asset', ${namedAssetSql('l.asset_id')}, 'takenIn', l.taken_in,
-  'kind', l.kind, 'failedItems', l.failed_items, 'severity', l.severity, 'dueDate', l.due_date,
+  'kind', l.kind, 'failedItems', l.failed_items, 'score', l.score,
+  'severity', l.severity, 'dueDate', l.due_date,
   'assigneeId', l.assignee_id, 'assigneeName', ${nameSql('l.assignee_id')})`;

@@ -1,4 +1,5 @@
 import {
+  dayAndTimeIn,
   isAnswered,
   isFailing,
   mediaIdsOfAnswer,
@@ -35,32 +36,52 @@ function answerCell(form: Form, field: Field): Cell {
   const answer = form.record.answers[field.key];
   if (!isAnswered(answer)) return [{ text: 'Not answered', tone: 'neutral' }];
   const text = String(answerWords(field, answer));
-  if (Array.isArray(answer)) return say(text);
-  if (typeof answer === 'object') return say(whereabouts(answer), 'strong');
+  if (field.type === 'photo') return say(text);
+  if (typeof answer === 'object' && !Array.isArray(answer))
+    return say(whereabouts(answer), 'strong');
   if (field.type === 'signature') return signatureCell(form, String(answer));
-  if (field.type === 'date') return say(dayWords(text), 'strong');
+  if (field.type === 'date') {
+    const { day, time } = dayAndTimeIn(answer);
+    return say(time ? `${dayWords(day)}, ${time}` : dayWords(day), 'strong');
+  }
   if (isFailing(field, answer))
     return [{ text: joinDetails(text, 'Failed'), style: 'strong', tone: 'destructive' }];
   return say(text, field.type === 'text' ? 'body' : 'strong');
 }
 
-/** One question with its answer, and then its photos. */
-export function answerRows(form: Form, field: Field): Row[] {
+function passWords({ passMin, passMax }: Field) {
+  if (passMin != null && passMax != null) return `Passes from ${passMin} to ${passMax}`;
+  if (passMin != null) return `Passes at ${passMin} or more`;
+  return passMax != null && `Passes at ${passMax} or less`;
+}
+
+/** One question with its answer and its note. */
+export function answerRow(form: Form, field: Field): Row {
   const answer = form.record.answers[field.key];
-  const cells = [[{ text: field.label, tone: 'neutral' as const }], answerCell(form, field)];
+  const note = form.record.remarks?.[field.key]?.note;
+  const cells: Cell[] = [
+    [
+      { text: field.label, tone: 'neutral' },
+      ...say(joinDetails(field.critical && 'Critical item', passWords(field)), 'detail'),
+    ],
+    [...answerCell(form, field), ...say(note && 'Note', 'detail'), ...say(note)],
+  ];
   if (
     field.type === 'text' &&
     typeof answer === 'string' &&
     answer.length > SHORT_ANSWER_CHARACTERS
   ) {
-    return [{ cells: [cells.flat()], shares: [1] }];
+    return { cells: [cells.flat()], shares: [1] };
   }
-  const photos = field.type === 'photo' ? mediaIdsOfAnswer(field, answer) : [];
-  return [
-    { cells, tone: isFailing(field, answer) ? 'destructive' : undefined },
-    ...photoRows(
-      photos.map((id) => fileOf(form, id)),
-      form.timeZone,
-    ),
-  ];
+  return { cells, tone: isFailing(field, answer) ? 'destructive' : undefined };
+}
+
+/** The same, and then its photos. */
+export function answerRows(form: Form, field: Field): Row[] {
+  const { answers, remarks } = form.record;
+  const photos = [
+    ...(field.type === 'photo' ? mediaIdsOfAnswer(field, answers[field.key]) : []),
+    ...(remarks?.[field.key]?.photos ?? []),
+  ].map((id) => fileOf(form, id));
+  return [answerRow(form, field), ...photoRows(photos, form.timeZone)];
 }

@@ -77,6 +77,11 @@ export function defectPrintout(
         'Raised from':
           source && joinDetails(`${kindWords[source.kind]} #${source.reference}`, source.title),
       }),
+      section(
+        'What was found',
+        [1],
+        defect.description ? [{ cells: [say(defect.description)] }] : [],
+      ),
       section('Photos', [1], photoRows(defect.media ?? [], timeZone)),
       historySection([
         { cells: [say(raisedAt), say('Raised', 'strong'), say(defect.createdByName)] },

@@ -94,15 +94,23 @@ export function factsSection(facts: Record<string, Optional>): Section {
 
 const LARGE_PHOTOS = 4;
 
-export function photoRows(photos: Pick<Media, 'id' | 'capturedAt'>[], timeZone: string) {
-  const cells = photos.map(({ id, capturedAt }, index): Cell => [
-    { picture: id, as: 'photo' },
-    ...say(
-      joinDetails(`Photo ${index + 1}`, capturedAt && instantWords(capturedAt, timeZone)),
-      'detail',
-    ),
-  ]);
-  return gridOf(cells, photos.length > LARGE_PHOTOS ? 3 : 2);
+/** Paper has no switch, so a marked photo is followed by its original. */
+export function photoRows(photos: Pick<Media, 'id' | 'capturedAt' | 'markup'>[], timeZone: string) {
+  const cells = photos.flatMap(({ id, capturedAt, markup }, index) => {
+    const cell = (version: Optional, drawn?: Media['markup']): Cell => [
+      { picture: id, as: 'photo', markup: drawn },
+      ...say(
+        joinDetails(
+          `Photo ${index + 1}`,
+          version,
+          capturedAt && instantWords(capturedAt, timeZone),
+        ),
+        'detail',
+      ),
+    ];
+    return markup ? [cell('With marks', markup), cell('Original')] : [cell(null)];
+  });
+  return gridOf(cells, cells.length > LARGE_PHOTOS ? 3 : 2);
 }
 
 export const section = (

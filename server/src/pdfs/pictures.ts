@@ -87,8 +87,9 @@ export async function readPictures(
   const figures = sections
     .flatMap(({ rows }) => rows.flatMap(({ cells }) => cells.flat()))
     .filter((part) => 'picture' in part);
+  const distinct = new Map(figures.map((figure) => [figure.picture, figure]));
   return new Map(
-    await pLimit(READS_AT_ONCE).map(figures, async (figure) => {
+    await pLimit(READS_AT_ONCE).map(distinct.values(), async (figure) => {
       signal.throwIfAborted();
       return [figure.picture, await pictureOf(files, figure, stored.get(figure.picture))] as const;
     }),

@@ -6,13 +6,15 @@ import {
   filesUsedBy,
   HOURS_UNIT,
   isAnswered,
+  scoreOf,
+  shownSections,
   type DayworkLine,
   type Field,
   type HistoryEntry,
 } from '@toeboard/domain';
 import type { DefectRow, RecordDetail } from '@toeboard/domain/admin';
 import { counted, kindWords, lineWords, severityWords, statusWords } from '../exports/words';
-import { ANSWER_SHARES, answerRows, type Form } from './answers';
+import { ANSWER_SHARES, answerRow, answerRows, type Form } from './answers';
 import type { Cell, Row, Section } from './layout/sheet';
 import {
   assetWords,
@@ -129,7 +131,13 @@ function contentSections(form: Form, topic: string | null | undefined): Section[
     section('What was briefed', [1], topic ? [{ cells: [say(topic)] }] : []),
     ...(record.kind === 'daywork'
       ? dayworkSections(form)
-      : [answersSection(record.templateId ? 'Answers' : 'Details', form, fields)]),
+      : shownSections(fields, record.answers).map((part) =>
+          answersSection(
+            part.title ?? (record.templateId ? 'Answers' : 'Details'),
+            form,
+            part.fields,
+          ),
+        )),
     attendeesSection(form),
     section('Other photos', [1], photoRows(others, form.timeZone)),
   ];
@@ -158,6 +166,8 @@ export function recordPrintout(
 ): Printout {
   const form = { record, fields: fieldsOf(record.kind, template) ?? [], timeZone };
   const failed = failedFields(form.fields, record.answers);
+  const score = scoreOf(form.fields, record.answers);
+  const failedRows = failed.map((field) => answerRow(form, field));
   const failure = { text: counted(failed.length, 'failed item'), tone: 'destructive' as const };
   return {
     owner: { recordId: record.id },
@@ -173,9 +183,11 @@ export function recordPrintout(
         Submitted: instantWords(record.submittedAt, timeZone),
         Received: instantWords(record.receivedAt, timeZone),
         Template: template && `Version ${template.version}`,
+        Score:
+          score && `${score.percent}% (${score.earned} of ${counted(score.possible, 'point')})`,
         Asset: assetWords(asset),
       }),
-      { ...answersSection('', form, failed), heading: { ...failure, text: 'Failed items' } },
+      { ...section('', ANSWER_SHARES, failedRows), heading: { ...failure, text: 'Failed items' } },
       defectsSection(defects),
       ...contentSections(form, template?.content),
       historySection(historyRows(form)),

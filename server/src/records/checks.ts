@@ -5,6 +5,7 @@ import {
   fieldsOf,
   isBuiltIn,
   recordProblems,
+  withoutHidden,
   type RecordWrite,
 } from '@toeboard/domain';
 import { parseOrRefuse, Refusal } from '../refusal';
@@ -32,11 +33,16 @@ export const workingDay = ({ body, standing }: Incoming, stored: RecordRow | und
   stored?.date ??
   parseOrRefuse(daySchema, dayInZone(body.createdAt, standing.timeZone));
 
-export function checkAnswers({ author, body }: Incoming, templateOf: TemplateOf) {
+/**
+ * The record's content. A client that knows nothing of conditions answers hidden questions too.
+ * Refusing that would strand its work, so those answers stay in the stored revision alone.
+ */
+export function checkedContent({ author, body }: Incoming, templateOf: TemplateOf) {
   const fields = fieldsOf(body.kind, templateOf(author.user.orgId, body));
   if (!fields) throw new Refusal('unknown_template');
   const problems = recordProblems(body, fields);
   if (problems.length > 0) throw new Refusal('invalid', describeProblems(problems));
+  return withoutHidden(body, fields);
 }
 
 export function checkSameRecord({ author, body }: Incoming, stored: RecordRow, date: string) {

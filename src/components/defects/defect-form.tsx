@@ -53,6 +53,15 @@ export function DefectForm({ draft }: { draft: Draft<'defect'> }) {
         enterKeyHint="done"
         className="min-h-20"
       />
+      {sourceRecordId ? (
+        <DraftText
+          multiline
+          editor={editor}
+          name="description"
+          label={t('defects.form.description')}
+          className="min-h-20"
+        />
+      ) : null}
       <DraftPhotos editor={editor} max={limits.defectPhotos} label={t('defects.photos')} />
       <Field label={t('defects.form.severity')}>
         <Segmented

@@ -1,4 +1,5 @@
 import { weatherOptions } from '@toeboard/domain';
+import { useTranslation } from 'react-i18next';
 import { useChoice } from '../form/inputs/choice-answers';
 import type { FieldProps } from '../form/kind-parts';
 import { Segmented } from '../ui/choice';
@@ -16,11 +17,16 @@ const icons: Record<(typeof weatherOptions)[number], IconName> = {
   Snow: 'weather-snowy-heavy',
 };
 
-const options = weatherOptions.map((value) => ({ value, label: value, icon: icons[value] }));
-const HALF = options.length / 2;
+const HALF = weatherOptions.length / 2;
 
 export function Weather(props: FieldProps) {
+  const { t } = useTranslation();
   const { frame, control } = useChoice(props);
+  const options = weatherOptions.map((value) => ({
+    value,
+    label: t(`diary.weather.${value}`),
+    icon: icons[value],
+  }));
   return (
     <Field {...frame}>
       <Segmented<string> options={options.slice(0, HALF)} {...control} />

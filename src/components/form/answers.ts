@@ -1,4 +1,6 @@
 import {
+  chosenIn,
+  dayAndTimeIn,
   yesNoNa,
   type Answer,
   type Field,
@@ -6,16 +8,20 @@ import {
   mediaIdsOfAnswer,
   type Position,
 } from '@toeboard/domain';
-import { formatDay, formatDistance } from '~/lib/format';
+import { formatDay, formatDistance, joinDetails } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
+import type { WordedField } from './use-worded-fields';
 
 export const positionIn = (answer: Answer | undefined): Position | null =>
   answer && typeof answer === 'object' && !Array.isArray(answer) ? answer : null;
 
 export const textIn = (answer: Answer | undefined) => (typeof answer === 'string' ? answer : '');
 
+export const filesOf = (ids: readonly string[], media: readonly Media[]) =>
+  ids.flatMap((id) => media.find((file) => file.id === id) ?? []);
+
 export const filesIn = (field: Field, answer: Answer | undefined, media: readonly Media[]) =>
-  mediaIdsOfAnswer(field, answer).flatMap((id) => media.find((file) => file.id === id) ?? []);
+  filesOf(mediaIdsOfAnswer(field, answer), media);
 
 /** Five decimal places are about a metre. */
 export const formatPosition = ({ lat, lng }: Position) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
@@ -25,8 +31,15 @@ export const formatAccuracy = ({ accuracyM }: Position) =>
     ? i18n.t('forms.location.unknownAccuracy')
     : i18n.t('forms.location.accuracy', { distance: formatDistance(accuracyM) });
 
-export function formatAnswer({ type }: Field, answer: string | number): string {
+export function formatAnswer({ type, optionNames }: WordedField, answer: Answer): string {
+  const position = positionIn(answer);
+  if (position) return formatPosition(position);
+  if (typeof answer === 'number') return String(answer);
+  if (type === 'date') {
+    const { day, time } = dayAndTimeIn(answer);
+    return time ? i18n.t('forms.time.onDay', { day: formatDay(day), time }) : formatDay(day);
+  }
   const choice = type === 'yesNoNa' && yesNoNa.find((each) => each === answer);
   if (choice) return i18n.t(`forms.answer.${choice}`);
-  return type === 'date' ? formatDay(String(answer)) : String(answer);
+  return joinDetails(...chosenIn(answer).map((option) => optionNames?.[option] ?? option));
 }

@@ -1,20 +1,25 @@
-import { answeredCount } from '@toeboard/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
-import type { FieldProps, KindParts } from './kind-parts';
+import type { KindParts, RecordEditor } from './kind-parts';
+import type { Standing } from './standing';
 
-type FormProgressProps = Omit<FieldProps, 'field'> & Pick<KindParts, 'steps'>;
+interface FormProgressProps extends Pick<KindParts, 'steps'> {
+  editor: RecordEditor;
+  standing: Standing;
+}
 
-export function FormProgress({ editor, fields, steps }: FormProgressProps) {
+export function FormProgress({ editor, standing, steps }: FormProgressProps) {
   const { t } = useTranslation();
-  const total = (steps?.(editor.form.getValues()) ?? fields).length;
-  const answered = useWatch({
+  const { score, ...questions } = useStore(standing);
+  const done = useWatch({
     control: editor.form.control,
-    compute: (draft) =>
-      steps?.(draft).filter(Boolean).length ?? answeredCount(fields, draft.answers),
+    compute: (draft) => steps?.(draft) ?? null,
   });
+  const total = done?.length ?? questions.shown.size;
+  const answered = done?.filter(Boolean).length ?? questions.answered.size;
   return (
     <>
       <Text variant="detail" className="font-medium">
@@ -27,6 +32,11 @@ export function FormProgress({ editor, fields, steps }: FormProgressProps) {
         tone={answered === total ? 'success' : 'primary'}
         className="flex-1"
       />
+      {score !== undefined && (
+        <Text variant="detail" className="font-medium">
+          {t('forms.score', { percent: score })}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { Field, RecordDraft, Template } from '@toeboard/domain';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 
 export type RecordEditor = DraftEditor<RecordDraft>;
@@ -14,6 +14,8 @@ export interface FieldProps {
   field: Field;
   /** All of the record's fields. */
   fields: readonly Field[];
+  /** A round button to go beside its label. */
+  action?: ReactNode;
 }
 
 export interface LastQuestion {

@@ -1,5 +1,5 @@
-import type { Field, RecordKind } from '@toeboard/domain';
-import { useCallback } from 'react';
+import { sectionsOf, type Field, type RecordKind } from '@toeboard/domain';
+import { Fragment, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDay } from '~/lib/format';
@@ -15,11 +15,14 @@ import { useDraftEditor } from '../drafts/use-draft-editor';
 import { useProblem } from '../drafts/use-draft-field';
 import { Notice } from '../ui/notice';
 import { Batches } from './batches';
-import { controlOfType } from './controls';
 import { FormProgress } from './form-progress';
 import type { KindParts, PartProps } from './kind-parts';
+import { Question } from './question';
 import { ReturnedNotice } from './returned-notice';
+import { SectionHeading } from './section-heading';
+import { useStanding } from './standing';
 import { useLastQuestion } from './use-last-question';
+import { useWordedFields } from './use-worded-fields';
 
 const partsOfKind: Record<RecordKind, KindParts> = {
   form: {},
@@ -47,11 +50,13 @@ interface RecordFormProps extends Omit<PartProps, 'editor'> {
 }
 
 /** The one page on which every kind of record is filled in. */
-export function RecordForm({ draft, fields, template }: RecordFormProps) {
+export function RecordForm({ draft, template, ...props }: RecordFormProps) {
   const { t } = useTranslation();
   const { cache } = useWorkspace();
   const editor = useDraftEditor(draft);
   const { kind, date, projectId, baseRevision } = draft.value;
+  const fields = useWordedFields(kind, props.fields);
+  const standing = useStanding(editor, fields);
   const parts = partsOfKind[kind];
   const lastQuestion = useLastQuestion(editor, parts);
   const kindName = t(`common.kind.${kind}`);
@@ -59,17 +64,21 @@ export function RecordForm({ draft, fields, template }: RecordFormProps) {
   const title = (kind !== 'briefing' && template?.title) || kindName;
   const context = kind === 'diary' ? formatDay(date) : cache.projectOf(projectId)?.name;
 
+  const sections = useMemo(
+    () => new Map(sectionsOf(fields).map((section) => [section.key, section])),
+    [fields],
+  );
   const renderField = useCallback(
     (field: Field) => {
-      const Control = parts.controls?.[field.key] ?? controlOfType[field.type];
+      const section = sections.get(field.key);
       return (
-        <View key={field.key} className="gap-2 pb-6">
-          <Control editor={editor} field={field} fields={fields} />
-          {parts.AfterField && <parts.AfterField editor={editor} field={field} fields={fields} />}
-        </View>
+        <Fragment key={field.key}>
+          {section?.title ? <SectionHeading section={section} standing={standing} /> : null}
+          <Question {...{ editor, field, fields, standing, parts }} />
+        </Fragment>
       );
     },
-    [editor, fields, parts],
+    [editor, fields, sections, standing, parts],
   );
 
   return (
@@ -79,7 +88,9 @@ export function RecordForm({ draft, fields, template }: RecordFormProps) {
       subtitle={title === kindName ? context : undefined}
       submittedTitle={t('forms.submitted', { kind: kindName })}
       progress={
-        fields.length > 0 && <FormProgress editor={editor} fields={fields} steps={parts.steps} />
+        fields.length > 0 && (
+          <FormProgress editor={editor} standing={standing} steps={parts.steps} />
+        )
       }
       beforeSubmit={lastQuestion.ask}
     >

@@ -2,7 +2,7 @@ import type { Media } from '@toeboard/domain';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 import { useDraftField } from '../drafts/use-draft-field';
 import { Field, type Labelled } from '../ui/field';
-import { PhotoInput } from './photo-input';
+import { PhotoInput, withMarked } from './photo-input';
 
 interface HasPhotos {
   media: Media[];
@@ -26,6 +26,7 @@ export function DraftPhotos<Values extends HasPhotos>({
         max={max}
         room={max - value.length}
         onAdd={(photo) => onChange([...editor.form.getValues('media'), photo])}
+        onMark={(photo) => onChange(withMarked(editor.form.getValues('media'), photo))}
         onRemove={(photo) => onChange(value.filter(({ id }) => id !== photo.id))}
       />
     </Field>

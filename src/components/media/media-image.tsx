@@ -9,6 +9,7 @@ import { useWorkspace } from '~/providers/workspace';
 import { Icon, type IconName } from '../ui/icon';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
+import { Marks } from './marks';
 
 const absenceIcons = {
   notUploaded: 'cloud-clock-outline',
@@ -54,9 +55,10 @@ interface MediaImageProps {
   fit?: 'cover' | 'contain';
   /** Gives it its size. */
   className: string;
+  onLoad?: (size: { width: number; height: number }) => void;
 }
 
-function Picture({ projectId, media, label, fit = 'contain', className }: MediaImageProps) {
+function Picture({ projectId, media, label, fit = 'contain', className, onLoad }: MediaImageProps) {
   const { t } = useTranslation();
   const { uri, absence, onError } = useMediaUri(projectId, media);
   return (
@@ -72,9 +74,11 @@ function Picture({ projectId, media, label, fit = 'contain', className }: MediaI
           // The file is already on the phone, and a second copy would outlive the user's access.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
+          onLoad={({ source }) => onLoad?.(source)}
           onError={onError}
         />
       )}
+      {uri && media.markup && <Marks markup={media.markup} fit={fit} />}
       {absence && (
         <>
           <Icon name={absenceIcons[absence]} tone="neutral" />

@@ -3,17 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { RemoveButton } from '../drafts/remove-button';
+import { Icon } from '../ui/icon';
 import { MediaImage } from './media-image';
 import { PhotoViewer } from './photo-viewer';
 
 interface PhotoGridProps {
   projectId: string;
   photos: readonly Media[];
+  onMark?: (photo: Media) => void;
   onRemove?: (photo: Media) => void;
 }
 
 /** Thumbnails, three across, that open full screen. */
-export function PhotoGrid({ projectId, photos, onRemove }: PhotoGridProps) {
+export function PhotoGrid({ projectId, photos, onMark, onRemove }: PhotoGridProps) {
   const { t } = useTranslation();
   const [shown, setShown] = useState<number | null>(null);
   if (photos.length === 0) return null;
@@ -36,6 +38,11 @@ export function PhotoGrid({ projectId, photos, onRemove }: PhotoGridProps) {
                 fit="cover"
                 className="aspect-square rounded-xl"
               />
+              {onMark && (
+                <View className="absolute bottom-1.5 left-1.5 rounded-full bg-background p-1">
+                  <Icon name="draw" size={18} />
+                </View>
+              )}
             </Pressable>
             {onRemove && (
               <View className="absolute -right-0.5 -top-0.5">
@@ -53,7 +60,13 @@ export function PhotoGrid({ projectId, photos, onRemove }: PhotoGridProps) {
         );
       })}
       {shown !== null && (
-        <PhotoViewer projectId={projectId} photos={photos} index={shown} onShow={setShown} />
+        <PhotoViewer
+          projectId={projectId}
+          photos={photos}
+          index={shown}
+          onShow={setShown}
+          onMark={onMark}
+        />
       )}
     </View>
   );

@@ -13,30 +13,35 @@ import { PhotoGrid } from './photo-grid';
 
 type Source = PhotoRequest['source'];
 
-interface PhotoInputProps {
+export const withMarked = (media: readonly Media[], marked: Media) =>
+  media.map((file) => (file.id === marked.id ? marked : file));
+
+interface PhotoInputProps extends Pick<PhotoRequest, 'fieldKey' | 'asRemark'> {
   editor: Editing;
-  /** The record's field that holds them, or null for a draft that has no fields. */
-  fieldKey: string | null;
   photos: readonly Media[];
   max: number;
   /** How many more can be added. */
   room: number;
   onAdd: (photo: Media) => void;
+  onMark: (photo: Media) => void;
   onRemove: (photo: Media) => void;
 }
 
 export function PhotoInput({
   editor,
   fieldKey,
+  asRemark,
   photos,
   max,
   room,
   onAdd,
+  onMark,
   onRemove,
 }: PhotoInputProps) {
   const { t } = useTranslation();
   const [busy, setBusy] = useState<Source | null>(null);
   const [failure, setFailure] = useState<FailureCode | null>(null);
+  const size = asRemark ? 'small' : 'regular';
 
   async function onPhoto(photo: Media) {
     onAdd(photo);
@@ -48,18 +53,24 @@ export function PhotoInput({
     setBusy(source);
     setFailure(null);
     void editor
-      .addPhotos({ source, fieldKey, room, onPhoto })
+      .addPhotos({ source, fieldKey, asRemark, room, onPhoto })
       .catch((error) => setFailure(failureCodeOf(error)))
       .finally(() => setBusy(null));
   }
 
   return (
     <View className="gap-2">
-      <PhotoGrid projectId={editor.subject.projectId} photos={photos} onRemove={onRemove} />
+      <PhotoGrid
+        projectId={editor.subject.projectId}
+        photos={photos}
+        onMark={onMark}
+        onRemove={onRemove}
+      />
       {room > 0 ? (
         <View className="flex-row flex-wrap gap-2">
           <Button
             variant="outline"
+            size={size}
             icon="camera-outline"
             label={t('forms.media.takePhoto')}
             busy={busy === 'camera'}
@@ -68,6 +79,7 @@ export function PhotoInput({
           />
           <Button
             variant="outline"
+            size={size}
             icon="image-outline"
             label={t('forms.media.gallery')}
             busy={busy === 'gallery'}

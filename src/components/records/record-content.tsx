@@ -34,7 +34,9 @@ export function RecordContent({ record, copy }: { record: RecordView; copy?: Rec
           tone="destructive"
           icon="close-circle"
           title={t('records.detail.failed', { count: failed.length })}
-          message={failed.map(({ label }) => label).join('\n')}
+          message={failed
+            .map(({ label, critical }) => (critical ? t('forms.criticalItem', { label }) : label))
+            .join('\n')}
         />
       )}
       <RowGroup>

@@ -42,9 +42,16 @@ export const SummaryCard = memo(function SummaryCard({
       <View className="flex-row gap-3">
         <IconBadge name={kindIcons[row.kind]} tone={row.kind === 'defect' ? 'accent' : 'primary'} />
         <View className="-mt-0.5 flex-1">
-          <Text variant="detail" tone="primary" numberOfLines={1} className="font-medium">
-            {joinDetails(referenceOf(row), asset?.tag)}
-          </Text>
+          <View className="flex-row gap-2">
+            <Text variant="detail" tone="primary" numberOfLines={1} className="flex-1 font-medium">
+              {joinDetails(referenceOf(row), asset?.tag)}
+            </Text>
+            {row.score !== undefined && row.status !== 'draft' && (
+              <Text variant="detail" className="font-semibold">
+                {t('forms.score', { percent: row.score })}
+              </Text>
+            )}
+          </View>
           <Text variant="label" numberOfLines={2}>
             {headingOf(row)}
           </Text>

@@ -1,7 +1,9 @@
 import { isOverdue } from '@toeboard/domain';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Summary } from '~/models/cache';
+import { ScorePill } from '../form/pills';
 import { SeverityPill, statusLooks, StatusPill } from '../pills';
 import { Pill } from '../ui/pill';
 import { Text } from '../ui/text';
@@ -13,7 +15,7 @@ interface SummaryProps {
   today: string;
 }
 
-export function SummaryPills({ row, today }: SummaryProps) {
+export function SummaryPills({ row, today, children }: PropsWithChildren<SummaryProps>) {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-1.5">
@@ -29,6 +31,7 @@ export function SummaryPills({ row, today }: SummaryProps) {
           label={t('records.failedItems', { count: row.failedItems })}
         />
       ) : null}
+      {children}
       {row.hasDraft && row.status !== 'draft' && (
         <Pill
           {...statusLooks.draft}
@@ -52,7 +55,9 @@ export function SummaryHeading({ row, today }: SummaryProps) {
         >
           {headingOf(row)}
         </Text>
-        <SummaryPills row={row} today={today} />
+        <SummaryPills row={row} today={today}>
+          {row.score !== undefined && <ScorePill percent={row.score} />}
+        </SummaryPills>
       </View>
       <DeliveryNotices of={row} />
     </>

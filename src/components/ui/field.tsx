@@ -11,6 +11,10 @@ export interface Labelled {
   required?: boolean;
   hint?: string;
   error?: string | null;
+  /** A pill under the label. */
+  badge?: ReactNode;
+  /** A round button beside the label. */
+  action?: ReactNode;
 }
 
 export function FieldError({ message }: { message?: string | null }) {
@@ -32,20 +36,26 @@ interface FieldProps extends Labelled {
 }
 
 /** A label above any control, and its error below. */
-export function Field({ label, required, hint, error, ref, className, children }: FieldProps) {
+export function Field(props: FieldProps) {
+  const { label, hint, error, badge, action, ref, className, children } = props;
   const { t } = useTranslation();
+  const required = props.required && (
+    <Text variant="detail" className="leading-6">
+      {t('common.required')}
+    </Text>
+  );
   return (
     <View ref={ref} collapsable={false} className={cn('gap-2', className)}>
       <View>
         <View className="flex-row gap-3">
-          <Text variant="label" className="flex-1">
-            {label}
-          </Text>
-          {required && (
-            <Text variant="detail" className="leading-6">
-              {t('common.required')}
-            </Text>
-          )}
+          <View className="flex-1 justify-center">
+            <Text variant="label">{label}</Text>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              {badge}
+              {action ? required : null}
+            </View>
+          </View>
+          {action ?? required}
         </View>
         {hint ? <Text variant="detail">{hint}</Text> : null}
       </View>
@@ -57,9 +67,10 @@ export function Field({ label, required, hint, error, ref, className, children }
 
 export type TextFieldProps = Labelled & InputProps;
 
-export function TextField({ label, required, hint, error, ...input }: TextFieldProps) {
+export function TextField(props: TextFieldProps) {
+  const { label, required, hint, error, badge, action, ...input } = props;
   return (
-    <Field label={label} required={required} hint={hint} error={error}>
+    <Field {...{ label, required, hint, error, badge, action }}>
       <Input
         aria-label={label}
         accessibilityHint={error ?? hint}

@@ -17,7 +17,14 @@ import type { DefectView } from './view';
 export type DefectStart = Partial<
   Pick<
     DefectDraft,
-    'title' | 'severity' | 'locationNote' | 'assetId' | 'sourceRecordId' | 'sourceFieldKey'
+    | 'title'
+    | 'description'
+    | 'media'
+    | 'severity'
+    | 'locationNote'
+    | 'assetId'
+    | 'sourceRecordId'
+    | 'sourceFieldKey'
   >
 >;
 
@@ -45,7 +52,7 @@ export function createDefects(context: Context, drafts: Drafts) {
     start(projectId: string, filledIn: DefectStart = {}): Draft<'defect'> {
       const refusal = captureRefusal(cache.accessTo(projectId), 'defect');
       if (refusal) throw new Failure(refusal);
-      const { title = '', severity = 'medium', locationNote = '' } = filledIn;
+      const { title = '', severity = 'medium', locationNote = '', media = [] } = filledIn;
       const value = {
         ...filledIn,
         id: newId(device),
@@ -54,7 +61,7 @@ export function createDefects(context: Context, drafts: Drafts) {
         title,
         severity,
         locationNote,
-        media: [],
+        media,
       };
       return drafts.begin<'defect'>({ type: 'defect', subject: subjectOf(value), value });
     },

@@ -17,14 +17,21 @@ export function resizeFor({ width, height }: { width: number; height: number }) 
   return width >= height ? { width: edge } : { height: edge };
 }
 
-/** The draft with one more photo. A record's goes into the field named. */
+/** The draft with one more photo. A record's goes into the field named, or into its remark. */
 export function withPhoto<Edited extends Draft>(
   draft: Edited,
   fieldKey: string | null,
   photo: Media,
+  asRemark = false,
 ): Edited {
   const value = { ...draft.value, media: [...draft.value.media, photo] };
   if (fieldKey === null || !('answers' in value)) return { ...draft, value };
+  if (asRemark) {
+    const remark = value.remarks?.[fieldKey];
+    const photos = [...(remark?.photos ?? []), photo.id];
+    const remarks = { ...value.remarks, [fieldKey]: { ...remark, photos } };
+    return { ...draft, value: { ...value, remarks } };
+  }
   const taken = value.answers[fieldKey];
   const answers = {
     ...value.answers,
@@ -72,7 +79,7 @@ export function createPhotos(
     dismissInterrupted: () => interrupted.setState({ photo: null }),
 
     /** Rejects `camera_denied` when the screen should explain and offer the settings. */
-    async add({ draft, source, fieldKey, room, ...request }: PhotoRequest) {
+    async add({ draft, source, fieldKey, asRemark, room, ...request }: PhotoRequest) {
       if (room < 1) return;
       if (source === 'camera' && !(await camera.requestPermission()))
         throw new Failure('camera_denied');
@@ -80,6 +87,7 @@ export function createPhotos(
       await store.set(keys.photoTarget, {
         subjectId: draft.subject.id,
         fieldKey,
+        asRemark,
         room,
       } satisfies PhotoTarget);
       try {
@@ -102,7 +110,7 @@ export function createPhotos(
       if (!draft) return;
       interrupted.setState({ photo: { draft, recovered: false } });
       for (const uri of (await camera.pendingPhotos()).slice(0, target.room)) {
-        draft = withPhoto(draft, target.fieldKey, await compress(uri));
+        draft = withPhoto(draft, target.fieldKey, await compress(uri), target.asRemark);
         await drafts.save(draft);
         interrupted.setState({ photo: { draft, recovered: true } });
       }

@@ -65,6 +65,69 @@ test('a template with every type of question is built, previewed and published',
   ]);
 });
 
+test('a condition is built, tried in the preview, and kept through rewording and moving', async ({
+  desk,
+  server,
+}) => {
+  const page = await desk('admin', 'templates');
+  await startTemplate(page, 'Inspection', 'Sump check');
+  await addQuestion(page, 'Choice', 'Faults');
+  await textbox(page, 'Option 1').fill('Leak');
+  await tick(page, 'Allow several answers').check();
+  await button(page, 'Section heading').click();
+  await page.keyboard.type('The pump');
+  await addQuestion(page, 'Date', 'Since when?');
+  await tick(page, 'Ask for the time too').check();
+  await button(page, 'Guidance').click();
+  await page.keyboard.type('Ask the last operator.');
+  await button(page, 'Condition').click();
+  await page.getByRole('combobox', { name: 'Test' }).selectOption('is one of');
+  await tick(card(page, 'Questions'), 'Leak').check();
+  await expectAccessible(page);
+  await button(page, 'Move up').click();
+  await expect(page.getByText('must come after the one that it depends on')).toBeVisible();
+  await button(page, 'Close').click();
+
+  await addQuestion(page, 'Number', 'Depth');
+  await fill(page, { 'Highest that passes': '0,5' });
+  await tick(page, 'Critical').check();
+  await button(page, /^1\. Faults/).click();
+  await textbox(page, 'Option 1').fill('Oil leak');
+  await button(page, 'Move down').click();
+
+  const preview = page.getByRole('complementary', { name: 'Phone preview' });
+  await expect(preview).not.toContainText('Since when?');
+  await tick(preview, 'Oil leak').check();
+  await textbox(preview, 'Try an answer: Depth').fill('0.6');
+  await expect(preview).toContainText(/Failed.*Since when\?.*Score 0%/);
+  await expectAccessible(page);
+  await button(page, 'Publish').click();
+  await confirm(page, 'Publish version 1');
+
+  const [{ fields }] = await server.rows(
+    `select fields from template_versions where title = 'Sump check'`,
+  );
+  expect(fields).toMatchObject([
+    { label: 'Depth', section: 'The pump', passMax: 0.5, critical: true },
+    { label: 'Faults', multiple: true },
+    {
+      withTime: true,
+      guidance: 'Ask the last operator.',
+      showIf: { key: fields[1].key, test: 'oneOf', options: ['Oil leak'] },
+    },
+  ]);
+
+  await page.goto('records?search=barriers+haul');
+  await row(page, 'Score 55%').click();
+  await expect(card(page, 'Air')).toContainText(/18\.2.*Failed.*Nobody has gone in/);
+  await expect(card(page, 'The job')).not.toContainText('dust extraction');
+  await button(page, 'Photo 1 of 1').click();
+  await expect(dialog(page).getByTestId('marks')).toBeVisible();
+  await expectAccessible(page);
+  await tick(page, 'Show arrows and circles').uncheck();
+  await expect(dialog(page).getByTestId('marks')).toBeHidden();
+});
+
 test('among 300 questions, one is dragged, moved by keys, duplicated and deleted', async ({
   desk,
   server,

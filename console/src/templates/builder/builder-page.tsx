@@ -117,6 +117,7 @@ function Builder({ template }: { template: TemplateDetail }) {
             <QuestionList
               editor={editor}
               questions={outline.questions}
+              fields={draft.fields}
               selected={selected}
               faults={problems.ofQuestions}
             />

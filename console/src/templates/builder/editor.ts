@@ -1,4 +1,3 @@
-import { arrayMove } from '@dnd-kit/sortable';
 import { limits } from '@toeboard/domain';
 import type { TemplateDetail, TemplateDraft } from '@toeboard/domain/admin';
 import pLimit from 'p-limit';
@@ -6,7 +5,10 @@ import { createStore } from 'zustand';
 import { call } from '../../api/client';
 import { readOf } from '../../api/queries';
 import { queryClient } from '../../api/query-client';
-import { fieldOf, questionOf, type Question } from './questions';
+import { i18n } from '../../lib/i18n';
+import { toast, toastRefusal } from '../../ui/toast';
+import { moved, removed, restored } from './arrange';
+import { fieldsOfQuestions, questionsOf, type Question } from './questions';
 
 export interface Outline extends Omit<TemplateDraft, 'fields'> {
   questions: Question[];
@@ -22,16 +24,16 @@ interface EditorState {
   /** Publishing has been tried, so what is missing is now pointed out. */
   checked: boolean;
   /** Deleted questions that can be put back, the latest last. */
-  deleted: { question: Question; index: number }[];
+  deleted: { question: Question; before: Question[] }[];
 }
 
 export const draftOf = ({ questions, ...rest }: Outline): TemplateDraft => ({
   ...rest,
-  fields: questions.map(fieldOf),
+  fields: fieldsOfQuestions(questions),
 });
 
 function stateOf({ draft: { fields, ...rest }, revision }: TemplateDetail): EditorState {
-  const outline = { ...rest, questions: fields.map(questionOf) };
+  const outline = { ...rest, questions: questionsOf(fields) };
   return {
     outline,
     saved: outline,
@@ -91,16 +93,23 @@ export function createEditor(template: TemplateDetail) {
         questions: questions().map((each) => (each.key === key ? { ...each, ...changes } : each)),
       }),
     move(from: number, to: number) {
-      if (from !== to && questions()[to]) change({ questions: arrayMove(questions(), from, to) });
+      if (from === to || !questions()[to]) return;
+      const arranged = moved(questions(), from, to);
+      if (arranged) change({ questions: arranged });
+      else toastRefusal(i18n.t('builder.condition.keepsOrder'));
     },
-    remove(question: Question, index: number) {
-      change({ questions: questions().toSpliced(index, 1) });
-      setState({ deleted: [...getState().deleted, { question, index }] });
+    remove(question: Question) {
+      const before = questions();
+      change({ questions: removed(before, question) });
+      setState({ deleted: [...getState().deleted, { question, before }] });
+      const count = before.filter(({ rule }) => rule?.key === question.key).length;
+      if (count > 0) toast(i18n.t('builder.condition.freed', { count }));
     },
     undoRemove() {
       const last = getState().deleted.at(-1);
-      if (last) insert(last.question, last.index);
-      setState({ deleted: getState().deleted.slice(0, -1) });
+      if (!last) return;
+      change({ questions: restored(questions(), last.question, last.before) });
+      setState({ selected: last.question.key, deleted: getState().deleted.slice(0, -1) });
     },
     async publish() {
       await save();

@@ -2,7 +2,7 @@ import type { TemplateKind } from '@toeboard/domain';
 import { templateProblems } from '@toeboard/domain/admin';
 import { i18n } from '../../lib/i18n';
 import { draftOf, type Outline } from './editor';
-import { isUnreadableLimit } from './questions';
+import { isUnreadableLimit, numberLimits } from './questions';
 
 /** Words for each part that is at fault, such as `title` or `options`. */
 export type Faults = Partial<Record<string, string>>;
@@ -19,7 +19,7 @@ export const NO_PROBLEMS: Problems = { count: 0, ofTemplate: {}, ofQuestions: []
 /** The paths of limits that are not numbers. A draft has no way to hold them. */
 export const unreadableLimits = ({ questions }: Outline) =>
   questions.flatMap((question, index) =>
-    (['min', 'max'] as const)
+    numberLimits
       .filter((end) => question.type === 'number' && isUnreadableLimit(question[end]))
       .map((end) => `fields.${index}.${end}`),
   );

@@ -1,4 +1,4 @@
-import type { Field, TemplateKind } from '@toeboard/domain';
+import { canFail, type Field, type TemplateKind } from '@toeboard/domain';
 import { choicesOf, failingChoicesOf } from '../field-words';
 
 interface PublishWarning {
@@ -36,6 +36,7 @@ export function publishWarnings(
     .map(([code, some]) => ({ code, labels: some.map(({ label }) => label) }));
 
   const isCheck = kind === 'inspection' || kind === 'assetCheck';
-  const canFail = fields.some((field) => failingChoicesOf(field).length > 0);
-  return isCheck && !canFail ? [...warnings, { code: 'nothingFails', labels: [] }] : warnings;
+  return isCheck && !fields.some(canFail)
+    ? [...warnings, { code: 'nothingFails', labels: [] }]
+    : warnings;
 }

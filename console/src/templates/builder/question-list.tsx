@@ -13,9 +13,11 @@ import {
   sortableKeyboardCoordinates,
   verticalListSortingStrategy,
 } from '@dnd-kit/sortable';
+import type { Field } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { sourceOf } from '../field-words';
 import type { Editor } from './editor';
 import type { Problems } from './problems';
 import { QuestionRow } from './question-row';
@@ -30,11 +32,13 @@ const KEYBOARD = {
 interface QuestionListProps {
   editor: Editor;
   questions: Question[];
+  /** What each question would be published as. */
+  fields: Field[];
   selected: string | null;
   faults: Problems['ofQuestions'];
 }
 
-export function QuestionList({ editor, questions, selected, faults }: QuestionListProps) {
+export function QuestionList({ editor, questions, fields, selected, faults }: QuestionListProps) {
   const { t } = useTranslation();
   const sensors = useSensors(
     useSensor(PointerSensor, POINTER),
@@ -67,17 +71,22 @@ export function QuestionList({ editor, questions, selected, faults }: QuestionLi
     >
       <SortableContext items={keys} strategy={verticalListSortingStrategy}>
         <ol className="flex flex-col gap-1.5">
-          {questions.map((question, index) => (
-            <QuestionRow
-              key={question.key}
-              editor={editor}
-              question={question}
-              index={index}
-              open={question.key === selected}
-              faults={question.key === selected ? faults[index] : undefined}
-              faulty={Boolean(faults[index])}
-            />
-          ))}
+          {fields.map(
+            (field, index) =>
+              questions[index] && (
+                <QuestionRow
+                  key={field.key}
+                  editor={editor}
+                  question={questions[index]}
+                  field={field}
+                  source={sourceOf(field, fields)}
+                  index={index}
+                  open={field.key === selected}
+                  faults={field.key === selected ? faults[index] : undefined}
+                  faulty={Boolean(faults[index])}
+                />
+              ),
+          )}
         </ol>
       </SortableContext>
     </DndContext>

@@ -1,6 +1,7 @@
 import { useSortable } from '@dnd-kit/sortable';
 import { CSS } from '@dnd-kit/utilities';
 import { mdiAlertCircleOutline, mdiChevronDown, mdiDragVertical } from '@mdi/js';
+import { conditionProblem } from '@toeboard/domain/admin';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../../lib/cn';
@@ -8,8 +9,8 @@ import { IconButton, type ButtonProps } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Pill } from '../../ui/pill';
 import { FieldSummary } from '../field-summary';
-import { QuestionEditor, type QuestionProps } from './question-editor';
-import { fieldOf } from './questions';
+import { QuestionEditor } from './question-editor';
+import type { QuestionProps } from './question-props';
 
 interface RowProps extends QuestionProps {
   open: boolean;
@@ -30,18 +31,21 @@ const Handle = memo(function Handle({ number, ...button }: ButtonProps & { numbe
   );
 });
 
-const Heading = memo(function Heading({ editor, question, index, open, faulty }: RowProps) {
+const Heading = memo(function Heading(props: RowProps) {
+  const { editor, field, source, index, open, faulty } = props;
   const { t } = useTranslation();
+  // A change to another question can break this, so it is shown at once.
+  const broken = !open && field.showIf && conditionProblem(field.showIf, source);
   return (
     <button
       type="button"
       aria-expanded={open}
       className="flex min-w-0 flex-1 items-center gap-2 rounded-xl py-2 pr-3 text-left"
-      onClick={() => editor.select(open ? null : question.key)}
+      onClick={() => editor.select(open ? null : field.key)}
     >
-      <FieldSummary field={fieldOf(question)} number={index + 1} />
+      <FieldSummary field={field} source={source} number={index + 1} />
       <span className="ml-auto">
-        {faulty && (
+        {(faulty || broken) && (
           <Pill icon={mdiAlertCircleOutline} tone="destructive">
             {t('builder.incomplete')}
           </Pill>
@@ -73,6 +77,11 @@ export const QuestionRow = memo(function QuestionRow(props: RowProps) {
         isDragging && 'relative z-20 shadow-lg',
       )}
     >
+      {props.question.section && (
+        <h3 className="rounded-t-[11px] bg-primary-tint px-4 py-1.5 font-semibold text-primary">
+          {props.question.section}
+        </h3>
+      )}
       <div className="flex items-center pl-1">
         <Handle ref={setActivatorNodeRef} number={props.index + 1} {...attributes} {...listeners} />
         <Heading {...props} />

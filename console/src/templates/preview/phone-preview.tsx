@@ -4,7 +4,7 @@ import type { TemplateDraft } from '@toeboard/domain/admin';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../ui/icon';
-import { PreviewField } from './preview-field';
+import { PreviewForm } from './preview-form';
 
 interface PreviewProps {
   kind: TemplateKind;
@@ -40,9 +40,7 @@ function PhonePreview({ kind, draft: { title, content, fields }, selected }: Pre
           className="relative flex-1 overflow-y-auto overscroll-contain py-1 !-outline-offset-2 [scrollbar-width:thin]"
         >
           {content && <p className="whitespace-pre-wrap px-4 py-3 text-lg">{content}</p>}
-          {fields.map((field) => (
-            <PreviewField key={field.key} field={field} selected={field.key === selected} />
-          ))}
+          <PreviewForm fields={fields} selected={selected} />
           {kind === 'briefing' && (
             <p className="m-4 rounded-xl bg-muted p-3 text-center text-muted-foreground">
               {t('builder.preview.attendees')}

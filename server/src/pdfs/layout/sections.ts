@@ -55,7 +55,7 @@ export function drawSections(pdf: Pdf, { sections, pictures }: Sheet, y: number)
       const strips = (row.cells[index] ?? []).flatMap((part) => {
         if ('text' in part) return textStrips(pdf, part, width);
         const picture = pictures.get(part.picture);
-        return picture ? pictureStrip(pdf, picture, boxOf(part, width)) : [];
+        return picture ? pictureStrip(pdf, picture, boxOf(part, width), part.markup) : [];
       });
       return { x, strips };
     });

@@ -1,3 +1,5 @@
+import type { Markup } from '@toeboard/domain';
+
 // What a PDF says, as plain data that can cross to a thread. Everything below its title is rows.
 
 export type Tone = 'neutral' | 'primary' | 'accent' | 'success' | 'warning' | 'destructive';
@@ -19,6 +21,7 @@ export interface Figure {
   /** Its name in `Sheet.pictures`. */
   picture: string;
   as: 'photo' | 'signature' | 'smallSignature';
+  markup?: Markup | null;
 }
 
 /** Stacked from the top. */

@@ -1,4 +1,4 @@
-import { readSignatureSvg } from '@toeboard/domain';
+import { markupPaths, readSignatureSvg, type Markup } from '@toeboard/domain';
 import { setParagraph, type Measure } from './paragraphs';
 import type { Figure, Picture, Words } from './sheet';
 import { colours, tones, typeStyles } from './theme';
@@ -109,13 +109,28 @@ function absenceStrip(pdf: Pdf, text: string, { width, ...box }: Size): Strip {
   return { width, height, draw };
 }
 
+function drawMarks(pdf: Pdf, markup: Markup, x: number, y: number, { width, height }: Size) {
+  pdf.save().rect(x, y, width, height).clip();
+  pdf.translate(x, y).scale(width / markup.width, height / markup.height);
+  for (const path of markupPaths(markup)) {
+    pdf.lineWidth(path.strokeWidth).lineCap(path.strokeLinecap).lineJoin(path.strokeLinejoin);
+    pdf.strokeColor(path.stroke).path(path.d).stroke();
+  }
+  pdf.restore();
+}
+
 /** The whole picture, as large as the box allows. Evidence is never cropped. */
-export function pictureStrip(pdf: Pdf, picture: Picture, box: Size): Strip {
+export function pictureStrip(pdf: Pdf, picture: Picture, box: Size, markup?: Markup | null): Strip {
   if ('absent' in picture) return absenceStrip(pdf, picture.absent, box);
   if ('signatureSvg' in picture) return signatureStrip(pdf, picture.signatureSvg, box);
   const scale = scaleInto(picture, box);
   const size = { width: picture.width * scale, height: picture.height * scale };
-  return { ...size, draw: (x, y) => pdf.image(Buffer.from(picture.image), x, y, size) };
+  const image = Buffer.from(picture.image);
+  function draw(x: number, y: number) {
+    pdf.image(image, x, y, size);
+    if (markup) drawMarks(pdf, markup, x, y, size);
+  }
+  return { ...size, draw };
 }
 
 export const boxOf = ({ as }: Figure, width: number): Size =>

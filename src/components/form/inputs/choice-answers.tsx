@@ -1,12 +1,12 @@
-import { isFailing, yesNoNa } from '@toeboard/domain';
+import { chosenIn, isFailing, isYesOrNo, optionsOf } from '@toeboard/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../ui/button';
-import { RadioGroup, Segmented } from '../../ui/choice';
+import { CheckboxRow, RadioGroup, Segmented } from '../../ui/choice';
 import { Field } from '../../ui/field';
 import { controlStyle } from '../../ui/input';
-import { textIn } from '../answers';
-import { FailedPill } from '../answers-view';
+import { formatAnswer, textIn } from '../answers';
 import type { FieldProps } from '../kind-parts';
 import { PickSheet } from '../pick-sheet';
 import { useAnswer } from './use-answer';
@@ -20,56 +20,84 @@ export function useChoice(props: FieldProps) {
   const choose = (option: string) => onChange(option === value && !field.required ? null : option);
   return {
     frame,
+    chosen: chosenIn(value),
+    setChosen: onChange,
     failed: isFailing(field, value),
     control: { label: field.label, value: textIn(value), invalid, onChange: choose },
   };
 }
 
 export function YesNoAnswer(props: FieldProps) {
-  const { t } = useTranslation();
   const { frame, failed, control } = useChoice(props);
   const verdict = failed
     ? ({ tone: 'destructive', icon: 'close' } as const)
     : ({ tone: 'success', icon: 'check' } as const);
-  const options = yesNoNa.map((value) => ({
+  const options = optionsOf(props.field).map((value) => ({
     value,
-    label: t(`forms.answer.${value}`),
+    label: formatAnswer(props.field, value),
     ...(value === control.value && value !== 'na' && verdict),
   }));
   return (
     <Field {...frame}>
       <Segmented<string> options={options} {...control} />
-      {failed && <FailedPill />}
     </Field>
   );
 }
 
-export function ChoiceAnswer(props: FieldProps) {
+export const ChoiceAnswer = (props: FieldProps) =>
+  isYesOrNo(props.field) ? <YesNoAnswer {...props} /> : <ListAnswer {...props} />;
+
+function ListAnswer(props: FieldProps) {
   const { t } = useTranslation();
-  const { frame, failed, control } = useChoice(props);
+  const { field } = props;
+  const { frame, chosen, setChosen, control } = useChoice(props);
   const [picking, setPicking] = useState(false);
-  const options = props.field.options ?? [];
-  const shown = control.value || t('forms.choose');
+  const options = field.options ?? [];
+  const ticked = new Set(chosen);
+  // The template's order is kept, so the same ticks always make the same answer.
+  const toggle = (option: string) =>
+    setChosen(options.filter((each) => ticked.has(each) !== (each === option)));
+
+  if (options.length <= MOST_OPTIONS_SHOWN) {
+    return (
+      <Field {...frame}>
+        {field.multiple ? (
+          <View role="group" aria-label={control.label} className="gap-2">
+            {options.map((option) => (
+              <CheckboxRow
+                key={option}
+                label={option}
+                checked={ticked.has(option)}
+                invalid={control.invalid}
+                onChange={() => toggle(option)}
+              />
+            ))}
+          </View>
+        ) : (
+          <RadioGroup options={options.map((value) => ({ value, label: value }))} {...control} />
+        )}
+      </Field>
+    );
+  }
+
+  const shown =
+    formatAnswer(field, chosen) || t(field.multiple ? 'forms.chooseSeveral' : 'forms.choose');
   return (
     <Field {...frame}>
-      {options.length <= MOST_OPTIONS_SHOWN ? (
-        <RadioGroup options={options.map((value) => ({ value, label: value }))} {...control} />
-      ) : (
-        <Button
-          variant="outline"
-          icon="chevron-down"
-          label={shown}
-          aria-label={`${control.label}: ${shown}`}
-          className={`flex-row-reverse justify-between ${controlStyle(control.invalid)}`}
-          onPress={() => setPicking(true)}
-        />
-      )}
-      {failed && <FailedPill />}
+      <Button
+        variant="outline"
+        icon="chevron-down"
+        label={shown}
+        aria-label={`${control.label}: ${shown}`}
+        className={`flex-row-reverse justify-between ${controlStyle(control.invalid)}`}
+        onPress={() => setPicking(true)}
+      />
       {picking && (
         <PickSheet
           title={control.label}
-          options={options.map((id) => ({ id, label: id, checked: id === control.value }))}
-          onPick={({ id }) => control.onChange(id)}
+          multiple={Boolean(field.multiple)}
+          options={options.map((id) => ({ id, label: id, checked: ticked.has(id) }))}
+          onPick={({ id }) => (field.multiple ? toggle(id) : control.onChange(id))}
           onClose={() => setPicking(false)}
         />
       )}

@@ -17,10 +17,13 @@ const SIGNED_KEYPAD = Platform.select<KeyboardTypeOptions>({
 interface NumberFieldProps extends Labelled, Pick<TemplateField, 'min' | 'max'> {
   editor: RecordEditor;
   name: `answers.${string}` | `lines.${number}.qty`;
+  /** Words for the pass range. They replace the valid range, since two ranges would confuse. */
+  passes?: string;
 }
 
 /** Keeps the number as it was typed, and asks about one that could be read in two ways. */
-export function NumberField({ editor, name, min, max, ...labelled }: NumberFieldProps) {
+export function NumberField(props: NumberFieldProps) {
+  const { editor, name, min, max, passes, hint, ...labelled } = props;
   const { t } = useTranslation();
   const { value, onChange, error, anchor } = useDraftField(editor, name);
   const typed = textIn(value);
@@ -35,7 +38,7 @@ export function NumberField({ editor, name, min, max, ...labelled }: NumberField
   return (
     <View ref={anchor} collapsable={false} className="gap-2">
       <TextField
-        hint={rangeHint()}
+        hint={[hint, passes ?? rangeHint()].filter(Boolean).join('\n')}
         {...labelled}
         error={error}
         keyboardType={min != null && min >= 0 ? 'decimal-pad' : SIGNED_KEYPAD}
