@@ -25,7 +25,7 @@ export function refusalOf(error: FastifyError, request: FastifyRequest): Refusal
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { code, body } = refusalOf(error, request);
   // Fastify hangs up on a body that it refuses, and a client that is still sending never learns why.
-  reply.removeHeader('connection');
+  if (reply.hasHeader('connection')) reply.removeHeader('connection');
   void reply.code(statusOf(code)).type('application/json').send(body);
 }
 

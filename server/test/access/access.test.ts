@@ -1,5 +1,6 @@
 import { idSchema, messageOf, statusOf } from '@toeboard/domain';
 import { describe, expect, test } from 'vitest';
+import { backUp } from '../../../test/support/backup';
 import { callers } from './callers';
 import { watchChanges } from './changes';
 import { placesIn, valueAt, withValueAt } from './places';
@@ -23,6 +24,12 @@ const send = (...call: Parameters<typeof messageFor>) => server.app.inject(messa
 const answerOf = (reply) => (reply.statusCode < 400 ? 'ok' : reply.json().code);
 const found = (secrets: string[], text: string) => secrets.filter((one) => text.includes(one));
 
+const world = await createWorld(server);
+const requests = new Map();
+for (const row of table) requests.set(row, await requestOf(row, world));
+await changes.forget();
+const rewind = await backUp(server.pool);
+
 test('the table has a row for every route, and for nothing else', () => {
   const registered = [...routes.keys()].map((route) => route.replace(/^HEAD/, 'GET'));
   expect(new Set(table.map(([route]) => route)), 'See server/test/access/rows').toEqual(
@@ -31,23 +38,21 @@ test('the table has a row for every route, and for nothing else', () => {
 });
 
 test('the open routes need no sign-in, and show no work', async () => {
-  const world = await createWorld(server);
+  await rewind();
   for (const row of table.filter((each) => !guarded.includes(each))) {
-    const reply = await send(row[0], await requestOf(row, world));
+    const reply = await send(row[0], requests.get(row));
     expect([answerOf(reply), ...found(world.secrets.project, reply.body)], row[0]).toEqual(['ok']);
   }
 });
 
 test.each(Object.keys(callers))('every route answers rightly for %s', async (name) => {
-  const world = await createWorld(server);
-  const calls = [];
-  for (const row of guarded) {
-    calls.push({
-      route: row[0],
-      request: await requestOf(row, world),
-      answer: expectedAnswer(row, name),
-    });
-  }
+  await changes.forget();
+  await rewind();
+  const calls = guarded.map((row) => ({
+    route: row[0],
+    request: requests.get(row),
+    answer: expectedAnswer(row, name),
+  }));
   const headers = await callers[name].enter(world);
   const { headers: plain } = await server.app.inject('/nowhere');
   await changes.forget();

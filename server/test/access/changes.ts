@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { vi } from 'vitest';
 import type { TestServer } from '../harness';
 
 // A refusal may still renew a sign-in, count an attempt or bring the search index up to date.
@@ -54,6 +54,9 @@ export async function watchChanges({ pool, services: { files } }: TestServer) {
   return {
     take,
     /** Lets jobs finish, and then starts afresh. */
-    forget: () => expect.poll(dueJobs, { timeout: 30_000, interval: 10 }).toBe(0).then(take),
+    forget: () =>
+      vi
+        .waitUntil(async () => (await dueJobs()) === 0, { timeout: 30_000, interval: 10 })
+        .then(take),
   };
 }

@@ -1,8 +1,10 @@
 import { limits } from '@toeboard/domain';
+import fc from 'fast-check';
 import type { RouteOptions } from 'fastify';
 import { z } from 'zod';
 import { placesIn, withValueAt } from '../access/places';
 import type { Request } from '../access/routes';
+import { oneOf } from './support';
 
 const UNUSED_ID = '00000000-0000-0000-0000-000000000000';
 const FAR_OFFSET = '2027-01-01T00:00:00+23:59';
@@ -33,8 +35,8 @@ const placesOf = (schema): string[][] => [
 ];
 
 /**
- * Each odd value at each place that the request fills or the route declares. Those that get past
- * the schema are kept apart, since they are few and reach the most code.
+ * An odd value for a place that the request fills or the route declares. Those that get past the
+ * schema are favoured, since they are few and reach the most code.
  */
 export function oddChanges({ schema = {} }: RouteOptions, request: Request) {
   const schemas = {
@@ -54,8 +56,12 @@ export function oddChanges({ schema = {} }: RouteOptions, request: Request) {
   const changes = [...places.values()]
     .filter((place) => place.length > 1 || place[0] === 'body')
     .flatMap((place) => ODD_VALUES.map((value) => ({ place, value })));
-  const wellFormed = changes.filter(({ place: [part, ...rest], value }) => {
-    return !schemas[part] || z.validate(schemas[part], withValueAt(request[part], rest, value));
-  });
-  return { changes, wellFormed };
+  if (changes.length === 0) return null;
+
+  const isWellFormed = ({ place: [part, ...rest], value }) =>
+    !schemas[part] || z.validate(schemas[part], withValueAt(request[part], rest, value));
+  const wellFormed = fc
+    .array(oneOf(changes), { minLength: 60, maxLength: 60 })
+    .map((some) => some.find(isWellFormed) ?? some[0]);
+  return fc.noBias(fc.oneof(oneOf(changes), { arbitrary: wellFormed, weight: 3 }));
 }

@@ -1,4 +1,6 @@
 import { hash } from 'node:crypto';
+import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
 import { limits, pullPageSchema } from '@toeboard/domain';
 import { encodingSchema } from '@toeboard/domain/admin';
 import fc from 'fast-check';
@@ -6,13 +8,14 @@ import { unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { office } from '../admin/support';
-import { photo, serverForFile, storedFileCount, times, verdictOf } from '../support';
+import { company, photo, serverForFile, storedFileCount, times, verdictOf } from '../support';
 import { damages, expectClearAnswer, forAll } from './support';
 
 const server = await serverForFile({ listen: true });
 const { ada, wendy, projectId, inspection, withPhotos } = await office(server);
 
 const JSON_TYPE = { 'content-type': 'application/json' };
+const CHUNKED = { ...JSON_TYPE, 'transfer-encoding': 'chunked' };
 
 describe('JSON', () => {
   const post = (url: string, text: string) => wendy.post(url, text, JSON_TYPE);
@@ -37,6 +40,27 @@ describe('JSON', () => {
       code: 'request_too_large',
       message: 'A request can hold at most 400000 values.',
     });
+  });
+
+  test('someone who has their share of memory is told to wait, but can still clock in', async () => {
+    const { wendy, sam, punch } = await company(server);
+    const padded = (bytes: number) => JSON.stringify(punch()).padEnd(bytes);
+    const slow = times(3, () => new PassThrough());
+    const replies = Promise.all(slow.map((body) => wendy.post('/clock-events', body, CHUNKED)));
+    for (const body of slow) body.write(padded(limits.listBytes));
+    await Promise.all(slow.map((body) => once(body, 'drain')));
+
+    const statusFor = async (person, bytes: number) =>
+      (await person.post('/clock-events', padded(bytes), JSON_TYPE)).statusCode;
+    const sizeable = 100_000;
+    expect([
+      await statusFor(sam, sizeable),
+      await statusFor(wendy, 0),
+      await statusFor(wendy, sizeable),
+    ]).toEqual([200, 200, 503]);
+    for (const body of slow) body.end();
+    expect((await replies).map(({ statusCode }) => statusCode)).toEqual([200, 200, 200]);
+    expect(await statusFor(wendy, sizeable)).toBe(200);
   });
 
   test('punctuation inside text is not counted as values', async () => {

@@ -19,6 +19,10 @@ export const forAll = <Input>(
     { seed: seedOfTest(), numRuns: runs * Number(FUZZ_TIMES), endOnFailure: true },
   );
 
+/** Unlike `constantFrom`, it does not favour the first and the last. */
+export const oneOf = (values: unknown[]) =>
+  fc.noBias(fc.nat(values.length - 1)).map((at) => values[at]);
+
 const LONGEST_MESSAGE = 1_500;
 
 /** A success, or a 4xx with a code from the catalogue and a message that can be shown. */
