@@ -48,6 +48,7 @@ async function* hiredAndOutOfUse({ work, site, priya }: Cast): Story {
     name: 'Hired high-tip skip loader',
     type: 'Dumper',
   });
+  await work.submit(site, priya, site.templates.Dumper, { assetId });
   yield [1, 7, 55];
   await work.submit(site, priya, site.templates.Dumper, { assetId, answers: { brakes: 'no' } });
 }

@@ -70,8 +70,8 @@ test('a near match must be confirmed, and an unknown tag or type is explained', 
   await expect(button(page, 'Open settings')).toBeVisible();
   await page.getByRole('searchbox').fill('PON-7');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('alertdialog')).toContainText('“Pontoon”, which has no check yet');
-  await button(page, 'Close').click();
+  await expect(shown(page, /“Pontoon”, which has no check yet/)).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Clear search').click();
 
   await worker.allow('camera');

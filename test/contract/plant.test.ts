@@ -91,6 +91,18 @@ onBothServers((newSite) => {
     });
   });
 
+  test('a project can return only plant that it has had, and clear only that plant’s checks', async () => {
+    const failed = await check({ brakes: 'no' });
+    const unrelated = await store(worker, 'record', make.inspection());
+    const codeOf = async (body) => (await supervisor.send('serviceReturn', body)).code;
+    expect(await codeOf(returnOf(unrelated))).toBe('invalid');
+    expect(await codeOf({ ...returnOf(failed), projectId: elsewhere })).toBe('grant_missing');
+    await site.admin.moveAsset(dumper.id, elsewhere);
+    await pulled();
+    await store(supervisor, 'serviceReturn', returnOf(failed));
+    expect((await pulled()).safety.failures).toEqual([]);
+  });
+
   test('after a restore, a return to service may come back before its check', async () => {
     const restore = await site.backUp();
     const failed = await check({ brakes: 'no' });

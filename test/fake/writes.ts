@@ -181,7 +181,21 @@ const clockEvent: Apply<'clockEvent'> = ({ tables, user, arrival, stamp }, body)
   return {};
 };
 
-const appliers = { record, review, defect, defectEvent, clockEvent };
+const serviceReturn: Apply<'serviceReturn'> = (
+  { tables, first },
+  { assetId, projectId, clears },
+) => {
+  if (first) return {};
+  const asset = assetNamed(tables, assetId);
+  const checks = clears.map(({ recordId }) => findRecord(tables, recordId));
+  if (checks.some((check) => check && assetNamed(tables, check.assetId) !== asset))
+    refuse('invalid');
+  const wasHere = asset.projectId === projectId || tables.removals.has(projectId + asset.id);
+  if (!wasHere && checks.some((check) => check?.projectId !== projectId)) refuse('grant_missing');
+  return {};
+};
+
+const appliers = { record, review, defect, defectEvent, clockEvent, serviceReturn };
 
 function ownerOf(tables: Tables, type: WriteType, body): StoredWrite['owner'] {
   const owner = {

@@ -47,6 +47,11 @@ export const templateVersion = (kind: string, version: number) => ({
   ...templateExtras[kind],
   fields: [
     field(`secure${version}`, 'yesNoNa', { required: true }),
+    field('brakes', 'yesNoNa', { critical: true }),
+    field('action', 'text', {
+      required: true,
+      showIf: { key: `secure${version}`, test: 'failed' },
+    }),
     field('notes', 'text'),
     field('photos', 'photo'),
     field('signature', 'signature'),

@@ -24,7 +24,7 @@ const lists = {
   defects: `select id, project_id "projectId", 'defect' kind, reference, status,
     assignee_id "assigneeId" from defects`,
   clockEvents: `select id, project_id "projectId", 'clock' kind, user_id "authorId" from clock_events`,
-  assets: `select id, project_id "projectId", 'asset' kind, iso_instant(last_check_at) "lastCheckAt"
+  assets: `select id, project_id "projectId", 'asset' kind, iso_instant(last_check_at) "lastCheckAt", tag
     from assets`,
   documents: `select id, project_id "projectId", 'document' kind, revision, md5 from documents
     join (select document_id id, revision, md5 from document_revisions) r using (id, revision)

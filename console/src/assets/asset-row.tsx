@@ -44,7 +44,7 @@ export function AssetRow({ asset, selected, selectable, onSelect }: AssetRowProp
       <Cell>
         <Subject to={asset.id} title={asset.name} detail={asset.type} />
       </Cell>
-      <Cell className="font-mono text-[13px]">{asset.tag}</Cell>
+      <Cell className="min-w-24 font-mono text-[13px]">{asset.tag}</Cell>
       <Cell>{site.name}</Cell>
       <Cell>
         <Pills>

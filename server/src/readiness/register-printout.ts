@@ -45,7 +45,7 @@ export function registerPrintout(
       factsSection({
         Tag: asset.tag,
         Type: asset.type,
-        Period: `${dayWords(from)} to ${dayWords(to)}`,
+        Period: `${dayWords(days[0]?.day ?? from)} to ${dayWords(to)}`,
         'A check lasts': dueness ? counted(dueness.validDays, 'day') : 'No interval is set',
         'Days uncovered': countOf('uncovered'),
         'Days out of use': countOf('outOfUse'),

@@ -4,7 +4,6 @@ import type { Summary } from '~/models/cache';
 import type { KindParts, PartProps } from '../form/kind-parts';
 import { useRows } from '../form/use-rows';
 import { statusLooks } from '../pills';
-import { CriticalItem } from '../readiness/critical-item';
 import { usePlant } from '../readiness/use-plant';
 import { VerdictBanner } from '../readiness/verdict';
 import { Pill } from '../ui/pill';
@@ -29,4 +28,4 @@ function CheckedAsset({ editor }: PartProps) {
   );
 }
 
-export const assetCheckParts: KindParts = { Intro: CheckedAsset, AfterField: CriticalItem };
+export const assetCheckParts: KindParts = { Intro: CheckedAsset };

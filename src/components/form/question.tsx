@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
+import { CriticalItem } from '../readiness/critical-item';
 import { IconButton } from '../ui/button';
 import { controlOfType } from './controls';
 import { ItemDefect } from './item-defect';
@@ -44,6 +45,7 @@ function ShownQuestion({ standing, parts, ...props }: QuestionProps) {
     <View testID={`question-${field.key}`} className="gap-2 pb-6">
       <Control {...props} action={remarkButton} />
       {failed && <FailedPill />}
+      {failed && field.critical && kind === 'assetCheck' && <CriticalItem />}
       {(remarking || failed) && (
         <RemarkPanel {...props} noteRef={noteRef} onUsed={() => setRemarking(true)} />
       )}

@@ -70,12 +70,13 @@ function AssetStatus({ asset, checks, checking }: AssetProps & { checking: boole
   const { stale } = useKnowledge(asset);
   const wrongClock = useStore(useWorkspace().sync.status, (state) => state.wrongClock);
   const mayReturn = mayReturnToService(useAccess(), asset.safety);
-  const next = !mayReturn && wayBackToService(asset.safety);
+  const drafted = asset.readiness.reasons.some(({ held }) => held === 'draft');
+  const next = drafted ? 'submit' : !mayReturn && wayBackToService(asset.safety);
   const mayCheck = !checking && checks.length > 0;
 
   return (
     <Screen
-      header={<Header title={asset.name} subtitle={asset.tag} />}
+      header={<Header title={nameAndTag(asset)} />}
       footer={
         (mayReturn || mayCheck) && (
           <>

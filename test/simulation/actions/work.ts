@@ -1,7 +1,9 @@
 import {
+  clearableFailures,
   defectActionsFor,
   mayCapture,
   mayEditRecord,
+  mayReturnToService,
   mayReviewRecord,
   openShift,
   startableTemplates,
@@ -9,6 +11,7 @@ import {
 import { isUnseenConflict } from '~/services/outbox/delivery';
 import { edited, shiftsOn } from '../../support/capture';
 import { ON_SITE } from '../../support/device';
+import { plantOn } from '../../support/plant';
 import type { Handset } from '../handset';
 import type { Action, Actions } from './action';
 import { fillIn, needs, tap, timeMark } from './filling';
@@ -42,6 +45,19 @@ async function startRecord(handset: Handset, kind, project, more = {}) {
   const from = kind === 'daywork' ? kind : template;
   if (from) await fillIn(handset, records.start({ project, from, ...more }));
 }
+
+const plantAnywhere = (handset: Handset) =>
+  acrossProjects(projectsFor('assetCheck')(handset), (id) =>
+    plantOn(handset.phone, id, handset.world.clock.now()),
+  );
+
+const checkAsset =
+  (answers = {}) =>
+  (handset: Handset, { id: assetId, projectId }) =>
+    startRecord(handset, 'assetCheck', handset.app.cache.projectOf(projectId), {
+      assetId,
+      answers,
+    });
 
 const capture = (kind, weight: number): Action => ({
   weight,
@@ -109,12 +125,53 @@ const table: Actions = {
   },
   'asset check': {
     weight: 2,
-    targets: (handset) =>
-      acrossProjects(projectsFor('assetCheck')(handset), (id) =>
-        handset.app.cache.project(id).assets.all(),
+    targets: plantAnywhere,
+    run: checkAsset(),
+  },
+  'fail a critical item': { weight: 2, targets: plantAnywhere, run: checkAsset({ brakes: 'no' }) },
+  'raise a serious defect on plant': {
+    weight: 1,
+    targets: async (handset) =>
+      (await plantAnywhere(handset)).filter(({ projectId }) =>
+        mayCapture(handset.app.cache.accessTo(projectId), 'defect'),
       ),
-    run: (handset, { id: assetId, projectId }) =>
-      startRecord(handset, 'assetCheck', handset.app.cache.projectOf(projectId), { assetId }),
+    run(handset, { id: assetId, projectId }) {
+      const draft = handset.app.defects.start(projectId, { assetId, severity: 'high' });
+      return fillIn(handset, edited(draft, { assigneeId: handset.person.id }));
+    },
+  },
+  'add hired plant': {
+    weight: 1.5,
+    // So few tags that phones race for them, and one of them is on the other project.
+    async targets(handset) {
+      const known = await plantAnywhere(handset);
+      return projectsFor('assetCheck')(handset)
+        .flatMap(({ id: projectId }) => ['Hired', 'Site 1'].map((tag) => ({ projectId, tag })))
+        .filter(
+          ({ projectId, tag }) =>
+            !known.some((each) => each.projectId === projectId && each.tag === tag),
+        );
+    },
+    run(handset, { projectId, tag }) {
+      const mark = handset.world.ledger.newMark();
+      return tap(handset, { mark, type: 'siteAsset', kind: 'asset', projectId }, () =>
+        handset.app.plant.add(projectId, { tag, name: mark, type: 'Dumper' }),
+      );
+    },
+  },
+  'return plant to service': {
+    weight: 4,
+    targets: async (handset) =>
+      (await plantAnywhere(handset)).filter(({ projectId, safety }) =>
+        mayReturnToService(handset.app.cache.accessTo(projectId), safety),
+      ),
+    run(handset, asset) {
+      const mark = handset.world.ledger.newMark();
+      const act = { mark, type: 'serviceReturn', kind: 'asset', projectId: asset.projectId };
+      return tap(handset, { ...act, need: { supervisor: true } }, () =>
+        handset.app.plant.returnToService(asset, clearableFailures(asset.safety), mark),
+      );
+    },
   },
   defect: {
     weight: 3,

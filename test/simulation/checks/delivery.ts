@@ -3,6 +3,7 @@ import { describe, type Act } from '../ledger';
 import { groundsAgainst } from '../rights';
 import type { ServerView } from '../server-view';
 import { actsOn, queuedAs } from './phone-view';
+import { tagOf } from './plant';
 import { copiesOf, showsAsSynced } from './watch';
 
 // The fields by which a write names something that must reach the server before it.
@@ -21,12 +22,19 @@ function excuseFor(act: Act, { item, write }: ReturnType<typeof queuedAs>, serve
   if (refusal) {
     const grounds = groundsAgainst(ledger.rights, act.person.id, act);
     const reassigned = refusal === 'not_assignee' && !act.synced;
-    return (grounds.length > 0 || reassigned) && 'refused';
+    // A restore can lose the move that brought the plant to the supervisor's project.
+    const neverCame =
+      act.type === 'serviceReturn' &&
+      refusal === 'grant_missing' &&
+      !act.synced &&
+      ledger.restores.length > 0;
+    return (grounds.length > 0 || reassigned || neverCame) && 'refused';
   }
   const isMissing = (name) => name && !server.writes.some((w) => w.id === name || w.hash === name);
   const lacked = lackedFiles(act, server);
   const waits =
     PREDECESSORS.some((key) => isMissing(write.body[key])) ||
+    (write.body.assetId && !tagOf(server, write.body.assetId)) ||
     item.writes.slice(0, item.writes.indexOf(write)).some(({ state }) => state === 'pending') ||
     (lacked.length > 0 && lacked.every((id) => ledger.files.get(id).handset !== act.handset));
   return waits && 'waiting for other work';

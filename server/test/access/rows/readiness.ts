@@ -12,15 +12,14 @@ export const rows: Row[] = [
   ],
   [
     'POST /service-returns',
-    { ...orInConsole(writers('supervisor')), ignores: ['body.clears.0.recordId'] },
-    (w) => ({
-      body: {
-        ...act(w),
-        assetId: w.asset.id,
-        note: 'Mended',
-        clears: [{ recordId: w.record.id, fieldKey: 'safe' }],
-      },
-    }),
+    orInConsole(writers('supervisor')),
+    async (w) => {
+      const assetId = w.asset.id;
+      const { id: recordId } = await w.wendy.write('record', w.inspection({}, { assetId }));
+      return {
+        body: { ...act(w), assetId, note: 'Mended', clears: [{ recordId, fieldKey: 'safe' }] },
+      };
+    },
   ],
 
   [
