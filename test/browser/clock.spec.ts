@@ -130,7 +130,7 @@ test('a week adds up finished shifts, flags odd ones and keeps refused ones apar
   await work('2040-03-20T07:00Z', '2040-03-21T07:00:20Z');
   const pulledBack = page.waitForResponse(
     async (reply) =>
-      reply.url().includes('/sync/pull') && (await reply.text()).includes('2040-03-25T05'),
+      reply.url().includes('/sync/pull') && (await reply.text()).includes('"at":"2040-03-25T05'),
   );
   // British Summer Time begins during this night.
   await work('2040-03-24T22:00Z', '2040-03-25T05:00:20Z');

@@ -15,7 +15,7 @@ const marks = {
   corrected: { icon: mdiPencil, tone: 'primary' },
 } as const;
 
-function markOf(shifts: TimesheetShift[]) {
+function markOf(shifts: TimesheetShift[]): keyof typeof marks | null {
   if (shifts.some(({ state }) => state === 'unknown')) return 'uncounted';
   if (shifts.some(hasException)) return 'exception';
   return shifts.some(({ corrections }) => corrections.length > 0) ? 'corrected' : null;

@@ -65,9 +65,9 @@ const endsOf = <Event extends Punch>(shift: Shift<Event>) =>
 
 /** Groups corrections by shift. A late event can change which end of a shift comes first. */
 function attach<Event extends Punch>(shifts: readonly Shift<Event>[], all: readonly Correction[]) {
-  const entries = shifts.map((shift) => ({
-    clocked: shift as Shift<Event> | null,
-    corrections: [] as Correction[],
+  const entries = shifts.map((clocked): Pick<WorkedShift<Event>, 'clocked' | 'corrections'> => ({
+    clocked,
+    corrections: [],
   }));
   const byId = new Map(
     shifts.flatMap((shift, index) =>

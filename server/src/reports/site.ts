@@ -2,7 +2,7 @@ import { accessOf, dayInZone, type Module } from '@toeboard/domain';
 import type { Caller } from '../auth/callers';
 import { statement } from '../database/statements';
 import { checkViewAccess } from '../projects/view-access';
-import { visibleProjects } from '../projects/visible';
+import { projectsSeenBy } from '../projects/visible';
 import { found, refuseIf } from '../refusal';
 import type { Backend } from '../services';
 
@@ -47,11 +47,10 @@ export async function openSites(
   refusalOf?: Parameters<typeof checkViewAccess>[3],
 ) {
   if (projectId) return [await openSite(backend, caller, projectId, refusalOf)];
-  const { user, oversees = false } = caller;
+  const { user, oversees } = caller;
   if (refusalOf && !oversees) refuseIf(refusalOf(accessOf(user, { grants: [] })));
   const sites = [];
-  // On a phone, an admin is a member like any other.
-  for (const { id } of await visibleProjects(backend.pool, { ...user, admin: oversees }))
+  for (const { id } of await projectsSeenBy(backend.pool, caller))
     sites.push(await readSite(backend, id));
   return sites;
 }

@@ -15,7 +15,8 @@ export const rows: Row[] = [
   ['GET /admin/projects/:id/timesheet', hours, project],
   [
     'GET /admin/templates/:id/questions/:key',
-    staff('organisation'),
+    // Every project of an organisation shares its templates.
+    { ...staff('organisation'), ignores: ['params.id'] },
     ({ template }) => ({ params: { id: template.id, key: 'safe' } }),
   ],
   [
