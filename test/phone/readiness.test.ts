@@ -129,6 +129,20 @@ test('after a restore, a check waits for the plant that another phone added', as
   expect((await scan(supervisor, hired.tag)).status).toBe('doNotUse');
 });
 
+test('an asset that moves away while the disk is full is gone once there is room', async () => {
+  await scan(worker);
+  await site.admin.moveAsset(dumper.id, (await site.addProject('B')).id);
+  const { assets } = worker.app.cache.project(site.projectId);
+  const { freeBytes } = worker.disk;
+  worker.disk.freeBytes = 0;
+  await expect(assets.remove([dumper.id])).rejects.toThrow();
+  worker.disk.freeBytes = freeBytes;
+  await worker.sync();
+  expect(await scan(worker)).toBeUndefined();
+  await worker.launch();
+  expect(await scan(worker)).toBeUndefined();
+});
+
 describe('roll call', () => {
   const call = () => supervisor.app.rollCalls.state.getState()[site.projectId];
   const missing = () => missingFrom(call()).map(({ name }) => name);

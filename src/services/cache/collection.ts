@@ -33,6 +33,8 @@ export function openCollection<T extends { id: string }>(
   const idOf = (item: T) => rules.idOf?.(item) ?? item.id;
   const state = createStore<Loaded<T>>(() => ({ items: [], status: 'loading' }));
   const inMemory = new Map<string, T[]>();
+  // After a failed write iOS reads back the new value, so a retry would find nothing to remove.
+  const shrinking = new Set<string>();
   let loading: Promise<void> | null = null;
   let place: ((id: string) => string) | null = null;
 
@@ -133,11 +135,10 @@ export function openCollection<T extends { id: string }>(
     async remove(ids: readonly string[]) {
       if (ids.length === 0) return;
       const gone = new Set(ids);
-      const holding = (await readIds()).filter((held) => held.ids.some((id) => gone.has(id)));
-      await rewrite(
-        holding.map(({ bucket }) => bucket),
-        (byId) => ids.forEach((id) => byId.delete(id)),
-      );
+      for (const held of await readIds())
+        if (held.ids.some((id) => gone.has(id))) shrinking.add(held.bucket);
+      await rewrite([...shrinking], (byId) => ids.forEach((id) => byId.delete(id)));
+      shrinking.clear();
     },
     clear: () => drop(store.keys(prefix)),
     async dropDamaged() {
