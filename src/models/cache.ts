@@ -16,8 +16,11 @@ export interface Setup {
 
 export interface PullPosition {
   cursor: string | null;
-  /** Some of what the cursor covers has been dropped. It can still show a server restore. */
-  spent?: boolean;
+  /**
+   * The newest cursor that the phone has seen, while `cursor` is behind it or cleared. A restore that
+   * `cursor` would miss can still have taken what the phone holds.
+   */
+  furthest?: string | null;
   /** When each project was last pulled to its end. */
   syncedAt: Record<string, string>;
 }

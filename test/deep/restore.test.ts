@@ -18,7 +18,7 @@ import {
   syncInTurn,
 } from '../support/capture';
 import { addHistory } from '../support/history';
-import { DAY, HOUR, manualClock } from '../support/manual-clock';
+import { DAY, HOUR, manualClock, SECOND } from '../support/manual-clock';
 import { addOrganisation } from '../support/real-server';
 import { openSite } from '../support/site';
 
@@ -32,6 +32,7 @@ async function hostServer() {
   const clock = manualClock();
   const services = {
     time: clock,
+    mailer: { send: async () => undefined },
     settings: { publicUrl: 'https://toeboard.example', logLevel: 'error' },
   };
   let app;
@@ -83,7 +84,10 @@ test('after pg_restore, phones bring back four weeks of work exactly as it was',
     await site.phoneOf(site.worker),
     await site.phoneOf(site.supervisor),
   ];
-  const exchange = () => syncInTurn(worker, supervisor, worker, supervisor);
+  async function exchange() {
+    await syncInTurn(worker, supervisor, worker, supervisor);
+    site.clock.skip(SECOND);
+  }
   const ids = [await inspect(worker, { photos: 1 })];
   await exchange();
   const restore = await site.backUp();

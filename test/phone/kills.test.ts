@@ -11,6 +11,7 @@ import {
   withPhotos,
 } from '../support/capture';
 import { atEachWrite } from '../support/each-write';
+import { addHistory } from '../support/history';
 import { HOUR } from '../support/manual-clock';
 import { createPhone } from '../support/phone';
 import { openSite } from '../support/site';
@@ -82,6 +83,20 @@ describe.each(platforms)('killed at each write on %s', (platform) => {
       await phone.launch();
 
       expect(phone.counts).toMatchObject({ refused: 0, unsynced: 0 });
+      expect(await phone.rows(site.projectId)).toEqual([]);
+      return killed;
+    }));
+
+  test('a pull leaves nothing behind of what a restore then loses', () =>
+    atEachWrite(async (nth) => {
+      const site = await openSite();
+      const phone = await site.phoneOf(site.worker, platform);
+      const restore = await site.backUp();
+      await addHistory(site, 1);
+      const killed = await phone.killDuring(nth, phone.sync);
+      await restore();
+      await phone.launch();
+
       expect(await phone.rows(site.projectId)).toEqual([]);
       return killed;
     }));

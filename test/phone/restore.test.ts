@@ -10,7 +10,9 @@ import {
   recordOn,
   review,
   stepDefect,
+  submit,
   syncInTurn,
+  withPhotos,
 } from '../support/capture';
 
 onBothServers((newSite) => {
@@ -113,6 +115,43 @@ onBothServers((newSite) => {
     await site.admin.removeMember({ projectId: site.projectId, userId: site.worker.id });
     await worker.sync();
     expect(worker.counts.refused).toBe(1);
+  });
+
+  test('an edit that waits for the other phone’s photo resends its own lost one', async () => {
+    worker.link.tell({ answer: 500 }, { on: 'upload' });
+    const id = await inspect(worker, { photos: 1 });
+    await syncInTurn(worker, supervisor);
+    await review(supervisor, id, 'returned', 'Show the ties');
+    await supervisor.settle();
+    const second = await site.phoneOf(site.worker);
+    const restore = await site.backUp();
+    const draft = await second.app.records.amend(await recordOn(second, id));
+    await submit(second, await withPhotos(second, draft, 1));
+    await second.settle();
+    second.link.tell({ meanwhile: restore }, { on: 'pull', times: 1 });
+    worker.link.heal();
+    await syncInTurn(second, worker, second, supervisor);
+
+    const { media } = await recordOn(supervisor, id);
+    expect(await bytesOn(supervisor, media[1])).toEqual(await bytesOn(second, media[1]));
+  });
+
+  test('resent work that an admin discards never comes back', async () => {
+    const member = { projectId: site.projectId, userId: site.worker.id };
+    const restore = await site.backUp();
+    await inspect(worker);
+    await worker.settle();
+    await restore();
+    await site.admin.removeMember(member);
+    await worker.sync();
+    const [{ write }] = worker.app.outbox.queue();
+    await site.admin.decideHandover(site.worker.id, [{ hash: write.hash, decision: 'discard' }]);
+    await worker.sync();
+
+    await site.admin.setMember(member);
+    worker.disk.damage('/cursor');
+    await worker.launch();
+    expect(await worker.rows(site.projectId)).toEqual([]);
   });
 
   test('a record on a lost template version syncs once that is published again', async () => {

@@ -88,6 +88,26 @@ describe.each(platforms)('with each write failing in turn on %s', (platform) => 
       return failed;
     }));
 
+  test('an asset that has left the project goes, from the screen and from storage', () =>
+    atEachWrite(async (nth) => {
+      const site = await openSite();
+      const { projectId, admin } = site;
+      const asset = await admin.addAsset({ projectId, tag: '1', name: 'Prop', type: 'Prop' });
+      const phone = await site.phoneOf(site.worker, platform);
+      const assets = () => phone.app.cache.project(projectId).assets.all();
+      expect(await assets()).toHaveLength(1);
+      await admin.moveAsset(asset.id, (await site.addProject('B')).id);
+      phone.disk.plan(nth, noSpace);
+      await phone.sync();
+      const failed = !phone.disk.cancelPlan();
+      await phone.sync();
+
+      expect(await assets()).toEqual([]);
+      await phone.launch();
+      expect(await assets()).toEqual([]);
+      return failed;
+    }));
+
   test('a pull leaves its cursor, says so, and then mends itself', () =>
     atEachWrite(async (nth) => {
       const site = await openSite();

@@ -56,6 +56,8 @@ export function createLedger(rights: Rights) {
     /** Since the last restore: the answer to each write, and the content of each approved record. */
     answers: new Map<string, string>(),
     approved: new Map<string, string>(),
+    /** The cursors of pulls that came to their end, since the server last changed. */
+    currentCursors: new Set<string>(),
     /** What the server held just before each restore, and what phones showed as synced. */
     restores: [] as { before: ServerView; synced: Set<string>; settled: boolean }[],
 

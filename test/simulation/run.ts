@@ -3,7 +3,7 @@ import { mendPhone, mishaps, setSignal } from './actions/mishaps';
 import { giveAccessBack, office, publishTemplates, takeBackup } from './actions/office';
 import { work } from './actions/work';
 import { checkDelivery } from './checks/delivery';
-import { checkHoldings } from './checks/holdings';
+import { checkHoldings, checkPulled } from './checks/holdings';
 import { checkRestores } from './checks/restores';
 import { checkServer } from './checks/server';
 import { lookAtServer, watch } from './checks/watch';
@@ -13,6 +13,7 @@ import type { Stage } from './stage';
 import { createWorld, type World } from './world';
 
 const STEPS = 140;
+const STEPS_PER_SPOT_CHECK = 5;
 const TURNS = [0, 1];
 const REST_OF_SERVER = ['defects', 'clockEvents', 'assets', 'documents', 'templates', 'journal'];
 
@@ -33,9 +34,21 @@ async function act(world: World, { heading, name, targets = () => [true], run })
     world.count(heading, name);
     world.trace(`${handset.name} (${handset.person?.name ?? 'nobody'}): ${name}`);
     await run(handset, world.chance.pick(found));
+    if (heading === 'office') world.ledger.currentCursors.clear();
     return true;
   }
   return false;
+}
+
+/** A later change of access reloads a project, which would hide whatever its pulls had got wrong. */
+async function spotCheck(world: World, step: number) {
+  const caughtUp = world.handsets.filter(({ app, phone }) => {
+    const { cursor, furthest } = app?.cache.position.getState() ?? {};
+    return world.ledger.currentCursors.has(cursor) && !furthest && !phone.status.trouble;
+  });
+  if (caughtUp.length === 0) return;
+  world.count('compared', 'phones amid the faults');
+  await checkPulled(caughtUp[step % caughtUp.length], await lookAtServer(world, REST_OF_SERVER));
 }
 
 async function storm(world: World) {
@@ -51,6 +64,7 @@ async function storm(world: World) {
     for (const handset of handsets) if (chance.oneIn(5)) handset.attend();
     await clock.advance(chance.between(1, chance.pick([300, 3 * SECOND, 12 * SECOND])));
     await watch(world);
+    if (step % STEPS_PER_SPOT_CHECK === 0) await spotCheck(world, step);
   }
 }
 

@@ -17,7 +17,8 @@ export interface Servers {
 export type Stage = Awaited<ReturnType<typeof openStage>>;
 
 async function oneServer(time: Time): Promise<Servers> {
-  const { url, pool, services, close } = await startServer({ listen: true, time });
+  const mailer = { send: async () => undefined };
+  const { url, pool, services, close } = await startServer({ listen: true, time, mailer });
   return { urls: [url], pool, files: services.files, close };
 }
 

@@ -76,6 +76,8 @@ export async function applyPage(
   page: PullPage,
   pulled: { fromNothing: boolean; at: string },
 ) {
+  const before = cache.position.getState();
+  if (page.cursor !== before.cursor) await cache.savePosition({ ...before, furthest: page.cursor });
   const outdated = (id: string) =>
     pulled.fromNothing || page.resetProjectIds.includes(id) || !page.projectIds.includes(id);
   await cache.clearProjects(cache.heldProjectIds().filter(outdated));

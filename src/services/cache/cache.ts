@@ -45,8 +45,10 @@ export async function openCache(files: Files, store: Store, scope: string) {
   }
 
   /** Has the next pull start from nothing. */
-  const spendCursor = (syncedAt: PullPosition['syncedAt'] = {}) =>
-    savePosition({ ...position.getState(), spent: true, syncedAt });
+  function clearCursor(syncedAt: PullPosition['syncedAt'] = {}) {
+    const { cursor, furthest } = position.getState();
+    return savePosition({ cursor: null, furthest: furthest ?? cursor, syncedAt });
+  }
 
   /** Every project of which anything is held, even after a kill halfway through a page. */
   function heldProjectIds(): string[] {
@@ -60,7 +62,7 @@ export async function openCache(files: Files, store: Store, scope: string) {
     const stillSynced = Object.entries(position.getState().syncedAt).filter(
       ([id]) => !projectIds.includes(id),
     );
-    await spendCursor(Object.fromEntries(stillSynced));
+    await clearCursor(Object.fromEntries(stillSynced));
     for (const id of projectIds) {
       await files.removeFolder(folders.fetchedMedia(scope, id));
       for (const collection of Object.values(project(id))) await collection.clear();
@@ -102,6 +104,6 @@ export async function openCache(files: Files, store: Store, scope: string) {
     clearProjects,
     saveSetup,
     savePosition,
-    spendCursor,
+    clearCursor,
   };
 }

@@ -35,6 +35,8 @@ export function openCollection<T extends { id: string }>(
   const inMemory = new Map<string, T[]>();
   // After a failed write iOS reads back the new value, so a retry would find nothing to remove.
   const shrinking = new Set<string>();
+  // A write that failed may have landed, or only seem to have, so the next one repeats it.
+  const unsettled = new Set<string>();
   let loading: Promise<void> | null = null;
   let place: ((id: string) => string) | null = null;
 
@@ -85,24 +87,36 @@ export function openCollection<T extends { id: string }>(
     return items.map(idOf).map(place);
   }
 
+  function show(buckets: Iterable<[string, T[]]>) {
+    if (!loading) return;
+    for (const [key, items] of buckets) inMemory.set(key, items);
+    publish();
+  }
+
   async function rewrite(buckets: string[], edit: (items: Map<string, T>, key: string) => void) {
-    if (buckets.length === 0) return;
-    const stored = await readKeys([...new Set(buckets)].map((bucket) => prefix + bucket));
-    const edited = [...stored].map(([key, items]) => {
+    const keys = [...new Set([...buckets.map((bucket) => prefix + bucket), ...unsettled])];
+    if (keys.length === 0) return;
+    const edited = [...(await readKeys(keys))].map(([key, items]) => {
       const byId = new Map(items.map((item) => [idOf(item), item]));
       edit(byId, key.slice(prefix.length));
       return [key, [...byId.values()]] as [string, T[]];
     });
-    await store.setMany(edited);
-    if (!loading) return;
-    for (const [key, items] of edited) inMemory.set(key, items);
-    publish();
+    await store.setMany(edited).catch(async (error: unknown) => {
+      for (const key of keys) unsettled.add(key);
+      show(await readKeys(keys));
+      throw error;
+    });
+    unsettled.clear();
+    show(edited);
   }
 
   async function drop(keys: string[]) {
     place = null;
     await store.remove(keys);
-    for (const key of keys) inMemory.delete(key);
+    for (const key of keys) {
+      inMemory.delete(key);
+      unsettled.delete(key);
+    }
     publish();
     if (state.getState().status === 'failed') reload();
   }

@@ -26,6 +26,11 @@ export function openSent(store: Store) {
   const readPart = async (key: string) =>
     (await store.get<SentWrite[]>(key).catch(nullIfDamaged)) ?? [];
 
+  async function writePart(key: string, part: SentWrite[]) {
+    await store.set(key, part);
+    sizes.set(key, sizesOf(part));
+  }
+
   /** The oldest parts, for which the newer ones leave no room. */
   async function overBudget() {
     const newestFirst = store.keys(keys.sent).reverse();
@@ -59,10 +64,14 @@ export function openSent(store: Store) {
       let number = Number(store.keys(day).at(-1)?.split('/').at(-1) ?? 0);
       const waiting = [...(await readPart(keyOfPart(number))), ...sent];
       hasGrown = true;
-      while (waiting.length > 0) {
-        const [key, part] = [keyOfPart(number++), waiting.splice(0, FULL_PART)];
-        await store.set(key, part);
-        sizes.set(key, sizesOf(part));
+      while (waiting.length > 0) await writePart(keyOfPart(number++), waiting.splice(0, FULL_PART));
+    },
+
+    async forget(hashes: ReadonlySet<string>) {
+      for (const key of store.keys(keys.sent)) {
+        const part = await readPart(key);
+        const staying = part.filter(({ write }) => !hashes.has(write.hash));
+        if (staying.length < part.length) await writePart(key, staying);
       }
     },
 

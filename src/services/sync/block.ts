@@ -13,7 +13,7 @@ export async function blockAccount(cache: Cache, account: Account, { handover }:
   const projectIds = cache.heldProjectIds();
   await account.noteDisabled(user.email, handover?.token);
   if (!blocked) {
-    await cache.spendCursor();
+    await cache.clearCursor();
     await cache.saveSetup({ user, projects: null, blocked: true });
   }
   await cache.clearProjects(projectIds);

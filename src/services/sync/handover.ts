@@ -58,6 +58,8 @@ export function createReporter() {
     const toDiscard = hashesTo('discard');
     const discarded = round.outbox.queue().filter(({ write }) => toDiscard.has(write.hash));
     if (discarded.length === 0) return hashesTo('take');
+    // A write that was being resent has a kept copy too, which would bring it back.
+    await round.outbox.sent.forget(toDiscard);
     await dropWrites(round, discarded);
     for (const { item, write } of discarded)
       round.log.add({ event: 'discarded', subject: subjectOf(item), type: write.type });

@@ -41,12 +41,13 @@ export function createPuller(onPage: (page: PullPage) => void) {
 
   async function pullPage(round: Round, receipts: string[]) {
     const { cache } = round;
-    const { cursor, spent } = cache.position.getState();
-    const afresh = !cursor || spent || cache.damage.found;
-    let page = await fetchPage(round, cursor ?? undefined, receipts);
-    // That page only served to ask whether the server still has the cursor's history.
-    if (cursor && afresh && !page.restored) page = await fetchPage(round, undefined, receipts);
-    const fromNothing = page.restored || afresh;
+    const { cursor, furthest } = cache.position.getState();
+    const since = (!cache.damage.found && cursor) || undefined;
+    const seen = furthest ?? cursor ?? undefined;
+    let page = await fetchPage(round, seen, receipts);
+    // That page only served to ask whether the server still has the history that the phone saw.
+    if (seen !== since && !page.restored) page = await fetchPage(round, since, receipts);
+    const fromNothing = page.restored || !since;
     // Without a cursor a restore would go unnoticed, so that counts as one too.
     if (fromNothing) await resendDelivered(round, page);
     await applyPage(cache, page, { fromNothing, at: nowIso(round.device) });

@@ -46,7 +46,8 @@ async function noteResults(
       continue;
     }
     setbacks.clear(write.hash);
-    const unsentFiles = write.unsentFiles.filter(({ id }) => missingMedia?.includes(id) ?? true);
+    // The server's list stands, since a restore can lose a file that this phone has ticked off.
+    const unsentFiles = missingMedia?.map((id) => ({ id })) ?? write.unsentFiles;
     progress.set(write.hash, {
       state,
       code,

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
-import { fieldsOf, templateOf } from '@toeboard/domain';
+import { fieldsOf, isBuiltIn, templateOf } from '@toeboard/domain';
 import { withPhoto } from '~/services/media/photos';
 import { answered, edited, SCRAWL, signed, submit } from '../../support/capture';
 import { ON_SITE } from '../../support/device';
+import { CIRCLED } from '../checks/forms';
 import { fileOn } from '../checks/phone-view';
 import type { Handset } from '../handset';
 import type { Need } from '../rights';
@@ -52,6 +53,9 @@ async function completeRecord(handset: Handset, draft) {
     const answer = answers[field.key] ?? answerTo[field.type](field, world.chance);
     draft = answered(draft, { [field.key]: answer });
   }
+  // Every required question is answered above, so the draft keeps this one even while it is hidden.
+  if (!isBuiltIn(kind))
+    draft = edited(draft, { remarks: { ...draft.value.remarks, action: { note: 'Made safe' } } });
   if (kind === 'daywork') {
     draft = edited(draft, { lines: [{ type: 'labour', label: 'Joiner', qty: '7,5', unit: 'h' }] });
   }
@@ -90,13 +94,15 @@ export async function fillIn(handset: Handset, started) {
     );
   await save();
   const fieldKey = draft.type === 'record' ? 'photos' : null;
+  const asRemark = Boolean(draft.value.templateId) && chance.oneIn(2);
   await app.photos.add({
     draft,
     fieldKey,
+    asRemark,
     source: chance.pick(['camera', 'gallery']),
     room: draft.value.media.length < 6 ? chance.pick([0, 0, 1, 3]) : 0,
     onPhoto(photo) {
-      draft = withPhoto(draft, fieldKey, photo);
+      draft = withPhoto(draft, fieldKey, { ...photo, markup: CIRCLED }, asRemark);
       return save();
     },
   });

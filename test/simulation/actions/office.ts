@@ -102,7 +102,7 @@ const decide = (decision, weight: number) => ({
 });
 
 const ownersWho =
-  (test = (_) => true) =>
+  (test = () => true) =>
   ({ world, users }) =>
     users.filter(({ id }) => test(world.ledger.rights.people[id]));
 

@@ -131,13 +131,13 @@ export async function checkPulled(handset: Handset, server: ServerView) {
   if (!active) return;
 
   compare(handset, 'role and modules', [user.role, ...user.modules], [role, ...modules]);
-  const versions = (templates) => linesOf(templates, ['version', 'published']);
-  compare(
-    handset,
-    'templates',
-    versions(await app.cache.templates.all()),
-    versions(server.templates),
+  // Drafts may need a version that a restore has lost, so it stays. It must not be offered, though.
+  const kept = (await app.cache.templates.all()).filter(
+    ({ id, version, published }) =>
+      published || server.templates.some((each) => each.id === id && each.version === version),
   );
+  const versions = (templates) => linesOf(templates, ['version', 'published']);
+  compare(handset, 'templates', versions(kept), versions(server.templates));
 }
 
 /** At rest it also has its user's own work and saved documents, and reports no trouble. */

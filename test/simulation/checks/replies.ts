@@ -32,6 +32,8 @@ export function overhear(
   const json = JSON.parse(body.toString());
   if (json.code) world.count('refused requests', json.code);
   if (stray && Array.isArray(json)) for (const each of json) world.ledger.strays.add(each.revision);
+  if (Array.isArray(json) || json.remoteKey) world.ledger.currentCursors.clear();
+  if (json.cursor && !json.more) world.ledger.currentCursors.add(json.cursor);
   const details = Array.isArray(json)
     ? json.map((result) => gistOfResult(world, result))
     : [json.code ?? '', ...gistOfPage(json)];

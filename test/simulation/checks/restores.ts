@@ -16,12 +16,16 @@ function checkResent({ ledger, violate }: World, act: Act, server: ServerView) {
 
   // Unless the operator has left room, new work may take a lost item's number.
   const roomLeft = ledger.restores.every(({ settled }) => settled);
-  const founds = writesOf(server, now.ownerId)[0] === now;
+  const siblings = writesOf(server, now.ownerId);
+  const founds = siblings[0] === now;
   if (roomLeft && founds && now.reference !== first.reference)
     complain(`as #${now.reference}, not #${first.reference}`);
 
   const { decision, revision } = JSON.parse(now.body);
-  const answered = decision === 'returned' && ownerOf(server, now.ownerId).revision !== revision;
+  const current = siblings
+    .slice(0, siblings.indexOf(now))
+    .findLast(({ type, conflict }) => type === 'record' && !conflict);
+  const answered = decision === 'returned' && current.hash !== revision;
   if (answered && now.conflict && !first.conflict) complain('outside its record’s history');
 }
 
@@ -34,7 +38,7 @@ function checkRebuilt(world: World, { before, synced }, server: ServerView) {
     const same = hashesOf(server, id).sort().join() === hashes.join();
     if (!same || !hashes.every((hash) => synced.has(hash) && !world.ledger.strays.has(hash)))
       continue;
-    world.count('traffic', 'items compared across a restore');
+    world.count('compared', 'items across a restore');
     const both = [owner, ownerOf(server, id)];
     // An assignment to someone who is not on the project at that moment is one to nobody.
     const assigned = both.every(({ assigneeId }) => assigneeId);

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { describe } from '../ledger';
 import type { ServerView } from '../server-view';
 import type { World } from '../world';
+import { checkForms } from './forms';
 import { copiesOf } from './watch';
 
 const hasRepeats = (names: string[]) => new Set(names).size < names.length;
@@ -16,7 +17,7 @@ async function checkFiles({ ledger, stage, violate, count }: World, server: Serv
     if (hash('sha256', Buffer.concat(chunks)) !== ledger.files.get(id)?.sha256)
       violate(2, `The stored file ${id} is not the one that was captured`);
   }
-  count('traffic', 'files compared', server.files.length);
+  count('compared', 'files', server.files.length);
 }
 
 /** Promises 3 and 7. */
@@ -61,12 +62,13 @@ function checkRevisions({ ledger, violate, count }: World, server: ServerView) {
     const stands = (write) => status === 'approved' && content.includes(actOf(write)?.saw ?? '');
     if (!approvals.every(stands) || (status === 'approved' && approvals.length !== 1))
       violate(6, `#${reference} is not what its supervisor approved`);
-    count('traffic', 'losing copies compared', losers.length);
+    count('compared', 'losing copies', losers.length);
   }
 }
 
 export async function checkServer(world: World, server: ServerView) {
   checkWrites(world, server);
   checkRevisions(world, server);
+  checkForms(world, server);
   await checkFiles(world, server);
 }

@@ -19,7 +19,10 @@ export const showsAsSynced = (queued: ReturnType<typeof queuedAs>) =>
 export async function lookAtServer(world: World, more: string[] = []) {
   const { ledger, stage } = world;
   const server = await readServer(stage.backend.pool, ['writes', 'files', 'records', ...more]);
-  for (const act of ledger.acts) act.held = copiesOf(act, server)[0] ?? act.held;
+  for (const act of ledger.acts) {
+    act.held = copiesOf(act, server)[0] ?? act.held;
+    act.hash ??= act.held?.hash;
+  }
   for (const { id } of server.files) ledger.uploaded.add(id);
   for (const { id, reference, status, revision, content } of server.records) {
     const now = [status, revision, content].join();
