@@ -58,14 +58,14 @@ function Step({
         <ButtonLink
           to="/templates/library"
           variant={next ? 'primary' : 'outline'}
-          className="min-w-36"
+          className="min-w-44"
         >
           {t('library.open')}
         </ButtonLink>
       ) : (
         <Button
           variant={next ? 'primary' : 'outline'}
-          className="min-w-36"
+          className="min-w-44"
           onClick={() => openDialog(dialogs[step])}
         >
           {t(`${step}.add`)}

@@ -23,8 +23,8 @@ export function DraftOptions({ report, options, onChange, title, onTitle }: Draf
   const { translation } = report;
   const kind = options.kind ?? report.kind;
   return (
-    <div className="grid gap-4 sm:grid-cols-2 lg:grid-cols-4">
-      <Field label={t('templates.titleLabel')} className="sm:col-span-2">
+    <div className="grid gap-4 lg:auto-cols-fr lg:grid-flow-col lg:grid-cols-[calc(50%-0.5rem)]">
+      <Field label={t('templates.titleLabel')}>
         {(ties) => (
           <Input
             {...ties}

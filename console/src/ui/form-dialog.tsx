@@ -51,7 +51,11 @@ export function FormDialog<Typed extends FieldValues, Checked, Reply>({
           </>
         }
       >
-        <FailureNotice error={failure} />
+        {failure && (
+          <div className="sticky -top-1 z-10 bg-card py-1">
+            <FailureNotice error={failure} />
+          </div>
+        )}
         <FormProvider {...form}>{children}</FormProvider>
       </Dialog>
       {asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={close} />}

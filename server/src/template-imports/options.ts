@@ -2,8 +2,9 @@ import { searchable } from '@toeboard/domain';
 import type { ImportedKind } from '@toeboard/domain/admin';
 import type { Answering, Lose } from './outline';
 
-/** A word or phrase without its case, accents, spaces or punctuation. */
-export const wordKey = (text: string) => searchable(text).replace(/[^\p{L}\p{N}\p{So}]/gu, '');
+/** Words without their case, accents, spaces or punctuation. The error #N/A is not N/A. */
+export const wordKey = (text: string) =>
+  searchable(text.normalize('NFKC')).replace(/[^#\p{L}\p{N}\p{So}]/gu, '');
 
 export const wordSet = (list: string) => new Set(list.split(',').map(wordKey));
 

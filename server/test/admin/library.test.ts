@@ -9,6 +9,8 @@ import {
 } from '@toeboard/domain';
 import { templateDraftSchema, templateProblems } from '@toeboard/domain/admin';
 import { describe, expect, test } from 'vitest';
+import { readPdf } from '../exports/reading';
+import { download } from '../exports/support';
 import { photo, serverForFile, signature, times } from '../support';
 import { office, pluck } from './support';
 
@@ -108,24 +110,38 @@ describe.each(library)('$key', ({ kind, draft }) => {
   });
 });
 
-test.each(['scaffold', 'excavation'])('every %s report has all the particulars', (key) => {
-  const always = fieldsOf(key).filter(({ required, showIf }) => required && !showIf);
-  expect(pluck(always, 'label')).toEqual(
-    expect.arrayContaining([
-      'Who is this inspection made for?',
-      'Their address',
-      'Place inspected',
-      'What was inspected?',
-      'Date and time of the inspection',
-      'Risks found',
-      'Action taken',
-      'Further action',
-      'Inspector’s name',
-      'Inspector’s position',
-    ]),
-  );
-  expect(always.find(({ type }) => type === 'date').withTime).toBe(true);
-});
+const PARTICULARS = {
+  'Who is this inspection made for?': 'Noted',
+  'Their address': 'Noted',
+  'Place inspected': 'Noted',
+  'What was inspected?': 'Noted',
+  'Date and time of the inspection': '07:30',
+  'Risks found': 'None',
+  'Action taken': 'None',
+  'Further action': 'None needed',
+  'Inspector’s name': 'Noted',
+  'Inspector’s position': 'Site manager',
+};
+
+test.each(['scaffold', 'excavation'])(
+  'even a clean %s report shows every particular',
+  async (key) => {
+    const always = fieldsOf(key).filter(({ required, showIf }) => required && !showIf);
+    expect(pluck(always, 'label')).toEqual(expect.arrayContaining(Object.keys(PARTICULARS)));
+
+    const templateId = published.find(({ title }) => title.toLowerCase().startsWith(key)).id;
+    const { answers, media } = await fillIn(fieldsOf(key));
+    const record = site.inspection(
+      {},
+      { templateId, media, answers: { ...answers, inspectorPosition: 'Site manager' } },
+    );
+    await site.sam.write('record', record);
+    const { text } = await readPdf(await download(site.sam, `/records/${record.id}/pdf`));
+    for (const [label, answer] of Object.entries(PARTICULARS)) {
+      expect(text.split(label)[1]?.slice(0, 40), label).toContain(answer);
+    }
+  },
+);
 
 test('a dumper’s brakes are critical, and cannot be passed over as N/A', () => {
   const brakes = fieldsOf('dumper').find(({ key }) => key === 'brakes');

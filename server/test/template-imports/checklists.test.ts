@@ -92,6 +92,15 @@ describe('a pasted list', () => {
     expect(list.lost).toEqual(['2 condition_guessed', '3 condition_dropped']);
   });
 
+  test('tells a heading from a blank with the same words', async () => {
+    const list = await paste('Weather:\nAccess:\n- Ladder tied\nWeather:\n- Wind [number]');
+    expect(sketch(list)).toEqual([
+      'Weather: text',
+      '[Access] Ladder tied: yesNoNa*',
+      '[Weather] Wind: number',
+    ]);
+  });
+
   test('of cells is read as a checklist', async () => {
     const list = await paste('Question\tType\nDepth, in metres\tNumber');
     expect([list.format, ...sketch(list)]).toEqual(['checklist', 'Depth, in metres: number']);
@@ -194,6 +203,39 @@ describe('a checklist', () => {
       'Is the gate shut?',
       'Description',
     ]);
+  });
+
+  test.each([
+    ['on the left', 'No,Item\n1,Access\n1.1,Ladder tied\n2,Welfare\n2.1,Toilets clean'],
+    [
+      'on the right, with commas',
+      'Item;No\nAccess;1\nLadder tied;1,1\nWelfare;2\nToilets clean;2,1',
+    ],
+  ])('finds headings by item numbers %s', async (_name, text) => {
+    expect(sketch(await read(text))).toEqual([
+      '[Access] Ladder tied: yesNoNa*',
+      '[Welfare] Toilets clean: yesNoNa*',
+    ]);
+  });
+
+  test('keeps one section whole, however it is spelt', async () => {
+    const { fields } = await read('Section,Item\nCab,Seat\nCAB,Horn\nCab.,Glass');
+    expect(fields.flatMap(({ section }) => section ?? [])).toEqual(['Cab']);
+  });
+
+  test.each([
+    ['1 500', 1500],
+    ['１２,５', 12.5],
+    ['1.500', undefined],
+    ['1,500', undefined],
+    ['#N/A', undefined],
+  ])('reads the limit %s as %s, and guesses nothing', async (cell, max) => {
+    const { fields, lost } = await read(`Question;Type;Max\nLoad;Number;${cell}`);
+    expect([fields[0].max, lost]).toEqual([max, max ? [] : ['2 bad_number']]);
+  });
+
+  test('with no questions does not take its guidance for them', async () => {
+    expect((await read('Type,Required,Guidance\nYes/No,Yes,Kick each one')).fields).toEqual([]);
   });
 
   test('takes options however they are parted', async () => {

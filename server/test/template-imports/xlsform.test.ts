@@ -165,6 +165,11 @@ test('a group’s condition reaches its questions, and those that follow them', 
   expect((await inside('false()')).fields).toHaveLength(5);
 });
 
+test('choices with numbers for names can be compared as numbers', async () => {
+  const { fields } = await form('type ¦ name ¦ relevant\nselect_one yn ¦ a\ntext ¦ b ¦ ${a} < 1');
+  expect(fields[1].showIf).toEqual({ key: 'a', test: 'oneOf', options: ['no'] });
+});
+
 test('nothing is required in a repeat, or by an expression', async () => {
   const { fields, lost } = await form(`${SOURCES}
     text ¦ a ¦ A ¦ \${depth} > 2

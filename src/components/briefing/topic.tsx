@@ -8,6 +8,13 @@ const LIST_MARK = /^\s*(?:[-*•]|(\d+[.)]))\s+/;
 
 function Line({ text }: { text: string }) {
   const mark = LIST_MARK.exec(text);
+  if (!mark && text.trimEnd().endsWith(':')) {
+    return (
+      <Text tone="primary" className={cn(LARGE_TYPE, 'mt-3 font-bold')}>
+        {text}
+      </Text>
+    );
+  }
   if (!mark) return <Text className={LARGE_TYPE}>{text}</Text>;
   return (
     <View className="flex-row gap-3">

@@ -8,6 +8,8 @@ const QUESTION = keysOf(`question, questions, question text, checklist item, ins
   check item, item to check, items to check, item to be checked, items to be checked, check point,
   item description, label, check, checks, requirement, criteria, item, items, task, description`);
 
+const NUMBER = keysOf('no, number, item, item number, ref, reference, id');
+
 /** The headers that suggest each other use, likeliest first. */
 const HEADERS = Object.entries({
   section: 'section, section name, heading, category, group, topic, area',
@@ -59,7 +61,9 @@ export function findHeader(lines: readonly Line[]) {
   );
   if (named.length > 0) return bestOf(named, knownIn);
   // "Yes, No, N/A" is a header, unless it is printed on most rows.
-  const likely = start.filter((line) => knownIn(line) > 1);
+  const counts = start.map(knownIn);
+  const most = Math.max(2, ...counts);
+  const likely = start.filter((_line, index) => counts[index] === most);
   return likely.length * 2 <= start.length ? likely[0] : undefined;
 }
 
@@ -74,29 +78,39 @@ export const checklistLikeness: Likeness = (lines) => {
   return (header ? knownIn(header) : 0) + (shape * widths.length) / (widths.length + 5);
 };
 
+interface Column {
+  key: string;
+  cells: string[];
+  /** How much it says, in characters. */
+  words: number;
+  use: ChecklistUse;
+}
+
 export function suggestUses(headers: readonly string[], data: readonly Line[]): ChecklistUse[] {
   const keys = keysIn(headers);
-  const columns = keys.map((key, index) => {
+  const columns = keys.map((key, index): Column => {
     const cells = data.slice(0, 4 * HEADING_LINES).flatMap((line) => line.cells[index] || []);
     const words = [...new Set(cells)].filter(saysSomething).join('').length;
-    return { key, cells, words, use: 'skip' as ChecklistUse };
+    return { key, cells, words, use: 'skip' };
   });
   const unused = () => columns.filter(({ use }) => use === 'skip');
   const headed = (wanted: string[], among = unused()) =>
     wanted.flatMap((key) => among.filter((column) => column.key === key))[0];
 
   const worded = columns.filter(({ words }) => words > 0);
-  const question = headed(QUESTION, worded) ?? bestOf(worded, ({ words }) => words);
+  const unnamed = worded.filter(({ key }) => !KNOWN.has(key));
+  const question = headed(QUESTION, worded) ?? bestOf(unnamed, ({ words }) => words);
   if (question) question.use = 'question';
   for (const { use, keys: wanted } of HEADERS) {
     const column = headed(wanted);
     if (column) column.use = use;
   }
-  const numbers = columns
-    .slice(0, question ? columns.indexOf(question) : 0)
+  const leading = columns.slice(0, question ? columns.indexOf(question) : 0);
+  const numbers = unused()
+    .filter((column) => leading.includes(column) || NUMBER.includes(column.key))
     .find(
-      ({ use, cells }) =>
-        use === 'skip' && cells.filter((cell) => ITEM_NUMBER.test(cell)).length * 3 > cells.length,
+      ({ cells }) =>
+        cells.filter((cell) => /\d/.test(cell) && ITEM_NUMBER.test(cell)).length * 3 > cells.length,
     );
   if (numbers) numbers.use = 'number';
   return columns.map(({ use }) => use);

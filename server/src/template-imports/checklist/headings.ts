@@ -12,9 +12,9 @@ const isShouted = ({ label }: Item) => /\p{Lu}{3}/u.test(label) && !/\p{Ll}/u.te
 
 /** 2.1 is under 2 and under 2.0, and B1 is under B. */
 function isNumberedUnder({ mark }: Item, { mark: above }: Item) {
-  const stem = above.replace(/[.)]$/, '').replace(/\.0$/, '');
+  const stem = above.replace(/[.)]$/, '').replace(/[.,]0$/, '');
   const rest = stem && mark.startsWith(stem) ? mark.slice(stem.length) : '';
-  return /^\.\d/.test(rest) || (/^[A-Z]$/.test(stem) && /^\d/.test(rest));
+  return /^[.,]\d/.test(rest) || (/^[A-Z]$/.test(stem) && /^\d/.test(rest));
 }
 
 const asksSomething = ({ label, ending, settings }: Item) =>
@@ -37,14 +37,21 @@ function seemsHeading(item: Item, next: Item | undefined, shoutsHeadings: boolea
   );
 }
 
+/** "Weather:" between two runs of bullets heads the second. */
+const partsBullets = ({ mark, ending, settings }: Item, before?: Item, after?: Item) =>
+  !mark &&
+  ending === 'colon' &&
+  !settings.type &&
+  [before, after].every((item) => item?.mark && item.mark !== HEADING);
+
 /** Which items are headings, and whether the first is the title of the whole list. */
 export function findHeadings(items: readonly Item[], sectioned: boolean) {
   const shouts = items.some((item) => isShouted(item) && item.label.length > LONGEST_ACRONYM);
+  const isGuessed = (item: Item, index: number) =>
+    seemsHeading(item, items[index + 1], shouts) ||
+    partsBullets(item, items[index - 1], items[index + 1]);
   const headings = new Set(
-    items.filter(
-      (item, index) =>
-        item.mark === HEADING || (!sectioned && seemsHeading(item, items[index + 1], shouts)),
-    ),
+    items.filter((item, index) => item.mark === HEADING || (!sectioned && isGuessed(item, index))),
   );
   const [first, second] = items;
   if (!first || !second || sectioned) return { headings };

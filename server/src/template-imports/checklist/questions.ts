@@ -85,7 +85,9 @@ export function addItems(outline: Outline, given: readonly Item[], { sectioned =
       if (!next || headings.has(next)) outline.at(item)('empty_section');
       Object.assign(setting, { section: item.label, above: undefined });
     } else {
-      setting.section = item.settings.section ?? setting.section;
+      const { section = setting.section } = item.settings;
+      if (wordKey(section) !== wordKey(setting.section))
+        Object.assign(setting, { section, above: undefined });
       const field = addQuestion(outline, item, setting);
       if (!field.showIf) setting.above = field;
     }

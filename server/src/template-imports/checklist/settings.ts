@@ -7,10 +7,14 @@ import type { Cells } from './items';
 const BOUNDS = ['min', 'max', 'passMin', 'passMax'] as const;
 const NOTHING = wordSet(', none, never, nothing, n/a');
 
+// On a phone's keypad 1.500 is plain, but a spreadsheet from much of Europe means 1500 by it.
+const COULD_BE_THOUSANDS = /^\D?[1-9]\d{0,2}\.\d{3}$/;
+
 function numberIn(cell: string | undefined, lose: Lose) {
   if (!cell || NOTHING.has(wordKey(cell))) return undefined;
-  const read = readNumber(cell);
-  if (read.kind === 'number') return read.value;
+  const text = cell.normalize('NFKC').replace(/(?<=\d) (?=\d{3}\b)/g, '');
+  const read = readNumber(text);
+  if (read.kind === 'number' && !COULD_BE_THOUSANDS.test(text)) return read.value;
   lose('bad_number', cell);
   return undefined;
 }

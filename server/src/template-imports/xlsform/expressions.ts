@@ -26,7 +26,13 @@ function testOf(subject: string | undefined, operator: Test['operator'], literal
   const name = nameIn(subject);
   const value = /^(['"]).*\1$/s.test(literal) ? literal.slice(1, -1) : Number(literal);
   const isLiteral = typeof value === 'string' || Number.isFinite(value);
-  return name && isLiteral ? { kind: 'test', name, operator, value } : UNKNOWN;
+  if (!name || !isLiteral) return UNKNOWN;
+  return {
+    kind: 'test',
+    name,
+    operator,
+    value: operator === 'selected' ? String(value).trim() : value,
+  };
 }
 
 /** The runs of tokens between each `word` that is outside all brackets. Null if those don't pair. */
@@ -88,7 +94,7 @@ export function testsIn(rule: Rule): (Test | null)[] {
 const asNumber = (value: string | number) => (value === '' ? NaN : Number(value));
 
 function passes({ operator, value }: Test, answer: string | number) {
-  if (operator === 'selected') return ` ${answer} `.includes(` ${String(value).trim()} `);
+  if (operator === 'selected') return ` ${answer} `.includes(` ${value} `);
   const [left, right] = [asNumber(answer), asNumber(value)];
   const equal = typeof answer === typeof value ? answer === value : left === right;
   if (operator === '=' || operator === '!=') return equal === (operator === '=');

@@ -21,6 +21,7 @@ interface Trial {
 }
 
 const MOST_CHOICES_COMBINED = 8;
+const MOST_COMPARISONS = 2_000;
 
 const valuesIn = (rule: Rule) => [...new Set(testsIn(rule).map((test) => test?.value ?? ''))];
 
@@ -59,18 +60,27 @@ function fitNumber(source: Field, rule: Rule) {
   );
 }
 
-const optionsWhere = (wanted: boolean, rule: Rule, choices: readonly Choice[]) =>
-  choices.filter(({ name }) => holds(rule, name) === wanted).map(({ option }) => option);
+/** Unless it compares numbers, a rule treats alike all the choices that it does not name. */
+const goesByName = (rule: Rule) =>
+  testsIn(rule).every(
+    (test) => typeof test?.value === 'string' && !/[<> ]/.test(test.operator + test.value),
+  );
+
+function optionsWhere(wanted: boolean, rule: Rule, choices: readonly Choice[]) {
+  const named = goesByName(rule) && new Set([...valuesIn(rule), '']);
+  const forTheRest = holds(rule, '\0');
+  return choices
+    .filter(({ name }) => (named && !named.has(name) ? forTheRest : holds(rule, name)) === wanted)
+    .map(({ option }) => option);
+}
 
 function fitSeveral(source: Field, rule: Rule, choices: readonly Choice[]) {
   const { key } = source;
   const values = valuesIn(rule).map(String);
-  // A test against 'a b' depends on the order of picking, and `< 3` tells unnamed choices apart.
-  const isPlain = !testsIn(rule).some((test) => /[<> ]/.test(`${test?.operator}${test?.value}`));
   // One choice that the rule does not name stands for all such.
   const other = choices.find(({ name }) => !values.includes(name));
   const telling = choices.filter((choice) => choice === other || values.includes(choice.name));
-  if (!isPlain || telling.length > MOST_CHOICES_COMBINED) return undefined;
+  if (!goesByName(rule) || telling.length > MOST_CHOICES_COMBINED) return undefined;
 
   const [, ...pickings] = telling.reduce<Choice[][]>(
     (sets, choice) => [...sets, ...sets.map((set) => [...set, choice])],
@@ -98,6 +108,8 @@ export function fitOf(source: Field, rule: Rule, choices: readonly Choice[]): Fi
   const { key } = source;
   if (source.type === 'number') return fitNumber(source, rule);
   if (source.multiple) return fitSeveral(source, rule, choices);
+  if (!goesByName(rule) && choices.length * testsIn(rule).length > MOST_COMPARISONS)
+    return undefined;
   if (choices.length > 0) {
     const options = optionsWhere(true, rule, choices);
     return options.length > 0

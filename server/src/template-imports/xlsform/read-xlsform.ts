@@ -62,6 +62,8 @@ export async function readXlsForm(
     );
   }
   const choices = rowsIn(await linesOf('choices'), translation.language);
-  new Survey(outline, listFinder(choices, outline)).read(rowsIn(survey, translation.language));
+  await new Survey(outline, listFinder(choices, outline)).read(
+    rowsIn(survey, translation.language),
+  );
   return { format: 'xlsform', translation, ...outline.finish() };
 }

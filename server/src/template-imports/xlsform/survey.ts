@@ -1,3 +1,4 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import { limits, type Field } from '@toeboard/domain';
 import { usualFailures } from '../options';
 import { cut, type Lose, type Outline } from '../outline';
@@ -11,6 +12,7 @@ import { plainText, type SheetRow } from './sheets';
 const METADATA =
   /^(start|end|today|deviceid|imei|subscriberid|simserial|phonenumber|username|email|audit|start-geopoint)$/;
 const WORKED_OUT = /^(calculate|hidden|(xml|csv)-external)$/;
+const MOST_NOTES_WAITING = 20;
 const PLACEHOLDER = /\$\{[^${}]*\}/g;
 
 /** Columns that change what a question does, and that a template has no place for. */
@@ -56,14 +58,18 @@ export class Survey {
     private readonly findList: ListFinder,
   ) {}
 
-  read(rows: readonly SheetRow[]) {
+  async read(rows: readonly SheetRow[]) {
     for (const { cells } of rows.filter(
       (row) => !/^(begin|end)[ _]/i.test(row.cells.get('type') ?? ''),
     )) {
       this.timesNamed.set(cells.get('name'), (this.timesNamed.get(cells.get('name')) ?? 0) + 1);
     }
     const titleOf = (row: SheetRow) => wordsIn(row, 'label', this.at(row));
-    for (const row of scopedRows(rows, titleOf)) this.readRow(row, this.at(row));
+    for (const row of scopedRows(rows, titleOf)) {
+      this.readRow(row, this.at(row));
+      if (this.notes.length > MOST_NOTES_WAITING) this.addNotes();
+      await breathe();
+    }
     this.addNotes();
   }
 
