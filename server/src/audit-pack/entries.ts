@@ -1,8 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { mediaExtensions, moduleSchema, type MediaMime } from '@toeboard/domain';
 import { statement } from '../database/statements';
 import { writeCsv } from '../exports/csv';
 import { fieldWorkExports } from '../exports/routes';
-import { countOf, pageReader } from '../exports/selection';
+import { countOf, pageReader, type Selected } from '../exports/selection';
 import type { Cell, Table } from '../exports/table';
 import { anchorOf, readEntries, readHead } from '../journal/read';
 import type { ListingType } from '../listings/sql';
@@ -23,7 +24,7 @@ type NamedFile = { id: string; kind: string; sha256: string } & (
 );
 
 const sourcesOf = (type: ListingType, writeTypes: string) => ({
-  readPages: pageReader(`${type}s`, 'e.status'),
+  readPages: pageReader<Selected>(`${type}s`, 'e.status'),
   selectFiles: statement<NamedFile>(`
     select id, kind, sha256, remote_key, mime, bytes from media
     where ${type}_id = $1 and shared order by position, id`),
@@ -45,6 +46,19 @@ const csvOf = <Key extends string>(keys: Key[], pages: Table<Record<Key, Cell>>[
     pages,
   });
 
+const BUSY_WAIT_MS = 1_000;
+
+/** A rush of other PDFs must not end a pack that is half sent. */
+async function patiently<Result>(job: () => Promise<Result>): Promise<Result> {
+  try {
+    return await job();
+  } catch (error) {
+    if (!(error instanceof Refusal && error.code === 'unavailable')) throw error;
+    await sleep(BUSY_WAIT_MS);
+    return patiently(job);
+  }
+}
+
 function unlessTurnedOff(error: unknown) {
   if (error instanceof Refusal && error.code === 'module_off') return null;
   throw error;
@@ -64,7 +78,7 @@ export function packEntries(
   };
 
   async function* folderOf(type: ListingType, id: string): AsyncGenerator<Entry> {
-    const { name, content } = await pdfOf[type](backend, caller, id, signal);
+    const { name, content } = await patiently(() => pdfOf[type](backend, caller, id, signal));
     const folder = `${type}s/${name}`;
     yield { path: `${folder}/${name}.pdf`, content };
     for (const { position, type: writeType, body } of await sources[type].selectWrites(pool, id)) {

@@ -64,7 +64,7 @@ export const dayworkLinesExport: TableExport<typeof recordsQuerySchema> = {
   },
 };
 
-type Attendance = Answered & { attendee: Attendee };
+type Attendance = Omit<Answered, 'shown'> & { attendee: Attendee };
 
 const attendanceColumns: Column<Attendance>[] = [
   ...referenceColumns,

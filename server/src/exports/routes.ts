@@ -1,7 +1,7 @@
 import { visibleProjectSchema } from '@toeboard/domain/admin';
 import { z } from 'zod';
 import { replies, type Routes } from '../http/routes';
-import { visibleProjects } from '../projects/visible';
+import { projectsSeenBy } from '../projects/visible';
 import { defectsExport } from './defects';
 import { attendanceExport, dayworkLinesExport } from './record-parts';
 import { recordsExport } from './records';
@@ -27,8 +27,6 @@ export const exportRoutes: Routes = (app, services, guards) => {
         response: replies(z.array(visibleProjectSchema.omit({ membership: true }))),
       },
     },
-    // On a phone, an admin is a member like any other.
-    ({ caller: { user, oversees = false } }) =>
-      visibleProjects(services.pool, { ...user, admin: oversees }),
+    ({ caller }) => projectsSeenBy(services.pool, caller),
   );
 };

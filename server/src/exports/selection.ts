@@ -73,13 +73,15 @@ export function pageReader<Row extends QueryResultRow>(
 
   return async function* (db: Db, shares: Share[]) {
     for (const project of shares) {
-      let rows;
-      for (let start = 0; start < project.references.length; start += rows.length) {
-        rows = await selectPage(db, project.id, project.references.slice(start, start + PAGE_ROWS));
-        if (rows.at(-1)?.reference !== project.references[start + Math.max(rows.length - 1, 0)]) {
+      for (let start = 0; start < project.references.length;) {
+        const wanted = project.references.slice(start, start + PAGE_ROWS);
+        // pg's result lingers until a full garbage collection, and would keep its rows until then.
+        const rows = (await selectPage(db, project.id, wanted)).splice(0);
+        if (rows.length === 0 || rows.at(-1)?.reference !== wanted[rows.length - 1]) {
           throw new Error(`The listings name ${table} that are gone`);
         }
         for (const row of rows) row.project = project;
+        start += rows.length;
         yield rows;
       }
     }

@@ -10,7 +10,7 @@ import sql, { raw } from 'sql-template-tag';
 import type { Caller } from '../auth/callers';
 import { allOf } from '../database/lists';
 import { checkViewAccess } from '../projects/view-access';
-import { visibleProjects } from '../projects/visible';
+import { projectsSeenBy } from '../projects/visible';
 import { refuseIf } from '../refusal';
 import type { Backend } from '../services';
 import { updateListings } from './follow';
@@ -37,7 +37,7 @@ async function openList(
   const { user, oversees } = caller;
   if (query.projectId) await checkViewAccess(pool, caller, query.projectId);
   const [projects] = await Promise.all([
-    visibleProjects(pool, user),
+    projectsSeenBy(pool, caller),
     updateListings(pool, user.orgId),
   ]);
   const shared = allOf(

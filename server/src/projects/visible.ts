@@ -1,5 +1,6 @@
 import type { User } from '@toeboard/domain';
 import type { VisibleProject } from '@toeboard/domain/admin';
+import type { Caller } from '../auth/callers';
 import { statement, type Db } from '../database/statements';
 
 const selectVisible = statement<VisibleProject>(`
@@ -12,3 +13,7 @@ const selectVisible = statement<VisibleProject>(`
 /** The projects that someone sees in the console. */
 export const visibleProjects = (db: Db, { orgId, id, admin }: User) =>
   selectVisible(db, orgId, id, admin);
+
+/** For a route that a phone can call too, where an admin is a member like any other. */
+export const projectsSeenBy = (db: Db, { user, oversees = false }: Caller) =>
+  visibleProjects(db, { ...user, admin: oversees });

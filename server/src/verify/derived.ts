@@ -13,6 +13,7 @@ import {
 } from '@toeboard/domain';
 import type { DefectRow } from '../defects/sql';
 import { defectContentOf } from '../defects/subject';
+import type { ListingType } from '../listings/sql';
 import { templateColumns } from '../records/checks';
 import { recordContentOf } from '../records/columns';
 import type { RecordRow } from '../records/sql';
@@ -26,6 +27,7 @@ interface Sources {
   writes: WriteRow[];
   /** Each id by which a write may name its asset. */
   asset_ids: string[];
+  listed: boolean;
 }
 
 const sourcesSql = (...types: WriteType[]) => `(
@@ -43,13 +45,22 @@ const bodiesOf = <Body>(writes: WriteRow[], type: WriteType) =>
 
 const isSameJson = (a: string, b: string) => isDeepStrictEqual(JSON.parse(a), JSON.parse(b));
 
+// Lists, exports and audit packs find work by its listing, so spoiling that would hide it.
+const listedSql = (type: ListingType, date: string) => `(
+  owner.position > coalesce((select position from listing_marks where journal_id = e.journal_id), 0)
+  or exists (
+    select from listings l where l.id = owner.id and l.type = '${type}'
+      and (l.org_id, l.project_id, l.reference, l.status, l.date)
+        = (owner.org_id, owner.project_id, owner.reference, owner.status, ${date}) offset 0)
+  ) as listed`;
+
 const OF_SUBJECT = 'where id = e.subject_id and project_id = e.journal_id';
 
 const record: Evidence<RecordRow & Sources & { fields: Field[] | null }> = {
   noun: 'record',
   when: `${onTopic('record')} and not exists (
     select from writes where owner_id = e.subject_id and type = 'record' and position < e.position offset 0)`,
-  row: `select *, ${sourcesSql('record', 'review')},
+  row: `select *, ${sourcesSql('record', 'review')}, ${listedSql('record', 'owner.date')},
       (select fields from template_versions t where t.id = template_id and version = template_version)
     from records owner ${OF_SUBJECT}`,
   all: inProject('records'),
@@ -63,6 +74,7 @@ const record: Evidence<RecordRow & Sources & { fields: Field[] | null }> = {
     return (
       isSameJson(row.content, recordContentOf(withoutHidden(body, row.fields ?? []))) &&
       hasAsset(row, body.assetId) &&
+      row.listed &&
       allEqual(
         [row.revision, current.hash],
         [row.reference, current.reference],
@@ -84,7 +96,8 @@ const record: Evidence<RecordRow & Sources & { fields: Field[] | null }> = {
 const defect: Evidence<DefectRow & Sources> = {
   noun: 'defect',
   when: onTopic('defect'),
-  row: `select *, ${sourcesSql('defect', 'defectEvent')} from defects owner ${OF_SUBJECT}`,
+  row: `select *, ${sourcesSql('defect', 'defectEvent')}, ${listedSql('defect', 'l.date')}
+    from defects owner ${OF_SUBJECT}`,
   all: inProject('defects'),
   agrees(row) {
     const [raised] = bodiesOf<DefectWrite>(row.writes, 'defect');
@@ -99,6 +112,7 @@ const defect: Evidence<DefectRow & Sources> = {
     return (
       isSameJson(row.content, defectContentOf(raised.body)) &&
       hasAsset(row, raised.body.assetId) &&
+      row.listed &&
       (!row.assignee_id || assignments.some(({ assigneeId }) => assigneeId === row.assignee_id)) &&
       assignments.some(({ dueDate }) => dueDate === row.due_date) &&
       allEqual(

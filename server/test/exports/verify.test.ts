@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { seedDemo } from '../../../dev/demo';
 import { entryHash, genesisHash } from '../../src/journal/journal';
 import { anchorOf, readEntries, readHead } from '../../src/journal/read';
+import { updateListings } from '../../src/listings/follow';
 import { commandOf } from '../../src/operator/commands';
 import { verifyJournal } from '../../src/verify/journals';
 import { company, serverForFile } from '../support';
@@ -12,6 +14,8 @@ const server = await serverForFile();
 await seedDemo(server.services);
 const { pool } = server;
 const [site] = (await pool.query(`select id, org_id from projects where code = 'HL-214'`)).rows;
+
+await updateListings(pool, site.org_id);
 
 const verify = (...args: string[]) => commandOf(['verify', ...args])(server.services);
 
@@ -33,7 +37,7 @@ async function faultsAfter(tampering: string, journalId = site.id) {
 
 const changed = (noun: string) => new RegExp(`the ${noun} of entry \\d+ .* was changed`);
 
-test('untouched data verifies, with its conflicts, returns, reopenings and corrections', async () => {
+test('untouched data verifies, with its conflicts, returns and reopenings', async () => {
   expect(await verify()).toMatch(
     /Entries: \d{3,}\. Files: \d{2,}\.\nThe stored work and files agree/,
   );
@@ -57,6 +61,7 @@ test.each([
        'id', gen_random_uuid(), 'reference', d.reference + 9000, 'position', d.position + 9000)) copy`,
     /the journal has no entry for \d+ defects/,
   ],
+  [`delete from listings where severity = 'critical'`, changed('defect')],
   [`update reviews set comment = 'Fine'`, changed('review')],
   [`update defects set severity = 'low'`, changed('defect')],
   [`update defects set status = 'closed'`, changed('defect')],
@@ -73,6 +78,15 @@ test.each([
   [`delete from journal_entries where position > 20`, /does not end where it should/],
 ])('%s is caught', async (tampering, fault) => {
   expect(await faultsAfter(tampering)).toMatch(fault);
+});
+
+test('a changed shift correction is caught', async () => {
+  const { by, projectId, wendy, sam, ago } = await company(server);
+  const times = { inAt: ago(120), outAt: ago(60) };
+  const added = { id: randomUUID(), projectId, userId: wendy.id, shiftId: null, followsId: null };
+  await server.setUp.correctShift(by, sam.id, { ...added, times, reason: 'Flat battery' });
+  const rewording = `update shift_corrections set body = replace(body, 'Flat', 'Lost')`;
+  expect(await faultsAfter(rewording, projectId)).toMatch(changed('shift correction'));
 });
 
 test('a reworded question is caught', async () => {

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -12,7 +13,7 @@ function family(packageName: string, name: string, serves = /./su) {
   function open(bold: boolean) {
     const weight = bold ? '600SemiBold' : '400Regular';
     const path = resolve(`@expo-google-fonts/${packageName}/${weight}/${name}_${weight}.ttf`);
-    const face = openSync(path) as Face;
+    const face = create(readFileSync(path)) as Face;
     faces.set(bold, face);
     return face;
   }
