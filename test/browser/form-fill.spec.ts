@@ -148,12 +148,13 @@ test('every type of field refuses a bad answer with a reason, and sends a good o
   await button(page, 'Add my location').click();
   await expect(shown(page, 'Within 12 m')).toBeVisible();
 
+  const photos = page.getByTestId('question-photos');
   await worker.deny('camera');
-  await button(page, 'Take photo').click();
+  await button(photos, 'Take photo').click();
   await expect(shown(page, 'Camera access is off')).toBeVisible();
   page.once('dialog', (settings) => settings.accept());
   await button(page, 'Open settings').click();
-  await worker.takePhoto(button(page, 'Take photo'));
+  await worker.takePhoto(button(photos, 'Take photo'));
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
 
   await button(page, /^Sign again/).click();

@@ -52,6 +52,7 @@ test('a whole site day, captured offline on a project never opened before, arriv
   async function workersDay({ page }: Phone) {
     await checkPump(worker, site.pump.tag, 'Yes');
     await button(page.getByRole('alertdialog'), 'Raise defect').click();
+    await page.getByRole('heading', { name: 'New defect' }).waitFor();
     await addPhoto(worker);
     await button(page, 'Raise defect').click();
     await submit(worker);

@@ -118,7 +118,7 @@ test('a condition is built, tried in the preview, and kept through rewording and
   ]);
 
   await page.goto('records?search=barriers+haul');
-  await row(page, 'Score 55%').click();
+  await row(page, '55%').click();
   await expect(card(page, 'Air')).toContainText(/18\.2.*Failed.*Nobody has gone in/);
   await expect(card(page, 'The job')).not.toContainText('dust extraction');
   await button(page, 'Photo 1 of 1').click();
