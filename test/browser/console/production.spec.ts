@@ -28,6 +28,7 @@ import {
   watchForFaults,
 } from './support';
 import { createTrustingProfile } from './support/authority';
+import { downloadFrom, readPdf } from './support/downloads';
 import { startProduction } from './support/production';
 
 const person = (name: string) => ({
@@ -230,6 +231,12 @@ test(
       await goTo(office, 'Records');
       await expect(row(office, 'South abutment')).toContainText(/Cora Lind.*Taken in/);
       await expect(rows(office)).toHaveCount(2);
+    });
+
+    await test.step('the build’s own thread and fonts print that work', async () => {
+      await row(office, 'South abutment').click();
+      const { content } = await downloadFrom(office, () => button(office, 'Download PDF').click());
+      expect((await readPdf(content)).text).toMatch(/Taken in by an admin.*South abutment/);
     });
   },
 );
