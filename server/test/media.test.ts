@@ -36,7 +36,7 @@ test('promise 2: a write reports its files as missing until the server durably h
   const files = [await photo('jpeg'), await photo('png'), await photo('webp')];
   const { wendy, sam, record, missing } = await naming(files);
   vi.spyOn(server.services.files, 'put').mockRejectedValueOnce(new Error('ENOSPC'));
-  expect(verdictOf(await wendy.upload(record.id, files[0]))).toBe('500 internal');
+  expect(verdictOf(await wendy.upload(record.id, files[0]))).toBe('503 unavailable');
 
   for (const [index, file] of files.entries()) {
     expect(await missing()).toEqual(idsOf(files.slice(index)));
@@ -175,7 +175,8 @@ describe('over a real connection', () => {
     upload.write(
       `--b\r\nContent-Disposition: form-data; name="file"\r\n\r\n${'x'.repeat(100_000)}`,
     );
-    await expect.poll(newFiles, { timeout: 20_000 }).toBe(1);
+    // The file and its pending mark.
+    await expect.poll(newFiles, { timeout: 20_000 }).toBe(2);
     upload.destroy();
     await expect.poll(newFiles, { timeout: 20_000 }).toBe(0);
   });

@@ -1,5 +1,6 @@
 import { doneSchema } from '@toeboard/domain';
 import { describe, expect, test } from 'vitest';
+import { checkLogin } from '../src/auth/sessions';
 import { createServer } from '../src';
 import { deleteExpired } from '../src/auth/expiry';
 import { days, minutes } from '../src/durations';
@@ -122,4 +123,17 @@ describe('throttling', () => {
     const replies = await Promise.all(times(24, () => login(wendy.email)));
     expect(new Set(replies.map(({ statusCode }) => statusCode))).toEqual(new Set([200]));
   });
+});
+
+test('a flood of sign-ins is turned away once a thousand are waiting', async () => {
+  const backend = {
+    ...server.services,
+    pool: { query: async () => ({ rows: [{ attempts: 99 }] }) },
+  };
+  const login = { email: 'flood@acme.example', password: PASSWORD };
+  const codes = await Promise.all(
+    times(1_100, () => checkLogin(backend, login).catch(({ code }) => code)),
+  );
+  expect(codes.indexOf('unavailable')).toBe(1_002);
+  await expect(checkLogin(backend, login)).rejects.toMatchObject({ code: 'too_many_attempts' });
 });

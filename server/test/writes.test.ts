@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { freeze, limits, recordWriteSchema, writeTypeSchema } from '@toeboard/domain';
+import { freeze, limits, recordWriteSchema } from '@toeboard/domain';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { company, idsOf, serverForFile, times, verdictOf } from './support';
@@ -175,7 +175,7 @@ test('no value in any field causes a server error, or a page that a phone cannot
     ],
     ...[randomUUID().toUpperCase(), '', 5e-324, 1e308, 2 ** 31, -1],
   ];
-  for (const type of writeTypeSchema.options) {
+  for (const type of Object.keys(valid)) {
     for (const key of Object.keys(valid[type]())) {
       const results = await sam.writeAll(
         type,

@@ -1,10 +1,11 @@
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
-import { expect, test } from 'vitest';
+import { createServer } from 'node:net';
+import { expect, onTestFinished, test } from 'vitest';
 import { MIGRATIONS_DIR } from '../../server/src/folders';
 import { codeOf, invitation, office, useLink } from '../../server/test/admin/support';
 import { company, post, times } from '../../server/test/support';
 import { balanced, eventually, openDeployment } from './support/deployment';
-import { startRelay } from './support/relay';
 
 test('three processes that start together share migrations, sign-ins, throttles and jobs', async () => {
   const { addServer, pool, mail } = await openDeployment();
@@ -39,13 +40,24 @@ test('three processes that start together share migrations, sign-ins, throttles 
   expect(pulls.map(codeOf)).toEqual(times(3, () => 'signed_out'));
 });
 
+/** It never finishes its first answer, nor falls silent for long enough to be given up on. */
+async function startEndlessSmtp() {
+  const smtp = createServer((socket) => {
+    const drip = setInterval(() => socket.write('250-Wait\r\n'), 1_000);
+    socket.on('error', () => socket.destroy()).on('close', () => clearInterval(drip));
+    socket.resume().write('220 Ready\r\n');
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void smtp.close());
+  return smtp;
+}
+
 test('a job stays with a process that is slow, and passes to another when that one is killed', async () => {
   const { addServer, pool, mail } = await openDeployment();
-  const smtp = await startRelay(mail.url);
-  const patient = `${smtp.url}?greetingTimeout=300000&socketTimeout=300000`;
-  const slow = await addServer({ SMTP_URL: patient });
+  const smtp = await startEndlessSmtp();
+  const slow = await addServer({ SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}` });
   const { wendy } = await company(slow);
-  await Promise.all([smtp.holdNext(), post(slow, '/auth/forgot', wendy)]);
+  await Promise.all([once(smtp, 'connection'), post(slow, '/auth/forgot', wendy)]);
   await addServer();
 
   const ask = async (sql: string) => (await pool.query(sql)).rows;
