@@ -63,10 +63,6 @@ export function formatSize(bytes: number): string {
   return i18n.t('common.unit.gigabytes', { value: oneDecimal(megabytes / 1024) });
 }
 
-/** "Inspection · Today", leaving out what is absent. */
-export const joinDetails = (...details: (string | false | null | undefined)[]) =>
-  details.filter(Boolean).join(' · ');
-
 /** A record's or a defect's own title or, lacking one, the name of its kind. */
 export const titleOf = ({ title, kind }: { title: string; kind: CaptureKind }) =>
   title || i18n.t(`common.kind.${kind}`);

@@ -1,9 +1,10 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiPencilOutline, mdiPlus, mdiTruckOutline } from '@mdi/js';
 import type { AssetEvent } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
 import { useSite } from '../auth/use-session';
-import { formatInstant, joinDetails } from '../lib/format';
+import { formatInstant } from '../lib/format';
 import { TextLink } from '../ui/button';
 import { Card } from '../ui/card';
 import { Listing } from '../ui/listing';

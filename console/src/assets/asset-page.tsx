@@ -1,9 +1,10 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiPencilOutline, mdiPrinterOutline, mdiTruckOutline } from '@mdi/js';
 import type { RegisteredAsset } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSite } from '../auth/use-session';
-import { formatDay, joinDetails } from '../lib/format';
+import { formatDay } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
 import { ReadinessPill, validityWords } from '../readiness/looks';
 import { StatusCard } from '../readiness/status-card';

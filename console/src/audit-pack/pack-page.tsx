@@ -1,6 +1,6 @@
 import { mdiCheck, mdiClose, mdiTrayArrowDown } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
-import { idSchema } from '@toeboard/domain';
+import { idSchema, joinDetails } from '@toeboard/domain';
 import {
   periodSchema,
   type PackPreview,
@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSession } from '../auth/use-session';
-import { formatSize, joinDetails } from '../lib/format';
+import { formatSize } from '../lib/format';
 import { useFilters } from '../lib/use-filters';
 import { ReportPage } from '../reports/report-page';
 import { useReportProject } from '../reports/use-report-project';

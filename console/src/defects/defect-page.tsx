@@ -1,10 +1,10 @@
-import { defectActionsFor, type Defect, type DefectAction } from '@toeboard/domain';
+import { defectActionsFor, joinDetails, type Defect, type DefectAction } from '@toeboard/domain';
 import type { DefectDetail } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSite } from '../auth/use-session';
 import { PdfButton } from '../exports/pdf-button';
-import { formatDay, formatInstant, formatReference, joinDetails } from '../lib/format';
+import { formatDay, formatInstant, formatReference } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
 import { Whereabouts } from '../records/answers';
 import { AssetFact } from '../records/asset-fact';

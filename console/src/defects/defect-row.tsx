@@ -1,9 +1,9 @@
 import { mdiClockAlertOutline } from '@mdi/js';
-import { isOverdue, type Defect } from '@toeboard/domain';
+import { isOverdue, joinDetails, type Defect } from '@toeboard/domain';
 import type { DefectRow as ListedDefect } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
-import { formatDay, formatReference, joinDetails } from '../lib/format';
+import { formatDay, formatReference } from '../lib/format';
 import { TakenInPill } from '../records/record-row';
 import { SeverityPill, StatusPill } from '../ui/looks';
 import { Pill, Pills } from '../ui/pill';

@@ -1,8 +1,9 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiAccountOutline, mdiLogout } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { readOf } from '../api/queries';
-import { formatAgo, joinDetails } from '../lib/format';
+import { formatAgo } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
 import { Button, ButtonLink } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';

@@ -1,7 +1,7 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiAlertCircleOutline, mdiCancel, mdiCheck, mdiLogout } from '@mdi/js';
 import type { Device } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../lib/format';
 import { sectionIcons } from '../shell/sections';
 import { Ago } from '../ui/ago';
 import { IconButton } from '../ui/button';

@@ -1,11 +1,11 @@
 import { mdiAlertCircleOutline, mdiCloudUploadOutline } from '@mdi/js';
-import { outcomeOf, statusOf } from '@toeboard/domain';
+import { joinDetails, outcomeOf, statusOf } from '@toeboard/domain';
 import type { DeviceDetail, HeldItem } from '@toeboard/domain/admin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Failure, wordsForError } from '../api/failure';
 import { useSite } from '../auth/use-session';
-import { formatInstant, joinDetails } from '../lib/format';
+import { formatInstant } from '../lib/format';
 import { toggled } from '../lib/lists';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';

@@ -1,5 +1,5 @@
 import { mdiChevronRight, mdiTrayArrowUp } from '@mdi/js';
-import { idSchema } from '@toeboard/domain';
+import { idSchema, joinDetails } from '@toeboard/domain';
 import {
   flagSchema,
   folderSchema,
@@ -9,7 +9,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSession } from '../auth/use-session';
-import { joinDetails } from '../lib/format';
 import { matches } from '../lib/lists';
 import { useFilters } from '../lib/use-filters';
 import { ModuleNotice } from '../organisation/module-notice';

@@ -1,8 +1,9 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiHistory, mdiTrayArrowDown } from '@mdi/js';
 import { urlOf, type ManagedDocument } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
-import { formatInstant, formatSize, joinDetails } from '../lib/format';
+import { formatInstant, formatSize } from '../lib/format';
 import { ViewDialog } from '../ui/dialog';
 import { Icon } from '../ui/icon';
 import { Loaded } from '../ui/loaded';

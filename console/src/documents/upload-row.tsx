@@ -1,8 +1,9 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiCheck, mdiClose } from '@mdi/js';
 import type { ManagedDocument } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { wordsForError } from '../api/failure';
-import { formatSize, joinDetails } from '../lib/format';
+import { formatSize } from '../lib/format';
 import { IconButton } from '../ui/button';
 import { FieldError } from '../ui/field';
 import { Pill } from '../ui/pill';

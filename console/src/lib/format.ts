@@ -1,4 +1,4 @@
-import { localDateOfDay, type CaptureKind, type Position } from '@toeboard/domain';
+import { localDateOfDay, type CaptureKind } from '@toeboard/domain';
 import { intlFormatDistance } from 'date-fns/intlFormatDistance';
 import { i18n } from './i18n';
 
@@ -25,10 +25,5 @@ export function formatSize(bytes: number) {
   return value.toLocaleString(i18n.language, { style: 'unit', unit, maximumFractionDigits: 1 });
 }
 
-export const formatPosition = ({ lat, lng }: Position) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-
 export const formatReference = (kind: CaptureKind, reference: number) =>
   `${i18n.t(`common.kind.${kind}`)} #${reference}`;
-
-export const joinDetails = (...details: (string | false | null | undefined)[]) =>
-  details.filter(Boolean).join(' · ');

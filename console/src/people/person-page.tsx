@@ -1,10 +1,10 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiHistory, mdiPencilOutline, mdiPlus } from '@mdi/js';
 import type { Person } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages, useRead } from '../api/queries';
 import { useSession } from '../auth/use-session';
 import { DevicesTable } from '../devices/devices-table';
-import { joinDetails } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
 import { MemberRow, MembersTable } from '../projects/members-table';
 import { useProjectOptions } from '../projects/project-choices';

@@ -1,10 +1,10 @@
+import { joinDetails } from '@toeboard/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiAccountMultiplePlusOutline } from '@mdi/js';
 import type { ManagedProject } from '@toeboard/domain/admin';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
-import { joinDetails } from '../lib/format';
 import { useEveryone } from '../people/use-everyone';
 import { FormDialog } from '../ui/form-dialog';
 import { ChecklistField } from '../ui/form-fields';

@@ -1,8 +1,8 @@
+import { formatPosition, joinDetails } from '@toeboard/domain';
 import { mdiArchiveOutline, mdiPencilOutline, mdiPlus } from '@mdi/js';
 import type { ManagedProject } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages, useRead } from '../api/queries';
-import { formatPosition, joinDetails } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
 import { InviteDialog } from '../people/invite-dialog';
 import { sectionIcons } from '../shell/sections';

@@ -1,9 +1,9 @@
+import { formatPosition } from '@toeboard/domain';
 import { mdiPlus } from '@mdi/js';
 import { flagSchema, searchSchema, type ManagedProject } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRead } from '../api/queries';
-import { formatPosition } from '../lib/format';
 import { matches } from '../lib/lists';
 import { useFilters } from '../lib/use-filters';
 import { sectionIcons } from '../shell/sections';

@@ -1,8 +1,7 @@
-import { isOwed, mostOverdueFirst, needsCheck, type Dueness } from '@toeboard/domain';
+import { isOwed, joinDetails, mostOverdueFirst, needsCheck, type Dueness } from '@toeboard/domain';
 import type { JudgedAsset, SiteReadiness } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
-import { joinDetails } from '../lib/format';
 import { listsOf } from '../reports/format';
 import { TextLink } from '../ui/button';
 import { Card } from '../ui/card';

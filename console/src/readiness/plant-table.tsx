@@ -1,6 +1,6 @@
+import { joinDetails } from '@toeboard/domain';
 import type { JudgedAsset } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../lib/format';
 import { Ago } from '../ui/ago';
 import { Cell, Detail, Row, Subject, Table } from '../ui/table';
 import { DuePill, ReadinessPill, reasonName } from './looks';

@@ -1,8 +1,9 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiCheck } from '@mdi/js';
 import type { RegisterEntry } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
-import { formatInstant, joinDetails } from '../lib/format';
+import { formatInstant } from '../lib/format';
 import { Card } from '../ui/card';
 import { NothingHere } from '../ui/listing';
 import { FailedPill } from '../ui/looks';

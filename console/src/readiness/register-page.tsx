@@ -1,3 +1,4 @@
+import { joinDetails } from '@toeboard/domain';
 import './register.css';
 import { mdiPrinterOutline, mdiTrayArrowDown } from '@mdi/js';
 import {
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { readOf } from '../api/queries';
 import { useSite } from '../auth/use-session';
 import { download } from '../exports/downloads';
-import { formatDay, joinDetails } from '../lib/format';
+import { formatDay } from '../lib/format';
 import { useFilters } from '../lib/use-filters';
 import { useIdParam } from '../lib/use-id-param';
 import { Button } from '../ui/button';

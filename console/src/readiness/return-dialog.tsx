@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   clearableFailures,
   failureKey,
+  joinDetails,
   serviceReturnWriteSchema,
   type Asset,
 } from '@toeboard/domain';
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { sendWrite } from '../api/client';
 import { useSite } from '../auth/use-session';
-import { formatInstant, joinDetails } from '../lib/format';
+import { formatInstant } from '../lib/format';
 import { FormDialog } from '../ui/form-dialog';
 import { TextField } from '../ui/form-fields';
 import { Detail } from '../ui/table';

@@ -1,4 +1,5 @@
 import {
+  joinDetails,
   mayReturnToService,
   statusOfReason,
   wayBackToService,
@@ -8,7 +9,7 @@ import type { JudgedAsset } from '@toeboard/domain/admin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
-import { formatDay, joinDetails } from '../lib/format';
+import { formatDay } from '../lib/format';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { openDialog } from '../ui/dialog-host';

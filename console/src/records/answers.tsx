@@ -1,9 +1,11 @@
 import {
   chosenIn,
   dayAndTimeIn,
+  formatPosition,
   hasRemark,
   isAnswered,
   isFailing,
+  joinDetails,
   mediaIdsOfAnswer,
   positionOf,
   type Field,
@@ -12,7 +14,7 @@ import {
 } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
-import { formatDay, formatPosition, joinDetails } from '../lib/format';
+import { formatDay } from '../lib/format';
 import { passRangeOf } from '../templates/field-words';
 import { CriticalPill, FailedPill } from '../ui/looks';
 import { Pills } from '../ui/pill';

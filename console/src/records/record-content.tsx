@@ -1,6 +1,7 @@
 import {
   dayworkTotals,
   fieldsOf,
+  joinDetails,
   shownSections,
   type Attendee,
   type DayworkLine,
@@ -9,7 +10,8 @@ import {
 } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
-import { formatInstant, joinDetails } from '../lib/format';
+import { formatInstant } from '../lib/format';
+import { Topic } from '../templates/topic';
 import { Card } from '../ui/card';
 import { Cell, Row, Subject, Table } from '../ui/table';
 import { AnswerList } from './answers';
@@ -100,7 +102,7 @@ export function RecordContent({
     <>
       {template?.content && (
         <Card title={t('records.topic')}>
-          <p className="whitespace-pre-wrap">{template.content}</p>
+          <Topic content={template.content} />
         </Card>
       )}
       {shownSections(fields, content.answers).map((section) => (

@@ -1,11 +1,11 @@
-import { gistOf, mayReviewRecord, reviewRefusal } from '@toeboard/domain';
+import { gistOf, joinDetails, mayReviewRecord, reviewRefusal } from '@toeboard/domain';
 import type { RecordDetail } from '@toeboard/domain/admin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSite } from '../auth/use-session';
 import { PdfButton } from '../exports/pdf-button';
-import { formatDay, formatInstant, formatReference, joinDetails } from '../lib/format';
+import { formatDay, formatInstant, formatReference } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
 import { Button } from '../ui/button';
 import { Card, Fact, Facts } from '../ui/card';

@@ -1,8 +1,9 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiInboxArrowDownOutline } from '@mdi/js';
 import type { RecordRow as ListedRecord } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
-import { formatDay, formatReference, joinDetails } from '../lib/format';
+import { formatDay, formatReference } from '../lib/format';
 import { IconBadge } from '../ui/icon';
 import { FailedPill, kindIcons, StatusPill } from '../ui/looks';
 import { Pill, Pills } from '../ui/pill';

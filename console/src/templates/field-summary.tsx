@@ -9,9 +9,8 @@ import {
   mdiSubdirectoryArrowRight,
   mdiText,
 } from '@mdi/js';
-import { canFail, type Field, type FieldType } from '@toeboard/domain';
+import { canFail, joinDetails, type Field, type FieldType } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../lib/format';
 import { Icon, IconBadge } from '../ui/icon';
 import { Detail } from '../ui/table';
 import { conditionWords, failingChoicesOf, nameOf, passRangeOf, rangeOf } from './field-words';

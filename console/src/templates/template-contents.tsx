@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../ui/card';
 import { FieldSummary } from './field-summary';
 import { sourceOf } from './field-words';
+import { Topic } from './topic';
 
 /** All that a template says, for reading through. */
 export function TemplateContents({ draft }: { draft: TemplateDraft }) {
@@ -12,7 +13,7 @@ export function TemplateContents({ draft }: { draft: TemplateDraft }) {
     <>
       {draft.content && (
         <Card title={t('builder.content')}>
-          <p className="whitespace-pre-wrap">{draft.content}</p>
+          <Topic content={draft.content} />
         </Card>
       )}
       {sectionsOf(draft.fields).map(({ key, title, fields }) => (

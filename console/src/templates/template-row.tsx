@@ -1,7 +1,7 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiCancel, mdiCheckCircleOutline, mdiContentCopy, mdiPencilOutline } from '@mdi/js';
 import type { TemplateStatus, TemplateSummary } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../lib/format';
 import { Ago } from '../ui/ago';
 import { openDialog } from '../ui/dialog-host';
 import { IconBadge } from '../ui/icon';

@@ -1,7 +1,8 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiHistory } from '@mdi/js';
 import type { TemplateDetail } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { formatInstant, joinDetails } from '../lib/format';
+import { formatInstant } from '../lib/format';
 import { ViewDialog } from '../ui/dialog';
 import { LinkRow } from '../ui/table';
 

@@ -4,6 +4,7 @@ import {
   isClockWrong,
   isException,
   isSelfCorrection,
+  joinDetails,
   timeInZone,
   type Correction,
 } from '@toeboard/domain';
@@ -11,7 +12,7 @@ import type { TimesheetPerson, TimesheetShift, VisibleProject } from '@toeboard/
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
-import { formatDay, formatInstant, joinDetails } from '../lib/format';
+import { formatDay, formatInstant } from '../lib/format';
 import { formatDayAs, formatMinutes } from '../reports/format';
 import { Avatar } from '../ui/avatar';
 import { Button } from '../ui/button';

@@ -1,5 +1,6 @@
+import { joinDetails } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
-import { formatAgo, joinDetails } from '~/lib/format';
+import { formatAgo } from '~/lib/format';
 import { useNow } from '~/lib/hooks/use-now';
 import { kindIcons } from '../kind-icons';
 import { DuePill, ReadinessPill } from '../readiness/looks';

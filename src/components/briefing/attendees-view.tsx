@@ -1,9 +1,9 @@
-import type { Attendee, DraftAttendee, Media } from '@toeboard/domain';
+import { joinDetails, type Attendee, type DraftAttendee, type Media } from '@toeboard/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn } from '~/lib/cn';
-import { formatTime, joinDetails } from '~/lib/format';
+import { formatTime } from '~/lib/format';
 import { useWorkspace } from '~/providers/workspace';
 import { Batches } from '../form/batches';
 import { MediaImage } from '../media/media-image';

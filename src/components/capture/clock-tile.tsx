@@ -1,7 +1,7 @@
-import { dayInZone, openShift } from '@toeboard/domain';
+import { dayInZone, joinDetails, openShift } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { formatNearDay, formatTime, joinDetails } from '~/lib/format';
+import { formatNearDay, formatTime } from '~/lib/format';
 import { useShifts } from '~/lib/hooks/use-shifts';
 import { useToday } from '~/lib/hooks/use-today';
 import { useProject, useWorkspace } from '~/providers/workspace';

@@ -1,7 +1,7 @@
-import { dayInZone, isSelfCorrection, type Correction } from '@toeboard/domain';
+import { dayInZone, isSelfCorrection, joinDetails, type Correction } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNearDay, formatTime, joinDetails } from '~/lib/format';
+import { formatNearDay, formatTime } from '~/lib/format';
 import { useToday } from '~/lib/hooks/use-today';
 import { i18n } from '~/lib/i18n';
 import { Icon } from '../ui/icon';

@@ -1,8 +1,8 @@
-import { dayInZone, isException, type ShiftNote } from '@toeboard/domain';
+import { dayInZone, isException, joinDetails, type ShiftNote } from '@toeboard/domain';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDistance, formatDuration, formatNearDay, joinDetails } from '~/lib/format';
+import { formatDistance, formatDuration, formatNearDay } from '~/lib/format';
 import { useProject } from '~/providers/workspace';
 import { SyncPill } from '../pills';
 import { DeliveryNotices } from '../records/delivery';

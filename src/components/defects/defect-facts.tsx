@@ -1,8 +1,8 @@
-import { isOverdue } from '@toeboard/domain';
+import { isOverdue, joinDetails } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { formatDateTime, formatNearDay, joinDetails, titleOf } from '~/lib/format';
+import { formatDateTime, formatNearDay, titleOf } from '~/lib/format';
 import { detailPath } from '~/lib/navigation';
 import { useProject, useWorkspace } from '~/providers/workspace';
 import type { DefectView } from '~/services/defects/view';

@@ -1,9 +1,8 @@
-import { positionOf, type DefectDraft } from '@toeboard/domain';
+import { joinDetails, positionOf, type DefectDraft } from '@toeboard/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { joinDetails } from '~/lib/format';
 import { useDevice } from '~/providers/device';
 import { useWorkspace } from '~/providers/workspace';
 import { NoLocationNotice, type NoLocationReason } from '../clock/no-location-notice';

@@ -1,10 +1,10 @@
-import type { SiteDocument } from '@toeboard/domain';
+import { joinDetails, type SiteDocument } from '@toeboard/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { canView } from '~/device/viewer-page/protocol';
 import { wordsForCode } from '~/lib/failure-words';
-import { formatSize, joinDetails } from '~/lib/format';
+import { formatSize } from '~/lib/format';
 import { useAction } from '~/lib/hooks/use-action';
 import { goBack } from '~/lib/navigation';
 import { useWorkspace } from '~/providers/workspace';

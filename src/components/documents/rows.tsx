@@ -1,4 +1,4 @@
-import { dayInZone, type SiteDocument } from '@toeboard/domain';
+import { dayInZone, joinDetails, type SiteDocument } from '@toeboard/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { PDF } from '~/device/viewer-page/protocol';
 import { wordsForCode } from '~/lib/failure-words';
-import { formatNearDay, formatSize, joinDetails } from '~/lib/format';
+import { formatNearDay, formatSize } from '~/lib/format';
 import { useProject, useWorkspace } from '~/providers/workspace';
 import type { Folder } from '~/services/documents/folders';
 import { isFolderSaved, offlineStateOf } from '~/services/documents/shelf';

@@ -1,14 +1,16 @@
 import {
   chosenIn,
   dayAndTimeIn,
+  formatPosition,
+  joinDetails,
+  mediaIdsOfAnswer,
   yesNoNa,
   type Answer,
   type Field,
   type Media,
-  mediaIdsOfAnswer,
   type Position,
 } from '@toeboard/domain';
-import { formatDay, formatDistance, joinDetails } from '~/lib/format';
+import { formatDay, formatDistance } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
 import type { WordedField } from './use-worded-fields';
 
@@ -24,7 +26,6 @@ export const filesIn = (field: Field, answer: Answer | undefined, media: readonl
   filesOf(mediaIdsOfAnswer(field, answer), media);
 
 /** Five decimal places are about a metre. */
-export const formatPosition = ({ lat, lng }: Position) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 export const formatAccuracy = ({ accuracyM }: Position) =>
   accuracyM == null

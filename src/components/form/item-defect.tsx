@@ -1,8 +1,7 @@
-import { limits, mayCapture } from '@toeboard/domain';
+import { joinDetails, limits, mayCapture } from '@toeboard/domain';
 import { router, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '~/lib/format';
 import { useAction } from '~/lib/hooks/use-action';
 import { detailPath, draftPath } from '~/lib/navigation';
 import type { Summary } from '~/models/cache';

@@ -1,9 +1,13 @@
-import { startableTemplates, type Template, type TemplateKind } from '@toeboard/domain';
+import {
+  joinDetails,
+  startableTemplates,
+  type Template,
+  type TemplateKind,
+} from '@toeboard/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { joinDetails } from '~/lib/format';
 import { useOutboxItems } from '~/lib/hooks/use-outbox';
 import { useProject, useWorkspace } from '~/providers/workspace';
 import { matcherFor } from '~/services/records/filters';

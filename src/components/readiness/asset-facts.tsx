@@ -1,6 +1,7 @@
+import { joinDetails } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { formatDateTime, formatDay, formatNearDay, joinDetails } from '~/lib/format';
+import { formatDateTime, formatDay, formatNearDay } from '~/lib/format';
 import { useToday } from '~/lib/hooks/use-today';
 import { useProject } from '~/providers/workspace';
 import { RowGroup, Section } from '../ui/card';

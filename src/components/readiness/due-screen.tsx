@@ -1,6 +1,7 @@
+import { joinDetails } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { formatNearDay, joinDetails } from '~/lib/format';
+import { formatNearDay } from '~/lib/format';
 import { useToday } from '~/lib/hooks/use-today';
 import { AssetRow } from '../assets/asset-row';
 import { NothingYet } from '../form/nothing-yet';

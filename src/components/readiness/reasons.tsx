@@ -1,8 +1,8 @@
-import { statusOfReason, type Reason } from '@toeboard/domain';
+import { joinDetails, statusOfReason, type Reason } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { formatDay, formatNearDay, joinDetails } from '~/lib/format';
+import { formatDay, formatNearDay } from '~/lib/format';
 import { useToday } from '~/lib/hooks/use-today';
 import { detailPath, draftPath } from '~/lib/navigation';
 import { useProject, useWorkspace } from '~/providers/workspace';

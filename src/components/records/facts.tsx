@@ -1,12 +1,17 @@
-import { positionOf, readFence, type MaybePositioned } from '@toeboard/domain';
+import {
+  formatPosition,
+  joinDetails,
+  positionOf,
+  readFence,
+  type MaybePositioned,
+} from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { cn } from '~/lib/cn';
-import { formatDistance, joinDetails } from '~/lib/format';
+import { formatDistance } from '~/lib/format';
 import { useProject } from '~/providers/workspace';
 import { nameAndTag, useAsset } from '../assets/use-assets';
-import { formatPosition } from '../form/answers';
 import { Icon, type IconName } from '../ui/icon';
 import { Text } from '../ui/text';
 import type { Tone } from '../ui/tones';

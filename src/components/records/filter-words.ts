@@ -1,5 +1,5 @@
-import { shiftDay, type Asset } from '@toeboard/domain';
-import { formatNearDay, joinDetails } from '~/lib/format';
+import { joinDetails, shiftDay, type Asset } from '@toeboard/domain';
+import { formatNearDay } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
 import type { RecordFilter } from '~/services/records/filters';
 

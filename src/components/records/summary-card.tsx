@@ -1,9 +1,9 @@
-import { dayInZone, needsFixing } from '@toeboard/domain';
+import { dayInZone, joinDetails, needsFixing } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNearDay, joinDetails } from '~/lib/format';
+import { formatNearDay } from '~/lib/format';
 import { detailPath, draftPath } from '~/lib/navigation';
 import type { Summary } from '~/models/cache';
 import { useProject, useWorkspace } from '~/providers/workspace';

@@ -1,8 +1,14 @@
-import { dayInZone, mayHaveLeft, type Mustered, type RollCall } from '@toeboard/domain';
+import {
+  dayInZone,
+  joinDetails,
+  mayHaveLeft,
+  type Mustered,
+  type RollCall,
+} from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { cn } from '~/lib/cn';
-import { formatDateTime, formatTime, joinDetails } from '~/lib/format';
+import { formatDateTime, formatTime } from '~/lib/format';
 import { useProject, useWorkspace } from '~/providers/workspace';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';

@@ -1,7 +1,8 @@
+import { joinDetails } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { wordsForCode } from '~/lib/failure-words';
-import { formatAgo, joinDetails, titleOf } from '~/lib/format';
+import { formatAgo, titleOf } from '~/lib/format';
 import { useNow } from '~/lib/hooks/use-now';
 import type { SyncLogEntry } from '~/models/sync-log';
 import { syncLooks } from '../pills';

@@ -1,7 +1,7 @@
-import type { Media } from '@toeboard/domain';
+import { joinDetails, type Media } from '@toeboard/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAgo, joinDetails, titleOf } from '~/lib/format';
+import { formatAgo, titleOf } from '~/lib/format';
 import { useNow } from '~/lib/hooks/use-now';
 import type { OutboxItem } from '~/models/outbox';
 import { useWorkspace } from '~/providers/workspace';

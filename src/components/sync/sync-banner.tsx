@@ -1,10 +1,10 @@
+import { joinDetails } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { cn } from '~/lib/cn';
-import { joinDetails } from '~/lib/format';
 import { useOutboxCounts } from '~/lib/hooks/use-outbox';
 import { useOpenSite, useWorkspace } from '~/providers/workspace';
 import { PasswordDialog } from '../auth/password-dialog';

@@ -1,3 +1,4 @@
+import { joinDetails } from '@toeboard/domain';
 import { mdiHistory, mdiSendOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { TemplateDetail } from '@toeboard/domain/admin';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { call } from '../../api/client';
 import { readOf } from '../../api/queries';
-import { joinDetails } from '../../lib/format';
 import { useIdParam } from '../../lib/use-id-param';
 import { Button } from '../../ui/button';
 import { openDialog } from '../../ui/dialog-host';

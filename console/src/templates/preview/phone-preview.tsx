@@ -4,6 +4,7 @@ import type { TemplateDraft } from '@toeboard/domain/admin';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../ui/icon';
+import { Topic } from '../topic';
 import { PreviewForm } from './preview-form';
 
 interface PreviewProps {
@@ -39,7 +40,7 @@ function PhonePreview({ kind, draft: { title, content, fields }, selected }: Pre
           tabIndex={0}
           className="relative flex-1 overflow-y-auto overscroll-contain py-1 !-outline-offset-2 [scrollbar-width:thin]"
         >
-          {content && <p className="whitespace-pre-wrap px-4 py-3 text-lg">{content}</p>}
+          {content && <Topic content={content} className="px-4 py-3 text-lg" />}
           <PreviewForm fields={fields} selected={selected} />
           {kind === 'briefing' && (
             <p className="m-4 rounded-xl bg-muted p-3 text-center text-muted-foreground">

@@ -1,4 +1,5 @@
 import {
+  joinDetails,
   scoreOf,
   sectionsOf,
   shownFields,
@@ -8,7 +9,6 @@ import {
 } from '@toeboard/domain';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../lib/format';
 import { PreviewField } from './preview-field';
 
 /** The questions, which can be answered to try out their conditions and the score. */

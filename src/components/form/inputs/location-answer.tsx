@@ -1,3 +1,4 @@
+import { formatPosition } from '@toeboard/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { Field } from '../../ui/field';
 import { controlStyle } from '../../ui/input';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
-import { formatAccuracy, formatPosition, positionIn } from '../answers';
+import { formatAccuracy, positionIn } from '../answers';
 import type { FieldProps } from '../kind-parts';
 import { useAnswer } from './use-answer';
 
