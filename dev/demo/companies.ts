@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { moduleSchema } from '@toeboard/domain';
 import type { setUp } from '@toeboard/server';
 import logins from '../logins.json' with { type: 'json' };
@@ -29,6 +30,8 @@ const staffOf =
     name,
     role,
     email: `${name.toLowerCase().replace(' ', '.')}@${domain}`,
+    // Without one they would be listed as invited, despite their weeks of work.
+    password: randomUUID(),
   });
 
 const atHarbourline = staffOf('harbourline.example');
