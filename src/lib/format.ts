@@ -1,5 +1,10 @@
-import { tz } from '@date-fns/tz';
-import { localDateOfDay, shiftDay, type CaptureKind } from '@toeboard/domain';
+import {
+  dayInZone,
+  localDateOfDay,
+  shiftDay,
+  timeInZone,
+  type CaptureKind,
+} from '@toeboard/domain';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { i18n } from './i18n';
@@ -21,12 +26,11 @@ export function formatNearDay(day: string, today: string): string {
 }
 
 /** "07:30", on the site's clock. */
-export const formatTime = (instant: Instant, timeZone: string) =>
-  format(instant, 'HH:mm', { in: tz(timeZone) });
+export const formatTime = timeInZone;
 
 /** "7 Jan 2027, 07:30", on the site's clock. */
 export const formatDateTime = (instant: Instant, timeZone: string) =>
-  format(instant, 'd MMM yyyy, HH:mm', { in: tz(timeZone) });
+  `${format(localDateOfDay(dayInZone(instant, timeZone)), 'd MMM yyyy')}, ${formatTime(instant, timeZone)}`;
 
 /** "just now", "5 min ago", "3 h ago" or "2 days ago". */
 export function formatAgo(instant: Instant, nowMs: number): string {

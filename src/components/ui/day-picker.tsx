@@ -1,53 +1,14 @@
-import { dayOfLocalDate, localDateOfDay } from '@toeboard/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Calendar, { type DatePickerBaseProps } from 'react-native-ui-datepicker';
 import { cn } from '~/lib/cn';
 import { formatDay } from '~/lib/format';
 import { Button } from './button';
+import { Calendar } from './calendar';
 import { Icon } from './icon';
 import { controlStyle } from './input';
 import { Sheet } from './sheet';
 import { Text } from './text';
-
-const MONDAY = 1;
-const CELL = 'rounded-xl active:opacity-70';
-const CELL_LABEL = 'text-[17px] text-foreground';
-const CHOSEN_LABEL = 'font-bold text-primary-foreground';
-const ARROW = 'h-12 w-12 items-center justify-center rounded-full bg-muted';
-const SELECTOR = 'min-h-12 min-w-12 justify-center px-1';
-const SELECTOR_LABEL = 'text-lg font-semibold text-primary';
-
-const classNames: DatePickerBaseProps['classNames'] = {
-  header: 'mb-1 px-1',
-  button_prev: ARROW,
-  button_next: ARROW,
-  month_selector: SELECTOR,
-  year_selector: SELECTOR,
-  month_selector_label: SELECTOR_LABEL,
-  year_selector_label: SELECTOR_LABEL,
-  weekday_label: 'text-sm text-muted-foreground',
-  day: CELL,
-  month: CELL,
-  year: CELL,
-  day_label: CELL_LABEL,
-  month_label: CELL_LABEL,
-  year_label: CELL_LABEL,
-  today: 'bg-primary-tint',
-  today_label: 'font-bold text-primary',
-  selected: 'bg-primary',
-  selected_month: 'bg-primary',
-  selected_year: 'bg-primary',
-  selected_label: CHOSEN_LABEL,
-  selected_month_label: CHOSEN_LABEL,
-  selected_year_label: CHOSEN_LABEL,
-  disabled: 'opacity-30',
-};
-
-const arrows = { IconPrev: <Icon name="chevron-left" />, IconNext: <Icon name="chevron-right" /> };
-
-const localDate = (day: string | null | undefined) => (day ? localDateOfDay(day) : undefined);
 
 /** Every day here is YYYY-MM-DD. */
 interface DayChoice {
@@ -74,6 +35,7 @@ export function DaySheet({
   onClear,
 }: DayChoice & { open: boolean; onClose: () => void }) {
   const { t } = useTranslation();
+  const allows = (day: string) => day >= (min ?? day) && day <= (max ?? day);
   const choose = (day: string) => {
     onClose();
     onChange(day);
@@ -95,7 +57,7 @@ export function DaySheet({
       <Button
         variant="secondary"
         label={t('common.today')}
-        disabled={today < (min ?? today) || today > (max ?? today)}
+        disabled={!allows(today)}
         className="flex-1"
         onPress={() => choose(today)}
       />
@@ -103,17 +65,7 @@ export function DaySheet({
   );
   return (
     <Sheet open={open} title={label} onClose={onClose} footer={shortcuts} className="px-2.5 pb-2">
-      <Calendar
-        mode="single"
-        date={localDate(value)}
-        minDate={localDate(min)}
-        maxDate={localDate(max)}
-        firstDayOfWeek={MONDAY}
-        containerHeight={324}
-        classNames={classNames}
-        components={arrows}
-        onChange={({ date }) => choose(dayOfLocalDate(date as Date))}
-      />
+      <Calendar value={value} today={today} allows={allows} onChange={choose} />
     </Sheet>
   );
 }

@@ -1,0 +1,102 @@
+import { dayOfLocalDate, daysIn, localDateOfDay, shiftDay, weekOf } from '@toeboard/domain';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { cn } from '~/lib/cn';
+import { formatDay } from '~/lib/format';
+import { IconButton } from './button';
+import { Text } from './text';
+
+// Every month gets the most that one can span, so that the arrows stay under the thumb.
+const WEEKS = 6;
+
+const turns = {
+  previousYear: { icon: 'chevron-double-left', months: -12 },
+  previousMonth: { icon: 'chevron-left', months: -1 },
+  nextMonth: { icon: 'chevron-right', months: 1 },
+  nextYear: { icon: 'chevron-double-right', months: 12 },
+} as const;
+
+interface CalendarProps {
+  value: string | null | undefined;
+  today: string;
+  allows: (day: string) => boolean;
+  onChange: (day: string) => void;
+}
+
+/** Pickers built on Day.js's time zones parse a date format that Hermes cannot read. */
+export function Calendar({ value, today, allows, onChange }: CalendarProps) {
+  const { t } = useTranslation();
+  const [month, setMonth] = useState(() => startOfMonth(localDateOfDay(value || today)));
+  const first = dayOfLocalDate(month);
+  const daysOfWeek = (week: number) => daysIn(weekOf(shiftDay(first, week * 7)));
+
+  const arrow = (turn: keyof typeof turns) => (
+    <IconButton
+      icon={turns[turn].icon}
+      label={t(`common.calendar.${turn}`)}
+      onPress={() => setMonth((shown) => addMonths(shown, turns[turn].months))}
+    />
+  );
+
+  function renderDay(day: string) {
+    if (day.slice(0, 7) !== first.slice(0, 7)) return <View key={day} className="flex-1" />;
+    return (
+      <Pressable
+        key={day}
+        role="radio"
+        aria-label={formatDay(day)}
+        aria-checked={day === value}
+        disabled={!allows(day)}
+        onPress={() => onChange(day)}
+        className={cn(
+          'flex-1 items-center justify-center rounded-xl active:opacity-70',
+          day === today && 'bg-primary-tint',
+          day === value && 'bg-primary',
+          !allows(day) && 'opacity-30',
+        )}
+      >
+        <Text
+          className={cn(
+            'text-[17px]',
+            day === today && 'font-bold text-primary',
+            day === value && 'font-bold text-primary-foreground',
+          )}
+        >
+          {format(localDateOfDay(day), 'd')}
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <View>
+      <View className="mb-2 flex-row items-center gap-1 px-1">
+        {arrow('previousYear')}
+        {arrow('previousMonth')}
+        <Text variant="title" aria-live="polite" className="flex-1 text-center">
+          {format(month, 'MMM yyyy')}
+        </Text>
+        {arrow('nextMonth')}
+        {arrow('nextYear')}
+      </View>
+      <View aria-hidden className="flex-row pb-1">
+        {daysOfWeek(0).map((day) => (
+          <Text key={day} variant="detail" className="flex-1 text-center">
+            {format(localDateOfDay(day), 'EEEEEE')}
+          </Text>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={format(month, 'MMMM yyyy')}>
+        {Array.from({ length: WEEKS }, (_, week) => (
+          <View key={week} className="min-h-12 flex-row">
+            {daysOfWeek(week).map(renderDay)}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
