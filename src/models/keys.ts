@@ -25,6 +25,7 @@ export const keys = {
   photoTarget: 'photo-target',
   documentShelf: 'document-shelf',
   seenConflicts: 'seen-conflicts',
+  returnComments: 'return-comments',
   rollCalls: 'roll-calls',
   syncLog: 'sync-log',
 } as const;

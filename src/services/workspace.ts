@@ -13,6 +13,7 @@ import { createPdfs } from './pdfs';
 import { createPlant } from './plant/plant';
 import { createLists } from './records/list';
 import { createRecords } from './records/records';
+import { openReturnComments } from './records/return-comments';
 import { openSeenConflicts } from './records/seen-conflicts';
 import { openRollCalls } from './roll-calls';
 import { createSyncEngine } from './sync/engine';
@@ -55,6 +56,7 @@ export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, acc
     documents,
     pdfs: createPdfs(context),
     records: createRecords(context, drafts),
+    returnComments: await openReturnComments(context),
     seenConflicts: await openSeenConflicts(context, sync),
     defects: createDefects(context, drafts),
     plant: createPlant(context, drafts),

@@ -78,6 +78,10 @@ export const recordWriteSchema = z.object({
 });
 export type RecordWrite = z.infer<typeof recordWriteSchema>;
 
+/** A Return must say what needs changing. */
+export const isExplained = (review: { decision: string; comment?: string | null }) =>
+  review.decision === 'approved' || Boolean(review.comment?.trim());
+
 export const reviewWriteSchema = z
   .object({
     id: idSchema,
@@ -88,7 +92,7 @@ export const reviewWriteSchema = z
     comment: textSchema().trim().nullish(),
     at: instantSchema.nullish(),
   })
-  .refine((review) => review.decision === 'approved' || Boolean(review.comment), {
+  .refine(isExplained, {
     path: ['comment'],
     error: 'Returning a record needs a comment',
   });

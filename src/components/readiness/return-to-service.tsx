@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import {
   clearableFailures,
   failureKey,
@@ -7,6 +8,7 @@ import {
   type Safety,
 } from '@toeboard/domain';
 import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/lib/hooks/use-action';
 import { useUser, useWorkspace } from '~/providers/workspace';
@@ -19,6 +21,7 @@ import { Text } from '../ui/text';
 import { toast } from '../ui/toast';
 
 const ICON = 'check-decagram-outline';
+const schema = serviceReturnWriteSchema.pick({ note: true });
 
 export function ReturnToService({ asset }: { asset: Asset }) {
   const { t } = useTranslation();
@@ -26,21 +29,24 @@ export function ReturnToService({ asset }: { asset: Asset }) {
   const { name } = useUser();
   // Fixed as the dialog opens, so that a failure which syncs in behind it is not cleared unseen.
   const [clears, setClears] = useState<Safety['failures']>([]);
-  const [note, setNote] = useState('');
-  const [tried, setTried] = useState(false);
-  const valid = serviceReturnWriteSchema.shape.note.safeParse(note).success;
+  const { control, handleSubmit, clearErrors, reset } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { note: '' },
+  });
 
   function close() {
     setClears([]);
-    setTried(false);
+    clearErrors();
   }
 
-  const confirm = useAction(async () => {
-    await plant.returnToService(asset, clears, note);
-    close();
-    setNote('');
-    toast.success(t('readiness.return.done'));
-  });
+  const confirm = useAction(
+    handleSubmit(async ({ note }) => {
+      await plant.returnToService(asset, clears, note);
+      close();
+      reset();
+      toast.success(t('readiness.return.done'));
+    }),
+  );
 
   return (
     <>
@@ -57,7 +63,7 @@ export function ReturnToService({ asset }: { asset: Asset }) {
         message={t('readiness.return.message', { name, asset: nameAndTag(asset) })}
         confirmLabel={t('readiness.return.confirm')}
         busy={confirm.busy}
-        onConfirm={() => (valid ? confirm.run() : setTried(true))}
+        onConfirm={confirm.run}
         onCancel={close}
       >
         <Card className="gap-2 bg-muted py-3">
@@ -70,13 +76,19 @@ export function ReturnToService({ asset }: { asset: Asset }) {
             </Text>
           ))}
         </Card>
-        <TextField
-          multiline
-          label={t('readiness.return.note')}
-          maxLength={limits.labelCharacters}
-          error={tried && !valid ? t('readiness.return.noteRequired') : null}
-          value={note}
-          onChangeText={setNote}
+        <Controller
+          control={control}
+          name="note"
+          render={({ field, fieldState }) => (
+            <TextField
+              multiline
+              label={t('readiness.return.note')}
+              maxLength={limits.labelCharacters}
+              error={fieldState.invalid ? t('readiness.return.noteRequired') : null}
+              value={field.value}
+              onChangeText={field.onChange}
+            />
+          )}
         />
       </ConfirmDialog>
     </>

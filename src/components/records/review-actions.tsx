@@ -1,8 +1,8 @@
-import { limits, type ReviewWrite } from '@toeboard/domain';
+import { isExplained, limits, type ReviewWrite } from '@toeboard/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { create } from 'zustand';
+import { useStore } from 'zustand';
 import { useAction } from '~/lib/hooks/use-action';
 import { useAccess, useWorkspace } from '~/providers/workspace';
 import type { RecordView } from '~/services/records/view';
@@ -14,19 +14,30 @@ import { toast } from '../ui/toast';
 
 type Decision = ReviewWrite['decision'];
 
-/** By reviewer and record. They outlive the dialog and the screen, so no stray tap loses one. */
-const useComments = create<Record<string, string | undefined>>(() => ({}));
+function CommentField({ recordId, tried }: { recordId: string; tried: boolean }) {
+  const { t } = useTranslation();
+  const { returnComments } = useWorkspace();
+  const comment = useStore(returnComments.state, (comments) => comments[recordId] ?? '');
+  const missing = tried && !isExplained({ decision: 'returned', comment });
+  return (
+    <TextField
+      multiline
+      label={t('records.review.comment')}
+      maxLength={limits.textCharacters}
+      error={missing ? t('records.review.commentRequired') : null}
+      value={comment}
+      onChangeText={(text) => void returnComments.set(recordId, text).catch(toast.failure)}
+    />
+  );
+}
 
 /** Key it by revision, so that an open dialog never carries over to a version that is unread. */
 export function ReviewActions({ record }: { record: RecordView }) {
   const { t } = useTranslation();
-  const { records } = useWorkspace();
+  const { records, returnComments } = useWorkspace();
   const { userId } = useAccess();
   const [asking, setAsking] = useState<Decision | null>(null);
   const [tried, setTried] = useState(false);
-  const commentKey = `${userId} ${record.id}`;
-  const comment = useComments((comments) => comments[commentKey] ?? '');
-  const setComment = (text: string) => useComments.setState({ [commentKey]: text });
 
   function close() {
     setAsking(null);
@@ -34,9 +45,11 @@ export function ReviewActions({ record }: { record: RecordView }) {
   }
 
   const review = useAction(async (verdict: Pick<ReviewWrite, 'decision' | 'comment'>) => {
+    if (!isExplained(verdict)) return setTried(true);
     await records.review(record, verdict);
     close();
-    setComment('');
+    // The review is queued, so this failing must not be shown as "not saved".
+    void returnComments.set(record.id, '').catch(() => undefined);
     toast.success(t(`records.review.${verdict.decision}`));
   });
 
@@ -79,17 +92,10 @@ export function ReviewActions({ record }: { record: RecordView }) {
         message={t('records.review.returnMessage', { name: record.authorName })}
         confirmLabel={t('records.review.returnConfirm')}
         onConfirm={() =>
-          comment.trim() ? review.run({ decision: 'returned', comment }) : setTried(true)
+          review.run({ decision: 'returned', comment: returnComments.state.getState()[record.id] })
         }
       >
-        <TextField
-          multiline
-          label={t('records.review.comment')}
-          maxLength={limits.textCharacters}
-          error={tried && !comment.trim() ? t('records.review.commentRequired') : null}
-          value={comment}
-          onChangeText={setComment}
-        />
+        <CommentField recordId={record.id} tried={tried} />
       </ConfirmDialog>
     </View>
   );

@@ -16,7 +16,10 @@ interface DialogProps {
   cancelLabel?: string;
   /** Called by the last button and by the phone's back button. */
   onCancel: () => void;
-  /** On a phone these render at the root, outside the contexts of the screen that opened them. */
+  /**
+   * On a phone these render at the root, outside the screen's contexts, and one render late. A text
+   * field must subscribe to its own value here, or each key is undone before its value arrives.
+   */
   children?: ReactNode;
 }
 
