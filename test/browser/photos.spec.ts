@@ -77,6 +77,20 @@ test('photos in every EXIF orientation come out upright, and at most 1600 px', a
   await expect(button(page, /^Photo \d of 8$/)).toHaveCount(8);
 });
 
+test('leaving a form waits for the photos that are still being resized', async ({ onSite }) => {
+  const worker = await onSite('worker');
+  const { page } = worker;
+  await startTemplate(page, TRENCH);
+  await worker.takePhoto(button(page, 'Gallery'), Array(12).fill(await markedPhoto(1, 4000, 3000)));
+  await expect(button(page, /^Photo 1 of/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).not.toHaveURL(/\/fill\//);
+
+  await worker.restart();
+  await button(page, /^Resume draft/).click();
+  await expect(button(page, 'Photo 12 of 12')).toBeVisible();
+});
+
 test('a missing photo says why, and appears after a sync', async ({ onSite, site }) => {
   const worker = await onSite('worker');
   await worker.page.route('**/media', (upload) => upload.abort());

@@ -37,6 +37,8 @@ export function beginEditing(
   const anchors = createAnchors();
   const problems = createStore<Problems>(() => new Map());
   const arriving = new Set<Promise<unknown>>();
+  /** How many lots of photos have been taken and are not yet all in the draft. */
+  const resizing = createStore(() => 0);
   let openedCamera = false;
 
   const findProblems = () => drafts.problemsOf(current());
@@ -69,6 +71,7 @@ export function beginEditing(
     subject,
     anchors,
     problems,
+    resizing,
     saveState: autosave.state,
     save: autosave.save,
     flush: autosave.flush,
@@ -84,7 +87,22 @@ export function beginEditing(
 
     addPhotos(request: Omit<PhotoRequest, 'draft'>) {
       openedCamera = true;
-      return awaitAnswer(photos.add({ ...request, draft: current() }));
+      const count = (change: number) => resizing.setState((lots) => lots + change);
+      const adding = photos.add({
+        ...request,
+        draft: current(),
+        onTaken() {
+          count(1);
+          void Promise.allSettled([adding]).then(() => count(-1));
+        },
+      });
+      return awaitAnswer(adding);
+    },
+
+    /** A photo that arrived after leaving would be overwritten if the draft were open again. */
+    async saveToLeave() {
+      if (resizing.getState() > 0) await Promise.allSettled(arriving);
+      return autosave.flush();
     },
 
     /** Resolves true once it is queued, and false once its problems are shown. */

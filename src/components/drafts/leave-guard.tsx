@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useAction } from '~/lib/hooks/use-action';
 import { goBack } from '~/lib/navigation';
 import { ConfirmDialog } from '../ui/dialog';
 import type { Editing } from './editing';
@@ -12,11 +13,13 @@ export function LeaveGuard({ editor }: { editor: Editing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unsaved = useStore(editor.saveState, ({ phase }) => phase === 'unsaved');
+  const resizing = useStore(editor.resizing) > 0;
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(unsaved, ({ data: { action } }) => {
-    void editor.flush().then((saved) => (saved ? navigation.dispatch(action) : setHeld(action)));
-  });
+  const leave = useAction(async (action: NavigationAction) =>
+    (await editor.saveToLeave()) ? navigation.dispatch(action) : setHeld(action),
+  );
+  usePreventRemove(unsaved || resizing, ({ data }) => leave.run(data.action));
 
   // Links can lead round to the same draft, and this older form would then overwrite the newer.
   useFocusEffect(

@@ -44,6 +44,8 @@ export interface PhotoRequest extends Omit<PhotoTarget, 'subjectId'> {
   /** As it is on screen. It is saved before the camera opens. */
   draft: Draft;
   source: 'camera' | 'gallery';
+  /** The camera has closed, and its photos are about to be resized. */
+  onTaken?(): void;
   /** Adds one photo to the form and saves it. */
   onPhoto(photo: Media): Promise<void>;
 }
@@ -61,6 +63,7 @@ export function createPhotos(
 ) {
   const { camera, images, files } = device;
   const interrupted = createStore<{ photo: InterruptedPhoto | null }>(() => ({ photo: null }));
+  let latestTarget: PhotoTarget | undefined;
 
   async function compress(uri: string) {
     const image = await images.open(uri).catch(failAs('photo_unreadable'));
@@ -84,20 +87,20 @@ export function createPhotos(
       if (source === 'camera' && !(await camera.requestPermission()))
         throw new Failure('camera_denied');
       await drafts.save(draft);
-      await store.set(keys.photoTarget, {
-        subjectId: draft.subject.id,
-        fieldKey,
-        asRemark,
-        room,
-      } satisfies PhotoTarget);
+      const target = (latestTarget = { subjectId: draft.subject.id, fieldKey, asRemark, room });
+      await store.set(keys.photoTarget, target);
       try {
         const uris =
           source === 'camera' ? [await camera.takePhoto()] : await camera.pickPhotos(room);
+        request.onTaken?.();
         // One at a time, since a decoded photo can take 200 MB.
         for (const uri of uris.slice(0, room)) if (uri) await request.onPhoto(await compress(uri));
       } finally {
-        // The photo is in the draft by now, so this failing must not be shown as "not saved".
-        await store.remove([keys.photoTarget]).catch(() => undefined);
+        // The camera may since have opened for another field.
+        if (target === latestTarget) {
+          // The photo is in the draft by now, so this failing must not be shown as "not saved".
+          await store.remove([keys.photoTarget]).catch(() => undefined);
+        }
       }
     },
 
