@@ -28,8 +28,14 @@ export function usePlant() {
   const items = useOutboxItems();
   const assets = useAssets(project.id);
   const { items: templates, status: templatesStatus } = useStore(cache.templates.watch());
-  const rows = useStore(listOf(project.id), ({ local }) => local);
-  const status = assets.status === 'ready' ? templatesStatus : assets.status;
+  const { local: rows, status: rowsStatus } = useStore(listOf(project.id));
+  // This phone's unsent defects are among its own rows, which are whole before the history is.
+  const statuses = [
+    assets.status,
+    templatesStatus,
+    rowsStatus === 'partial' ? 'ready' : rowsStatus,
+  ] as const;
+  const status = statuses.find((each) => each !== 'ready') ?? ('ready' as const);
 
   const judge = useMemo(() => judgeFor({ ...project, today }), [project, today]);
   const plant = useMemo(() => {
@@ -39,6 +45,7 @@ export function usePlant() {
 
   function reload() {
     cache.project(project.id).assets.reload();
+    cache.project(project.id).summaries.reload();
     cache.templates.reload();
   }
   return { plant, templates, status, reload };
