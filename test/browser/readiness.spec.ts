@@ -225,5 +225,7 @@ test('a roll call counts who is missing, offline and through a kill', async ({ o
   await page.getByRole('checkbox', { name: /^Skip lorry driver/ }).click();
   await expect(shown(page, 'Everyone is here')).toBeVisible();
   await button(page, 'Finish').click();
-  await expect(button(page, 'Start roll call')).toBeVisible();
+  await button(page, 'Start roll call').click();
+  await button(page, 'Cancel').click();
+  await expect(shown(page, 'Everyone is here')).toBeVisible();
 });

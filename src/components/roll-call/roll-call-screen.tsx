@@ -59,20 +59,43 @@ function RunningActions({ call }: { call: RollCall }) {
   );
 }
 
-export function RollCallScreen() {
+/** Under a list it asks first, since it stands where Finish did and would take a second tap. */
+function StartButton({ replacing }: { replacing: boolean }) {
   const { t } = useTranslation();
   const { rollCalls } = useWorkspace();
-  const { id, timeZone } = useProject();
+  const { id } = useProject();
+  const [asking, setAsking] = useState(false);
+  const start = useAction(() => rollCalls.start(id));
+  return (
+    <>
+      <Button
+        label={t('rollCall.start')}
+        busy={start.busy}
+        onPress={() => (replacing ? setAsking(true) : start.run())}
+      />
+      <ConfirmDialog
+        open={asking}
+        icon="account-group-outline"
+        title={t('rollCall.again.title')}
+        message={t('rollCall.again.message')}
+        confirmLabel={t('rollCall.again.confirm')}
+        busy={start.busy}
+        onConfirm={start.run}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function RollCallScreen() {
+  const { t } = useTranslation();
+  const { timeZone } = useProject();
   const refusal = crewClockRefusal(useAccess());
   const { call, running } = useRollCall();
   // An old list is shown only on request, so that nobody takes its ticks for today's.
   const [reading, setReading] = useState(false);
   if (running && !reading) setReading(true);
-  const start = useAction(() => rollCalls.start(id));
   const title = t('rollCall.title');
-  const startButton = (
-    <Button label={t('rollCall.start')} busy={start.busy} onPress={() => start.run()} />
-  );
 
   if (refusal) {
     return (
@@ -87,7 +110,7 @@ export function RollCallScreen() {
   }
   if (!call || !reading) {
     return (
-      <Screen header={<Header title={title} />} footer={startButton}>
+      <Screen header={<Header title={title} />} footer={<StartButton replacing={false} />}>
         <EmptyState drawing="clipboard" title={t('rollCall.hint')} message={t('rollCall.intro')}>
           {call && (
             <Button
@@ -107,7 +130,7 @@ export function RollCallScreen() {
     <Screen
       scroll={false}
       header={<Header title={title} subtitle={subtitle} />}
-      footer={running ? <RunningActions call={call} /> : startButton}
+      footer={running ? <RunningActions call={call} /> : <StartButton replacing />}
     >
       <Tally call={call} />
       <List
