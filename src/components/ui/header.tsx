@@ -26,7 +26,13 @@ export function Header({ title, subtitle, onBack = goBack, left, right }: Header
         )}
       </View>
       <View className="flex-1">
-        <Text variant="title" numberOfLines={subtitle ? 1 : 2} className="text-center">
+        {/* A drawing's name ends in its revision. Android can cut the middle of one line only. */}
+        <Text
+          variant="title"
+          numberOfLines={subtitle ? 1 : 2}
+          ellipsizeMode={subtitle ? 'middle' : 'tail'}
+          className="text-center"
+        >
           {title}
         </Text>
         {subtitle ? (

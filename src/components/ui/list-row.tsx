@@ -47,7 +47,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconBadge name={icon} tone={tone} size={compact ? 36 : 44} />)}
       <View className="flex-1">
-        <Text variant="label" numberOfLines={compact ? 1 : 3}>
+        <Text variant="label" numberOfLines={compact ? 1 : undefined}>
           {title}
         </Text>
         {detail ? (
