@@ -37,6 +37,8 @@ export interface Summary {
   title: string;
   /** The start of its free text. */
   excerpt: string;
+  /** Words from the rest of its free text, only for the search. */
+  keywords?: string;
   status: RecordStatus | DefectStatus;
   syncState: SyncState;
   date: string;

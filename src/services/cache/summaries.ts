@@ -1,7 +1,10 @@
 import {
   dayInZone,
   excerptOf,
+  fieldsOf,
   gistOf,
+  searchable,
+  shownFields,
   templateOf,
   type Answers,
   type Defect,
@@ -14,6 +17,19 @@ const descending = (a: string, b: string) => (a === b ? 0 : a < b ? 1 : -1);
 
 export const newestFirst = (a: Summary, b: Summary) =>
   descending(a.date, b.date) || descending(a.at, b.at);
+
+// Every row of a project is held in memory.
+const MOST_KEYWORDS = 80;
+const LONGEST_KEYWORD = 40;
+
+function keywordsOf(texts: unknown[], excerpt: string) {
+  const known = searchable(excerpt);
+  const words = searchable(texts.filter((text) => typeof text === 'string').join(' ')).split(/\s+/);
+  const others = [...new Set(words)]
+    .filter((word) => !known.includes(word))
+    .slice(0, MOST_KEYWORDS);
+  return others.map((word) => word.slice(0, LONGEST_KEYWORD)).join(' ') || undefined;
+}
 
 type Progress = Pick<Summary, 'reference' | 'status' | 'syncState'>;
 
@@ -28,13 +44,18 @@ type RecordFacts = Progress & { answers: Answers } & Pick<
     | 'authorId'
     | 'authorName'
     | 'assetId'
+    | 'remarks'
     | 'aliases'
     | 'conflicts'
   >;
 
 export function summariseRecord(record: RecordFacts, templates: readonly Template[]): Summary {
   const { id, kind, reference, status, syncState, date, authorId, authorName } = record;
-  const { title, excerpt, failedItems, score } = gistOf(record, templateOf(templates, record));
+  const template = templateOf(templates, record);
+  const { title, excerpt, failedItems, score } = gistOf(record, template);
+  const texts = shownFields(fieldsOf(kind, template) ?? [], record.answers).flatMap(
+    ({ key, type }) => [record.remarks?.[key]?.note, type === 'text' && record.answers[key]],
+  );
   return {
     id,
     kind,
@@ -46,6 +67,7 @@ export function summariseRecord(record: RecordFacts, templates: readonly Templat
     authorName,
     title,
     excerpt,
+    keywords: keywordsOf(texts, excerpt),
     at: record.submittedAt,
     templateId: record.templateId ?? undefined,
     assetId: record.assetId ?? undefined,
@@ -63,6 +85,7 @@ type DefectFacts = Progress &
 
 export function summariseDefect(defect: DefectFacts, timeZone: string): Summary {
   const { id, reference, title, status, syncState, severity } = defect;
+  const excerpt = excerptOf([defect.locationNote]);
   return {
     id,
     reference,
@@ -71,7 +94,8 @@ export function summariseDefect(defect: DefectFacts, timeZone: string): Summary 
     syncState,
     severity,
     kind: 'defect',
-    excerpt: excerptOf([defect.locationNote]),
+    excerpt,
+    keywords: keywordsOf([defect.description, defect.locationNote], excerpt),
     date: dayInZone(defect.createdAt, timeZone),
     at: defect.createdAt,
     authorId: defect.createdBy,

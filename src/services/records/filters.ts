@@ -65,7 +65,7 @@ function textOf(row: Summary) {
   if (text === undefined) {
     const reference = row.reference === null ? '' : `#${row.reference}`;
     text = searchable(
-      [reference, row.title, row.excerpt, row.authorName, row.assigneeName].join(' '),
+      [reference, row.title, row.excerpt, row.keywords, row.authorName, row.assigneeName].join(' '),
     );
     rowTexts.set(row, text);
   }
