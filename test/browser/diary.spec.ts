@@ -60,3 +60,25 @@ test('a night shift writes up yesterday, and that date always opens the same dia
   const date = shiftDay(dayInZone(Date.now(), 'Europe/London'), -1);
   await expect.poll(site.records).toMatchObject([{ date }]);
 });
+
+test('the calendar offers the site’s days up to today, and gives the one pressed', async ({
+  onSite,
+  site,
+}) => {
+  const { page, expectAccessible } = await onSite('supervisor');
+  const today = dayInZone(Date.now(), 'Europe/London');
+  const fifteenth = page.getByRole('radio', { name: / 15 / });
+  await openTile(page, 'Diary');
+  await button(page, /^Another day/).click();
+  await expect(fifteenth).toBeVisible();
+  await expectAccessible();
+  await button(page, 'Next month').click();
+  await expect(fifteenth).toBeDisabled();
+  await button(page, 'Previous month').click();
+  await button(page, 'Previous year').click();
+  await fifteenth.click();
+  await fillDiary(page, '3');
+  await button(page, 'Submit').click();
+  const date = `${Number(today.slice(0, 4)) - 1}-${today.slice(5, 7)}-15`;
+  await expect.poll(site.records).toMatchObject([{ date }]);
+});

@@ -135,7 +135,7 @@ test('every type of field refuses a bad answer with a reason, and sends a good o
   await expect(shown(page, 'Failed')).toBeVisible();
   await option(page, 'Ground', 'Sand').click();
   await button(page, /^Next inspection/).click();
-  await button(page, '15').click();
+  await page.getByRole('radio', { name: / 15 / }).click();
 
   await worker.deny('location');
   await button(page, 'Add my location').click();
