@@ -32,7 +32,7 @@ export const deviceHandlers: Handlers<typeof deviceEndpoints> = (services) => {
       const stranded = new Set(held.filter((item) => item.stranded).map(({ hash }) => hash));
       if (hashes.some((hash) => !stranded.has(hash))) throw new Refusal('not_stranded');
       const decisions = hashes.map((hash) => ({ hash, decision }));
-      await decideHandover(services, by, params.userId, decisions);
+      await decideHandover(services, by, params.userId, decisions, held);
       return read(by, params);
     },
   };

@@ -36,7 +36,9 @@ async function assess({ pool }: Backend, devices: Stored[]): Promise<DeviceDetai
   );
   const standingOf = await findStandings(pool, pairs);
   return devices.map(({ report, decisions, ...device }) => {
-    const held = (report?.writes ?? []).map((write) => {
+    // A decision names a hash, so each hash is shown with one description.
+    const byHash = new Map(report?.writes.map((write) => [write.hash, write]));
+    const held = [...byHash.values()].map((write) => {
       const standing = standingOf(device.userId, write.projectId);
       const stranded = isStranded(write, standing?.active ? standing.access : null);
       return { ...write, stranded, decision: decisions?.[write.hash] ?? null };

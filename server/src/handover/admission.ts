@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@toeboard/domain';
+import type { ErrorCode, WriteType } from '@toeboard/domain';
 import type { Author } from '../auth/callers';
 import type { Standing } from '../projects/sql';
 
@@ -8,3 +8,10 @@ export function accountRefusal(author: Author, standing: Standing | undefined): 
   // The account is enabled again, so the phone should go back to its own sign-in.
   return author.handingOver ? 'token_expired' : null;
 }
+
+/**
+ * An admin sees only what the phone says a write is, and taking it in lifts every access check.
+ * So a decision holds only for a write that turns out to fit that description.
+ */
+export const describeWrite = (type: WriteType, projectId = '', kind = '') =>
+  [type, projectId, type === 'record' ? kind : ''].join();

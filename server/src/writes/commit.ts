@@ -1,7 +1,7 @@
 import { trustedTime, type WriteResult, type WriteType } from '@toeboard/domain';
 import type { JournalAction } from '@toeboard/domain/admin';
 import { lookupById, type Db } from '../database/statements';
-import { accountRefusal } from '../handover/admission';
+import { accountRefusal, describeWrite } from '../handover/admission';
 import { tryLocking } from '../journal/held-locks';
 import { lockedJournal, lockJournals, saveJournals } from '../journal/journal';
 import { openClaims } from '../media/claims';
@@ -97,7 +97,11 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
 
     function settle(item: Item<Body>, projectId: string | undefined): WriteResult {
       const { author, body } = item;
-      const { outcome: earlier = null, taken = false } = pasts.get(identityOf(item)) ?? {};
+      const past = pasts.get(identityOf(item));
+      const earlier = past?.outcome ?? null;
+      const asShown =
+        !past?.shown_as || past.shown_as === describeWrite(type, projectId, body.kind);
+      const taken = Boolean(past?.taken) && asShown;
       const standing = projectId ? standingOf(author.user.id, projectId) : undefined;
       const barred = accountRefusal(author, standing);
       if (!taken) refuseIf(barred);

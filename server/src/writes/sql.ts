@@ -34,11 +34,13 @@ interface Past {
   outcome: Outcome | null;
   /** An admin has decided to take this write in. */
   taken: boolean;
+  /** From `describeWrite`. */
+  shown_as?: string | null;
 }
 
 const selectPasts = lookup<Identity, Identity & Past>(
   'author_id uuid, id uuid, hash sha256',
-  `select wanted.*, d.hash is not null as taken,
+  `select wanted.*, d.hash is not null as taken, d.shown_as,
      case when w.id is not null then
        json_build_object('conflict', w.conflict, 'reference', w.reference, 'place', ${placeSql('w')},
          'takenIn', w.taken_in, 'arrival', json_build_object(

@@ -8,6 +8,8 @@ import type { FirstStoring } from './vouchers';
 
 export interface AnyBody {
   id: string;
+  /** A record's. */
+  kind?: string;
   media?: Media[] | null;
 }
 

@@ -82,3 +82,32 @@ test('signing one phone out leaves the same person’s other phone signed in', a
     { signedIn: true, lastSyncAt: expect.any(String) },
   ]);
 });
+
+test('taking work in admits only what the admin was shown', async () => {
+  const site = await office(server);
+  const { ada, wendy, projectId } = site;
+  const own = await wendy.write('record', site.inspection());
+  const elsewhere = await site.addProject();
+  const forbidden = [
+    ['review', site.review(own)],
+    ['record', site.diary()],
+    ['record', site.inspection({}, { projectId: elsewhere.id })],
+  ] as const;
+  const writes = forbidden.map(([type, body]) => ({
+    type: 'record',
+    kind: 'inspection',
+    projectId,
+    id: body.id,
+    hash: freeze(writeRoutes[type].schema.parse(body)).hash,
+    queuedAt: site.ago(),
+    files: 0,
+  }));
+  await site.leave(wendy);
+  await wendy.post('/sync/held', { drafts: 0, writes });
+  await ada.call('decideHandover', {
+    params: { userId: wendy.id, id: wendy.device.id },
+    body: { decision: 'take', hashes: pluck(writes, 'hash') },
+  });
+  for (const [type, body] of forbidden)
+    expect(await wendy.write(type, body)).toMatchObject({ code: 'not_member' });
+});
