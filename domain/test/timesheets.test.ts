@@ -100,6 +100,18 @@ describe('corrections', () => {
     }
   });
 
+  test('an event that the supervisor never saw is an exception, until they correct it again', () => {
+    // Still clocked in on a phone with no signal, the worker did a second day.
+    const leaving = punch('out', '2027-11-09T15:00Z', { receivedAt: '2027-11-09T18:00Z' });
+    const events = [{ ...arrival, receivedAt: arrival.at }, leaving];
+    expect(told(events, [{ ...mended, madeAt: '2027-11-09T08:00Z' }])).toEqual([
+      '2027-11-08 counted 480 lateEvent',
+    ]);
+    expect(told(events, [{ ...mended, madeAt: '2027-11-10T08:00Z' }])).toEqual([
+      '2027-11-08 counted 480',
+    ]);
+  });
+
   test('an added shift is not paid twice when its events turn up', () => {
     const added = correction(null, '2027-11-08T07:00Z', '2027-11-08T15:00Z');
     const events = clocked('2027-11-08T07:10Z', '2027-11-08T15:30Z');

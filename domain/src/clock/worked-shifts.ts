@@ -21,6 +21,7 @@ export const shiftNoteSchema = z.enum([
   'wrongClock',
   'outsideFence',
   'noLocation',
+  'lateEvent',
   'clocksChanged',
 ]);
 export type ShiftNote = z.infer<typeof shiftNoteSchema>;
@@ -117,6 +118,7 @@ function asClocked(shift: Shift, timeZone: string, nowMs: number): Reading {
     wrongClock,
     outsideFence: here.some((event) => event.outsideFence),
     noLocation: here.some((event) => !positionOf(event)),
+    lateEvent: false,
     clocksChanged: known && clocksChanged(first.at, out.at, timeZone),
   };
   return {
@@ -127,11 +129,17 @@ function asClocked(shift: Shift, timeZone: string, nowMs: number): Reading {
   };
 }
 
-/** A supervisor has vouched for it, so nothing about its events needs looking at again. */
-function asCorrected({ times }: Correction, timeZone: string): Reading {
-  if (!times) return { inAt: null, outAt: null, state: 'struckOut', notes: [] };
-  const changed = clocksChanged(times.inAt, times.outAt, timeZone);
-  return { ...times, state: 'counted', notes: changed ? ['clocksChanged'] : [] };
+/** A supervisor has vouched for the events that they saw. One that came later may show more work. */
+function asCorrected(
+  { times, madeAt }: Correction,
+  shift: Shift | null,
+  timeZone: string,
+): Reading {
+  const cameLater = ({ receivedAt = madeAt }: Punch) => Date.parse(receivedAt) > Date.parse(madeAt);
+  const notes: ShiftNote[] = shift && endsOf(shift).some(cameLater) ? ['lateEvent'] : [];
+  if (!times) return { inAt: null, outAt: null, state: 'struckOut', notes };
+  if (clocksChanged(times.inAt, times.outAt, timeZone)) notes.push('clocksChanged');
+  return { ...times, state: 'counted', notes };
 }
 
 function noteOverlap(...shifts: WorkedShift[]) {
@@ -195,7 +203,7 @@ export function workedShifts<Event extends Punch>(
     const { id, projectId, datedAtMs } = origin;
     const [latest, timeZone] = [corrections.at(-1), zoneOf(projectId)];
     const reading = latest
-      ? asCorrected(latest, timeZone)
+      ? asCorrected(latest, clocked, timeZone)
       : clocked && asClocked(clocked, timeZone, nowMs);
     if (!reading) return [];
     const date = dayInZone(startOfShift({ corrections, datedAtMs }), timeZone);

@@ -72,6 +72,7 @@ const NOTE_WORDS: Record<ShiftNote, string> = {
   wrongClock: 'Wrong phone clock',
   outsideFence: 'Outside the fence',
   noLocation: 'No location',
+  lateEvent: 'Synced after the correction',
   clocksChanged: 'Clocks changed',
 };
 

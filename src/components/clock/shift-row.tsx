@@ -21,6 +21,7 @@ const noteIcons: Record<ShiftNote, IconName> = {
   outsideFence: 'map-marker-alert-outline',
   noLocation: 'map-marker-off-outline',
   wrongClock: 'clock-alert-outline',
+  lateEvent: 'sync-alert',
   clocksChanged: 'sun-clock-outline',
 };
 
