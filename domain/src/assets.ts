@@ -30,7 +30,7 @@ export function newAsset(
 }
 
 /** A record or a defect may name an asset by any of these. */
-export const idsOfAsset = ({ id, aliases }: Asset) => [id, ...aliases];
+export const idsOfAsset = ({ id, aliases }: Pick<Asset, 'id' | 'aliases'>) => [id, ...aliases];
 
 export const findAsset = <Found extends Asset>(
   assets: readonly Found[],

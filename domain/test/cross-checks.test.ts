@@ -59,7 +59,15 @@ describe('daywork hours', () => {
 
 describe('plant', () => {
   const digger = (more = {}) => [
-    { id: 'digger', tag: '0042', name: 'Digger', checkable: true, checks: [], ...more },
+    {
+      id: 'digger',
+      tag: '0042',
+      name: 'Digger',
+      aliases: [],
+      checkable: true,
+      checks: [],
+      ...more,
+    },
   ];
   const checked = (time) =>
     digger({ checks: [{ date: at(time).slice(0, 10), submittedAt: at(time) }] });
@@ -91,7 +99,7 @@ describe('plant', () => {
 
 describe('briefings', () => {
   const talk = (time, who = { userId: 'Someone' }, date = DAY) =>
-    record({ kind: 'briefing', date, attendees: [{ signedAt: at(time), ...who }] });
+    record({ kind: 'briefing', title: 'Dust', date, attendees: [{ signedAt: at(time), ...who }] });
   const crew = [
     wendy,
     person('Sam', '12 07:00', '12 17:00'),
@@ -110,6 +118,7 @@ describe('briefings', () => {
       ['Wendy'],
     ],
     ['signing as a visitor will do', [talk('12 08:00', { name: ' wendy ' })], ['Late']],
+    ['a newcomer’s induction', [{ ...talk('12 08:00'), title: 'Site Induction' }], []],
     ['a talk after Wendy left', [talk('12 16:00')], ['Late']],
     ['the night crew’s talk', [talk('12 20:45')], ['Nina']],
     ['the night crew’s talk after midnight', [talk('13 00:30', undefined, '2027-01-13')], ['Nina']],

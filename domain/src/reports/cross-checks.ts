@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Module } from '../accounts';
-import { assetSchema, type Asset } from '../assets';
+import { assetSchema, idsOfAsset, type Asset } from '../assets';
 import { LONG_SHIFT_MS } from '../clock/shifts';
 import { startOfShift, totalMinutes, type WorkedShift } from '../clock/worked-shifts';
 import { dayInZone, shiftDay, timeInZone } from '../dates';
@@ -18,6 +18,8 @@ const ROUNDING_MINUTES = 15;
 // A crew can be briefed in the cabin before anyone clocks in.
 const BRIEFED_EARLY_MS = HOUR_MS;
 const USUAL_SHIFT_MS = 10 * HOUR_MS;
+// Only its title says that a briefing is for newcomers, and not for the whole crew.
+const INDUCTION = /\b(induction|orientation)s?\b/i;
 
 const evidenceSchema = z.object({ id: idSchema, reference: z.int(), title: z.string() });
 
@@ -61,10 +63,10 @@ export const modulesLackedBy = (check: CrossCheck, modules: readonly Module[]) =
 export type CheckedRecord = z.infer<typeof evidenceSchema> &
   Pick<SiteRecord, 'kind' | 'status' | 'date' | 'authorId' | 'lines' | 'attendees'>;
 
-export interface RegisteredPlant extends Pick<Asset, 'id' | 'tag' | 'name'> {
+export interface RegisteredPlant extends Pick<Asset, 'id' | 'aliases' | 'tag' | 'name'> {
   /** Its type has a published check. */
   checkable: boolean;
-  /** On any project, since plant moves. */
+  /** On any project, since plant moves. Each has the time at which it was first submitted. */
   checks: Pick<SiteRecord, 'date' | 'submittedAt'>[];
 }
 
@@ -124,8 +126,10 @@ function uncheckedPlant(site: SiteDays, day: string): Finding[] {
     return date === day || (made >= from && made < to);
   };
   // A typed name could be a hired machine of the same kind, so only a tag stands for an asset.
-  const linesOf = ({ lines }: CheckedRecord, { id, tag }: RegisteredPlant) =>
-    (lines ?? []).filter(({ assetId, label }) => (assetId ? assetId === id : label === tag));
+  const linesOf = ({ lines }: CheckedRecord, asset: RegisteredPlant) =>
+    (lines ?? []).filter(({ assetId, label }) =>
+      assetId ? idsOfAsset(asset).includes(assetId) : label === asset.tag,
+    );
   const charged = dayworksOn(site, day);
 
   return plant.flatMap((asset): Finding[] => {
@@ -160,9 +164,12 @@ function wasMeantFor(briefing: CheckedRecord, shift: WorkedShift, timeZone: stri
 
 function missedBriefing({ records, crew, timeZone }: SiteDays, day: string): Finding[] {
   const held = records.filter(({ kind }) => kind === 'briefing');
+  const forCrew = held.filter(({ title }) => !INDUCTION.test(title));
   const absences = crew.flatMap(({ id, name, shifts }) => {
     const worked = shifts.filter(({ date, inAt }) => date === day && inAt);
-    const meant = held.filter((each) => worked.some((shift) => wasMeantFor(each, shift, timeZone)));
+    const meant = forCrew.filter((each) =>
+      worked.some((shift) => wasMeantFor(each, shift, timeZone)),
+    );
     const attended = ({ authorId, attendees }: CheckedRecord) =>
       authorId === id ||
       attendees?.some((each) =>

@@ -12,12 +12,15 @@ const selectRecords = statement<CheckedRecord>(`
   order by l.reference`);
 
 const selectPlant = statement<Omit<RegisteredPlant, 'checkable'> & { type: string }>(`
-  select a.id, a.tag, a.name, a.type, (
-      select coalesce(json_agg(json_build_object('date', date, 'submittedAt', iso_instant(at))), '[]')
+  select a.id, a.tag, a.name, a.type,
+    to_json(array (select id from asset_aliases where asset_id = a.id)) as aliases, (
+      select coalesce(json_agg(json_build_object('date', date, 'submittedAt', iso_instant(c.at))), '[]')
       from (select * from listings where asset_id = a.id and date between $2 and $3 offset 0) own
-      where kind = 'assetCheck') as checks
+      join asset_checks c on c.record_id = own.id and c.asset_id = a.id) as checks
   from assets a
-  where a.org_id = $4 and (a.id = any ($5) or a.tag = any ($6) and a.project_id = $1)
+  where a.org_id = $4 and (
+    a.id = any (array (select asset_id from asset_ids where id = any ($5)))
+    or a.tag = any ($6) and a.project_id = $1)
   order by a.tag`);
 
 const selectCheckedTypes = statement<{ asset_type: string }>(

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { weekOf } from '@toeboard/domain';
 import { daysOfAges, FAILURE_DAYS, lastDays } from '@toeboard/domain/admin';
 import { expect, test } from 'vitest';
@@ -164,4 +165,41 @@ test('cross-checks name their evidence, and clear once the paperwork agrees', as
   expect(pluck((await desk.call('listFindings', { params })).findings, 'check')).toEqual([
     'missedBriefing',
   ]);
+});
+
+test('unchecked plant is found under an alias, and an edit of an older check does not cover it', async () => {
+  const site = await siteOffice(server);
+  const { sam, wendy, desk, params, projectId } = site;
+  const digger = await site.addAsset();
+  const alias = { ...digger, id: randomUUID(), projectId, at: site.ago() };
+  await sam.write('siteAsset', alias);
+  const template = await server.setUp.publishTemplate(site.by, {
+    kind: 'assetCheck',
+    title: 'Daily',
+    assetType: digger.type,
+    fields: inspectionFields,
+  });
+  const signed = signature();
+  await sam.write(
+    'record',
+    site.diary({
+      kind: 'daywork',
+      date: TODAY,
+      answers: { description: 'Dig', signature: signed.id },
+      media: [signed.media],
+      lines: [{ type: 'plant', label: 'Hired digger', qty: 4, unit: 'h', assetId: alias.id }],
+    }),
+  );
+  const unchecked = async () =>
+    pluck((await desk.call('listFindings', { params })).findings, 'asset');
+  expect(await unchecked()).toMatchObject([{ id: digger.id }]);
+
+  const yesterday = { date: '2027-11-09', updatedAt: '2027-11-09T07:00:00Z' };
+  const check = site.inspection(
+    {},
+    { kind: 'assetCheck', templateId: template.id, assetId: digger.id, ...yesterday },
+  );
+  const { revision } = await wendy.write('record', check);
+  expect((await wendy.write('record', site.edit(check, revision, 'Mended'))).status).toBe(200);
+  expect(await unchecked()).toMatchObject([{ id: digger.id }]);
 });
