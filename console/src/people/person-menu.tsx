@@ -30,7 +30,7 @@ export function PersonMenu({ person }: { person: Person }) {
           icon: mdiEmailOutline,
           run: () => openDialog(<NewLinkDialog person={person} action="resendLink" />),
         },
-        person.status === 'active' && {
+        (person.status === 'active' || person.status === 'reset') && {
           label: t('people.resetPassword.open'),
           icon: mdiLockReset,
           run: () => openDialog(<NewLinkDialog person={person} action="resetPassword" />),

@@ -1,4 +1,4 @@
-import { mdiCancel, mdiCheck, mdiEmailOutline } from '@mdi/js';
+import { mdiCancel, mdiCheck, mdiEmailOutline, mdiLockReset } from '@mdi/js';
 import type { Person, PersonStatus } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useLiveProjects } from '../auth/use-session';
@@ -12,6 +12,7 @@ import { PersonMenu } from './person-menu';
 const looks: Record<PersonStatus, Look> = {
   active: { icon: mdiCheck, tone: 'success' },
   invited: { icon: mdiEmailOutline, tone: 'accent' },
+  reset: { icon: mdiLockReset, tone: 'warning' },
   disabled: { icon: mdiCancel, tone: 'neutral' },
 };
 

@@ -21,8 +21,8 @@ export const personChangesSchema = personDetailsSchema.extend({ active: z.boolea
 export const membershipSchema = z.object({ projectId: idSchema, grants: grantsSchema });
 export type Membership = z.infer<typeof membershipSchema>;
 
-/** `invited` is someone who has not chosen a password yet. */
-export const personStatusSchema = z.enum(['active', 'invited', 'disabled']);
+/** `invited` is someone who has not chosen a password yet, and `reset`, not since a reset. */
+export const personStatusSchema = z.enum(['active', 'invited', 'reset', 'disabled']);
 export type PersonStatus = z.infer<typeof personStatusSchema>;
 
 export const personSchema = personDetailsSchema.extend({

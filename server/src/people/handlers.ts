@@ -8,13 +8,11 @@ import type { Actor } from '../journal/set-up-change';
 import { found } from '../refusal';
 import { invitePerson, issueLink } from './invitations';
 import { updatePerson } from './operations';
-
-const STATUS = `
-  case when not u.active then 'disabled' when u.password_hash is null then 'invited' else 'active' end`;
+import { STATUS_SQL } from './sql';
 
 const PERSON_JSON = `json_build_object(
   'id', u.id, 'name', u.name, 'email', u.email, 'role', u.role, 'admin', u.admin,
-  'status', ${STATUS},
+  'status', ${STATUS_SQL},
   'lastSyncAt', (select iso_instant(max(last_sync_at)) from devices where user_id = u.id),
   'memberships', array(
     select json_build_object('projectId', project_id, 'grants', grants)
@@ -35,7 +33,7 @@ const peopleList = ({ orgId }: Actor, query: QueryOf<'listPeople'>): List => ({
     sql`u.org_id = ${orgId}`,
     holdsWords(`u.name || ' ' || u.email`, query.search),
     query.role && sql`u.role = ${query.role}`,
-    query.status && sql`${raw(STATUS)} = ${query.status}`,
+    query.status && sql`${raw(STATUS_SQL)} = ${query.status}`,
     query.admin !== undefined && sql`u.admin = ${query.admin}`,
     query.projectId && isOn(query.projectId),
     query.notOnProjectId && sql`not ${isOn(query.notOnProjectId)}`,

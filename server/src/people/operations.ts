@@ -13,6 +13,7 @@ import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-chan
 import { changeAccess } from '../organisations/operations';
 import { found, parseOrRefuse, Refusal } from '../refusal';
 import type { Backend } from '../services';
+import { STATUS_SQL } from './sql';
 
 const newPersonSchema = personDetailsSchema.extend({
   admin: z.boolean().default(false),
@@ -31,11 +32,11 @@ const applyChanges = statement<{ lost_admin: boolean; new_email: boolean; was_ac
   returning before.admin and before.active and not (u.admin and u.active) as lost_admin,
     before.email <> u.email as new_email, before.active as was_active`);
 
-// Someone who has not taken up their invitation cannot take over from an admin who has.
+// Someone who has yet to choose a password cannot take over from an admin who has one.
 const selectSuccessor = statement(`
   select from users u, users leaver
   where leaver.id = $1 and u.org_id = leaver.org_id and u.admin and u.active
-    and (u.password_hash is not null or leaver.password_hash is null)
+    and (${STATUS_SQL} = 'active' or leaver.password_hash is null)
   limit 1`);
 
 const resendRosters = statement(`

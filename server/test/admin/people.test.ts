@@ -48,6 +48,17 @@ test('a reset ends the password and every sign-in at once, which a plain link do
   expect(await standing()).toEqual(['signed_out', 'ok']);
 });
 
+test('someone who was reset shows as such, and is no admin to hand over to', async () => {
+  const { ada, sam } = await office(server);
+  const stepDown = () => ada.tries('updatePerson', { params: ada, body: { admin: false } });
+  await ada.call('updatePerson', { params: sam, body: { admin: true } });
+  const { person, link } = await ada.call('resetPassword', { params: sam, body: byLink });
+  expect([person.status, await stepDown()]).toEqual(['reset', 'last_admin']);
+  await useLink(server, link);
+  expect((await ada.call('getPerson', { params: sam })).status).toBe('active');
+  expect(await stepDown()).toBe('ok');
+});
+
 test('a disabled person is blocked and gets no link, until they are enabled', async () => {
   const { ada, wendy } = await office(server);
   const setActive = (active: boolean) =>
