@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { errorBodySchema, healthSchema } from '@toeboard/domain';
@@ -129,4 +130,19 @@ test('logs hold no password, token or link, and a server error tells the caller 
   ]) {
     expect(log).not.toContain(secret);
   }
+});
+
+test('closing waits for a request whose caller has hung up', async () => {
+  const app = await createServer(server.services);
+  const steps = [];
+  app.get('/slow', async ({ socket }) => {
+    socket.destroy();
+    await once(app.server, 'close');
+    await server.pool.query('select pg_sleep(1)');
+    steps.push('finished');
+    return steps;
+  });
+  await expect(fetch(`${await app.listen({ host: '127.0.0.1', port: 0 })}/slow`)).rejects.toThrow();
+  await app.close();
+  expect(steps).toEqual(['finished']);
 });
