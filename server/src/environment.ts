@@ -32,7 +32,10 @@ const environmentSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number('must be a whole number, 4 or more').int().min(4).default(10),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(8443),
-  PUBLIC_URL: address(/^https$/, 'https://toeboard.example.com'),
+  PUBLIC_URL: address(/^https$/, 'https://toeboard.example.com').regex(
+    /^[^/]*\/\/[^/?#]+\/?$/,
+    'must have no path',
+  ),
   SMTP_URL: address(/^smtps?$/, 'smtp://user:password@mail.example.com:587'),
   MAIL_FROM: z.string('must be the address that mail is sent from').includes('@'),
   TLS_CERT_FILE: fileContent.optional(),

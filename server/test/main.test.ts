@@ -44,6 +44,7 @@ describe('settings', () => {
     ['DATABASE_URL', ''],
     ['PORT', 'eighty'],
     ['PUBLIC_URL', 'http://toeboard.example'],
+    ['PUBLIC_URL', 'https://toeboard.example/console/'],
     ['SMTP_URL', 'mail.example'],
     ['TRUSTED_PROXY', 'true'],
     ['TRUSTED_PROXY', '0.0.0.0/0'],

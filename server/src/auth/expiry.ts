@@ -3,6 +3,7 @@ import type { Backend } from '../services';
 const EXPIRING_TABLES = [
   'bearer_tokens',
   'sessions',
+  'console_sessions',
   'password_links',
   'mail_links',
   'throttles',

@@ -1,5 +1,6 @@
 import { CSRF_HEADER } from '@toeboard/domain/admin';
 import { expect, test } from 'vitest';
+import { deleteExpired } from '../../src/auth/expiry';
 import { hours } from '../../src/durations';
 import { PASSWORD, post, serverForFile } from '../support';
 import { browserOf, codeOf, office, openConsole, useLink } from './support';
@@ -105,4 +106,11 @@ test('a sign-in ends after two idle hours, and after twelve however busy', async
   expect(await idle.tries('getSession')).toBe('signed_out');
   for (let hour = 3; hour <= 11; hour += 1) expect(await after(hours(1))).toBe('ok');
   expect(await after(hours(1))).toBe('signed_out');
+});
+
+test('a sign-in that has lapsed is swept away', async () => {
+  await office(server);
+  server.skipTime(hours(3));
+  await deleteExpired(server.services);
+  expect((await server.pool.query('select from console_sessions')).rowCount).toBe(0);
 });
