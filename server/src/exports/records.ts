@@ -1,4 +1,4 @@
-import { failedFields, isFailing, recordTitle, scoreOf } from '@toeboard/domain';
+import { failedFields, recordTitle, scoreOf } from '@toeboard/domain';
 import { recordsQuerySchema } from '@toeboard/domain/admin';
 import {
   asAnswered,
@@ -29,9 +29,7 @@ const leading: Column<Answered>[] = [
   {
     title: 'Critical failures',
     value: ({ asked, content }) =>
-      asked?.fields.filter(
-        (field) => field.critical && isFailing(field, content.answers[field.key]),
-      ).length,
+      failedFields(asked?.fields ?? [], content.answers).filter(({ critical }) => critical).length,
   },
   {
     title: 'Score (%)',
