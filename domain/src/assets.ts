@@ -62,9 +62,21 @@ export function matchTag<Found extends Asset>(
   return near.length > 0 ? { kind: 'near', assets: near } : { kind: 'unknown' };
 }
 
+/** The machine that a tag added on site stands for. Retyping it in capitals gives no clean history. */
+export const assetTagged = <Found extends Pick<Asset, 'tag'>>(
+  assets: readonly Found[],
+  tag: string,
+) =>
+  assets.find((asset) => asset.tag === tag) ??
+  assets.find((asset) => asset.tag.toLowerCase() === tag.toLowerCase());
+
 export const assetTypeKey = (type: string) => type.trim().toLowerCase();
 
+/** A check made for another type can report failures, but does not count as the asset's check. */
+export const isCheckFor = (
+  { assetType }: Pick<Template, 'assetType'>,
+  asset: Pick<Asset, 'type'>,
+) => assetType !== null && assetTypeKey(assetType) === assetTypeKey(asset.type);
+
 export const checkTemplatesFor = (templates: readonly Template[], asset: Pick<Asset, 'type'>) =>
-  startableTemplates(templates, ['assetCheck']).filter(
-    ({ assetType }) => assetType !== null && assetTypeKey(assetType) === assetTypeKey(asset.type),
-  );
+  startableTemplates(templates, ['assetCheck']).filter((template) => isCheckFor(template, asset));

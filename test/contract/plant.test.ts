@@ -61,6 +61,34 @@ onBothServers((newSite) => {
     });
   });
 
+  test('a stopped machine keeps its faults when its tag is added again in another letter case', async () => {
+    await check({ brakes: 'no' });
+    const again = await store(supervisor, 'siteAsset', {
+      ...sighting('d-1'),
+      projectId: elsewhere,
+    });
+    expect(await pulled()).toMatchObject({
+      projectId: elsewhere,
+      aliases: [again.id],
+      safety: { failures: [{ critical: true }] },
+    });
+  });
+
+  test('a check for another type reports its failures, but leaves the asset unchecked', async () => {
+    const crane = await site.admin.addAsset({
+      projectId: site.projectId,
+      tag: 'C-1',
+      name: 'Crane',
+      type: 'Crane',
+    });
+    await check({ brakes: 'yes' }, crane.id);
+    await check({ brakes: 'no' }, crane.id);
+    expect(await pulled('C-1')).toMatchObject({
+      lastCheckAt: null,
+      safety: { lastCheck: null, failures: [{ critical: true }] },
+    });
+  });
+
   test('an edit can add a failure, and brings back none that was cleared', async () => {
     const first = await check({ brakes: 'yes' });
     await pulled();

@@ -1,7 +1,9 @@
 import {
+  assetTagged,
   bringsAssetHere,
   failedItemsOf,
   findAsset,
+  isCheckFor,
   newAsset,
   trustedTime,
   withCheck,
@@ -47,10 +49,16 @@ export const plantEffects = {
   record(caller, body, isEdit: boolean) {
     if (body.kind !== 'assetCheck') return;
     const { id: recordId, templateId, templateVersion } = body;
-    const { fields } = caller.tables.templates.get(`${templateId} ${templateVersion}`);
+    const template = caller.tables.templates.get(`${templateId} ${templateVersion}`);
+    const counts =
+      !isEdit && isCheckFor(template, findAsset([...caller.tables.assets.values()], body.assetId));
     const check = { recordId, templateId, ...actOf(caller, body.submittedAt ?? body.updatedAt) };
     reassess(caller.tables, body.assetId, (safety) =>
-      (isEdit ? withFailures : withCheck)(safety, check, failedItemsOf(fields, body.answers)),
+      (counts ? withCheck : withFailures)(
+        safety,
+        check,
+        failedItemsOf(template.fields, body.answers),
+      ),
     );
   },
   defect: (caller, { id }) => afterDefect(caller, id),
@@ -63,7 +71,7 @@ export const plantEffects = {
 
   siteAsset({ tables, arrival }, body) {
     const atMs = trustedTime(body.at, arrival);
-    const known = [...tables.assets.values()].find(({ tag }) => tag === body.tag);
+    const known = assetTagged([...tables.assets.values()], body.tag);
     const asset = known ?? { ...newAsset(body), placedAtMs: atMs };
     tables.assets.set(asset.id, asset);
     if (known) asset.aliases = [...asset.aliases, body.id];

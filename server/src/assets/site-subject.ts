@@ -1,4 +1,5 @@
 import {
+  assetTagged,
   bringsAssetHere,
   captureRefusal,
   writeRoutes,
@@ -13,10 +14,12 @@ import { insertAssets, type AssetRow } from './sql';
 
 type Incoming = Admitted<SiteAssetWrite>;
 
-const selectTagged = lookup<{ project_id: string; tag: string }, AssetRow & { tag: string }>(
+const selectTagged = lookup<{ project_id: string; tag: string }, AssetRow>(
   'project_id uuid, tag text',
   `select * from assets
-   where org_id = (select org_id from projects where id = wanted.project_id) and tag = wanted.tag`,
+   where org_id = (select org_id from projects where id = wanted.project_id)
+     and lower(tag) = lower(wanted.tag)
+   order by id`,
 );
 
 const findTagged = (db: Db, bodies: SiteAssetWrite[]) =>
@@ -51,7 +54,6 @@ export const siteAssetSubject: Subject<SiteAssetWrite> = {
   async open(db, items) {
     const bodies = items.map(({ body }) => body);
     const tagged = await findTagged(db, bodies);
-    const byTag = new Map<string, AssetRow>(tagged.map((row) => [row.org_id + row.tag, row]));
     const assets = assetChanges();
     const added: AssetRow[] = [];
     const aliases: object[] = [];
@@ -76,8 +78,8 @@ export const siteAssetSubject: Subject<SiteAssetWrite> = {
       refusal: (_body, access) => captureRefusal(access, 'assetCheck'),
 
       judge(item) {
-        const key = item.author.user.orgId + item.body.tag;
-        const known = byTag.get(key);
+        const own = tagged.filter(({ org_id }) => org_id === item.author.user.orgId);
+        const known = assetTagged(own, item.body.tag);
         const asset = known ?? rowOf(item);
         return {
           ownerId: asset.id,
@@ -86,7 +88,7 @@ export const siteAssetSubject: Subject<SiteAssetWrite> = {
               aliases.push({ id: item.body.id, asset_id: asset.id });
               place(asset, item, journals);
             } else {
-              byTag.set(key, asset);
+              tagged.push(asset);
               added.push(asset);
               assets.note(asset, 'asset.added', item, journals);
             }

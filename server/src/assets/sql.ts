@@ -6,13 +6,15 @@ export interface AssetRow {
   id: string;
   org_id: string;
   project_id: string;
+  tag: string;
+  type: string;
   last_check_at: Date | null;
   placed_at: Date;
   position: number;
 }
 
 const selectAssets = lookupById<AssetRow>(`
-  select id, org_id, project_id, last_check_at, placed_at, position from assets
+  select id, org_id, project_id, tag, type, last_check_at, placed_at, position from assets
   where id = (select asset_id from asset_ids where id = wanted.id limit 1)`);
 
 /** By any of their ids. All of one asset's ids give the same object, so no change to it is lost. */

@@ -1,4 +1,10 @@
-import { captureRefusal, judgeRevision, writeRoutes, type RecordWrite } from '@toeboard/domain';
+import {
+  captureRefusal,
+  isCheckFor,
+  judgeRevision,
+  writeRoutes,
+  type RecordWrite,
+} from '@toeboard/domain';
 import { projectsHolding } from '../assets/changes';
 import { findAssets } from '../assets/sql';
 import type { Db } from '../database/statements';
@@ -67,9 +73,11 @@ async function openBatch(
       const conflict = verdict.outcome === 'loses' ? verdict.code : undefined;
 
       const asset = assets.get(checkedAssetId(body) ?? '');
+      const template = templateOf(item.author.user.orgId, body);
+      const fields = template?.fields ?? [];
+      const fitsAsset = Boolean(asset && template && isCheckFor(template, asset));
       // Mending a returned check is paperwork, not another look at the machine.
-      const isNewCheck = !conflict && stored?.asset_id !== asset?.id;
-      const fields = templateOf(item.author.user.orgId, body)?.fields ?? [];
+      const isNewCheck = fitsAsset && !conflict && stored?.asset_id !== asset?.id;
 
       return {
         ownerId: stored?.id ?? body.id,

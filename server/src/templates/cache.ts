@@ -8,7 +8,11 @@ interface Key {
 }
 
 type Version = Key &
-  Pick<Template, 'kind' | 'title' | 'fields'> & { org_id: string; bytes: number; stamp: string };
+  Pick<Template, 'kind' | 'title' | 'fields' | 'assetType'> & {
+    org_id: string;
+    bytes: number;
+    stamp: string;
+  };
 type Naming = Pick<RecordWrite, 'templateId' | 'templateVersion'>;
 
 const CACHE_BYTES = 16 * 1024 * 1024;
@@ -18,7 +22,8 @@ const selectVersions = lookup<
   Omit<Version, 'fields'> & { fields: Version['fields'] | null }
 >(
   'id uuid, version integer, stamp sha256',
-  `select t.id, t.version, t.org_id, t.kind, t.title, t.bytes, e.hash as stamp,
+  `select t.id, t.version, t.org_id, t.kind, t.title, t.asset_type as "assetType", t.bytes,
+     e.hash as stamp,
      case when e.hash is distinct from wanted.stamp then t.fields end as fields
    from template_versions t
    join journal_entries e on e.journal_id = t.org_id and e.position = t.position

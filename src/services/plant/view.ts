@@ -1,7 +1,9 @@
 import {
+  assetTagged,
   failedItemsOf,
   findAsset,
   idsOfAsset,
+  isCheckFor,
   newAsset,
   templateOf,
   withCheck,
@@ -29,7 +31,7 @@ export const addedPlant = (items: OutboxItems, projectId: string): SiteAssetWrit
 export function withAddedPlant(cached: readonly Asset[], added: readonly SiteAssetWrite[]) {
   return added.reduce((assets, body) => {
     if (findAsset(assets, body.id)) return assets;
-    const known = assets.find(({ tag }) => tag === body.tag);
+    const known = assetTagged(assets, body.tag);
     if (!known) return [...assets, newAsset(body)];
     return assets.map((asset) =>
       asset === known ? { ...asset, aliases: [...asset.aliases, body.id] } : asset,
@@ -46,7 +48,10 @@ export interface OwnWork {
   userName: string;
 }
 
-type Change = [assetId: string | null | undefined, change: (safety: Safety) => Safety];
+type Change = [
+  assetId: string | null | undefined,
+  change: (safety: Safety, asset: Asset) => Safety,
+];
 type Check = Pick<
   RecordDraft,
   'id' | 'kind' | 'assetId' | 'templateId' | 'templateVersion' | 'answers'
@@ -58,7 +63,9 @@ function checkChanges(check: Check, act: Act, apply: typeof withCheck, work: Own
   if (!template) return [];
   const made = { recordId: check.id, templateId: template.id, ...act };
   const failed = failedItemsOf(template.fields, check.answers);
-  return [[check.assetId, (safety) => apply(safety, made, failed)]];
+  const change = (safety: Safety, asset: Asset) =>
+    (isCheckFor(template, asset) ? apply : withFailures)(safety, made, failed);
+  return [[check.assetId, change]];
 }
 
 function writeChanges(write: QueuedWrite, work: OwnWork): Change[] {
@@ -114,7 +121,7 @@ export function withOwnWork(assets: readonly Asset[], work: OwnWork): Asset[] {
     if (!ids.some((id) => named.has(id))) return asset;
     const safety = changes
       .filter(([assetId]) => assetId && ids.includes(assetId))
-      .reduce((known, [, change]) => change(known), asset.safety);
+      .reduce((known, [, change]) => change(known, asset), asset.safety);
     return { ...asset, safety };
   });
 }
