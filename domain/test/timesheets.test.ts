@@ -39,6 +39,11 @@ const told = (...given: Parameters<typeof worked>) =>
   );
 
 describe('hours as they were clocked', () => {
+  test('a position that another app supplied is an exception, even inside the fence', () => {
+    const events = clocked('2027-01-11T07:00Z', '2027-01-11T15:00Z', { mocked: true });
+    expect(told(events)).toEqual(['2027-01-11 counted 480 mockLocation']);
+  });
+
   test.each([
     ['2027-06-06T23:30Z', '2027-06-07T01:30Z', '2027-06-07 counted 120'],
     ['2027-01-11T07:00:59Z', '2027-01-11T15:00:01Z', '2027-01-11 counted 480'],

@@ -1,7 +1,7 @@
-import { hasException, idSchema } from '@toeboard/domain';
+import { idSchema } from '@toeboard/domain';
 import {
-  flagSchema,
-  reportDaySchema,
+  narrowedCrew,
+  shiftFilterSchema,
   timesheetQuerySchema,
   type TimesheetPerson,
 } from '@toeboard/domain/admin';
@@ -9,9 +9,7 @@ import type { useFilters } from '../lib/use-filters';
 
 export const filtersSchema = timesheetQuerySchema.extend({
   projectId: idSchema.optional(),
-  userId: idSchema.optional(),
-  day: reportDaySchema.optional(),
-  exceptions: flagSchema,
+  ...shiftFilterSchema.shape,
 });
 
 export type TimesheetFilters = ReturnType<typeof useFilters<typeof filtersSchema>>;
@@ -22,16 +20,7 @@ export const narrowingOf = ({ values, set }: TimesheetFilters) => ({
   clear: () => set({ userId: undefined, day: undefined, exceptions: undefined, onSite: undefined }),
 });
 
-export const matchingShifts = (
-  people: TimesheetPerson[],
-  { userId, day, exceptions, onSite }: TimesheetFilters['values'],
-) =>
-  people
-    .filter(({ id }) => !userId || id === userId)
+export const matchingShifts = (people: TimesheetPerson[], filter: TimesheetFilters['values']) =>
+  narrowedCrew(people, filter)
     .flatMap((person) => person.shifts.map((shift) => ({ person, shift })))
-    .filter(
-      ({ shift }) =>
-        (!day || shift.date === day) &&
-        (!exceptions || hasException(shift)) &&
-        (!onSite || shift.state === 'running'),
-    );
+    .filter(({ shift }) => !filter.onSite || shift.state === 'running');

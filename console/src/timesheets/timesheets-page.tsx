@@ -87,8 +87,8 @@ function ProjectWeek({ project, filters }: { project: VisibleProject; filters: T
           )}
           {!onSite && (
             <ExportButton
-              lists={['weekly-hours', 'timesheets']}
-              filters={{ projectId: project.id, ...week }}
+              lists={day || exceptions ? ['timesheets'] : ['weekly-hours', 'timesheets']}
+              filters={{ projectId: project.id, ...week, userId, day, exceptions }}
             />
           )}
         </div>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { doneSchema } from '../accounts';
 import { correctionSchema, correctionWriteSchema } from '../clock/corrections';
 import { clockEventSchema } from '../clock/schemas';
-import { shiftNoteSchema, shiftStateSchema } from '../clock/worked-shifts';
+import { hasException, shiftNoteSchema, shiftStateSchema } from '../clock/worked-shifts';
 import { fieldKeySchema } from '../forms/templates';
 import { mailKindSchema } from '../mail';
 import { daySchema, idSchema, instantSchema } from '../primitives';
@@ -51,6 +51,29 @@ export const timesheetQuerySchema = z.object({
   /** Gives yesterday and today instead, which hold every shift that is running. */
   onSite: flagSchema,
 });
+
+export const shiftFilterSchema = z.object({
+  userId: idSchema.optional(),
+  day: reportDaySchema.optional(),
+  exceptions: flagSchema,
+});
+
+/** The people who have shifts that pass the filter, each with only those. */
+export const narrowedCrew = <
+  Person extends { id: string; shifts: Pick<TimesheetShift, 'date' | 'notes'>[] },
+>(
+  people: readonly Person[],
+  { userId, day, exceptions }: z.infer<typeof shiftFilterSchema>,
+): Person[] =>
+  people
+    .filter(({ id }) => !userId || id === userId)
+    .map((person) => ({
+      ...person,
+      shifts: person.shifts.filter(
+        (shift) => (!day || shift.date === day) && (!exceptions || hasException(shift)),
+      ),
+    }))
+    .filter(({ shifts }) => shifts.length > 0);
 
 export const findingsQuerySchema = z.object({
   /** The last of the seven days. By default, today. */

@@ -21,6 +21,7 @@ export const shiftNoteSchema = z.enum([
   'wrongClock',
   'outsideFence',
   'noLocation',
+  'mockLocation',
   'lateEvent',
   'clocksChanged',
 ]);
@@ -118,6 +119,7 @@ function asClocked(shift: Shift, timeZone: string, nowMs: number): Reading {
     wrongClock,
     outsideFence: here.some((event) => event.outsideFence),
     noLocation: here.some((event) => !positionOf(event)),
+    mockLocation: here.some((event) => event.mocked),
     lateEvent: false,
     clocksChanged: known && clocksChanged(first.at, out.at, timeZone),
   };

@@ -12,8 +12,8 @@ import {
   type ShiftNote,
   type WorkedShift,
 } from '@toeboard/domain';
-import { reportDaySchema } from '@toeboard/domain/admin';
-import { z } from 'zod';
+import { narrowedCrew, reportDaySchema, shiftFilterSchema } from '@toeboard/domain/admin';
+import type { z } from 'zod';
 import type { Caller } from '../auth/callers';
 import { uncompiled } from '../database/transactions';
 import { mapPages, yesOrNo, type Column } from '../exports/table';
@@ -24,7 +24,7 @@ import { openSites, type Site } from '../reports/site';
 import type { Backend } from '../services';
 import { firstChanceOfWork, readWorkedShifts, type CrewMember } from './read';
 
-const filters = z.object({
+const filters = shiftFilterSchema.extend({
   projectId: idSchema.optional(),
   /** Working days, both included. */
   from: reportDaySchema.optional(),
@@ -42,7 +42,8 @@ interface WeekRow {
 type ShiftRow = WeekRow & { shift: WorkedShift };
 
 /** A page for each week in which somebody worked, so memory does not grow with the period. */
-async function* readWeeks({ pool }: Backend, sites: Site[], { from = '1970-01-01', to }: Filters) {
+async function* readWeeks({ pool }: Backend, sites: Site[], given: Filters) {
+  const { from = '1970-01-01', to } = given;
   for (const site of sites) {
     const onSite = wallClock(site.timeZone);
     for (let day = from; ;) {
@@ -53,9 +54,12 @@ async function* readWeeks({ pool }: Backend, sites: Site[], { from = '1970-01-01
       const week = weekOf(day);
       const span = { from: day, to: to && to < week.to ? to : week.to };
       const crew = await uncompiled(pool, (db) => readWorkedShifts(db, site, span));
-      yield crew
-        .filter(({ shifts }) => shifts.length > 0)
-        .map((person): WeekRow => ({ site, onSite, monday: week.from, person }));
+      yield narrowedCrew(crew, given).map((person): WeekRow => ({
+        site,
+        onSite,
+        monday: week.from,
+        person,
+      }));
       day = shiftDay(week.to, 1);
     }
   }
@@ -72,6 +76,7 @@ const NOTE_WORDS: Record<ShiftNote, string> = {
   wrongClock: 'Wrong phone clock',
   outsideFence: 'Outside the fence',
   noLocation: 'No location',
+  mockLocation: 'Mock location',
   lateEvent: 'Synced after the correction',
   clocksChanged: 'Clocks changed',
 };
@@ -166,10 +171,13 @@ export const shiftsExport: TableExport<typeof filters> = {
   }),
 };
 
-const weeklyHoursExport: TableExport<typeof filters> = {
+// A week's total of only some shifts could be paid as if it were the whole.
+const weekFilters = filters.omit({ day: true, exceptions: true });
+
+const weeklyHoursExport: TableExport<typeof weekFilters> = {
   name: 'weekly-hours',
   summary: 'Export timesheets, with a row for each person and week',
-  filters,
+  filters: weekFilters,
   open: async (...request) => ({ columns: weekColumns, pages: await openWeeks(...request) }),
 };
 

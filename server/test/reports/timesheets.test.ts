@@ -144,6 +144,20 @@ test('on a phone, an admin exports only the projects that they are on', async ()
   );
 });
 
+test('an export holds only the shifts that the page’s filters show', async () => {
+  const site = await siteOffice(server);
+  await site.work(at('11-01 07:00'), at('11-01 15:00'));
+  await site.clock('in', at('11-02 07:00'));
+  await site.work(at('11-04 07:00'), at('11-04 15:00'));
+  const days = async (query: string) =>
+    readCsv((await site.desk.get(`/exports/timesheets.csv?${query}`)).rawPayload).map(
+      (row) => row.Date,
+    );
+  expect(await days('exceptions=true')).toEqual(['2027-11-02']);
+  expect(await days(`userId=${site.wendy.id}&day=2027-11-04`)).toEqual(['2027-11-04']);
+  expect(await days(`userId=${site.sam.id}`)).toEqual([]);
+});
+
 test('the exports give payroll the same hours, by cookie or by API key', async () => {
   const site = await siteOffice(server);
   const { desk, correction, projectId } = site;

@@ -20,6 +20,7 @@ const noteIcons: Record<ShiftNote, IconName> = {
   long: 'timer-alert-outline',
   outsideFence: 'map-marker-alert-outline',
   noLocation: 'map-marker-off-outline',
+  mockLocation: 'map-marker-question-outline',
   wrongClock: 'clock-alert-outline',
   lateEvent: 'sync-alert',
   clocksChanged: 'sun-clock-outline',

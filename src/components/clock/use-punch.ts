@@ -22,6 +22,7 @@ export function usePunch() {
 
   /** Several events are asked for together, so that all of them get the time of the press. */
   async function punch(...types: Punch['type'][]) {
+    const { clocked: earlier } = outcome;
     setOutcome({ waitingFor: types.at(-1) });
     try {
       for (const clocked of await Promise.all(types.map((type) => clock.punch(type, project.id)))) {
@@ -31,7 +32,8 @@ export function usePunch() {
         toast.success(t(`clock.done.${type}`, { time: formatTime(at, timeZone) }));
       }
     } catch (error) {
-      setOutcome({ failure: failureCodeOf(error) });
+      // A second tap is refused, and must not take the first one's warning away.
+      setOutcome({ clocked: earlier, failure: failureCodeOf(error) });
     }
   }
 
