@@ -30,7 +30,7 @@ function checkResent({ ledger, violate }: World, act: Act, server: ServerView) {
 }
 
 /** An item whose writes all came back, with nothing new among them, stands as it stood. */
-function checkRebuilt(world: World, { before, synced }, server: ServerView) {
+function checkRebuilt(world: World, { before, synced }, between: ServerView[], server: ServerView) {
   const hashesOf = (view, id) => writesOf(view, id).map(({ hash }) => hash);
   for (const owner of [...before.records, ...before.defects]) {
     const hashes = hashesOf(before, owner.id).sort();
@@ -38,6 +38,9 @@ function checkRebuilt(world: World, { before, synced }, server: ServerView) {
     const same = hashesOf(server, id).sort().join() === hashes.join();
     if (!same || !hashes.every((hash) => synced.has(hash) && !world.ledger.strays.has(hash)))
       continue;
+    // New work may have overtaken it between two restores, and then been lost in its turn.
+    const isNew = (hash: string) => !hashes.includes(hash);
+    if (between.some((view) => hashesOf(view, id).some(isNew))) continue;
     world.count('compared', 'items across a restore');
     const both = [owner, ownerOf(server, id)];
     // An assignment to someone who is not on the project at that moment is one to nobody.
@@ -54,5 +57,8 @@ export function checkRestores(world: World, server: ServerView) {
   const { acts, restores } = world.ledger;
   if (restores.length === 0) return;
   for (const act of acts.filter(({ synced }) => synced)) checkResent(world, act, server);
-  for (const restore of restores) checkRebuilt(world, restore, server);
+  for (const [index, restore] of restores.entries()) {
+    const between = restores.slice(index + 1).map(({ before }) => before);
+    checkRebuilt(world, restore, between, server);
+  }
 }
