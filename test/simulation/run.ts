@@ -79,7 +79,12 @@ async function heal(world: World) {
   world.clock.skip(5 * MINUTE);
 
   // One person's work may wait for another's, who gets the shared phone only afterwards.
-  for (let turn = 0, quietTurns = 0; quietTurns < TURNS.length - 1 || turn < TURNS.length; turn++) {
+  // The first gets it back too, since signing in can turn up a write that iOS had said it failed.
+  for (
+    let turn = 0, quietTurns = 0;
+    quietTurns < TURNS.length - 1 || turn <= TURNS.length;
+    turn++
+  ) {
     const before = await journalLength(world);
     await drain(world, turn);
     quietTurns = before === (await journalLength(world)) ? quietTurns + 1 : 0;
