@@ -147,7 +147,7 @@ describe('a checklist', () => {
         Cover: 'Acme Build\nIssue 4',
         Checks: `Weekly tower check
           Site: ¦ ¦ Date:
-          Form 12 ¦ ¦ Issue 4
+          Form 12 ¦ ¦ Edition 4
           No ¦ Item ¦ Yes ¦ No ¦ N/A ¦ Comments
           Base
           1 ¦ Castors locked ¦ ☐ ¦ ☐ ¦ ☐

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { buildConsole } from '../../../dev/console';
 import { throwawayDatabase } from '../../../dev/database';
 import { exportWebApp } from '../../../dev/expo';
-import { startTestBackend, type Run } from './server';
+import { siteDay, startTestBackend, type Run } from './server';
 
 /** Builds both front ends and seeds the demo data once, for every test to copy. */
 export default async function setUpRun() {
@@ -22,6 +22,7 @@ export default async function setUpRun() {
     webApp: isMetro ? given : path.resolve(given),
     consoleDir: path.join(folder, 'console'),
     demo: { databaseUrl: template.url, filesFolder: path.join(folder, 'demo-files') },
+    seededOn: siteDay(),
   };
   process.env.TOEBOARD_RUN_DETAILS = JSON.stringify(run);
 

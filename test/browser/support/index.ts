@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   test as base,
   expect,
@@ -5,7 +6,7 @@ import {
   type BrowserContextOptions,
 } from '@playwright/test';
 import { phoneOn, type Phone } from './phone';
-import { startTestServer, type TestServer } from './server';
+import { siteDay, startTestServer, type TestServer } from './server';
 
 export { kilometreNorthOf, ON_SITE } from '../../../dev/web/controls';
 export { makePhoto } from './photos';
@@ -19,7 +20,12 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, use) {
+  async server({}, use, testInfo) {
+    // Tests speak of today, so one that could run past midnight waits for it.
+    const { timeout } = testInfo;
+    if (siteDay(timeout) !== siteDay()) testInfo.setTimeout(2 * timeout);
+    while (siteDay(timeout) !== siteDay()) await setTimeout(1_000);
+
     const server = await startTestServer();
     await use(server);
     await server.close();

@@ -1,8 +1,10 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { dayInZone } from '@toeboard/domain';
 import getPort from 'get-port';
 import { startBackend } from '../../../dev/backend';
 import { throwawayDatabase } from '../../../dev/database';
+import { TIME_ZONE } from '../../../dev/demo/found-company';
 import { startGateway } from '../../../dev/gateway';
 
 interface Stores {
@@ -15,7 +17,10 @@ export interface Run {
   webApp: string;
   consoleDir: string;
   demo: Stores;
+  seededOn: string;
 }
+
+export const siteDay = (aheadMs = 0) => dayInZone(Date.now() + aheadMs, TIME_ZONE);
 
 export const thisRun = (): Run => JSON.parse(process.env.TOEBOARD_RUN_DETAILS!);
 
@@ -32,9 +37,11 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** A real server on its own copy of the demo data, with the phone app in front of it. */
 export async function startTestServer() {
   const run = thisRun();
-  const database = await throwawayDatabase(run.demo.databaseUrl);
+  // The demo is dated from today. Past midnight the server starts empty, and seeds it again.
+  const isCurrent = run.seededOn === siteDay();
+  const database = await throwawayDatabase(isCurrent ? run.demo.databaseUrl : undefined);
   const filesFolder = await mkdtemp(path.join(run.folder, 'files-'));
-  await cp(run.demo.filesFolder, filesFolder, { recursive: true });
+  if (isCurrent) await cp(run.demo.filesFolder, filesFolder, { recursive: true });
 
   const backend = await startTestBackend(
     { databaseUrl: database.url, filesFolder },
