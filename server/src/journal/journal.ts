@@ -10,7 +10,7 @@ export interface Place {
 }
 
 /** The number of the journal that holds an organisation's own set-up. */
-export const ORGANISATION_JOURNAL = 0;
+const ORGANISATION_JOURNAL = 0;
 
 /** Ids and hashes only, so that the chain still verifies after a person is anonymised. */
 export interface Change {

@@ -16,7 +16,7 @@ export interface Caller {
   enter(world: World): Promise<object> | object;
 }
 
-export const bearer = (token: string) => ({ authorization: `Bearer ${token}` });
+const bearer = (token: string) => ({ authorization: `Bearer ${token}` });
 
 const headersFor = {
   token: async (_world, person) => bearer(person.accessToken),

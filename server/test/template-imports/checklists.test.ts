@@ -144,7 +144,7 @@ describe('a checklist', () => {
   test('laid out for paper gives its blanks, headings and items', async () => {
     const paper = await read(
       await workbookOf({
-        Cover: 'Acme Build\nIssue 4',
+        Cover: 'Acme Build\nEdition 4',
         Checks: `Weekly tower check
           Site: ¦ ¦ Date:
           Form 12 ¦ ¦ Edition 4

@@ -12,7 +12,7 @@ import { Card } from './card';
 
 const PULSE_MS = 800;
 
-export function Skeleton({ className }: { className: string }) {
+function Skeleton({ className }: { className: string }) {
   const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_MS }), -1, true));

@@ -5,7 +5,7 @@ export const EMPTY_SHELF: DocumentShelf = { copies: [], savedDocuments: [], save
 
 type Place = Pick<SiteDocument, 'projectId' | 'folder'>;
 
-export const isWithin = (place: Place, { projectId, folder }: Place) =>
+const isWithin = (place: Place, { projectId, folder }: Place) =>
   place.projectId === projectId && (folder === '' || `${place.folder}/`.startsWith(`${folder}/`));
 
 export const isFolderSaved = (shelf: DocumentShelf, place: Place) =>

@@ -9,7 +9,7 @@ import { openSyncLog } from './log';
 import { createSetbacks, type Setback } from './setbacks';
 import { createSteps } from './steps';
 
-export const POLL_MS = 30_000;
+const POLL_MS = 30_000;
 
 export interface SyncStatus {
   running: boolean;
