@@ -121,6 +121,7 @@ describe('defects', () => {
     [{ reopenCount: 1, followsEventId: 'held' }, false],
     [{ reopenCount: 2 }, true],
     [{ followsEventId: 'lost' }, true],
+    [{ followsEventId: 'held', reopenCount: 2 }, false],
   ])('a step with %j waits for an earlier one: %s', (event, waits) => {
     expect(awaitsEarlierStep(event, { reopenCount: 1, eventIds: new Set(['held']) })).toBe(waits);
   });

@@ -40,8 +40,10 @@ export const awaitsEarlierStep = (
   event: DefectEventWrite,
   stored: { reopenCount: number; eventIds: { has(id: string): boolean } },
 ) =>
-  (event.reopenCount ?? 0) > stored.reopenCount ||
-  (event.followsEventId != null && !stored.eventIds.has(event.followsEventId));
+  // A reopen that came too late never raises the count, so a named step is the better guide.
+  event.followsEventId
+    ? !stored.eventIds.has(event.followsEventId)
+    : (event.reopenCount ?? 0) > stored.reopenCount;
 
 /** The state after an event, or null when the defect has moved on since the person saw it. */
 export function defectAfter(defect: DefectState, event: DefectEventWrite): DefectState | null {

@@ -41,8 +41,10 @@ export function createDefects(context: Context, drafts: Drafts) {
   function stepOn(defect: DefectView, action: DefectAction) {
     const refusal = defectActionRefusal(cache.accessTo(defect.projectId), defect, action);
     if (refusal) throw new Failure(refusal);
+    // The queue keeps the user's own steps in order, but the count rests on their reopen too.
     const followsEventId = defect.events.findLast(
-      (event) => event.applied && event.action !== 'comment' && event.actorId !== cache.user().id,
+      ({ applied, action, actorId }) =>
+        applied && action !== 'comment' && (action === 'reopen' || actorId !== cache.user().id),
     )?.id;
     const { id: defectId, reopenCount } = defect;
     return { id: newId(device), defectId, action, reopenCount, followsEventId };
