@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { fieldsOf, isBuiltIn, templateOf } from '@toeboard/domain';
+import { Failure } from '~/api/failure';
 import { withPhoto } from '~/services/media/photos';
 import { answered, edited, SCRAWL, signed, submit } from '../../support/capture';
 import { ON_SITE } from '../../support/device';
@@ -42,8 +43,12 @@ function noteFiles(handset: Handset, { value }) {
   return value.media.map(({ id }) => id);
 }
 
-const questionsOf = async ({ app }: Handset, { value }) =>
-  fieldsOf(value.kind, templateOf(await app.cache.templates.all(), value));
+async function questionsOf({ app }: Handset, { value }) {
+  const fields = fieldsOf(value.kind, templateOf(await app.cache.templates.all(), value));
+  // A full iPhone can lose a template that it has shown. The form says so, until the next pull.
+  if (!fields) throw new Failure('unknown_template');
+  return fields;
+}
 
 async function completeRecord(handset: Handset, draft) {
   const { app, world } = handset;
