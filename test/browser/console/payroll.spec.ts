@@ -48,6 +48,8 @@ test(
     await expectAccessible(page);
     await confirm(page, 'Save correction');
     await expect(row(page, 'No Out')).toBeHidden();
+    await button(page, 'Exceptions').click();
+    await expect(row(page, 'Everyone')).toBeVisible();
 
     const shifts = readCsv((await exportFrom(page, 'Shifts as CSV')).content).filter(
       ({ Name }) => Name === 'Tomasz Nowak',

@@ -16,6 +16,8 @@ export async function signInOn(app: Page | FrameLocator, who: Login) {
 }
 
 export async function expectAccessible(page: Page) {
+  // react-native-web gives a sheet its role only once it has finished opening.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG_AA)
     // The document viewer's page is only pictures, and admits no other script.
