@@ -101,7 +101,8 @@ test('an upload streams to disk, and leaves nothing when it is cut off', async (
   const files = () => expect.poll(() => storedFileCount(server), { timeout: 20_000 });
   const sending = startUpload(limits.documentBytes);
   sending.write('The start');
-  await files().toBe(before + 1);
+  // The file, and its pending mark.
+  await files().toBe(before + 2);
   sending.destroy();
   await files().toBe(before);
   expect(await ada.call('listDocuments', { params })).toEqual([]);
