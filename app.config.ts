@@ -3,7 +3,28 @@ import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/con
 
 const NAVY = '#00227c';
 const IDENTIFIER = 'app.toeboard.mobile';
-const cameraPermission = 'Toeboard uses the camera to photograph site work and scan asset tags.';
+
+/** What iOS shows when it asks for each permission. Android words its own questions. */
+const en = {
+  NSCameraUsageDescription: 'Toeboard uses the camera to photograph site work and scan asset tags.',
+  NSPhotoLibraryUsageDescription:
+    'Toeboard attaches the photos that you choose to your site records.',
+  NSLocationWhenInUseUsageDescription:
+    'Toeboard records where you are when you clock in or out, raise a defect or add a location to a form.',
+  NSLocalNetworkUsageDescription:
+    "Toeboard syncs with your organisation's server when that is on the site's network.",
+};
+const es: typeof en = {
+  NSCameraUsageDescription:
+    'Toeboard usa la cámara para fotografiar el trabajo en la obra y escanear las etiquetas de los equipos.',
+  NSPhotoLibraryUsageDescription:
+    'Toeboard adjunta a sus registros de obra las fotos que usted elija.',
+  NSLocationWhenInUseUsageDescription:
+    'Toeboard registra dónde está usted al marcar su entrada o salida, reportar un defecto o agregar una ubicación a un formulario.',
+  NSLocalNetworkUsageDescription:
+    'Toeboard se sincroniza con el servidor de su organización cuando este se encuentra en la red de la obra.',
+};
+const cameraPermission = en.NSCameraUsageDescription;
 
 /** Android stops AsyncStorage at 6 MB, which a few weeks of records would fill. */
 const withRoomyStorage: ConfigPlugin = (config) =>
@@ -22,17 +43,15 @@ const config: ExpoConfig = {
   scheme: 'toeboard',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
+  locales: { en: { ios: en }, es: { ios: es } },
   backgroundColor: '#ffffff',
   primaryColor: NAVY,
   updates: { enabled: false },
   ios: {
     bundleIdentifier: IDENTIFIER,
     supportsTablet: true,
-    infoPlist: {
-      NSLocalNetworkUsageDescription:
-        "Toeboard syncs with your organisation's server when that is on the site's network.",
-    },
+    infoPlist: { ...en },
   },
   android: {
     package: IDENTIFIER,
@@ -56,20 +75,20 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission,
-        photosPermission: 'Toeboard attaches the photos that you choose to your site records.',
+        photosPermission: en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Toeboard records where you are when you clock in or out, raise a defect or add a location to a form.',
+        locationWhenInUsePermission: en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
       },
     ],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],
   ],
 };

@@ -1,9 +1,9 @@
 import '../global.css';
-import './lib/i18n';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { Device, DeviceViews } from './device/types';
+import { i18n } from './lib/i18n';
 import { DeviceContext, ViewsContext } from './providers/device';
 import { SessionContext } from './providers/session';
 import { createSession, type AppSettings } from './services/session/session';
@@ -19,7 +19,9 @@ interface RootProps {
 }
 
 export function Root({ device, views, settings }: RootProps) {
-  const [session] = useState(() => createSession({ device, settings }));
+  const [session] = useState(() =>
+    createSession({ device, settings, language: () => i18n.language }),
+  );
   useEffect(() => void session.start(), [session]);
 
   return (

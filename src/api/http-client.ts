@@ -25,9 +25,6 @@ interface Call extends Pick<AxiosRequestConfig<unknown>, 'data' | 'params'> {
   whileMoving?: boolean;
 }
 
-const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
-
-// Without one of our codes, a status says little: any proxy or Wi-Fi portal can send one.
 const downloadPaths = {
   media: (id: string) => `/media/${id}`,
   document: (id: string) => `/documents/${id}/file`,
@@ -35,15 +32,25 @@ const downloadPaths = {
   defectPdf: (id: string) => `/defects/${id}/pdf`,
 };
 
+// Without one of our codes, a status says little: any proxy or Wi-Fi portal can send one.
 const foreignFailure = (status: number): FailureCode =>
   status >= 500 && status <= 504 ? 'unavailable' : 'unexpected_reply';
+
+export interface ClientOptions extends Pick<CreateAxiosDefaults, 'adapter'> {
+  /** The BCP 47 tag that the person reads the app in. */
+  language?(this: void): string;
+}
 
 export function createHttpClient(
   serverUrl: string,
   { files, time }: Pick<Device, 'files' | 'time'>,
-  transport: Pick<CreateAxiosDefaults, 'adapter'> = {},
+  { language, ...transport }: ClientOptions = {},
 ): ApiClient {
   const http = create({ ...transport, baseURL: serverUrl, validateStatus: null });
+  const headersFor = (token: string | undefined) => ({
+    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(language && { 'Accept-Language': language() }),
+  });
 
   async function call<T>(
     url: string,
@@ -57,7 +64,7 @@ export function createHttpClient(
         signal,
         method: request.data ? 'POST' : 'GET',
         headers: {
-          ...(token && bearer(token)),
+          ...headersFor(token),
           [SENT_AT_HEADER]: new Date(time.now()).toISOString(),
         },
         ...(whileMoving && {
@@ -117,7 +124,7 @@ export function createHttpClient(
         file.signal?.addEventListener('abort', abort);
         return files.download({
           url: serverUrl + path,
-          headers: bearer(token),
+          headers: headersFor(token),
           name: file.name,
           signal,
           onProgress(bytes) {

@@ -103,6 +103,8 @@ export interface Network {
 export interface System {
   /** Such as "Pixel 8", for an admin's list of devices. */
   deviceName: string;
+  /** BCP 47 tags such as "es-MX", most preferred first. */
+  locales: readonly string[];
   subscribeToForeground(listener: (inForeground: boolean) => void): () => void;
   openSettings(): Promise<void>;
 }

@@ -23,6 +23,7 @@ export const createHardware = (clock: ManualClock, platform: Platform) => ({
   clockErrorMs: 0,
   connected: true,
   onWifi: false,
+  locales: ['en-GB'],
   /** What downloads go through. */
   fetch,
   gps: ON_SITE as typeof ON_SITE | 'hangs' | 'stale' | 'servicesOff' | 'denied',
@@ -131,6 +132,7 @@ export function startProcess(hardware: Hardware) {
     },
     system: {
       deviceName: 'Test phone',
+      locales: hardware.locales,
       subscribeToForeground: foreground.subscribe,
       openSettings: async () => undefined,
     },

@@ -29,6 +29,7 @@ export function createStandIns(
       network: createNetwork(controls),
       system: {
         deviceName: `Browser (${phoneName})`,
+        locales: navigator.languages,
         subscribeToForeground,
         openSettings() {
           if (window.confirm('Phone settings: let Toeboard use the camera and location?')) {

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '~/api/client';
 import { Failure, failureCodeOf, type FailureCode } from '~/api/failure';
-import { createHttpClient } from '~/api/http-client';
+import { createHttpClient, type ClientOptions } from '~/api/http-client';
 import type { Device } from '~/device/types';
 import { countOutbox } from '../outbox/delivery';
 import { scopeStore } from '../storage/scoped-store';
@@ -27,10 +27,10 @@ export type SessionState =
   | { phase: 'signedOut'; serverUrl: string }
   | { phase: 'signedIn' | 'blocked'; serverUrl: string; workspace: Workspace };
 
-export interface SessionOptions {
+export interface SessionOptions extends Pick<ClientOptions, 'language'> {
   device: Device;
   settings: AppSettings;
-  createApi?: (serverUrl: string, device: Device) => ApiClient;
+  createApi?: (serverUrl: string) => ApiClient;
   hashPassword?: HashPassword;
 }
 
@@ -40,7 +40,8 @@ export type Session = ReturnType<typeof createSession>;
 export function createSession({
   device,
   settings,
-  createApi = createHttpClient,
+  language,
+  createApi = (serverUrl) => createHttpClient(serverUrl, device, { language }),
   hashPassword = hashWithScrypt,
 }: SessionOptions) {
   const state = createStore<SessionState>(() => ({ phase: 'loading' }));
@@ -60,7 +61,7 @@ export function createSession({
       device,
       opened.current().deviceId,
       serverUrl,
-      createApi(serverUrl, device),
+      createApi(serverUrl),
       hashPassword,
     );
   }
@@ -131,7 +132,7 @@ export function createSession({
       inTurn(async () => {
         if (!install || current) return;
         const serverUrl = readServerAddress(typed, settings.allowHttp);
-        await createApi(serverUrl, device).ping();
+        await createApi(serverUrl).ping();
         await install.update({ serverUrl });
         connectTo(install, serverUrl);
         show({ phase: 'signedOut', serverUrl });
