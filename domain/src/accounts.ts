@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from './languages';
 import { limits } from './limits';
 import { idSchema, nameSchema } from './primitives';
 
@@ -45,10 +46,14 @@ export const newPasswordSchema = z
 
 const secretSchema = z.string().min(1).max(512);
 
+/** Where given, the person's mail is written in it from now on. */
+const mailLanguageSchema = languageSchema.optional();
+
 export const loginSchema = z.object({
   email: emailSchema,
   password: z.string().min(1).max(limits.passwordMaxCharacters),
   device: z.object({ id: idSchema, name: nameSchema }).optional(),
+  language: mailLanguageSchema,
 });
 export type Login = z.infer<typeof loginSchema>;
 
@@ -59,7 +64,7 @@ export const loginReplySchema = z.object({
 });
 export type LoginReply = z.infer<typeof loginReplySchema>;
 
-export const refreshSchema = z.object({ refreshToken: secretSchema });
+export const refreshSchema = z.object({ refreshToken: secretSchema, language: mailLanguageSchema });
 export const refreshReplySchema = loginReplySchema.pick({ accessToken: true });
 export const forgotSchema = loginSchema.pick({ email: true });
 export const resetSchema = z.object({ token: secretSchema, password: newPasswordSchema });

@@ -29,6 +29,7 @@ export * from './forms/times';
 export * from './forms/yes-no';
 export * from './geo';
 export * from './hashing';
+export * from './languages';
 export * from './limits';
 export * from './mail';
 export * from './media';
