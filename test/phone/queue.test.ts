@@ -188,6 +188,20 @@ test('records go in order and before any file', async () => {
   ).toBe('send upload upload upload pull');
 });
 
+test('an engine that is stopped and started in mid-round sends nothing twice', async () => {
+  const { phone, link, clock } = await offlineWorker();
+  await inspectMany(phone, 1, { photos: 9 });
+  link.tell({ delayMs: SECOND });
+  void phone.setOnline(true);
+  await clock.advance(1.5 * SECOND);
+  phone.app.sync.stop();
+  phone.app.sync.start();
+  phone.app.sync.start();
+  await clock.advance(20 * SECOND);
+  expect(link.callsTo('upload')).toHaveLength(9);
+  expect(phone.app.outbox.items().size).toBe(0);
+});
+
 describe('on a slow link', () => {
   test('a list is halved until it fits in 20 s', async () => {
     const { site, phone, link, clock } = await offlineWorker();

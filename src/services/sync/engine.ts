@@ -160,10 +160,13 @@ export async function createSyncEngine(
       while (running) await running;
     },
 
+    /** It may follow `stop` while the last round is still ending. */
     start() {
+      if (!stopped) return;
       let wasConnected: boolean | undefined;
       stopped = false;
-      running = requeueRefused(outbox).then(runWhileWanted, runWhileWanted);
+      wanted = true;
+      running ??= requeueRefused(outbox).then(runWhileWanted, runWhileWanted);
       unsubscribers = [
         device.system.subscribeToForeground((inForeground) => inForeground && void tryAtOnce()),
         device.network.subscribe((connected, onWifi = false) => {
