@@ -14,10 +14,10 @@ import { ColumnChart, RowChart } from './charts';
 import { formatBacklog, UNFIXED, type PartProps } from './figures';
 
 const severityFills: Record<Severity, string> = {
-  critical: 'fill-destructive',
-  high: 'fill-accent',
-  medium: 'fill-primary',
-  low: 'fill-input',
+  critical: 'bg-destructive',
+  high: 'bg-accent',
+  medium: 'bg-primary',
+  low: 'bg-input',
 };
 
 const WORST_FIRST = severitySchema.options.toReversed();
@@ -46,7 +46,7 @@ export function DefectsCard({ dashboard: { defects, today }, list }: PartProps) 
   return (
     <Card title={t('dashboard.defects.title')} description={t('dashboard.defects.lead')}>
       {defects.open.some(({ count }) => count > 0) ? (
-        <ColumnChart series={series} groups={groups} height={290} />
+        <ColumnChart series={series} groups={groups} height={260} />
       ) : (
         <NothingHere>{t('dashboard.defects.empty')}</NothingHere>
       )}
@@ -74,7 +74,7 @@ export function QuestionsCard({ dashboard: { failingQuestions, today }, list }: 
       description={t('common.days.recent', { count: FAILURE_DAYS })}
     >
       {rows.length > 0 ? (
-        <RowChart rows={rows} fill="fill-accent" />
+        <RowChart rows={rows} fill="bg-accent" />
       ) : (
         <NothingHere>{t('dashboard.questions.empty')}</NothingHere>
       )}
@@ -102,7 +102,7 @@ export function ReviewCard({ dashboard: { awaitingReview }, list }: PartProps) {
   return (
     <Card title={t('dashboard.review.title')} description={t('dashboard.review.lead')}>
       {rows.length > 0 ? (
-        <RowChart rows={rows} fill="fill-primary" />
+        <RowChart rows={rows} fill="bg-primary" />
       ) : (
         <NothingHere>{t('dashboard.review.empty')}</NothingHere>
       )}
@@ -110,7 +110,7 @@ export function ReviewCard({ dashboard: { awaitingReview }, list }: PartProps) {
   );
 }
 
-const activityFills = { records: 'fill-primary', defects: 'fill-accent' };
+const activityFills = { records: 'bg-primary', defects: 'bg-accent' };
 const ACTIVITIES = ['records', 'defects'] as const;
 
 export function ActivityCard({ dashboard: { activity, defects }, list }: PartProps) {
@@ -136,7 +136,7 @@ export function ActivityCard({ dashboard: { activity, defects }, list }: PartPro
       description={t('dashboard.activity.lead', { weeks: ACTIVITY_WEEKS })}
     >
       {activity.some((week) => week.records + week.defects > 0) ? (
-        <ColumnChart series={series} groups={groups} height={200} />
+        <ColumnChart series={series} groups={groups} height={170} />
       ) : (
         <NothingHere>{t('dashboard.activity.empty')}</NothingHere>
       )}

@@ -53,3 +53,21 @@ test(
       expect(text).toContain(words);
   },
 );
+
+test('a bar keeps the keyboard’s focus when fresh figures arrive', async ({ desk }) => {
+  const page = await desk('supervisor');
+  const diaries = link(card(page, 'Awaiting review'), /^Diary/);
+  const week = card(page, 'Activity by week').getByRole('link').first();
+  for (const [index, bar] of [diaries, week].entries()) {
+    await bar.focus();
+    const count = 100 + index;
+    await page.route('**/dashboard', async (route) => {
+      const json = await (await route.fetch()).json();
+      json.awaitingReview.find(({ kind }) => kind === 'diary').count = count;
+      await route.fulfill({ json });
+    });
+    await page.evaluate(() => dispatchEvent(new Event('visibilitychange')));
+    await expect(diaries).toHaveAccessibleName(`Diary: ${count}`);
+    await expect(bar).toBeFocused();
+  }
+});
