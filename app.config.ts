@@ -1,8 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const NAVY = '#00227c';
-const IDENTIFIER = 'app.toeboard.mobile';
+const IDENTIFIER = process.env.APP_IDENTIFIER || 'app.toeboard.mobile';
+const BUILD_NUMBER = process.env.APP_BUILD_NUMBER || '1';
 
 /** What iOS shows when it asks for each permission. Android words its own questions. */
 const en = {
@@ -26,17 +26,6 @@ const es: typeof en = {
 };
 const cameraPermission = en.NSCameraUsageDescription;
 
-/** Android stops AsyncStorage at 6 MB, which a few weeks of records would fill. */
-const withRoomyStorage: ConfigPlugin = (config) =>
-  withGradleProperties(config, (gradle) => {
-    gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      gradle.modResults,
-      'AsyncStorage_db_size_in_MB',
-      '1024',
-    );
-    return gradle;
-  });
-
 const config: ExpoConfig = {
   name: 'Toeboard',
   slug: 'toeboard',
@@ -45,19 +34,23 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { en: { ios: en }, es: { ios: es } },
-  backgroundColor: '#ffffff',
   primaryColor: NAVY,
   updates: { enabled: false },
   ios: {
     bundleIdentifier: IDENTIFIER,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     infoPlist: { ...en },
   },
   android: {
     package: IDENTIFIER,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       'android.permission.USE_BIOMETRIC',
@@ -65,6 +58,11 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // The first to be listed have the last word.
+    ['./plugins/android.ts', { authority: process.env.APP_CA_CERTIFICATE }],
+    './plugins/ios.ts',
+    'expo-background-task',
+    ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -88,9 +86,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Android would mirror the English screens on a phone that is set to Arabic or Urdu.
+    ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
   ],
 };
 
-export default withRoomyStorage(config);
+export default config;

@@ -1,7 +1,7 @@
 import '../global.css';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { Device, DeviceViews } from './device/types';
 import { i18n } from './lib/i18n';
 import { DeviceContext, ViewsContext } from './providers/device';
@@ -12,25 +12,31 @@ const routes = require.context('./app');
 
 void preventAutoHideAsync();
 
-interface RootProps {
+interface Services {
   device: Device;
   views: DeviceViews;
   settings: AppSettings;
 }
 
-export function Root({ device, views, settings }: RootProps) {
-  const [session] = useState(() =>
-    createSession({ device, settings, language: () => i18n.language }),
-  );
-  useEffect(() => void session.start(), [session]);
+/**
+ * Makes the one session of this process. Android mounts the screens afresh without restarting it,
+ * and runs background work with none, so a session that they owned would be doubled or missing.
+ */
+export function createRoot({ device, views, settings }: Services) {
+  const session = createSession({ device, settings, language: () => i18n.language });
+  device.background.schedule(session.syncInBackground);
 
-  return (
-    <DeviceContext value={device}>
-      <ViewsContext value={views}>
-        <SessionContext value={session}>
-          <ExpoRoot context={routes} />
-        </SessionContext>
-      </ViewsContext>
-    </DeviceContext>
-  );
+  return function Root() {
+    useEffect(() => void session.start(), []);
+
+    return (
+      <DeviceContext value={device}>
+        <ViewsContext value={views}>
+          <SessionContext value={session}>
+            <ExpoRoot context={routes} />
+          </SessionContext>
+        </ViewsContext>
+      </DeviceContext>
+    );
+  };
 }

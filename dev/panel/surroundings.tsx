@@ -32,6 +32,7 @@ export function Surroundings({ controls, sites }: { controls: Controls; sites: S
             />
           </label>
         ))}
+        <button onClick={() => controls.runInBackground()}>Run the background task</button>
       </section>
       <Position
         sites={sites}

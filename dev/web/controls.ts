@@ -48,6 +48,7 @@ export function createControls(phoneName: string) {
   const key = `${phoneName}/conditions`;
   const changes = topic<Conditions>(key);
   const scans = topic<string>(`${phoneName}/scans`);
+  const backgroundRuns = topic<void>(`${phoneName}/background-runs`);
 
   const conditions = (): Conditions => ({
     ...USUAL_CONDITIONS,
@@ -66,6 +67,8 @@ export function createControls(phoneName: string) {
     onChange: changes.listen,
     scan: scans.send,
     onScan: scans.listen,
+    runInBackground: backgroundRuns.send,
+    onBackgroundRun: backgroundRuns.listen,
   };
 }
 

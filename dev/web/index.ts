@@ -1,7 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { Root } from '~/root';
+import { createRoot } from '~/root';
 import { API_PREFIX } from './addresses';
 import { createControls, FIRST_PHONE } from './controls';
 import { createStandIns } from './stand-ins';
@@ -16,4 +15,4 @@ const { device, views } = createStandIns(phoneName, controls);
 cutRequestsInAirplaneMode(settings.serverUrl, controls);
 window.phoneControls = controls;
 
-registerRootComponent(() => createElement(Root, { device, views, settings }));
+registerRootComponent(createRoot({ device, views, settings }));

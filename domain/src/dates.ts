@@ -6,8 +6,12 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 type Instant = string | number | Date;
 
-export const utcOffsetMinutes = (instant: Instant, timeZone: string) =>
-  tzOffset(timeZone, new Date(instant));
+/** An old phone lacks newer zones, such as Europe/Kyiv. It is on site, so its own zone stands in. */
+export function utcOffsetMinutes(instant: Instant, timeZone: string): number {
+  const date = new Date(instant);
+  const offset = tzOffset(timeZone, date);
+  return Number.isNaN(offset) ? -date.getTimezoneOffset() : offset;
+}
 
 function onTheWall(instant: Instant, timeZone: string): string {
   const wallTime = new Date(instant).getTime() + utcOffsetMinutes(instant, timeZone) * 60_000;

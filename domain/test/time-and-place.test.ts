@@ -39,6 +39,12 @@ test.each(['Pacific/Pago_Pago', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'America
   },
 );
 
+test('a phone that does not know the site’s zone uses its own', () => {
+  vi.stubEnv('TZ', 'Asia/Kathmandu');
+  expect(dayInZone('2027-03-14T18:14:00Z', 'Asia/Newly_Named')).toBe('2027-03-14');
+  expect(dayInZone('2027-03-14T18:15:00Z', 'Asia/Newly_Named')).toBe('2027-03-15');
+});
+
 test.each([
   ['2027-03-14T10:59:00Z', 'Pacific/Pago_Pago', '2027-03-13'],
   ['2027-03-14T18:14:00Z', 'Asia/Kathmandu', '2027-03-14'],

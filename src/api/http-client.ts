@@ -4,6 +4,7 @@ import {
   healthSchema,
   heldReplySchema,
   loginReplySchema,
+  pickLocale,
   pullPageSchema,
   recordCopySchema,
   refreshReplySchema,
@@ -51,6 +52,10 @@ export function createHttpClient(
     ...(token && { Authorization: `Bearer ${token}` }),
     ...(language && { 'Accept-Language': language() }),
   });
+  const withLanguage = (body: object) => ({
+    ...body,
+    language: language && pickLocale([language()]).language,
+  });
 
   async function call<T>(
     url: string,
@@ -89,10 +94,10 @@ export function createHttpClient(
     async ping() {
       await call('/health/ready', healthSchema);
     },
-    login: (data) => call('/auth/login', loginReplySchema, { data }),
+    login: (login) => call('/auth/login', loginReplySchema, { data: withLanguage(login) }),
     async refresh(refreshToken) {
-      const reply = await call('/auth/refresh', refreshReplySchema, { data: { refreshToken } });
-      return reply.accessToken;
+      const data = withLanguage({ refreshToken });
+      return (await call('/auth/refresh', refreshReplySchema, { data })).accessToken;
     },
     async logout(refreshToken) {
       await call('/auth/logout', doneSchema, { data: { refreshToken } });

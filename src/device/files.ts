@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 import { downloadTo } from './download';
 import { shareCopy } from './share';
 import type { Files } from './types';
@@ -33,10 +34,11 @@ export const files: Files = {
     const entries = folder.exists ? folder.list() : [];
     return entries.filter((entry) => entry instanceof File).map((file) => file.name);
   },
+  // `File.md5` is synchronous, and would freeze the screen for the whole of a large document.
   async md5(name) {
-    const { md5 } = fileAt(name);
-    if (md5 === null) throw new Error(`${name} could not be read`);
-    return md5;
+    const info = await getInfoAsync(fileAt(name).uri, { md5: true });
+    if (!info.exists || !info.md5) throw new Error(`${name} could not be read`);
+    return info.md5;
   },
   uri: async (name) => fileAt(name).uri,
   // `File.slice` would read the whole file first.

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { Images, OpenImage } from './types';
 
@@ -25,7 +26,12 @@ export const images: Images = {
           scaled.release();
         }
       },
-      release: () => original.release(),
+      release() {
+        original.release();
+        // The picker's full-size copy, EXIF and all, would otherwise stay in the cache.
+        const file = new File(uri);
+        if (file.exists) file.delete();
+      },
     };
   },
 };

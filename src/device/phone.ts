@@ -1,3 +1,4 @@
+import { background } from './background';
 import { camera } from './camera';
 import { crypto } from './crypto';
 import { files } from './files';
@@ -21,6 +22,7 @@ export const device: Device = {
   location,
   network,
   system,
+  background,
   time: systemTime,
   crypto,
 };

@@ -72,6 +72,7 @@ export interface OpenImage {
   height: number;
   /** Writes a temporary JPEG with no EXIF, scaled to the one side given, and returns its address. */
   saveJpeg(resize: { width: number } | { height: number } | null, quality: number): Promise<string>;
+  /** Also deletes the temporary file that was opened. */
   release(): void;
 }
 
@@ -107,6 +108,14 @@ export interface System {
   locales: readonly string[];
   subscribeToForeground(listener: (inForeground: boolean) => void): () => void;
   openSettings(): Promise<void>;
+}
+
+export interface Background {
+  /**
+   * Has the system do this work now and then while the app is off screen. Call it as the bundle
+   * loads: Android then mounts no screen. The work resolves with whether it succeeded.
+   */
+  schedule(work: () => Promise<boolean>): void;
 }
 
 export interface Time {
@@ -148,6 +157,7 @@ export interface Device {
   location: Location;
   network: Network;
   system: System;
+  background: Background;
   time: Time;
   crypto: Crypto;
 }

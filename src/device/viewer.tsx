@@ -16,6 +16,7 @@ export function Viewer({ html, label, onMessage, onCrash, ref }: ViewerProps) {
     <WebView
       ref={webView}
       accessibilityLabel={label}
+      style={{ backgroundColor: 'transparent' }}
       source={{ html }}
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}

@@ -136,6 +136,7 @@ export function startProcess(hardware: Hardware) {
       subscribeToForeground: foreground.subscribe,
       openSettings: async () => undefined,
     },
+    background: { schedule() {} },
     time: { now, after: (delayMs, run) => clock.after(delayMs, () => isAlive() && run()) },
     crypto: {
       randomBytes: hardware.randomBytes,

@@ -38,6 +38,7 @@ export function createStandIns(
           return Promise.resolve();
         },
       },
+      background: { schedule: (work) => void controls.onBackgroundRun(() => void work()) },
       time: systemTime,
       crypto: {
         randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),

@@ -1,9 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '../ui/button';
 import { Header } from '../ui/header';
+import { Overlay } from '../ui/overlay';
 import { Screen } from '../ui/screen';
 
 interface FullScreenProps extends Pick<
@@ -21,20 +20,12 @@ export function FullScreen({ title, subtitle, right, onClose, ...screen }: FullS
   const { t } = useTranslation();
   const close = <IconButton icon="close" label={t('common.close')} onPress={onClose} />;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        <Screen
-          scroll={false}
-          header={<Header title={title} subtitle={subtitle} left={close} right={right} />}
-          {...screen}
-        />
-      </GestureHandlerRootView>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <Screen
+        scroll={false}
+        header={<Header title={title} subtitle={subtitle} left={close} right={right} />}
+        {...screen}
+      />
+    </Overlay>
   );
 }

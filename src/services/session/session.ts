@@ -8,6 +8,7 @@ import type { Device } from '~/device/types';
 import { countOutbox } from '../outbox/delivery';
 import { scopeStore } from '../storage/scoped-store';
 import { openWorkspace, type Workspace } from '../workspace';
+import { syncWithinLimit } from './background-sync';
 import { connect, type Connection } from './connection';
 import { createCredentials, type Credentials } from './credentials';
 import { openInstall, type OpenInstall } from './install';
@@ -114,18 +115,27 @@ export function createSession({
     }
   }
 
+  const resumeOrExplain = () =>
+    resume().catch((error: unknown) => show({ phase: 'unreadable', code: failureCodeOf(error) }));
+
   return {
     state,
     canChangeServer: settings.serverUrl === null,
 
-    /** Opens the phone's storage. Call it at launch, and again to retry after `unreadable`. */
+    /** Opens the phone's storage. Call it as the screens mount, and again to retry after `unreadable`. */
     start: () =>
       inTurn(async () => {
-        if (current) return;
-        await resume().catch((error: unknown) =>
-          show({ phase: 'unreadable', code: failureCodeOf(error) }),
-        );
+        if (!current) return resumeOrExplain();
+        // Android can end the screens behind the camera, and leave this session running.
+        await current.workspace.photos.recover().catch(() => undefined);
       }),
+
+    /** Uses the screens' own engine, or opens the one that they will use. Resolves with whether all went well. */
+    async syncInBackground() {
+      await inTurn(() => (current ? undefined : resumeOrExplain()));
+      if (current) return syncWithinLimit(current.workspace.sync, device.time);
+      return state.getState().phase !== 'unreadable';
+    },
 
     /** Keeps the address only if a Toeboard server answers there. */
     setServer: (typed: string) =>

@@ -7,7 +7,6 @@ main {
   overscroll-behavior: none;
   scrollbar-width: none;
   touch-action: pan-x pan-y;
-  background: #dbe2ec;
   -webkit-tap-highlight-color: transparent;
   -webkit-user-select: none;
 }
