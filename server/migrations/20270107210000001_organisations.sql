@@ -51,6 +51,8 @@ create table users (
   active boolean not null,
   -- Null until an invited person chooses a password.
   password_hash text,
+  -- What their mail is written in.
+  locale text not null default 'en-GB',
   unique (org_id, id)
 );
 create index on users (org_id, searchable(name), id);

@@ -1,19 +1,27 @@
-import { messageOf, type AnyErrorCode, type ErrorBody } from '@toeboard/domain';
+import type { AnyErrorCode, ErrorBody } from '@toeboard/domain';
 import type { AnyErrorBody } from '@toeboard/domain/admin';
+import { errorValues } from '@toeboard/domain/words';
 import { z } from 'zod';
+import { wordsIn, type Words } from './locales/words';
+
+const english = wordsIn();
+
+export const messageOf = (code: AnyErrorCode, { t } = english) => t(`errors.${code}`, errorValues);
 
 /** An answer from the error catalogue. Any other error is the server's own fault. */
 export class Refusal extends Error {
   constructor(
     readonly code: AnyErrorCode,
-    message = messageOf(code),
+    /** A string is a detail for a programmer or the operator, and stays English. */
+    private readonly text: string | ((words: Words) => string) = (words) => messageOf(code, words),
     readonly handover?: ErrorBody['handover'],
   ) {
-    super(message);
+    super(typeof text === 'string' ? text : text(english));
   }
 
-  get body(): AnyErrorBody {
-    return { code: this.code, message: this.message, handover: this.handover };
+  bodyIn(words = english): AnyErrorBody {
+    const { code, text, handover } = this;
+    return { code, message: typeof text === 'string' ? text : text(words), handover };
   }
 }
 

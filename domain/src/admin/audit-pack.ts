@@ -14,6 +14,8 @@ export type Period = z.infer<typeof periodSchema>;
 export const packQuerySchema = periodSchema.extend({
   /** A new id, under which `getPackProgress` then reports to the same person. */
   progressId: idSchema.optional(),
+  /** A BCP 47 tag in place of Accept-Language, which a link cannot set. */
+  locale: z.string().optional(),
 });
 
 export const auditPackUrl = (projectId: string, query: z.infer<typeof packQuerySchema>) =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { doneSchema, loginSchema, userSchema } from '../accounts';
+import { languageSchema } from '../languages';
 import { projectSchema } from '../projects';
 import type { EndpointTable } from './endpoint';
 
@@ -42,6 +43,14 @@ export const sessionEndpoints = {
     path: '/admin/session',
     who: 'staff',
     reply: consoleSessionSchema,
+  },
+  setLanguage: {
+    summary: 'Choose the language of your own mail',
+    method: 'PUT',
+    path: '/admin/session/language',
+    who: 'staff',
+    body: z.object({ language: languageSchema }),
+    reply: doneSchema,
   },
   signOut: {
     summary: 'Sign out of the console',

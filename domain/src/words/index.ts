@@ -8,6 +8,9 @@ import esTerms from './es/terms.json';
 
 // i18next resources that the phone app, the console and the server each mount among their own.
 
+/** One language at a time, for a bundler to split. */
+export { enErrors, enTerms, esErrors, esTerms };
+
 /** Mounted as `terms`, so that a record reads the same on a phone, in the console and in its PDF. */
 export const terms: Record<Language, typeof enTerms> = { en: enTerms, es: esTerms };
 

@@ -7,6 +7,7 @@ import { countOf, pageReader, type Selected } from '../exports/selection';
 import type { Cell, Table } from '../exports/table';
 import { anchorOf, readEntries, readHead } from '../journal/read';
 import type { ListingType } from '../listings/sql';
+import type { Words } from '../locales/words';
 import { pdfOf } from '../pdfs/field-work';
 import { readIntact } from '../pdfs/pictures';
 import type { StoredFile } from '../files/put-hashed';
@@ -40,11 +41,19 @@ const sources = {
   defect: sourcesOf('defect', `'defect', 'defectEvent'`),
 };
 
-const csvOf = <Key extends string>(keys: Key[], pages: Table<Record<Key, Cell>>['pages']) =>
-  writeCsv<Record<Key, Cell>>({
-    columns: keys.map((title) => ({ title, value: (row) => row[title] })),
-    pages,
-  });
+/** Its titles are the keys, in any language, since the read-me's steps name them. */
+const csvOf = <Key extends string>(
+  words: Words,
+  keys: Key[],
+  pages: Table<Record<Key, Cell>>['pages'],
+) =>
+  writeCsv<Record<Key, Cell>>(
+    {
+      columns: keys.map((key) => ({ title: () => key, value: (row) => row[key] })),
+      pages,
+    },
+    words,
+  );
 
 const BUSY_WAIT_MS = 1_000;
 
@@ -72,13 +81,16 @@ export function packEntries(
   signal: AbortSignal,
 ) {
   const { pool, files } = backend;
+  const { words } = site;
   const tally = {
     done: 0,
     missing: [] as Record<'folder' | 'id' | 'kind' | 'sha256' | 'reason', string>[],
   };
 
   async function* folderOf(type: ListingType, id: string): AsyncGenerator<Entry> {
-    const { name, content } = await patiently(() => pdfOf[type](backend, caller, id, signal));
+    const { name, content } = await patiently(() =>
+      pdfOf[type](backend, caller, id, words, signal),
+    );
     const folder = `${type}s/${name}`;
     yield { path: `${folder}/${name}.pdf`, content };
     for (const { position, type: writeType, body } of await sources[type].selectWrites(pool, id)) {
@@ -92,9 +104,7 @@ export function packEntries(
           content: original,
         };
       } else {
-        const reason = file.remote_key
-          ? 'Unreadable or changed in the file store'
-          : 'Not uploaded yet';
+        const reason = words.t(`pack.missing.${file.remote_key ? 'unreadable' : 'awaited'}`);
         tally.missing.push({ ...file, folder, reason });
       }
     }
@@ -104,7 +114,7 @@ export function packEntries(
   async function* entries(): AsyncGenerator<Entry> {
     for (const list of [...fieldWorkExports, shiftsExport, ...readinessExports]) {
       const table = await list.open(backend, caller, filters).catch(unlessTurnedOff);
-      if (table) yield { path: `${list.name}.csv`, content: writeCsv(table) };
+      if (table) yield { path: `${list.name}.csv`, content: writeCsv(table, words) };
     }
     for (const type of ['record', 'defect'] as const) {
       for await (const page of sources[type].readPages(pool, selected[type])) {
@@ -113,7 +123,7 @@ export function packEntries(
     }
     yield {
       path: 'missing-files.csv',
-      content: csvOf(['folder', 'id', 'kind', 'sha256', 'reason'], [tally.missing]),
+      content: csvOf(words, ['folder', 'id', 'kind', 'sha256', 'reason'], [tally.missing]),
     };
 
     // Read last, so that it covers all of the above.
@@ -121,6 +131,7 @@ export function packEntries(
     yield {
       path: 'journal.csv',
       content: csvOf(
+        words,
         [
           'position',
           'actor_id',

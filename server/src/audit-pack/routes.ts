@@ -2,6 +2,8 @@ import { fileNameOf } from '@toeboard/domain';
 import { byId, packQuerySchema, type PackProgress } from '@toeboard/domain/admin';
 import { exportOptions, periodWords, sendAttachment, whileAwaited } from '../exports/attachment';
 import type { Routes } from '../http/routes';
+import { wordsOf } from '../locales/request';
+import { wordsIn } from '../locales/words';
 import { findLetterhead } from '../pdfs/print';
 import { packEntries } from './entries';
 import { progressReporter } from './progress';
@@ -20,9 +22,12 @@ export const auditPackRoutes: Routes = (app, services, guards) => {
         querystring: packQuerySchema,
       },
     },
-    async ({ caller, params, query: { progressId, ...period } }, reply) => {
+    async (request, reply) => {
+      const { caller, params } = request;
+      const { progressId, locale, ...period } = request.query;
+      const words = locale ? wordsIn(locale) : wordsOf(request);
       const scope = await openScope(services, caller, { ...period, projectId: params.id });
-      const site = await findLetterhead(services.pool, params.id);
+      const site = await findLetterhead(services.pool, params.id, words);
       const signal = whileAwaited(reply);
       const report = progressReporter(services, caller.user.id, progressId);
 

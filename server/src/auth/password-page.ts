@@ -1,52 +1,41 @@
 import { limits } from '@toeboard/domain';
 import escapeHtml from 'escape-html';
-import { noticePage, plainPage } from '../http/plain-page';
+import { noticePage, type Page } from '../http/plain-page';
+import type { Words } from '../locales/words';
 import type { LinkOwner } from './password-links';
 
-export const SAVED_PAGE = noticePage(
-  'success',
-  'Password saved',
-  'Open Toeboard and sign in with it. Any work that is waiting on your phone is still there.',
-);
+export const savedPage: Page = ({ t }) =>
+  noticePage('success', t('pages.password.saved.title'), t('pages.password.saved.text'));
 
-export const EXPIRED_PAGE = noticePage(
-  'warning',
-  'This link no longer works',
-  'It has expired or was already used. Tap “Forgot password” in Toeboard to get a new one.',
-);
+export type FieldName = 'password' | 'repeat';
 
-export interface FormErrors {
-  password?: string;
-  repeat?: string;
-}
+const LENGTH = { min: limits.passwordMinCharacters, max: limits.passwordMaxCharacters };
 
-function passwordField(name: keyof FormErrors, label: string, errors: FormErrors, hint = '') {
-  const error = errors[name];
-  return `<label for="${name}">${label}</label>
+function passwordField({ t }: Words, name: FieldName, atFault?: FieldName, hint = '') {
+  const wrong = name === atFault;
+  const note = wrong ? t(`pages.password.fault.${name}`, LENGTH) : hint;
+  return `<label for="${name}">${escapeHtml(t(`pages.password.label.${name}`))}</label>
     <input id="${name}" name="${name}" type="password" autocomplete="new-password" required
-      minlength="${limits.passwordMinCharacters}" aria-describedby="${name}-note"
-      aria-invalid="${Boolean(error)}">
-    <p id="${name}-note"${error ? ' role="alert"' : ''}>${error ?? hint}</p>`;
+      minlength="${LENGTH.min}" aria-describedby="${name}-note" aria-invalid="${wrong}">
+    <p id="${name}-note"${wrong ? ' role="alert"' : ''}>${escapeHtml(note)}</p>`;
 }
 
-export function formPage({ email, invited }: LinkOwner, errors: FormErrors = {}) {
-  const title = invited ? 'Choose your password' : 'Choose a new password';
-  const lead = invited
-    ? 'Welcome to Toeboard. You will sign in with this email and password.'
-    : 'You will need to sign in again on each of your devices.';
-  const hint = `At least ${limits.passwordMinCharacters} characters. Three unrelated words work well.`;
-  // With no action, the form posts to the link itself, token included.
-  return plainPage(
-    title,
-    `<main>
-      <h1>${title}</h1><p>${lead}</p>
+export const formPage =
+  ({ email, invited }: LinkOwner, atFault?: FieldName): Page =>
+  (words) => {
+    const { t } = words;
+    const occasion = invited ? 'first' : 'again';
+    const title = t(`pages.password.${occasion}.title`);
+    // With no action, the form posts to the link itself, token included.
+    const main = `<main>
+      <h1>${escapeHtml(title)}</h1><p>${escapeHtml(t(`pages.password.${occasion}.lead`))}</p>
       <form method="post">
-        <label for="email">Email</label>
+        <label for="email">${escapeHtml(t('pages.password.email'))}</label>
         <input id="email" type="email" autocomplete="username" readonly value="${escapeHtml(email)}">
-        ${passwordField('password', 'New password', errors, hint)}
-        ${passwordField('repeat', 'Type it again', errors)}
-        <button>Save password</button>
+        ${passwordField(words, 'password', atFault, t('pages.password.hint', LENGTH))}
+        ${passwordField(words, 'repeat', atFault)}
+        <button>${escapeHtml(t('pages.password.save'))}</button>
       </form>
-    </main>`,
-  );
-}
+    </main>`;
+    return { title, main };
+  };

@@ -1,38 +1,44 @@
 import { forgotSchema } from '@toeboard/domain';
+import { z } from 'zod';
 import { statement } from '../database/statements';
 import { hours } from '../durations';
+import { wordsIn } from '../locales/words';
 import type { Backend, Services } from '../services';
 import { createPasswordLink } from './password-links';
 import { resetMailThrottle } from './throttles';
 
 export const RESET_MAIL_JOB = 'reset_mail';
 
+const payloadSchema = forgotSchema.extend({ tags: z.array(z.string()) });
+
 const addJob = statement('select from graphile_worker.add_job($1, $2)');
 
-const selectPerson = statement<{ id: string; name: string }>(
-  'select id, name from users where email = $1 and active',
+const selectPerson = statement<{ id: string; name: string; locale: string }>(
+  'select id, name, locale from users where email = $1 and active',
 );
 
 /** Does the same work for every address, so that the reply cannot tell who has an account. */
-export async function askForResetMail(backend: Backend, email: string) {
+export async function askForResetMail(backend: Backend, email: string, tags: string[]) {
   if (!(await resetMailThrottle.allows(backend, email))) return;
-  await addJob(backend.pool, RESET_MAIL_JOB, { email });
+  await addJob(backend.pool, RESET_MAIL_JOB, { email, tags });
 }
 
 /** The link is made here, so the queue holds no secret and a delayed mail still gets a full hour. */
 export async function mailResetLink(services: Services, payload: unknown) {
-  const { email } = forgotSchema.parse(payload);
+  const { email, tags } = payloadSchema.parse(payload);
   const [person] = await selectPerson(services.pool, email);
   if (!person) return;
   const link = await createPasswordLink(services, person.id, hours(1));
+  // Someone who has never signed in has stored no language of their own.
+  const { t } = wordsIn(...tags, person.locale);
   await services.mailer.send({
     to: email,
-    subject: 'Reset your Toeboard password',
+    subject: t('mail.reset.subject'),
     text: [
-      `Hello ${person.name},`,
-      'Open this link to choose a new password. It works once, for one hour.',
+      t('mail.hello', { name: person.name }),
+      t('mail.reset.open'),
       link,
-      'If you did not ask for this, ignore this message. Your password stays as it is.',
+      t('mail.reset.unasked'),
     ].join('\n\n'),
   });
 }

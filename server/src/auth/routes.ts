@@ -9,6 +9,8 @@ import {
 } from '@toeboard/domain';
 import type { z } from 'zod';
 import { DONE, NO_SIGN_IN, OPEN_BODY_BYTES, replies, type Routes } from '../http/routes';
+import { acceptedTags } from '../locales/request';
+import { chosenLocale } from '../mail/locale';
 import { setPasswordByLink } from './password-links';
 import { askForResetMail } from './reset-mail';
 import { refreshAccess, signIn, signOut } from './sessions';
@@ -23,14 +25,15 @@ const open = <Body extends z.ZodType, Reply extends z.ZodType>(
 });
 
 export const authRoutes: Routes = (app, services) => {
-  app.post('/auth/login', open('Sign in', loginSchema, loginReplySchema), ({ body }) =>
-    signIn(services, body),
+  app.post('/auth/login', open('Sign in', loginSchema, loginReplySchema), (request) =>
+    signIn(services, request.body, chosenLocale(request, request.body)),
   );
 
   app.post(
     '/auth/refresh',
     open('Get a new access token', refreshSchema, refreshReplySchema),
-    ({ body }) => refreshAccess(services, body.refreshToken),
+    (request) =>
+      refreshAccess(services, request.body.refreshToken, chosenLocale(request, request.body)),
   );
 
   app.post('/auth/logout', open('End a sign-in', refreshSchema, doneSchema), async ({ body }) => {
@@ -41,8 +44,8 @@ export const authRoutes: Routes = (app, services) => {
   app.post(
     '/auth/forgot',
     open('Ask for a password link by mail', forgotSchema, doneSchema),
-    async ({ body }) => {
-      await askForResetMail(services, body.email);
+    async (request) => {
+      await askForResetMail(services, request.body.email, acceptedTags(request));
       return DONE;
     },
   );

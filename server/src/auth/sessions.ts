@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { statement } from '../database/statements';
 import { days } from '../durations';
 import { newToken, sha256 } from '../hashing';
+import { saveLocale } from '../mail/locale';
 import { USER_JSON } from '../people/sql';
 import { Refusal } from '../refusal';
 import type { Backend } from '../services';
@@ -27,10 +28,10 @@ const insertSession = statement<Session>(`
   select id, $3, $4, $5, $6 from users where id = $1 and password_hash = $2 for share
   returning id, user_id, device_id`);
 
-const renewSession = statement<Session & { active: boolean }>(`
+const renewSession = statement<Session & { active: boolean; locale: string }>(`
   update sessions s set expires_at = $3 from users u
   where s.refresh_hash = $1 and not s.ended and s.expires_at > $2 and u.id = s.user_id
-  returning s.id, s.user_id, s.device_id, u.active`);
+  returning s.id, s.user_id, s.device_id, u.active, u.locale`);
 
 const endSession = statement('update sessions set ended = true where refresh_hash = $1');
 
@@ -59,7 +60,7 @@ function nowAndExpiry({ time }: Backend) {
   return [new Date(now), new Date(now + DISUSE_MS)];
 }
 
-export async function signIn(backend: Backend, login: Login): Promise<LoginReply> {
+export async function signIn(backend: Backend, login: Login, locale?: string): Promise<LoginReply> {
   const { pool } = backend;
   const { user, password_hash } = await checkLogin(backend, login);
   const holder = { user_id: user.id, device_id: login.device?.id ?? randomUUID() };
@@ -70,11 +71,12 @@ export async function signIn(backend: Backend, login: Login): Promise<LoginReply
   const columns = [holder.device_id, sha256(refreshToken), ...nowAndExpiry(backend)];
   const [session] = await insertSession(pool, user.id, password_hash, ...columns);
   if (!session) throw new Refusal('wrong_credentials');
+  await saveLocale(pool, user.id, locale);
   return { accessToken: await issueAccessToken(backend, session), refreshToken, user };
 }
 
 /** The refresh token does not rotate, since a lost reply would then sign the worker out. */
-export async function refreshAccess(backend: Backend, refreshToken: string) {
+export async function refreshAccess(backend: Backend, refreshToken: string, locale?: string) {
   const [session] = await renewSession(
     backend.pool,
     sha256(refreshToken),
@@ -82,6 +84,7 @@ export async function refreshAccess(backend: Backend, refreshToken: string) {
   );
   if (!session) throw new Refusal('signed_out');
   if (!session.active) throw await disabledRefusal(backend, session, refreshToken);
+  if (locale !== session.locale) await saveLocale(backend.pool, session.user_id, locale);
   return { accessToken: await issueAccessToken(backend, session) };
 }
 

@@ -1,4 +1,5 @@
-import { inTurns, type Cell, type Table } from './table';
+import type { Words } from '../locales/words';
+import { headingsOf, inTurns, type Cell, type Table } from './table';
 
 // Without it, Excel reads the file in the computer's own encoding.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -14,9 +15,11 @@ function fieldOf(cell: Cell) {
   return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
-export async function* writeCsv<Row>(table: Table<Row>) {
+export async function* writeCsv<Row>(table: Table<Row>, words: Words) {
   const { columns } = table;
-  const lineOf = (row: Row) => `${columns.map((column) => fieldOf(column.value(row))).join()}\r\n`;
-  yield Buffer.from(`${BYTE_ORDER_MARK}${columns.map(({ title }) => fieldOf(title)).join()}\r\n`);
+  const lineOf = (row: Row) =>
+    `${columns.map((column) => fieldOf(column.value(row, words))).join()}\r\n`;
+  const titles = headingsOf(table, words).map(({ title }) => fieldOf(title));
+  yield Buffer.from(`${BYTE_ORDER_MARK}${titles.join()}\r\n`);
   for await (const rows of inTurns(table)) yield Buffer.from(rows.map(lineOf).join(''));
 }

@@ -11,7 +11,6 @@ import { CAPTURED_COLUMNS, capturedColumns, type Captured } from './record-rows'
 import { countOf, msSql, pageReader, referenceColumns, selectDefects } from './selection';
 import { yesOrNo, type Column } from './table';
 import type { TableExport } from './table-routes';
-import { severityWords, statusWords } from './words';
 
 interface Step {
   by: string;
@@ -48,33 +47,33 @@ const readDefects = pageReader<ExportedDefect>(
    ${stepSql('resolve', 'resolved', 'closed')} as resolved, ${stepSql('close', 'closed')} as closed`,
 );
 
-const stepColumns = (title: string, step: 'resolved' | 'closed'): Column<ExportedDefect>[] => [
-  { title: `${title} by`, value: (row) => row[step]?.by },
-  { title: `${title} at`, type: 'time', value: (row) => row.project.onSite(row[step]?.ms) },
+const stepColumns = (step: 'resolved' | 'closed'): Column<ExportedDefect>[] => [
+  { title: `${step}By`, value: (row) => row[step]?.by },
+  { title: `${step}At`, type: 'time', value: (row) => row.project.onSite(row[step]?.ms) },
 ];
 
 const columnsAt = (nowMs: number): Column<ExportedDefect>[] => [
   ...referenceColumns,
-  { title: 'Title', value: ({ content }) => content.title },
-  { title: 'Severity', value: ({ content }) => severityWords[content.severity] },
-  { title: 'Status', value: ({ status }) => statusWords[status] },
-  { title: 'What was found', value: ({ content }) => content.description },
-  { title: 'Where', value: ({ content }) => content.locationNote },
-  { title: 'Raised by', value: ({ author }) => author },
-  { title: 'Raised at', type: 'time', value: (row) => row.project.onSite(row.raised_ms) },
-  { title: 'Assigned to', value: ({ assignee }) => assignee },
-  { title: 'Due date', type: 'day', value: ({ dueDate }) => dueDate },
+  { title: 'title', value: ({ content }) => content.title },
+  { title: 'severity', value: ({ content }, { plain }) => plain.terms.severity[content.severity] },
+  { title: 'status', value: ({ status }, { plain }) => plain.terms.status[status] },
+  { title: 'whatWasFound', value: ({ content }) => content.description },
+  { title: 'where', value: ({ content }) => content.locationNote },
+  { title: 'raisedBy', value: ({ author }) => author },
+  { title: 'raisedAt', type: 'time', value: (row) => row.project.onSite(row.raised_ms) },
+  { title: 'assignedTo', value: ({ assignee }) => assignee },
+  { title: 'dueDate', type: 'day', value: ({ dueDate }) => dueDate },
   {
-    title: 'Overdue',
-    value: (row) => yesOrNo(isOverdue(row, dayInZone(nowMs, row.project.timeZone))),
+    title: 'overdue',
+    value: (row, words) => yesOrNo(words, isOverdue(row, dayInZone(nowMs, row.project.timeZone))),
   },
-  ...stepColumns('Resolved', 'resolved'),
-  { title: 'What was done', value: ({ resolved }) => resolved?.note },
-  ...stepColumns('Closed', 'closed'),
-  { title: 'Times reopened', value: (row) => row.reopen_count },
-  { title: 'Raised from record', value: ({ source }) => source },
+  ...stepColumns('resolved'),
+  { title: 'whatWasDone', value: ({ resolved }) => resolved?.note },
+  ...stepColumns('closed'),
+  { title: 'timesReopened', value: (row) => row.reopen_count },
+  { title: 'raisedFrom', value: ({ source }) => source },
   ...capturedColumns,
-  { title: 'Defect id', value: ({ id }) => id },
+  { title: 'defectId', value: ({ id }) => id },
 ];
 
 export const defectsExport: TableExport<typeof defectsQuerySchema> = {

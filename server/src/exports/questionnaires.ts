@@ -7,15 +7,17 @@ import {
   type Template,
 } from '@toeboard/domain';
 import { statement, type Db } from '../database/statements';
+import type { Words } from '../locales/words';
 import type { ExportedRecord } from './record-rows';
 import type { Share } from './selection';
 import type { Column } from './table';
-import { answerWords, counted, kindWords } from './words';
-
-const NOT_ASKED = '(not asked)';
+import { answerWords, labelWords } from './words';
 
 /** A template's version, or the fixed questions of a diary or a daywork, whose id is their kind. */
-type Version = Pick<Template, 'id' | 'title' | 'fields'> & { version: number | null };
+type Version = Pick<Template, 'id' | 'title' | 'fields'> & {
+  version: number | null;
+  builtIn?: keyof typeof builtInFields;
+};
 
 const selectVersions = statement<Version>(`
   select id, version, title, fields from template_versions where id = any ($1)
@@ -28,7 +30,7 @@ export async function readVersions(db: Db, shares: Share[]) {
   const kinds = new Set(shares.flatMap((share) => share.kinds));
   const builtIn = (['diary', 'daywork'] as const)
     .filter((kind) => kinds.has(kind))
-    .map((id) => ({ id, version: null, title: kindWords[id], fields: builtInFields[id] }));
+    .map((id) => ({ id, version: null, title: '', builtIn: id, fields: builtInFields[id] }));
   const published = await selectVersions(
     db,
     shares.flatMap((share) => share.templateIds),
@@ -57,20 +59,20 @@ export function asAnswered(record: ExportedRecord, asked: Version | undefined): 
 
 interface Question {
   newest: Field;
-  /** Names its template, where the list has more than one. */
-  group: string;
+  /** Its template's newest version, where the list has more than one template. */
+  group: Version | undefined;
   askedAs: Map<Version | undefined, Field>;
   /** Each wording, with the last version that used it. */
   wordings: Map<string, Version>;
 }
 
 function questionsOf(versions: Version[]) {
-  const groups = new Map(versions.toReversed().map(({ id, title }) => [id, title]));
+  const groups = new Map(versions.toReversed().map((version) => [version.id, version]));
   const questions = new Map<string, Question>();
   for (const version of versions) {
     for (const field of version.fields) {
       const name = `${version.id} ${field.key}`;
-      const group = groups.size > 1 ? `${groups.get(version.id)}: ` : '';
+      const group = groups.size > 1 ? groups.get(version.id) : undefined;
       const question: Question = questions.get(name) ?? {
         newest: field,
         group,
@@ -86,11 +88,13 @@ function questionsOf(versions: Version[]) {
 }
 
 // Rewording can turn a question round, so an answer never stands under the new words alone.
-function titleOf({ group, newest, wordings }: Question) {
+function titleOf(words: Words, { group, newest, wordings }: Question) {
   const earlier = [...wordings]
     .slice(1)
-    .map(([label, { version }]) => ` (up to v${version}: ${label})`);
-  return group + newest.label + earlier.join('');
+    .map(([label, { version }]) => words.t('cells.earlierWording', { version, label }));
+  const title = [labelWords(words, newest), ...earlier].join(' ');
+  if (!group) return title;
+  return `${group.builtIn ? words.t(`terms.kind.${group.builtIn}`) : group.title}: ${title}`;
 }
 
 function cellTypeOf({ type, withTime }: Field) {
@@ -99,12 +103,13 @@ function cellTypeOf({ type, withTime }: Field) {
 }
 
 /** Few items have one, so they share a column, a line each. */
-export function remarkLines({ asked, content: { remarks } }: Answered) {
+export function remarkLines({ asked, content: { remarks } }: Answered, { t }: Words) {
   if (!remarks) return null;
   const lines = (asked?.fields ?? []).flatMap(({ key, label }) => {
     const remark = remarks[key];
     if (!hasRemark(remark)) return [];
-    const photos = remark.photos?.length && `(${counted(remark.photos.length, 'photo')})`;
+    const count = remark.photos?.length;
+    const photos = count && `(${t('cells.photos', { count })})`;
     return [`[${label}]`, remark.note, photos].filter(Boolean).join(' ');
   });
   return lines.join('\n');
@@ -112,11 +117,11 @@ export function remarkLines({ asked, content: { remarks } }: Answered) {
 
 export const questionColumns = (versions: Version[]) =>
   questionsOf(versions).map((question): Column<Answered> => ({
-    title: titleOf(question),
+    title: (words) => titleOf(words, question),
     type: cellTypeOf(question.newest),
-    value({ asked, shown, content }) {
+    value({ asked, shown, content }, words) {
       const field = question.askedAs.get(asked);
-      if (!field || (shown && !shown.has(field))) return NOT_ASKED;
-      return answerWords(field, content.answers[field.key]);
+      if (!field || (shown && !shown.has(field))) return words.plain.cells.notAsked;
+      return answerWords(words, field, content.answers[field.key]);
     },
   }));

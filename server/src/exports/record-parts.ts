@@ -4,9 +4,8 @@ import { statement } from '../database/statements';
 import { readVersions, type Answered } from './questionnaires';
 import { readRecords, recordColumns, recordIdColumn, type ExportedRecord } from './record-rows';
 import { referenceColumns, selectRecords } from './selection';
-import { mapPages, yesOrNo, type Column } from './table';
+import { mapPages, yesOrNo, type Column, type ColumnName } from './table';
 import type { TableExport } from './table-routes';
-import { lineWords } from './words';
 
 // These have a row for each line or attendee of the records in the list.
 
@@ -17,27 +16,27 @@ const narrowedTo = (kind: RecordKind, filters: RecordsQuery) => ({
 
 type Line = ExportedRecord & { line: DayworkLine; tag?: string };
 
-const textColumn = (title: string, key: string): Column<Line> => ({
-  title,
+const textColumn = (key: ColumnName): Column<Line> => ({
+  title: key,
   value: ({ content: { answers } }) => (typeof answers[key] === 'string' ? answers[key] : null),
 });
 
 const lineColumns: Column<Line>[] = [
   ...referenceColumns,
   ...recordColumns,
-  textColumn('Description of work', 'description'),
-  textColumn('Instruction reference', 'instructionRef'),
-  { title: 'Type', value: ({ line }) => lineWords[line.type] },
-  { title: 'Item', value: ({ line }) => line.label },
-  { title: 'Quantity', value: ({ line }) => line.qty },
-  { title: 'Unit', value: ({ line }) => line.unit },
-  { title: 'Operatives', value: ({ line }) => line.operatives },
-  { title: 'Asset tag', value: ({ tag }) => tag },
-  textColumn('Client representative', 'clientName'),
-  textColumn('Client company', 'clientCompany'),
+  textColumn('description'),
+  textColumn('instructionRef'),
+  { title: 'type', value: ({ line }, { plain }) => plain.terms.line[line.type] },
+  { title: 'item', value: ({ line }) => line.label },
+  { title: 'quantity', value: ({ line }) => line.qty },
+  { title: 'unit', value: ({ line }) => line.unit },
+  { title: 'operatives', value: ({ line }) => line.operatives },
+  { title: 'assetTag', value: ({ tag }) => tag },
+  textColumn('clientName'),
+  textColumn('clientCompany'),
   {
-    title: 'Signed by client',
-    value: ({ content }) => yesOrNo(isAnswered(content.answers.clientSignature)),
+    title: 'signedByClient',
+    value: ({ content }, words) => yesOrNo(words, isAnswered(content.answers.clientSignature)),
   },
   recordIdColumn,
 ];
@@ -68,15 +67,15 @@ type Attendance = Omit<Answered, 'shown'> & { attendee: Attendee };
 
 const attendanceColumns: Column<Attendance>[] = [
   ...referenceColumns,
-  { title: 'Topic', value: ({ asked }) => asked?.title },
-  { title: 'Template version', value: ({ asked }) => asked?.version },
+  { title: 'topic', value: ({ asked }) => asked?.title },
+  { title: 'templateVersion', value: ({ asked }) => asked?.version },
   ...recordColumns,
-  { title: 'Attendee', value: ({ attendee }) => attendee.name },
-  { title: 'Company', value: ({ attendee }) => attendee.company },
-  { title: 'Visitor', value: ({ attendee }) => yesOrNo(!attendee.userId) },
-  { title: 'Signed at', type: 'time', value: (row) => row.project.onSite(row.attendee.signedAt) },
-  { title: 'Time zone', value: ({ project }) => project.timeZone },
-  { title: 'Person id', value: ({ attendee }) => attendee.userId },
+  { title: 'attendee', value: ({ attendee }) => attendee.name },
+  { title: 'company', value: ({ attendee }) => attendee.company },
+  { title: 'visitor', value: ({ attendee }, words) => yesOrNo(words, !attendee.userId) },
+  { title: 'signedAt', type: 'time', value: (row) => row.project.onSite(row.attendee.signedAt) },
+  { title: 'timeZone', value: ({ project }) => project.timeZone },
+  { title: 'personId', value: ({ attendee }) => attendee.userId },
   recordIdColumn,
 ];
 

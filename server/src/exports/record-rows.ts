@@ -4,7 +4,6 @@ import { namedAssetSql } from '../listings/sql';
 import { nameSql } from '../people/sql';
 import { msSql, pageReader, type Selected } from './selection';
 import { yesOrNo, type Column } from './table';
-import { statusWords } from './words';
 
 /** What records and defects both have. */
 export interface Captured extends Selected {
@@ -19,13 +18,13 @@ export const CAPTURED_COLUMNS = `e.content::json, e.status, ${nameSql('e.author_
   ${namedAssetSql('e.asset_id')} as asset, ${msSql('e.received_at')} as received_ms, e.taken_in`;
 
 export const capturedColumns: Column<Captured>[] = [
-  { title: 'Asset tag', value: ({ asset }) => asset?.tag },
-  { title: 'Asset', value: ({ asset }) => asset?.name },
-  { title: 'Latitude', value: ({ content }) => content.lat },
-  { title: 'Longitude', value: ({ content }) => content.lng },
-  { title: 'Received at', type: 'time', value: (row) => row.project.onSite(row.received_ms) },
-  { title: 'Time zone', value: ({ project }) => project.timeZone },
-  { title: 'Taken in by an admin', value: (row) => yesOrNo(row.taken_in) },
+  { title: 'assetTag', value: ({ asset }) => asset?.tag },
+  { title: 'asset', value: ({ asset }) => asset?.name },
+  { title: 'latitude', value: ({ content }) => content.lat },
+  { title: 'longitude', value: ({ content }) => content.lng },
+  { title: 'receivedAt', type: 'time', value: (row) => row.project.onSite(row.received_ms) },
+  { title: 'timeZone', value: ({ project }) => project.timeZone },
+  { title: 'takenIn', value: (row, words) => yesOrNo(words, row.taken_in) },
 ];
 
 export interface ExportedRecord extends Captured {
@@ -44,9 +43,9 @@ export const readRecords = pageReader<ExportedRecord>(
 );
 
 export const recordColumns: Column<ExportedRecord>[] = [
-  { title: 'Working day', type: 'day', value: ({ date }) => date },
-  { title: 'Status', value: ({ status }) => statusWords[status] },
-  { title: 'Submitted by', value: ({ author }) => author },
+  { title: 'workingDay', type: 'day', value: ({ date }) => date },
+  { title: 'status', value: ({ status }, { plain }) => plain.terms.status[status] },
+  { title: 'submittedBy', value: ({ author }) => author },
 ];
 
-export const recordIdColumn: Column<Selected> = { title: 'Record id', value: ({ id }) => id };
+export const recordIdColumn: Column<Selected> = { title: 'recordId', value: ({ id }) => id };

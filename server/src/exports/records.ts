@@ -11,45 +11,36 @@ import { capturedColumns, readRecords, recordColumns, recordIdColumn } from './r
 import { countOf, referenceColumns, selectRecords } from './selection';
 import { mapPages, type Column } from './table';
 import type { TableExport } from './table-routes';
-import { kindWords } from './words';
 
 const leading: Column<Answered>[] = [
   ...referenceColumns,
-  { title: 'Type', value: ({ content }) => kindWords[content.kind] },
-  { title: 'Title', value: ({ content, asked }) => recordTitle(content, asked) },
-  { title: 'Template version', value: ({ content }) => content.templateVersion },
+  { title: 'type', value: ({ content }, { plain }) => plain.terms.kind[content.kind] },
+  { title: 'title', value: ({ content, asked }) => recordTitle(content, asked) },
+  { title: 'templateVersion', value: ({ content }) => content.templateVersion },
   ...recordColumns,
-  { title: 'Submitted at', type: 'time', value: (row) => row.project.onSite(row.submitted_ms) },
-  { title: 'Reviewed by', value: ({ reviewer }) => reviewer },
-  { title: 'Review comment', value: (row) => row.review_comment },
+  { title: 'submittedAt', type: 'time', value: (row) => row.project.onSite(row.submitted_ms) },
+  { title: 'reviewedBy', value: ({ reviewer }) => reviewer },
+  { title: 'reviewComment', value: (row) => row.review_comment },
   {
-    title: 'Failed items',
+    title: 'failedItems',
     value: ({ asked, content }) => failedFields(asked?.fields ?? [], content.answers).length,
   },
   {
-    title: 'Critical failures',
+    title: 'criticalFailures',
     value: ({ asked, content }) =>
       failedFields(asked?.fields ?? [], content.answers).filter(({ critical }) => critical).length,
   },
   {
-    title: 'Score (%)',
+    title: 'score',
     value: ({ asked, content }) => scoreOf(asked?.fields ?? [], content.answers)?.percent,
   },
 ];
 
-const trailing = [{ title: 'Item notes', value: remarkLines }, ...capturedColumns, recordIdColumn];
-
-/** Tools find a column by its title, so a question that repeats one is numbered. */
-function distinctlyTitled(questions: Column<Answered>[]) {
-  const uses = new Map([...leading, ...trailing].map(({ title }) => [title, 1]));
-  return questions.map((column) => {
-    let { title } = column;
-    let count = uses.get(title) ?? 1;
-    while (uses.has(title)) title = `${column.title} (${(count += 1)})`;
-    uses.set(title, 1).set(column.title, count);
-    return { ...column, title };
-  });
-}
+const trailing: Column<Answered>[] = [
+  { title: 'itemNotes', value: remarkLines },
+  ...capturedColumns,
+  recordIdColumn,
+];
 
 export const recordsExport: TableExport<typeof recordsQuerySchema> = {
   name: 'records',
@@ -59,7 +50,7 @@ export const recordsExport: TableExport<typeof recordsQuerySchema> = {
     const shares = await selectRecords(backend, caller, filters);
     const { versions, versionOf } = await readVersions(backend.pool, shares);
     return {
-      columns: [...leading, ...distinctlyTitled(questionColumns(versions)), ...trailing],
+      columns: [...leading, ...questionColumns(versions), ...trailing],
       rowCount: countOf(shares),
       pages: mapPages(readRecords(backend.pool, shares), (record) =>
         asAnswered(record, versionOf(record.content)),

@@ -89,9 +89,9 @@ export function pageReader<Row extends QueryResultRow>(
 }
 
 export const referenceColumns: Column<Selected>[] = [
-  { title: 'Project code', value: ({ project }) => project.code },
-  { title: 'Project', value: ({ project }) => project.name },
-  { title: 'Reference', value: ({ reference }) => reference },
+  { title: 'projectCode', value: ({ project }) => project.code },
+  { title: 'project', value: ({ project }) => project.name },
+  { title: 'reference', value: ({ reference }) => reference },
 ];
 
 /** SQL for an instant as milliseconds, which costs far less to read than a `Date`. */

@@ -6,6 +6,7 @@ import type { Caller } from '../auth/callers';
 import type { Guards } from '../auth/guards';
 import { statement } from '../database/statements';
 import type { App } from '../http/routes';
+import { wordsOf } from '../locales/request';
 import type { Backend } from '../services';
 import { exportOptions, periodWords, sendAttachment, whileAwaited } from './attachment';
 import { writeCsv } from './csv';
@@ -43,13 +44,17 @@ export function serveTable<Filters extends z.ZodObject>(
   };
 
   for (const format of tableFormats) {
-    async function answer({ caller, query, params }: FastifyRequest, reply: FastifyReply) {
+    async function answer(request: FastifyRequest, reply: FastifyReply) {
+      const { caller, query, params } = request;
+      const words = wordsOf(request);
       const { id: projectId } = params as { id?: string };
       const given = { projectId, ...(query as Period) };
       const table = await list.open(backend, caller, given as z.output<Filters>);
       const [project] = await selectCode(backend.pool, given.projectId);
       const content =
-        format === 'csv' ? writeCsv(table) : await writeXlsx(name, table, whileAwaited(reply));
+        format === 'csv'
+          ? writeCsv(table, words)
+          : await writeXlsx(name, table, words, whileAwaited(reply));
       return sendAttachment(
         reply,
         fileNameOf(project?.code, name, ...periodWords(given)),

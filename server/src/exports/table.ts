@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Words } from '../locales/words';
 
 /** Null and undefined are blank. */
 export type Cell = string | number | null | undefined;
@@ -9,8 +10,12 @@ export interface Heading {
   type?: 'day' | 'time';
 }
 
-export interface Column<Row> extends Heading {
-  value(row: Row): Cell;
+export type ColumnName = keyof Words['plain']['columns'];
+
+export interface Column<Row> extends Pick<Heading, 'type'> {
+  /** One of ours, or a question's. */
+  title: ColumnName | ((words: Words) => string);
+  value(row: Row, words: Words): Cell;
 }
 
 export interface Table<Row = unknown> {
@@ -21,7 +26,23 @@ export interface Table<Row = unknown> {
   rowCount?: number;
 }
 
-export const yesOrNo = (flag: boolean | null | undefined) => (flag ? 'Yes' : 'No');
+/** Tools find a column by its title, so a question that repeats one is numbered. */
+export function headingsOf<Row>({ columns }: Table<Row>, words: Words): Heading[] {
+  const ours = words.plain.columns;
+  const uses = new Map<string, number>();
+  for (const { title } of columns) if (typeof title === 'string') uses.set(ours[title], 1);
+  return columns.map(({ title, type }) => {
+    if (typeof title === 'string') return { title: ours[title], type };
+    const asked = title(words);
+    let [distinct, count] = [asked, uses.get(asked) ?? 1];
+    while (uses.has(distinct)) distinct = `${asked} (${(count += 1)})`;
+    uses.set(distinct, 1).set(asked, count);
+    return { title: distinct, type };
+  });
+}
+
+export const yesOrNo = ({ plain }: Words, flag: boolean | null | undefined) =>
+  plain.terms.answer[flag ? 'yes' : 'no'];
 
 /** Turns each row into one row or into several. */
 export async function* mapPages<From, To>(

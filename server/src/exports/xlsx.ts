@@ -1,14 +1,20 @@
 import { limits } from '@toeboard/domain';
+import type { Words } from '../locales/words';
 import { Refusal } from '../refusal';
 import { inThread, queue } from '../threads/pool';
-import { inTurns, type Table } from './table';
+import { headingsOf, inTurns, type Table } from './table';
 
 const EXCEL_COLUMNS = 16_384;
 
 // A workbook is built whole, in memory.
 const inTurn = queue(1);
 
-export function writeXlsx<Row>(sheet: string, table: Table<Row>, signal: AbortSignal) {
+export function writeXlsx<Row>(
+  sheet: string,
+  table: Table<Row>,
+  words: Words,
+  signal: AbortSignal,
+) {
   const { columns, rowCount = 0 } = table;
   function checkSize(rows: number, characters: number) {
     const fits =
@@ -24,11 +30,12 @@ export function writeXlsx<Row>(sheet: string, table: Table<Row>, signal: AbortSi
     let [rows, characters] = [0, 0];
     for await (const page of inTurns(table)) {
       signal.throwIfAborted();
-      const json = JSON.stringify(page.map((row) => columns.map((column) => column.value(row))));
+      const json = JSON.stringify(
+        page.map((row) => columns.map((column) => column.value(row, words))),
+      );
       checkSize((rows += page.length), (characters += json.length));
       pages.push(json);
     }
-    const headings = columns.map(({ title, type }) => ({ title, type }));
-    return inThread('buildWorkbook', { sheet, headings, pages });
+    return inThread('buildWorkbook', { sheet, headings: headingsOf(table, words), pages });
   });
 }

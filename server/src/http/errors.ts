@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { kilobytes, limits, megabytes, statusOf } from '@toeboard/domain';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { wordsOf } from '../locales/request';
 import { Refusal } from '../refusal';
 
 export function bodyLimitMessage({ routeOptions: { bodyLimit } }: FastifyRequest) {
@@ -23,10 +24,10 @@ export function refusalOf(error: FastifyError, request: FastifyRequest): Refusal
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { code, body } = refusalOf(error, request);
+  const body = refusalOf(error, request).bodyIn(wordsOf(request));
   // Fastify hangs up on a body that it refuses, and a client that is still sending never learns why.
   if (reply.hasHeader('connection')) reply.removeHeader('connection');
-  void reply.code(statusOf(code)).type('application/json').send(body);
+  void reply.code(statusOf(body.code)).type('application/json').send(body);
 }
 
 /** Answers what Node cannot read as HTTP. A request that was only slow or cut off gets no verdict. */
@@ -37,7 +38,7 @@ export function sendConnectionError({ code }: ConnectionError, socket: Socket) {
         ? new Refusal('request_too_large', 'The address and headers are too long.')
         : new Refusal('invalid');
     const status = statusOf(refusal.code);
-    const body = JSON.stringify(refusal.body);
+    const body = JSON.stringify(refusal.bodyIn());
     socket.write(
       `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n` +
         `Content-Type: application/json\r\nContent-Length: ${Buffer.byteLength(body)}\r\n\r\n${body}`,

@@ -3,7 +3,14 @@ export const PAGE_STYLE = `
   --background: #ffffff; --foreground: #0f172a; --muted: #f1f5f9; --muted-foreground: #475569;
   --border: #dbe2ec; --input: #7c8aa0; --primary: #00227c; --accent: #ec7414;
   --success: #166534; --success-tint: #ecfdf3; --warning: #713f12; --warning-tint: #fef9c3;
-  --destructive: #b91c1c;
+  --destructive: #b91c1c; color-scheme: light dark;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0b1220; --foreground: #f1f5f9; --muted: #1c2740; --muted-foreground: #a9b6cb;
+    --border: #2a3752; --primary: #9db8ff; --destructive: #fca5a5;
+    --success: #86efac; --success-tint: #0f2e1c; --warning: #fde68a; --warning-tint: #35290b;
+  }
 }
 * { box-sizing: border-box; margin: 0; }
 body {
@@ -14,15 +21,15 @@ header {
   display: flex; align-items: center; justify-content: center; gap: 12px; margin-bottom: 28px;
   color: var(--primary); font-size: 26px; font-weight: 700;
 }
-.ground { fill: var(--primary); }
-.tubes { stroke: var(--background); stroke-width: 5; stroke-linecap: round; }
+.ground { fill: #00227c; }
+.tubes { stroke: #ffffff; stroke-width: 5; stroke-linecap: round; }
 .board { fill: var(--accent); }
 main { padding: 24px 20px; border: 1px solid var(--border); border-radius: 16px; }
 h1 { margin-bottom: 8px; color: var(--primary); font-size: 24px; line-height: 1.25; }
 p { color: var(--muted-foreground); }
 label { display: block; margin: 20px 0 6px; font-size: 17px; font-weight: 600; }
 input, button { width: 100%; min-height: 56px; border-radius: 12px; font: inherit; }
-input { padding: 0 16px; border: 1px solid var(--input); color: inherit; }
+input { padding: 0 16px; border: 1px solid var(--input); background: none; color: inherit; }
 input[readonly] { border-color: var(--muted); background: var(--muted); text-overflow: ellipsis; }
 input[aria-invalid='true'] { border: 2px solid var(--destructive); }
 input + p { margin-top: 6px; font-size: 14px; }

@@ -75,12 +75,10 @@ export async function readCsv(
       return null;
     },
   });
-  const brokenRow = () =>
-    new Refusal(
-      'import_unreadable',
-      `Row ${parser.info.records + parser.info.empty_lines + 1} cannot be read. ` +
-        'Check that its quotation marks come in pairs.',
-    );
+  function brokenRow() {
+    const row = parser.info.records + parser.info.empty_lines + 1;
+    return new Refusal('import_unreadable', ({ t }) => t('imports.brokenRow', { row }));
+  }
 
   async function* paced() {
     for (const chunk of chunks) {

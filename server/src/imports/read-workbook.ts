@@ -138,7 +138,7 @@ async function readSheet(file: Buffer, wanted: string | undefined, likeness: Lik
   }
   const chosen = bestOf(candidates, ({ score }) => score);
   if (!chosen) {
-    throw new Refusal('import_unreadable', wanted && 'The workbook has no sheet with this name.');
+    throw new Refusal('import_unreadable', wanted ? ({ t }) => t('imports.noSheet') : undefined);
   }
   const lines = await readLines(workbook, chosen.path);
   return { sheets: sheets.map(({ name }) => name), sheet: chosen.name, lines };

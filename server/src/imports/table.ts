@@ -54,10 +54,7 @@ const MOST_WEIGHT = 50_000_000;
 const WEIGHT_OF_ANY_TEXT = 16;
 
 export const tooMuchText = () =>
-  new Refusal(
-    'import_too_large',
-    'The file holds too much. Delete the columns that are not needed.',
-  );
+  new Refusal('import_too_large', ({ t }) => t('imports.tooMuchText'));
 
 /** Its function passes on each text that is to be kept, until they would take too much memory. */
 export function textAllowance() {

@@ -13,7 +13,7 @@ import { bulk, lookup, type Db } from '../database/statements';
 import { nameSql } from '../people/sql';
 import type { TemplateFinder, TemplateOf } from '../templates/cache';
 import type { ListingType } from './sql';
-import { toVector } from './words';
+import { kindNames, toVector } from './words';
 
 /** A listing's own columns come along under their names. */
 interface Source<Content> {
@@ -73,7 +73,7 @@ function recordListing(
   const failed_keys = failedFields(fields, answers).map(({ key }) => key);
   const words = toVector([
     names,
-    kind.replace(/[A-Z]/g, ' $&'),
+    ...kindNames(kind),
     title,
     ...(attendees ?? []).flatMap(({ name, company }) => [name, company]),
     ...(lines ?? []).flatMap(({ label, operatives }) => [label, operatives]),

@@ -11,16 +11,19 @@ import {
 import { MOST_COUNTED, type QueryValues } from '@toeboard/domain/admin';
 import sql from 'sql-template-tag';
 import type { Db } from '../database/statements';
+import type { Words } from '../locales/words';
 import { readReadiness } from '../readiness/site';
 import { backlogs, countListings } from '../reports/counts';
 import { crossCheck } from '../reports/cross-checks';
 import type { Link } from './letter';
 import type { Reader } from './reader';
 
+type Plural<Key> = Key extends `${infer Name}_other` ? Name : never;
+
 /** Something that needs a supervisor, with the console's list of it. */
 interface Item {
   count: number;
-  words: [one: string, many: string];
+  line: Plural<keyof Words['plain']['mail']['digest']['line']>;
   path: string;
   query: QueryValues;
 }
@@ -37,19 +40,19 @@ const defects: Section = async (db, { site, access }) => {
   return [
     {
       count: critical,
-      words: ['critical defect is still open', 'critical defects are still open'],
+      line: 'critical',
       path: 'defects',
       query: { severity: 'critical', status: defectStatusSchema.options.filter(needsFixing) },
     },
     {
       count: overdue,
-      words: ['defect is overdue', 'defects are overdue'],
+      line: 'overdue',
       path: 'defects',
       query: { overdue: true },
     },
     {
       count: access.grants.includes('closeDefect') ? resolved : 0,
-      words: ['resolved defect is ready to close', 'resolved defects are ready to close'],
+      line: 'resolved',
       path: 'defects',
       query: { status: 'resolved' },
     },
@@ -60,16 +63,16 @@ const readiness: Section = async (db, { site }) => {
   const { doNotUse, overdue, due } = (await readReadiness(db, site)).counts;
   const list = { path: 'readiness', query: {} };
   return [
-    { ...list, count: doNotUse, words: ['asset must not be used', 'assets must not be used'] },
+    { ...list, count: doNotUse, line: 'doNotUse' },
     {
       ...list,
       count: overdue,
-      words: ['check or inspection is overdue', 'checks and inspections are overdue'],
+      line: 'checksOverdue',
     },
     {
       ...list,
       count: due,
-      words: ['check or inspection is due today', 'checks and inspections are due today'],
+      line: 'checksDue',
     },
   ];
 };
@@ -83,13 +86,13 @@ const records: Section = async (db, { site, access }) => {
   return [
     {
       count: failed,
-      words: ['record had a failed item yesterday', 'records had failed items yesterday'],
+      line: 'failed',
       path: 'records',
       query: { failed: true, from: yesterday, to: yesterday },
     },
     {
       count: waiting.reduce((sum, count) => sum + count, 0),
-      words: ['record awaits review', 'records await review'],
+      line: 'submitted',
       path: 'records',
       query: { status: 'submitted' },
     },
@@ -103,13 +106,13 @@ const hoursAndChecks: Section = async (db, { site, access }) => {
   return [
     {
       count: shifts.filter((shift) => shift.date === yesterday && hasException(shift)).length,
-      words: ['of yesterday’s shifts has an exception', 'of yesterday’s shifts have exceptions'],
+      line: 'exceptions',
       path: 'timesheets',
       query: { week: yesterday, exceptions: true },
     },
     {
       count: findings.length,
-      words: ['cross-check needs a look', 'cross-checks need a look'],
+      line: 'crossChecks',
       path: 'checks',
       query: { to: yesterday },
     },
@@ -120,11 +123,15 @@ const sections = [defects, readiness, records, hoursAndChecks];
 
 /** Most pressing first. It is empty when nothing needs this supervisor. */
 export async function digestLines(db: Db, reader: Reader): Promise<Link[]> {
+  const { words } = reader;
   const items = (await Promise.all(sections.map((read) => read(db, reader)))).flat();
   return items
     .filter(({ count }) => count > 0)
-    .map(({ count, words: [one, many], path, query }) => ({
-      label: `${count.toLocaleString('en-GB')}${count >= MOST_COUNTED ? '+' : ''} ${count === 1 ? one : many}`,
+    .map(({ count, line, path, query }) => ({
+      label: words.t(`mail.digest.line.${line}`, {
+        count,
+        total: words.count(count) + (count >= MOST_COUNTED ? '+' : ''),
+      }),
       href: reader.consoleLink(path, { projectId: reader.site.id, ...query }),
     }));
 }

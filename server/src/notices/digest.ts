@@ -48,14 +48,18 @@ export async function mailDigest(services: Services, payload: unknown) {
   // After a day without a mail server, only the new digest is worth reading.
   if (!reader?.wanted.includes('digest') || reader.site.today !== day) return;
   const { site, consoleLink } = reader;
+  const { t } = reader.words;
   await updateListings(services.pool, site.orgId);
   const lines = await uncompiled(services.pool, (db) => digestLines(db, reader));
   if (!lines[0]) return;
   await sendLetter(services, reader, 'digest', day, {
-    subject: `${site.name} this morning: ${lines[0].label}`,
-    heading: 'What needs you today',
-    lead: 'This is as far as the phones on site have synced.',
+    subject: t('mail.digest.subject', { project: site.name, first: lines[0].label }),
+    heading: t('mail.digest.heading'),
+    lead: t('mail.digest.lead'),
     lines,
-    next: { label: 'Open the dashboard', href: consoleLink('dashboard', { projectId: site.id }) },
+    next: {
+      label: t('mail.open.dashboard'),
+      href: consoleLink('dashboard', { projectId: site.id }),
+    },
   });
 }

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import type { Words } from '../locales/words';
 
 export interface Link {
   label: string;
@@ -12,13 +13,14 @@ export interface Letter {
   lead: string;
   urgent?: boolean;
   quote?: string | null;
-  facts?: Record<string, string | null | undefined>;
+  facts?: [name: string, value: string | null | undefined][];
   lines?: Link[];
   /** A link, or what to do for someone who cannot open the console. */
   next: Link | string;
 }
 
 interface Frame {
+  words: Words;
   project: string;
   orgName: string;
   settingsLink: string;
@@ -26,13 +28,16 @@ interface Frame {
 
 export const oneLine = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
-const factsOf = ({ facts = {} }: Letter) =>
-  Object.entries(facts).flatMap(([name, value]) => (value ? { name, value: oneLine(value) } : []));
+const factsOf = ({ facts = [] }: Letter) =>
+  facts.flatMap(([name, value]) => (value ? { name, value: oneLine(value) } : []));
 
-const whyOf = ({ project, orgName }: Frame) =>
-  oneLine(`You get this because you are on ${project} at ${orgName}.`);
+const whyOf = ({ words, project, orgName }: Frame) =>
+  oneLine(words.t('mail.why', { project, organisation: orgName }));
 
-const SETTINGS_LABEL = 'Choose which mail you get';
+const settingsOf = ({ words, settingsLink }: Frame) => ({
+  label: words.t('mail.settings'),
+  href: settingsLink,
+});
 
 export function textOf(letter: Letter, frame: Frame) {
   const { heading, lead, quote, lines = [], next } = letter;
@@ -45,7 +50,7 @@ export function textOf(letter: Letter, frame: Frame) {
     facts.join('\n'),
     ...lines.map(linked),
     typeof next === 'string' ? next : linked(next),
-    `-- \n${whyOf(frame)}\n${linked({ label: SETTINGS_LABEL, href: frame.settingsLink })}`,
+    `-- \n${whyOf(frame)}\n${linked(settingsOf(frame))}`,
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -70,7 +75,7 @@ export function htmlOf(letter: Letter, frame: Frame) {
   const { subject, heading, lead, urgent, quote, lines = [], next } = letter;
   const facts = factsOf(letter).map(
     ({ name, value }) => `<tr>
-      <th scope="row" style="${CELL};width:110px;font-weight:400;color:${GREY}">${name}</th>
+      <th scope="row" style="${CELL};width:110px;font-weight:400;color:${GREY}">${escapeHtml(name)}</th>
       <td style="${CELL};font-weight:600">${escapeHtml(value)}</td></tr>`,
   );
   const parts = [
@@ -82,7 +87,7 @@ export function htmlOf(letter: Letter, frame: Frame) {
     `<p style="margin:16px 0 0">${typeof next === 'string' ? escapeHtml(next) : anchor(next, BUTTON)}</p>`,
   ];
   return `<!doctype html>
-<html lang="en-GB">
+<html lang="${frame.words.tag}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -98,7 +103,7 @@ export function htmlOf(letter: Letter, frame: Frame) {
     ${parts.filter(Boolean).join('\n')}
   </div>
   <p style="margin:16px 24px;font-size:14px;color:${GREY}">${escapeHtml(whyOf(frame))}
-    ${anchor({ label: SETTINGS_LABEL, href: frame.settingsLink })}</p>
+    ${anchor(settingsOf(frame))}</p>
 </div>
 </body>
 </html>`;

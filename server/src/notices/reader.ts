@@ -2,6 +2,7 @@ import type { Access, MailKind, User } from '@toeboard/domain';
 import { CONSOLE_PATH, queryString, type QueryValues } from '@toeboard/domain/admin';
 import { statement } from '../database/statements';
 import { sha256 } from '../hashing';
+import { wordsIn, type Words } from '../locales/words';
 import { USER_JSON } from '../people/sql';
 import { findStanding } from '../projects/sql';
 import { readSite, type Site } from '../reports/site';
@@ -12,6 +13,7 @@ import { createSettingsToken, readWantedMail, SETTINGS_PATH, UNSUBSCRIBE_PATH } 
 /** Someone who may be told about a project now. */
 export interface Reader {
   user: User;
+  words: Words;
   access: Access;
   site: Site;
   wanted: MailKind[];
@@ -19,8 +21,8 @@ export interface Reader {
 }
 
 // Until an invitation is accepted, nobody has shown that the address is theirs.
-const selectUser = statement<{ user: User }>(`
-  select ${USER_JSON} as user from users u join organisations o on o.id = u.org_id
+const selectUser = statement<{ user: User; locale: string }>(`
+  select ${USER_JSON} as user, u.locale from users u join organisations o on o.id = u.org_id
   where u.id = $1 and u.active and u.password_hash is not null`);
 
 /** Asked as each mail is sent, since access can end while it waits in the queue. */
@@ -29,11 +31,13 @@ export async function findReader(
   { userId, projectId }: { userId: string; projectId: string },
 ): Promise<Reader | null> {
   const { pool, settings } = services;
-  const user = (await selectUser(pool, userId))[0]?.user;
+  const [person] = await selectUser(pool, userId);
   const access = (await findStanding(pool, userId, projectId))?.access;
-  if (!user || !access) return null;
+  if (!person || !access) return null;
+  const { user, locale } = person;
   return {
     user,
+    words: wordsIn(locale),
     access,
     site: await readSite(services, projectId),
     wanted: await readWantedMail(pool, user),
@@ -46,7 +50,7 @@ export async function findReader(
 /** `occasion` tells this mail from every other to the same reader about the same project. */
 export async function sendLetter(
   services: Services,
-  { user, site }: Reader,
+  { user, words, site }: Reader,
   kind: MailKind,
   occasion: string | number,
   letter: Letter,
@@ -54,7 +58,12 @@ export async function sendLetter(
   const { publicUrl } = services.settings;
   const token = await createSettingsToken(services, user);
   const linkTo = (path: string) => new URL(`${path}?token=${token}`, publicUrl).href;
-  const frame = { project: site.name, orgName: user.orgName, settingsLink: linkTo(SETTINGS_PATH) };
+  const frame = {
+    words,
+    project: site.name,
+    orgName: user.orgName,
+    settingsLink: linkTo(SETTINGS_PATH),
+  };
   await services.mailer.send({
     to: user.email,
     subject: oneLine(letter.subject),

@@ -1,5 +1,4 @@
 import {
-  localDateOfDay,
   mayView,
   needsFixing,
   recordTitle,
@@ -53,30 +52,32 @@ const selectReturn = statement<ReturnNews>(`
       where id = e.template_id and version = e.template_version) as template,
     ${ofWrite('records')} and e.status = 'returned' and e.revision = w.body::json ->> 'revision'`);
 
-const dayInWords = (day: string) =>
-  localDateOfDay(day).toLocaleDateString('en-GB', { dateStyle: 'full' });
-
-const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
-
-const nextStep = ({ user, consoleLink }: Reader, what: 'defect' | 'record', id: string) =>
+const nextStep = ({ user, words, consoleLink }: Reader, what: 'defect' | 'record', id: string) =>
   audienceRefusal(user, 'staff')
-    ? 'Open Toeboard on your phone. It is under “For you” on the Capture tab.'
-    : { label: `Open the ${what}`, href: consoleLink(`${what}s/${id}`) };
+    ? words.t('mail.open.phone')
+    : { label: words.t(`mail.open.${what}`), href: consoleLink(`${what}s/${id}`) };
 
-function aboutDefect(reader: Reader, { content, ...defect }: DefectNews) {
+function aboutDefect(
+  reader: Reader,
+  kind: 'criticalDefect' | 'defectAssigned',
+  { content, ...defect }: DefectNews,
+): Letter {
+  const { t, fullDay } = reader.words;
+  const assignee = defect.assigneeId === reader.user.id ? t('mail.you') : defect.assigneeName;
   return {
+    subject: t(`mail.${kind}.subject`, { project: reader.site.name, title: content.title }),
     heading: content.title,
+    lead: t(`mail.${kind}.lead`, { name: defect.actorName }),
     urgent: content.severity === 'critical',
     quote: defect.note,
-    facts: {
-      Defect: `#${defect.reference}`,
-      Severity: capitalised(content.severity),
-      Where: content.locationNote,
-      Asset: defect.assetName,
-      'Assigned to':
-        defect.assigneeId === reader.user.id ? 'You' : (defect.assigneeName ?? 'Nobody yet'),
-      Due: defect.dueDate && dayInWords(defect.dueDate),
-    },
+    facts: [
+      [t('terms.kind.defect'), `#${defect.reference}`],
+      [t('columns.severity'), t(`terms.severity.${content.severity}`)],
+      [t('columns.where'), content.locationNote],
+      [t('columns.asset'), defect.assetName],
+      [t('columns.assignedTo'), assignee ?? t('mail.nobody')],
+      [t('columns.due'), defect.dueDate && fullDay(defect.dueDate)],
+    ],
     next: nextStep(reader, 'defect', defect.id),
   };
 }
@@ -85,34 +86,33 @@ const writers: Record<Notice['kinds'][number], Write> = {
   async criticalDefect(db, reader, position) {
     const [defect] = await selectDefect(db, reader.site.id, position);
     if (!defect) return null;
-    const since = needsFixing(defect.status) ? '' : ` It has since been ${defect.status}.`;
-    return {
-      subject: `Critical defect at ${reader.site.name}: ${defect.content.title}`,
-      lead: `${defect.actorName} raised a critical defect.${since}`,
-      ...aboutDefect(reader, defect),
-    };
+    const letter = aboutDefect(reader, 'criticalDefect', defect);
+    const { status, actorName: name } = defect;
+    return status === 'resolved' || status === 'closed'
+      ? { ...letter, lead: reader.words.t(`mail.criticalDefect.${status}`, { name }) }
+      : letter;
   },
 
   async defectAssigned(db, reader, position) {
     const [defect] = await selectDefect(db, reader.site.id, position);
     if (defect?.assigneeId !== reader.user.id || !needsFixing(defect.status)) return null;
-    return {
-      subject: `Assigned to you at ${reader.site.name}: ${defect.content.title}`,
-      lead: `${defect.actorName} assigned this defect to you.`,
-      ...aboutDefect(reader, defect),
-    };
+    return aboutDefect(reader, 'defectAssigned', defect);
   },
 
   async recordReturned(db, reader, position) {
     const [record] = await selectReturn(db, reader.site.id, position);
     if (!record || !mayView(reader.access, record.kind)) return null;
-    const title = recordTitle(record, record.template) || capitalised(record.kind);
+    const { t, fullDay } = reader.words;
+    const title = recordTitle(record, record.template) || t(`terms.kind.${record.kind}`);
     return {
-      subject: `Returned to you at ${reader.site.name}: ${title}`,
+      subject: t('mail.recordReturned.subject', { project: reader.site.name, title }),
       heading: title,
-      lead: `${record.actorName} returned this record. Edit it on your phone and submit it again.`,
+      lead: t('mail.recordReturned.lead', { name: record.actorName }),
       quote: record.comment,
-      facts: { Record: `#${record.reference}`, Date: dayInWords(record.date) },
+      facts: [
+        [t('mail.record'), `#${record.reference}`],
+        [t('columns.date'), fullDay(record.date)],
+      ],
       next: nextStep(reader, 'record', record.id),
     };
   },

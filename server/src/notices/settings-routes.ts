@@ -1,7 +1,7 @@
 import { mailKindSchema, type User } from '@toeboard/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { PAGE_HEADERS, servePlainPages } from '../http/plain-page';
+import { sendPage, servePlainPages } from '../http/plain-page';
 import { OPEN_BODY_BYTES, type Routes } from '../http/routes';
 import {
   ownerOfSettingsToken,
@@ -11,7 +11,7 @@ import {
   stopMail,
   UNSUBSCRIBE_PATH,
 } from './settings';
-import { EXPIRED_PAGE, settingsPage } from './settings-page';
+import { settingsPage } from './settings-page';
 
 const linkSchema = z.object({ token: z.string().catch('') });
 const schema = { hide: true, querystring: linkSchema };
@@ -21,7 +21,7 @@ const oneKindSchema = linkSchema.extend({ kind: mailKindSchema });
 /** The page at the foot of every mail. Mail scanners open links, so a GET changes nothing. */
 export const mailSettingsRoutes: Routes = (app, services) => {
   const { pool } = services;
-  servePlainPages(app, EXPIRED_PAGE);
+  servePlainPages(app, 'mail');
   // A mail program's one-click request may be multipart. Its address says all that matters.
   app.addContentTypeParser('multipart/form-data', { parseAs: 'buffer' }, (_request, _body, done) =>
     done(null),
@@ -35,7 +35,7 @@ export const mailSettingsRoutes: Routes = (app, services) => {
     const user = await ownerOfSettingsToken(services, token);
     await change?.(user);
     const page = settingsPage(user, await readWantedMail(pool, user), token, Boolean(change));
-    return reply.headers(PAGE_HEADERS).send(page);
+    return sendPage(reply, page);
   }
 
   for (const path of [SETTINGS_PATH, UNSUBSCRIBE_PATH]) {

@@ -6,14 +6,14 @@ import {
   type Field,
   type SiteRecord,
 } from '@toeboard/domain';
-import { answerWords } from '../exports/words';
+import { answerWords, labelWords } from '../exports/words';
+import type { Words } from '../locales/words';
 import type { Cell, Row } from './layout/sheet';
-import { dayWords, instantWords, joinDetails, photoRows, say, whereabouts } from './parts';
+import { joinDetails, onSite, photoRows, say, whereabouts, type Setting } from './parts';
 
-export interface Form {
+export interface Form extends Setting {
   record: SiteRecord;
   fields: Field[];
-  timeZone: string;
 }
 
 export const ANSWER_SHARES = [45, 55];
@@ -28,43 +28,63 @@ function signatureCell(form: Form, id: string): Cell {
   const { capturedAt } = fileOf(form, id);
   return [
     { picture: id, as: 'signature' },
-    ...say(capturedAt && `Signed ${instantWords(capturedAt, form.timeZone)}`, 'detail'),
+    ...say(
+      capturedAt && form.words.t('pdf.signature.when', { when: onSite(form, capturedAt) }),
+      'detail',
+    ),
   ];
 }
 
 function answerCell(form: Form, field: Field): Cell {
+  const { words } = form;
   const answer = form.record.answers[field.key];
-  if (!isAnswered(answer)) return [{ text: 'Not answered', tone: 'neutral' }];
-  const text = String(answerWords(field, answer));
+  if (!isAnswered(answer)) return [{ text: words.t('pdf.answer.none'), tone: 'neutral' }];
+  const text =
+    typeof answer === 'number' ? words.reading(answer) : String(answerWords(words, field, answer));
   if (field.type === 'photo') return say(text);
   if (typeof answer === 'object' && !Array.isArray(answer))
-    return say(whereabouts(answer), 'strong');
+    return say(whereabouts(words, answer), 'strong');
   if (field.type === 'signature') return signatureCell(form, String(answer));
   if (field.type === 'date') {
     const { day, time } = dayAndTimeIn(answer);
-    return say(time ? `${dayWords(day)}, ${time}` : dayWords(day), 'strong');
+    return say(time ? words.dayAndTime(day, time) : words.day(day), 'strong');
   }
   if (isFailing(field, answer))
-    return [{ text: joinDetails(text, 'Failed'), style: 'strong', tone: 'destructive' }];
+    return [
+      {
+        text: joinDetails(text, words.t('pdf.answer.failed')),
+        style: 'strong',
+        tone: 'destructive',
+      },
+    ];
   return say(text, field.type === 'text' ? 'body' : 'strong');
 }
 
-function passWords({ passMin, passMax }: Field) {
-  if (passMin != null && passMax != null) return `Passes from ${passMin} to ${passMax}`;
-  if (passMin != null) return `Passes at ${passMin} or more`;
-  return passMax != null && `Passes at ${passMax} or less`;
+function passWords({ t, reading }: Words, { passMin, passMax }: Field) {
+  const [min, max] = [passMin, passMax].map((limit) => limit != null && reading(limit));
+  if (min && max) return t('terms.passes.between', { min, max });
+  if (min) return t('terms.passes.atLeast', { min });
+  return max && t('terms.passes.atMost', { max });
 }
 
 /** One question with its answer and its note. */
 export function answerRow(form: Form, field: Field): Row {
+  const { words } = form;
   const answer = form.record.answers[field.key];
   const note = form.record.remarks?.[field.key]?.note;
   const cells: Cell[] = [
     [
-      { text: field.label, tone: 'neutral' },
-      ...say(joinDetails(field.critical && 'Critical item', passWords(field)), 'detail'),
+      { text: labelWords(words, field), tone: 'neutral' },
+      ...say(
+        joinDetails(field.critical && words.t('pdf.answer.critical'), passWords(words, field)),
+        'detail',
+      ),
     ],
-    [...answerCell(form, field), ...say(note && 'Note', 'detail'), ...say(note)],
+    [
+      ...answerCell(form, field),
+      ...say(note && words.t('pdf.answer.note'), 'detail'),
+      ...say(note),
+    ],
   ];
   if (
     field.type === 'text' &&
@@ -83,5 +103,5 @@ export function answerRows(form: Form, field: Field): Row[] {
     ...(field.type === 'photo' ? mediaIdsOfAnswer(field, answers[field.key]) : []),
     ...(remarks?.[field.key]?.photos ?? []),
   ].map((id) => fileOf(form, id));
-  return [answerRow(form, field), ...photoRows(photos, form.timeZone)];
+  return [answerRow(form, field), ...photoRows(photos, form)];
 }

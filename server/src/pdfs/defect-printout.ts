@@ -1,91 +1,99 @@
-import { isOverdue, type DefectAction, type DefectEvent } from '@toeboard/domain';
+import { isOverdue, type DefectEvent } from '@toeboard/domain';
 import type { DefectDetail } from '@toeboard/domain/admin';
-import { kindWords, severityWords } from '../exports/words';
+import type { Words } from '../locales/words';
 import type { Row } from './layout/sheet';
 import {
   assetWords,
-  dayWords,
   factsSection,
   historySection,
-  instantWords,
   isolated,
   joinDetails,
+  onSite,
   photoRows,
   say,
   section,
   severityTones,
   standingBadges,
   whereabouts,
+  type Setting,
 } from './parts';
 import type { Printout } from './print';
 
-const stepWords: Record<DefectAction, string> = {
-  start: 'Started',
-  resolve: 'Resolved',
-  close: 'Closed',
-  reopen: 'Reopened',
-  assign: 'Assigned',
-  comment: 'Commented',
-};
-
-const assignmentWords = ({ assigneeId, assigneeName, dueDate }: DefectEvent) =>
+const assignmentWords = ({ t, day }: Words, { assigneeId, assigneeName, dueDate }: DefectEvent) =>
   joinDetails(
-    assigneeId !== undefined && `To ${isolated(assigneeName ?? 'nobody')}`,
-    dueDate === null ? 'No due date' : dueDate && `Due ${dayWords(dueDate)}`,
+    assigneeId !== undefined &&
+      (assigneeName
+        ? t('pdf.defect.to', { name: isolated(assigneeName) })
+        : t('pdf.defect.toNobody')),
+    dueDate === null
+      ? t('pdf.defect.neverDue')
+      : dueDate && t('pdf.defect.due', { day: day(dueDate) }),
   );
 
-const stepRows = (event: DefectEvent, timeZone: string): Row[] => [
-  {
-    cells: [
-      say(instantWords(event.at, timeZone)),
-      [
-        ...say(stepWords[event.action], 'strong'),
-        ...say(!event.applied && 'Too late to count', 'detail'),
-      ],
-      say(event.actorName),
-      [...say(event.action === 'assign' && assignmentWords(event)), ...say(event.note)],
+function stepRows(event: DefectEvent, setting: Setting): Row[] {
+  const { words } = setting;
+  const cells = [
+    say(onSite(setting, event.at)),
+    [
+      ...say(words.t(`pdf.defect.step.${event.action}`), 'strong'),
+      ...say(!event.applied && words.t('terms.defectEvent.tooLate'), 'detail'),
     ],
-  },
-  ...photoRows(event.media ?? [], timeZone),
-];
+    say(event.actorName),
+    [...say(event.action === 'assign' && assignmentWords(words, event)), ...say(event.note)],
+  ];
+  return [{ cells }, ...photoRows(event.media ?? [], setting)];
+}
 
 export function defectPrintout(
   { defect, asset, source }: DefectDetail,
-  timeZone: string,
+  setting: Setting,
   today: string,
 ): Printout {
-  const raisedAt = instantWords(defect.createdAt, timeZone);
+  const { words } = setting;
+  const { t } = words;
+  const raisedAt = onSite(setting, defect.createdAt);
   return {
     owner: { defectId: defect.id },
-    reference: `${kindWords.defect} #${defect.reference}`,
+    reference: `${t('terms.kind.defect')} #${defect.reference}`,
     title: defect.title,
     badges: [
-      { text: `${severityWords[defect.severity]} severity`, tone: severityTones[defect.severity] },
-      ...(isOverdue(defect, today) ? [{ text: 'Overdue', tone: 'destructive' as const }] : []),
-      ...standingBadges(defect),
+      { text: t(`pdf.defect.severity.${defect.severity}`), tone: severityTones[defect.severity] },
+      ...(isOverdue(defect, today)
+        ? [{ text: t('columns.overdue'), tone: 'destructive' as const }]
+        : []),
+      ...standingBadges(words, defect),
     ],
     sections: [
-      factsSection({
-        'Raised by': defect.createdByName,
-        Raised: raisedAt,
-        Location: whereabouts(defect),
-        'Assigned to': defect.assigneeName ?? 'Not assigned',
-        'Due date': defect.dueDate ? dayWords(defect.dueDate) : 'None',
-        Received: instantWords(defect.receivedAt, timeZone),
-        Where: defect.locationNote,
-        Asset: assetWords(asset),
-        'Raised from':
-          source && joinDetails(`${kindWords[source.kind]} #${source.reference}`, source.title),
-      }),
+      factsSection([
+        [t('columns.raisedBy'), defect.createdByName],
+        [t('pdf.defect.step.raise'), raisedAt],
+        [t('pdf.location'), whereabouts(words, defect)],
+        [t('columns.assignedTo'), defect.assigneeName ?? t('pdf.defect.unassigned')],
+        [t('columns.dueDate'), defect.dueDate ? words.day(defect.dueDate) : t('pdf.defect.noDay')],
+        [t('pdf.received'), onSite(setting, defect.receivedAt)],
+        [t('columns.where'), defect.locationNote],
+        [t('columns.asset'), assetWords(asset)],
+        [
+          t('pdf.defect.source'),
+          source &&
+            joinDetails(`${t(`terms.kind.${source.kind}`)} #${source.reference}`, source.title),
+        ],
+      ]),
       section(
-        'What was found',
+        t('columns.whatWasFound'),
         [1],
         defect.description ? [{ cells: [say(defect.description)] }] : [],
       ),
-      section('Photos', [1], photoRows(defect.media ?? [], timeZone)),
-      historySection([
-        { cells: [say(raisedAt), say('Raised', 'strong'), say(defect.createdByName)] },
-        ...defect.events.flatMap((event) => stepRows(event, timeZone)),
+      section(t('terms.builtIn.photos'), [1], photoRows(defect.media ?? [], setting)),
+      historySection(words, [
+        {
+          cells: [
+            say(raisedAt),
+            say(t('pdf.defect.step.raise'), 'strong'),
+            say(defect.createdByName),
+          ],
+        },
+        ...defect.events.flatMap((event) => stepRows(event, setting)),
       ]),
     ],
   };

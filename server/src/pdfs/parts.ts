@@ -1,14 +1,14 @@
 import {
-  dayInZone,
   positionOf,
-  timeInZone,
+  type DefectStatus,
   type MaybePositioned,
   type Media,
   type Severity,
 } from '@toeboard/domain';
 import type { RecordRow } from '@toeboard/domain/admin';
-import { positionWords, statusWords } from '../exports/words';
-import type { Cell, Row, Section, Sheet, Tone, Words } from './layout/sheet';
+import { positionWords } from '../exports/words';
+import type { Words } from '../locales/words';
+import type { Cell, Passage, Row, Section, Sheet, Tone } from './layout/sheet';
 
 type Optional = string | false | null | undefined;
 
@@ -21,19 +21,21 @@ export const joinDetails = (...details: Optional[]) =>
   details.flatMap((text) => (text ? isolated(text) : [])).join(' · ');
 
 /** For spreading into a cell: nothing when there is no text. */
-export const say = (text: Optional, style?: Words['style']): Cell =>
+export const say = (text: Optional, style?: Passage['style']): Cell =>
   text ? [{ text, style }] : [];
 
-const dayFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+/** The reader's language, and the site's clock. */
+export interface Setting {
+  words: Words;
+  timeZone: string;
+}
 
-export const dayWords = (day: string) => dayFormat.format(new Date(day));
+export const onSite = ({ words, timeZone }: Setting, instant: string | Date) =>
+  words.instant(instant, timeZone);
 
-export const instantWords = (instant: string | Date, timeZone: string) =>
-  `${dayWords(dayInZone(instant, timeZone))}, ${timeInZone(instant, timeZone)}`;
-
-export function whereabouts(of: MaybePositioned) {
+export function whereabouts(words: Words, of: MaybePositioned) {
   const position = positionOf(of);
-  if (!position) return 'No location';
+  if (!position) return words.t('pdf.noLocation');
   const { accuracyM } = position;
   return positionWords(position) + (accuracyM == null ? '' : ` ±${Math.round(accuracyM)}\u00a0m`);
 }
@@ -41,7 +43,9 @@ export function whereabouts(of: MaybePositioned) {
 export const assetWords = (asset: RecordRow['asset']) =>
   asset && joinDetails(asset.name, asset.tag);
 
-export const statusTones: Record<keyof typeof statusWords, Tone> = {
+type Status = RecordRow['status'] | DefectStatus;
+
+export const statusTones: Record<Status, Tone> = {
   submitted: 'primary',
   approved: 'success',
   returned: 'warning',
@@ -58,15 +62,12 @@ export const severityTones: Record<Severity, Tone> = {
   critical: 'destructive',
 };
 
-export const standingBadges = ({
-  status,
-  takenIn,
-}: {
-  status: keyof typeof statusWords;
-  takenIn?: boolean | null;
-}): Sheet['badges'] => [
-  ...(takenIn ? [{ text: 'Taken in by an admin', tone: 'warning' as const }] : []),
-  { text: statusWords[status], tone: statusTones[status] },
+export const standingBadges = (
+  { t }: Words,
+  { status, takenIn }: { status: Status; takenIn?: boolean | null },
+): Sheet['badges'] => [
+  ...(takenIn ? [{ text: t('columns.takenIn'), tone: 'warning' as const }] : []),
+  { text: t(`terms.status.${status}`), tone: statusTones[status] },
 ];
 
 function gridOf(cells: Cell[], across: number): Row[] {
@@ -78,8 +79,8 @@ function gridOf(cells: Cell[], across: number): Row[] {
 }
 
 /** Who, when and where. A fact with no value is left out. */
-export function factsSection(facts: Record<string, Optional>): Section {
-  const cells = Object.entries(facts)
+export function factsSection(facts: [label: string, value: Optional][]): Section {
+  const cells = facts
     .filter(([, value]) => value)
     .map(([label, value]) => [...say(label, 'detail'), ...say(value, 'strong')]);
   // A row's last fact takes whatever room is left.
@@ -95,20 +96,23 @@ export function factsSection(facts: Record<string, Optional>): Section {
 const LARGE_PHOTOS = 4;
 
 /** Paper has no switch, so a marked photo is followed by its original. */
-export function photoRows(photos: Pick<Media, 'id' | 'capturedAt' | 'markup'>[], timeZone: string) {
+export function photoRows(photos: Pick<Media, 'id' | 'capturedAt' | 'markup'>[], setting: Setting) {
+  const { t } = setting.words;
   const cells = photos.flatMap(({ id, capturedAt, markup }, index) => {
     const cell = (version: Optional, drawn?: Media['markup']): Cell => [
       { picture: id, as: 'photo', markup: drawn },
       ...say(
         joinDetails(
-          `Photo ${index + 1}`,
+          t('pdf.photo.caption', { number: index + 1 }),
           version,
-          capturedAt && instantWords(capturedAt, timeZone),
+          capturedAt && onSite(setting, capturedAt),
         ),
         'detail',
       ),
     ];
-    return markup ? [cell('With marks', markup), cell('Original')] : [cell(null)];
+    return markup
+      ? [cell(t('pdf.photo.marked'), markup), cell(t('pdf.photo.original'))]
+      : [cell(null)];
   });
   return gridOf(cells, cells.length > LARGE_PHOTOS ? 3 : 2);
 }
@@ -117,7 +121,7 @@ export const section = (
   heading: string,
   shares: number[],
   rows: Row[],
-  titles?: (string | Words)[],
+  titles?: (string | Passage)[],
 ): Section => ({
   heading: { text: heading },
   shares,
@@ -125,5 +129,10 @@ export const section = (
   titles: titles?.map((title) => (typeof title === 'string' ? { text: title } : title)),
 });
 
-export const historySection = (rows: Row[]) =>
-  section('History', [21, 18, 21, 40], rows, ['When', 'What', 'Who', 'Comment']);
+export const historySection = ({ t }: Words, rows: Row[]) =>
+  section(t('pdf.history.heading'), [26, 18, 21, 35], rows, [
+    t('pdf.history.when'),
+    t('pdf.history.what'),
+    t('pdf.history.who'),
+    t('pdf.history.comment'),
+  ]);

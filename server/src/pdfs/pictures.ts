@@ -6,6 +6,7 @@ import { statement } from '../database/statements';
 import type { FileStore } from '../files/file-store';
 import type { StoredFile } from '../files/put-hashed';
 import { sha256 } from '../hashing';
+import type { Words } from '../locales/words';
 import type { FileBackend } from '../services';
 import type { Figure, Picture, Section } from './layout/sheet';
 
@@ -55,16 +56,17 @@ export const readLogo = async (files: FileStore, logo: StoredFile | null) =>
 
 async function pictureOf(
   files: FileStore,
+  { t }: Words,
   { as }: Figure,
   file: Stored | undefined,
 ): Promise<Picture> {
-  const noun = as === 'photo' ? 'Photo' : 'Signature';
-  if (!file) return { absent: `${noun} not uploaded yet` };
+  const noun = as === 'photo' ? 'photo' : 'signature';
+  if (!file) return { absent: t(`pdf.${noun}.awaited`) };
   const content = await readIntact(files, file);
   if (content && file.mime === 'image/svg+xml' && file.bytes <= DRAWN_SIGNATURE_BYTES) {
     return { signatureSvg: content.toString() };
   }
-  return (await decode(content, 'jpeg')) ?? { absent: `${noun} could not be read` };
+  return (await decode(content, 'jpeg')) ?? { absent: t(`pdf.${noun}.unreadable`) };
 }
 
 export interface PictureOwner {
@@ -77,6 +79,7 @@ const READS_AT_ONCE = 4;
 /** Every picture that these sections show, or the reason why it cannot be shown. */
 export async function readPictures(
   { pool, files }: FileBackend,
+  words: Words,
   owner: PictureOwner,
   sections: Section[],
   signal: AbortSignal,
@@ -91,7 +94,10 @@ export async function readPictures(
   return new Map(
     await pLimit(READS_AT_ONCE).map(distinct.values(), async (figure) => {
       signal.throwIfAborted();
-      return [figure.picture, await pictureOf(files, figure, stored.get(figure.picture))] as const;
+      return [
+        figure.picture,
+        await pictureOf(files, words, figure, stored.get(figure.picture)),
+      ] as const;
     }),
   );
 }

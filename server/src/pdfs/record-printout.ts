@@ -13,22 +13,22 @@ import {
   type HistoryEntry,
 } from '@toeboard/domain';
 import type { DefectRow, RecordDetail } from '@toeboard/domain/admin';
-import { counted, kindWords, lineWords, severityWords, statusWords } from '../exports/words';
+import type { Words } from '../locales/words';
 import { ANSWER_SHARES, answerRow, answerRows, type Form } from './answers';
 import type { Cell, Row, Section } from './layout/sheet';
 import {
   assetWords,
-  dayWords,
   factsSection,
   historySection,
-  instantWords,
   joinDetails,
+  onSite,
   photoRows,
   say,
   section,
   standingBadges,
   statusTones,
   whereabouts,
+  type Setting,
 } from './parts';
 import type { Printout } from './print';
 
@@ -39,83 +39,93 @@ const answersSection = (heading: string, form: Form, fields: Field[]) =>
     fields.flatMap((field) => answerRows(form, field)),
   );
 
-function defectsSection(defects: DefectRow[]) {
+function defectsSection({ t }: Words, defects: DefectRow[]) {
   const rows = defects.map(({ reference, title, severity, status }) => ({
     cells: [
       say(`#${reference}`, 'strong'),
       say(title),
-      say(severityWords[severity]),
-      say(statusWords[status]),
+      say(t(`terms.severity.${severity}`)),
+      say(t(`terms.status.${status}`)),
     ],
   }));
-  return section('Defects raised', [12, 56, 15, 17], rows, [
-    'Reference',
-    'Defect',
-    'Severity',
-    'Status',
+  return section(t('pdf.record.defects'), [12, 56, 15, 17], rows, [
+    t('columns.reference'),
+    t('terms.kind.defect'),
+    t('columns.severity'),
+    t('columns.status'),
   ]);
 }
 
-function attendeesSection({ record, timeZone }: Form) {
+function attendeesSection(form: Form) {
+  const { record } = form;
+  const { t } = form.words;
   const rows = (record.attendees ?? []).map(
     ({ name, userId, company, signedAt, signatureMediaId }, index): Row => ({
       cells: [
         [{ text: `${index + 1}`, tone: 'neutral' }],
-        [...say(name, 'strong'), ...say(joinDetails(!userId && 'Visitor', company), 'detail')],
-        say(instantWords(signedAt, timeZone)),
+        [
+          ...say(name, 'strong'),
+          ...say(joinDetails(!userId && t('columns.visitor'), company), 'detail'),
+        ],
+        say(onSite(form, signedAt)),
         [{ picture: signatureMediaId, as: 'smallSignature' }],
       ],
     }),
   );
-  return section(`Attendees (${rows.length})`, [7, 41, 23, 29], rows, [
-    'No.',
-    'Name',
-    'Signed',
-    'Signature',
+  return section(t('pdf.attendees.heading', { total: rows.length }), [7, 38, 26, 29], rows, [
+    t('pdf.attendees.number'),
+    t('columns.name'),
+    t('cells.signed'),
+    t('pdf.attendees.signature'),
   ]);
 }
 
-const amount = (qty: number, unit: string): Cell[] => [
-  [{ text: `${qty}`, style: 'strong', align: 'right' }],
-  say(unit),
-];
-
-function linesSection(lines: DayworkLine[]) {
+function linesSection({ t, reading }: Words, lines: DayworkLine[]) {
+  const amount = (qty: number, unit: string): Cell[] => [
+    [{ text: reading(qty), style: 'strong', align: 'right' }],
+    say(unit),
+  ];
   const rows = dayworkLineSchema.shape.type.options
     .flatMap((type) => lines.filter((line) => line.type === type))
     .map(({ type, label, operatives, qty, unit }): Row => ({
       cells: [
-        [{ text: lineWords[type], tone: 'neutral' }],
+        [{ text: t(`terms.line.${type}`), tone: 'neutral' }],
         [...say(label), ...say(operatives, 'detail')],
         ...amount(qty, unit),
       ],
     }));
-  const { labourHours, plantHours } = dayworkTotals(lines);
-  const totals = Object.entries({ 'Total labour': labourHours, 'Total plant': plantHours })
-    .filter(([, hours]) => hours > 0)
-    .map(([label, hours]): Row => ({
-      cells: [[], say(label, 'strong'), ...amount(hours, HOURS_UNIT)],
+  const hours = dayworkTotals(lines);
+  const totals = (['labourHours', 'plantHours'] as const)
+    .filter((total) => hours[total] > 0)
+    .map((total): Row => ({
+      cells: [[], say(t(`pdf.daywork.${total}`), 'strong'), ...amount(hours[total], HOURS_UNIT)],
       tone: 'primary',
     }));
-  const titles = ['Type', 'Item', { text: 'Quantity', align: 'right' as const }, 'Unit'];
-  return section('Labour, plant and materials', [14, 58, 16, 12], [...rows, ...totals], titles);
+  const titles = [
+    t('columns.type'),
+    t('columns.item'),
+    { text: t('columns.quantity'), align: 'right' as const },
+    t('columns.unit'),
+  ];
+  return section(t('pdf.daywork.lines'), [14, 58, 16, 12], [...rows, ...totals], titles);
 }
 
 /** The signatures come straight after the lines that they vouch for, and the photos after them. */
 function dayworkSections(form: Form): Section[] {
   const { record, fields } = form;
+  const { t } = form.words;
   const signOff = fields.findIndex(({ type }) => type === 'signature');
   const photos = fields.filter(({ type }) => type === 'photo');
   return [
     answersSection(
-      'Details',
+      t('pdf.record.details'),
       form,
       fields.slice(0, signOff).filter((field) => !photos.includes(field)),
     ),
-    linesSection(record.lines ?? []),
-    answersSection('Sign-off', form, fields.slice(signOff)),
+    linesSection(form.words, record.lines ?? []),
+    answersSection(t('pdf.daywork.signOff'), form, fields.slice(signOff)),
     answersSection(
-      'Evidence',
+      t('pdf.daywork.evidence'),
       form,
       photos.filter(({ key }) => isAnswered(record.answers[key])),
     ),
@@ -124,35 +134,38 @@ function dayworkSections(form: Form): Section[] {
 
 function contentSections(form: Form, topic: string | null | undefined): Section[] {
   const { record, fields } = form;
+  const { t } = form.words;
   // A client that lists no files may upload photos that no answer names.
   const named = new Set(filesUsedBy(record, fields).map(({ id }) => id));
   const others = (record.media ?? []).filter(({ id, kind }) => kind === 'photo' && !named.has(id));
   return [
-    section('What was briefed', [1], topic ? [{ cells: [say(topic)] }] : []),
+    section(t('pdf.record.topic'), [1], topic ? [{ cells: [say(topic)] }] : []),
     ...(record.kind === 'daywork'
       ? dayworkSections(form)
       : shownSections(fields, record.answers).map((part) =>
           answersSection(
-            part.title ?? (record.templateId ? 'Answers' : 'Details'),
+            part.title ?? (record.templateId ? t('pdf.record.answers') : t('pdf.record.details')),
             form,
             part.fields,
           ),
         )),
     attendeesSection(form),
-    section('Other photos', [1], photoRows(others, form.timeZone)),
+    section(t('pdf.record.otherPhotos'), [1], photoRows(others, form)),
   ];
 }
 
-function historyRows({ record, timeZone }: Form) {
+function historyRows(form: Form) {
+  const { record } = form;
+  const { t } = form.words;
   function wordsFor({ action, actorId }: HistoryEntry, index: number) {
-    if (action === 'submitted' && index > 0) return 'Resubmitted';
+    if (action === 'submitted' && index > 0) return t('pdf.history.resubmitted');
     return action === 'approved' && actorId === record.authorId
-      ? 'Self-approved'
-      : statusWords[action];
+      ? t('pdf.history.selfApproved')
+      : t(`terms.status.${action}`);
   }
   return record.history.map((entry, index): Row => ({
     cells: [
-      say(instantWords(entry.at, timeZone)),
+      say(onSite(form, entry.at)),
       [{ text: wordsFor(entry, index), style: 'strong', tone: statusTones[entry.action] }],
       say(entry.actorName),
       say(entry.comment),
@@ -162,35 +175,52 @@ function historyRows({ record, timeZone }: Form) {
 
 export function recordPrintout(
   { record, template, asset, defects }: RecordDetail,
-  timeZone: string,
+  { words, timeZone }: Setting,
 ): Printout {
-  const form = { record, fields: fieldsOf(record.kind, template) ?? [], timeZone };
+  const { t } = words;
+  const form = { record, fields: fieldsOf(record.kind, template) ?? [], words, timeZone };
   const failed = failedFields(form.fields, record.answers);
   const score = scoreOf(form.fields, record.answers);
   const failedRows = failed.map((field) => answerRow(form, field));
-  const failure = { text: counted(failed.length, 'failed item'), tone: 'destructive' as const };
+  const failure = {
+    text: t('pdf.record.failed', { count: failed.length }),
+    tone: 'destructive' as const,
+  };
   return {
     owner: { recordId: record.id },
-    reference: `${kindWords[record.kind]} #${record.reference}`,
+    reference: `${t(`terms.kind.${record.kind}`)} #${record.reference}`,
     revision: record.revision,
-    title: template?.title ?? (record.kind === 'diary' ? 'Site diary' : 'Daywork sheet'),
-    badges: [...(failed.length > 0 ? [failure] : []), ...standingBadges(record)],
+    title:
+      template?.title ??
+      (record.kind === 'diary' ? t('pdf.record.diary') : t('pdf.record.daywork')),
+    badges: [...(failed.length > 0 ? [failure] : []), ...standingBadges(words, record)],
     sections: [
-      factsSection({
-        [record.kind === 'briefing' ? 'Given by' : 'Submitted by']: record.authorName,
-        'Working day': dayWords(record.date),
-        Location: whereabouts(record),
-        Submitted: instantWords(record.submittedAt, timeZone),
-        Received: instantWords(record.receivedAt, timeZone),
-        Template: template && `Version ${template.version}`,
-        Score:
-          score && `${score.percent}% (${score.earned} of ${counted(score.possible, 'point')})`,
-        Asset: assetWords(asset),
-      }),
-      { ...section('', ANSWER_SHARES, failedRows), heading: { ...failure, text: 'Failed items' } },
-      defectsSection(defects),
+      factsSection([
+        [
+          t(record.kind === 'briefing' ? 'pdf.record.givenBy' : 'columns.submittedBy'),
+          record.authorName,
+        ],
+        [t('columns.workingDay'), words.day(record.date)],
+        [t('pdf.location'), whereabouts(words, record)],
+        [t('terms.status.submitted'), onSite(form, record.submittedAt)],
+        [t('pdf.received'), onSite(form, record.receivedAt)],
+        [
+          t('pdf.record.template'),
+          template && t('pdf.record.version', { version: template.version }),
+        ],
+        [
+          t('pdf.record.score'),
+          score && t('pdf.record.points', { ...score, count: score.possible }),
+        ],
+        [t('columns.asset'), assetWords(asset)],
+      ]),
+      {
+        ...section('', ANSWER_SHARES, failedRows),
+        heading: { ...failure, text: t('columns.failedItems') },
+      },
+      defectsSection(words, defects),
       ...contentSections(form, template?.content),
-      historySection(historyRows(form)),
+      historySection(words, historyRows(form)),
     ],
   };
 }

@@ -1,6 +1,7 @@
 import { byId } from '@toeboard/domain/admin';
 import { exportOptions, sendAttachment, whileAwaited } from '../exports/attachment';
 import type { Routes } from '../http/routes';
+import { wordsOf } from '../locales/request';
 import { pdfOf } from './field-work';
 
 export const pdfRoutes: Routes = (app, services, guards) => {
@@ -11,8 +12,10 @@ export const pdfRoutes: Routes = (app, services, guards) => {
         ...exportOptions(guards),
         schema: { summary: `Download a ${type} as a PDF`, tags: ['exports'], params: byId },
       },
-      async ({ caller, params }, reply) => {
-        const { name, content } = await makePdf(services, caller, params.id, whileAwaited(reply));
+      async (request, reply) => {
+        const { caller, params } = request;
+        const [words, signal] = [wordsOf(request), whileAwaited(reply)];
+        const { name, content } = await makePdf(services, caller, params.id, words, signal);
         return sendAttachment(reply, name, 'pdf', content);
       },
     );

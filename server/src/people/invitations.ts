@@ -5,6 +5,7 @@ import { hashPassword } from '../auth/passwords';
 import { statement } from '../database/statements';
 import { newToken } from '../hashing';
 import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
+import { passOnLocale } from '../mail/locale';
 import { storeMembers } from '../projects/operations';
 import { found, Refusal } from '../refusal';
 import { createLastingLink, queueLinkMails, type LinkBackend } from './link-mail';
@@ -46,6 +47,7 @@ export async function enrol(
   await storePeople(scope, by, people);
   await storeMembers(scope, by, members);
   const userIds = recruits.map(({ id }) => id);
+  await passOnLocale(scope.db, by.id, userIds);
   if (delivery) await noteLinks(scope, by, { userIds, delivery, invitation: true });
 }
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { createPasswordLink } from '../auth/password-links';
 import { statement, type Db } from '../database/statements';
 import { days } from '../durations';
+import { wordsIn, type Words } from '../locales/words';
 import type { Backend, Services } from '../services';
 import { USER_JSON } from './sql';
 
@@ -19,8 +20,8 @@ const addJobs = statement(`
       'payload', json_build_object('userId', id, 'invitation', $3::boolean)))
     from unnest($2::uuid[]) id))`);
 
-const selectRecipient = statement<{ user: User; invited: boolean }>(`
-  select ${USER_JSON} as user, u.password_hash is null as invited
+const selectRecipient = statement<{ user: User; invited: boolean; locale: string }>(`
+  select ${USER_JSON} as user, u.password_hash is null as invited, u.locale
   from users u join organisations o on o.id = u.org_id where u.id = $1 and u.active`);
 
 /** Queued in the transaction that asks for them, so that neither exists without the other. */
@@ -32,27 +33,31 @@ export type LinkBackend = Backend & Pick<Services, 'settings'>;
 export const createLastingLink = (backend: LinkBackend, userId: string) =>
   createPasswordLink(backend, userId, days(INVITATION_DAYS));
 
-const LASTS = `It works once, for ${INVITATION_DAYS} days.`;
+const lasts = ({ t }: Words) => t('mail.lasts', { count: INVITATION_DAYS });
 
-const invitationTo = (user: User, link: string, publicUrl: string) => ({
-  subject: `${user.orgName} has invited you to Toeboard`,
-  paragraphs: [
-    `${user.orgName} keeps its safety checks and site records in Toeboard.`,
-    `Open this link to choose your password. ${LASTS}`,
-    link,
-    `Then sign in to the Toeboard app on your phone. If it asks for a server, enter ${publicUrl}`,
-    ...(audienceRefusal(user, 'staff')
-      ? []
-      : [`On a computer, sign in at ${new URL(CONSOLE_PATH, publicUrl).href}`]),
-  ],
-});
+function invitationTo(words: Words, user: User, link: string, publicUrl: string) {
+  const { t } = words;
+  const organisation = user.orgName;
+  return {
+    subject: t('mail.invitation.subject', { organisation }),
+    paragraphs: [
+      t('mail.invitation.lead', { organisation }),
+      `${t('mail.invitation.open')} ${lasts(words)}`,
+      link,
+      t('mail.invitation.phone', { address: publicUrl }),
+      ...(audienceRefusal(user, 'staff')
+        ? []
+        : [t('mail.invitation.console', { address: new URL(CONSOLE_PATH, publicUrl).href })]),
+    ],
+  };
+}
 
-const resetFor = (user: User, link: string) => ({
-  subject: 'Choose a new Toeboard password',
+const resetFor = (words: Words, user: User, link: string) => ({
+  subject: words.t('mail.newPassword.subject'),
   paragraphs: [
-    `An admin at ${user.orgName} has sent you this link to choose a new password. ${LASTS}`,
+    `${words.t('mail.newPassword.open', { organisation: user.orgName })} ${lasts(words)}`,
     link,
-    'Any work that is waiting on your phone stays there until you sign in again.',
+    words.t('mail.newPassword.kept'),
   ],
 });
 
@@ -62,9 +67,10 @@ export async function mailLink(services: Services, payload: unknown) {
   const [recipient] = await selectRecipient(services.pool, userId);
   if (!recipient || (invitation && !recipient.invited)) return;
   const { user } = recipient;
+  const words = wordsIn(recipient.locale);
   const link = await createLastingLink(services, userId);
   const write = invitation ? invitationTo : resetFor;
-  const { subject, paragraphs } = write(user, link, services.settings.publicUrl);
-  const text = [`Hello ${user.name},`, ...paragraphs].join('\n\n');
+  const { subject, paragraphs } = write(words, user, link, services.settings.publicUrl);
+  const text = [words.t('mail.hello', { name: user.name }), ...paragraphs].join('\n\n');
   await services.mailer.send({ to: user.email, subject, text });
 }

@@ -1,4 +1,11 @@
-import { daysBetween, dayInZone, gapsIn, idSchema, type Dueness } from '@toeboard/domain';
+import {
+  daysBetween,
+  dayInZone,
+  gapsIn,
+  idSchema,
+  type CaptureKind,
+  type Dueness,
+} from '@toeboard/domain';
 import {
   plantQuerySchema,
   registerQuerySchema,
@@ -10,12 +17,11 @@ import { uncompiled } from '../database/transactions';
 import type { Column } from '../exports/table';
 import type { TableExport } from '../exports/table-routes';
 import { wallClock } from '../exports/wall-clock';
-import { kindWords } from '../exports/words';
 import { openSites, type Site } from '../reports/site';
 import type { Backend } from '../services';
 import { plantRefusal, readRegister } from './register';
 import { filterPlant, readPlant, readScheduledWork } from './site';
-import { assetStatusWords, dueWords, findingWords, outcomeWords, reasonWords } from './words';
+import { findingWords, outcomeWords, reasonWords } from './words';
 
 const ofProject = z.object({ projectId: idSchema.optional() });
 
@@ -28,35 +34,42 @@ interface PlantRow {
 const plantOn = ({ pool }: Backend, site: Site) => uncompiled(pool, (db) => readPlant(db, site));
 
 const siteColumns: Column<{ site: Site }>[] = [
-  { title: 'Project code', value: ({ site }) => site.code },
-  { title: 'Project', value: ({ site }) => site.name },
+  { title: 'projectCode', value: ({ site }) => site.code },
+  { title: 'project', value: ({ site }) => site.name },
 ];
 
 const assetColumns: Column<PlantRow>[] = [
   ...siteColumns,
-  { title: 'Tag', value: ({ asset }) => asset.tag },
-  { title: 'Asset', value: ({ asset }) => asset.name },
-  { title: 'Type', value: ({ asset }) => asset.type },
+  { title: 'tag', value: ({ asset }) => asset.tag },
+  { title: 'asset', value: ({ asset }) => asset.name },
+  { title: 'type', value: ({ asset }) => asset.type },
 ];
 
-const actColumns = (title: string, act: 'lastCheck' | 'lastReturn'): Column<PlantRow>[] => [
-  { title: `${title} at`, type: 'time', value: (row) => row.onSite(row.asset.safety[act]?.at) },
-  { title: `${title} by`, value: ({ asset }) => asset.safety[act]?.byName },
+const actColumns = (act: 'lastCheck' | 'lastReturn'): Column<PlantRow>[] => [
+  { title: `${act}At`, type: 'time', value: (row) => row.onSite(row.asset.safety[act]?.at) },
+  { title: `${act}By`, value: ({ asset }) => asset.safety[act]?.byName },
 ];
 
 const statusColumns: Column<PlantRow>[] = [
   ...assetColumns,
-  { title: 'As of', type: 'day', value: ({ site }) => site.today },
-  { title: 'Status', value: ({ asset }) => assetStatusWords[asset.readiness.status] },
-  { title: 'Reasons', value: ({ asset }) => asset.readiness.reasons.map(reasonWords).join('; ') },
-  ...actColumns('Last checked', 'lastCheck'),
-  { title: 'Next check due', type: 'day', value: ({ asset }) => asset.readiness.dueness?.dueOn },
+  { title: 'asOf', type: 'day', value: ({ site }) => site.today },
   {
-    title: 'Certificate’s last day',
+    title: 'status',
+    value: ({ asset }, { plain }) => plain.terms.assetStatus[asset.readiness.status],
+  },
+  {
+    title: 'reasons',
+    value: ({ asset }, words) =>
+      asset.readiness.reasons.map((reason) => reasonWords(words, reason)).join('; '),
+  },
+  ...actColumns('lastCheck'),
+  { title: 'nextCheckDue', type: 'day', value: ({ asset }) => asset.readiness.dueness?.dueOn },
+  {
+    title: 'certificate',
     type: 'day',
     value: ({ asset }) => asset.certificateExpiresOn,
   },
-  ...actColumns('Last returned to service', 'lastReturn'),
+  ...actColumns('lastReturn'),
 ];
 
 const statusFilters = ofProject.extend(plantQuerySchema.shape);
@@ -78,19 +91,19 @@ const plantStatusExport: TableExport<typeof statusFilters> = {
   },
 };
 
-type DueRow = Dueness & { site: Site; kind: keyof typeof kindWords; title: string; tag?: string };
+type DueRow = Dueness & { site: Site; kind: CaptureKind; title: string; tag?: string };
 
 const dueColumns: Column<DueRow>[] = [
   ...siteColumns,
-  { title: 'Kind', value: ({ kind }) => kindWords[kind] },
-  { title: 'What', value: ({ title }) => title },
-  { title: 'Tag', value: ({ tag }) => tag },
-  { title: 'As of', type: 'day', value: ({ site }) => site.today },
-  { title: 'Status', value: ({ state }) => dueWords[state] },
-  { title: 'Days valid', value: ({ validDays }) => validDays },
-  { title: 'Last done', type: 'day', value: ({ lastDay }) => lastDay },
-  { title: 'Due', type: 'day', value: ({ dueOn }) => dueOn },
-  { title: 'Days overdue', value: ({ daysLate }) => daysLate },
+  { title: 'kind', value: ({ kind }, { plain }) => plain.terms.kind[kind] },
+  { title: 'what', value: ({ title }) => title },
+  { title: 'tag', value: ({ tag }) => tag },
+  { title: 'asOf', type: 'day', value: ({ site }) => site.today },
+  { title: 'status', value: ({ state }, { plain }) => plain.readiness.due[state] },
+  { title: 'daysValid', value: ({ validDays }) => validDays },
+  { title: 'lastDone', type: 'day', value: ({ lastDay }) => lastDay },
+  { title: 'due', type: 'day', value: ({ dueOn }) => dueOn },
+  { title: 'daysOverdue', value: ({ daysLate }) => daysLate },
 ];
 
 const dueWorkExport: TableExport<typeof ofProject> = {
@@ -117,16 +130,23 @@ type RegisterRow = PlantRow & { from: string; to: string; entry?: RegisterEntry 
 
 const registerColumns: Column<RegisterRow>[] = [
   ...assetColumns,
-  { title: 'Date', type: 'day', value: ({ from }) => from },
-  { title: 'Result', value: ({ entry }) => (entry ? outcomeWords(entry) : 'Uncovered') },
+  { title: 'date', type: 'day', value: ({ from }) => from },
   {
-    title: 'Days uncovered',
+    title: 'result',
+    value: ({ entry }, words) =>
+      entry ? outcomeWords(words, entry) : words.plain.terms.cover.uncovered,
+  },
+  {
+    title: 'daysUncovered',
     value: ({ entry, from, to }) => (entry ? null : daysBetween(from, to) + 1),
   },
-  { title: 'At', type: 'time', value: ({ onSite, entry }) => onSite(entry?.at) },
-  { title: 'By', value: ({ entry }) => entry?.byName },
-  { title: 'Findings', value: ({ entry }) => entry && findingWords(entry).join('; ') },
-  { title: 'Record id', value: ({ entry }) => (entry?.type === 'check' ? entry.id : null) },
+  { title: 'at', type: 'time', value: ({ onSite, entry }) => onSite(entry?.at) },
+  { title: 'by', value: ({ entry }) => entry?.byName },
+  {
+    title: 'findings',
+    value: ({ entry }, words) => entry && findingWords(words, entry).join('; '),
+  },
+  { title: 'recordId', value: ({ entry }) => (entry?.type === 'check' ? entry.id : null) },
 ];
 
 const registerFilters = ofProject.extend(registerQuerySchema.shape);

@@ -1,10 +1,9 @@
 import { daysBetween, gapsIn, type AssetStatus, type Cover } from '@toeboard/domain';
 import type { CheckRegister, RegisterEntry } from '@toeboard/domain/admin';
-import { counted } from '../exports/words';
 import type { Row, Tone } from '../pdfs/layout/sheet';
-import { dayWords, factsSection, instantWords, say, section } from '../pdfs/parts';
+import { factsSection, onSite, say, section, type Setting } from '../pdfs/parts';
 import type { Printout } from '../pdfs/print';
-import { assetStatusWords, findingWords, outcomeWords, reasonWords } from './words';
+import { findingWords, outcomeWords, reasonWords } from './words';
 
 const statusTones: Record<AssetStatus, Tone> = {
   ready: 'success',
@@ -12,57 +11,72 @@ const statusTones: Record<AssetStatus, Tone> = {
   doNotUse: 'destructive',
 };
 
-const entryRow = (entry: RegisterEntry, timeZone: string): Row => ({
+const entryRow = (entry: RegisterEntry, setting: Setting): Row => ({
   tone: entry.type === 'return' ? 'success' : entry.failed.length > 0 ? 'destructive' : undefined,
   cells: [
-    say(instantWords(entry.at, timeZone)),
+    say(onSite(setting, entry.at)),
     [
-      ...say(outcomeWords(entry), 'strong'),
+      ...say(outcomeWords(setting.words, entry), 'strong'),
       ...say(entry.type === 'check' && `${entry.title} #${entry.reference}`, 'detail'),
     ],
     say(entry.byName),
-    findingWords(entry).flatMap((words) => say(words)),
+    findingWords(setting.words, entry).flatMap((words) => say(words)),
   ],
 });
 
 export function registerPrintout(
   { asset, from, to, days, entries }: CheckRegister,
-  timeZone: string,
+  setting: Setting,
 ): Printout {
+  const { words } = setting;
+  const { t } = words;
   const { status, reasons, dueness } = asset.readiness;
-  const countOf = (wanted: Cover) => String(days.filter(({ cover }) => cover === wanted).length);
+  const countOf = (wanted: Cover) =>
+    words.count(days.filter(({ cover }) => cover === wanted).length);
   const gaps = gapsIn(days).map((gap): Row => ({
     cells: [gap.from, gap.to]
-      .map((day) => say(dayWords(day)))
-      .concat([say(String(daysBetween(gap.from, gap.to) + 1))]),
+      .map((day) => say(words.day(day)))
+      .concat([say(words.count(daysBetween(gap.from, gap.to) + 1))]),
   }));
   return {
     owner: {},
-    reference: 'Register of checks',
+    reference: t('readiness.register'),
     title: asset.name,
-    badges: [{ text: assetStatusWords[status], tone: statusTones[status] }],
+    badges: [{ text: t(`terms.assetStatus.${status}`), tone: statusTones[status] }],
     sections: [
-      factsSection({
-        Tag: asset.tag,
-        Type: asset.type,
-        Period: `${dayWords(days[0]?.day ?? from)} to ${dayWords(to)}`,
-        'A check lasts': dueness ? counted(dueness.validDays, 'day') : 'No interval is set',
-        'Days uncovered': countOf('uncovered'),
-        'Days out of use': countOf('outOfUse'),
-        'Certificate’s last day':
-          asset.certificateExpiresOn && dayWords(asset.certificateExpiresOn),
-      }),
+      factsSection([
+        [t('columns.tag'), asset.tag],
+        [t('columns.type'), asset.type],
+        [
+          t('readiness.period'),
+          t('readiness.span', { from: words.day(days[0]?.day ?? from), to: words.day(to) }),
+        ],
+        [
+          t('readiness.lasts'),
+          dueness ? t('readiness.days', { count: dueness.validDays }) : t('readiness.noInterval'),
+        ],
+        [t('columns.daysUncovered'), countOf('uncovered')],
+        [t('readiness.daysOutOfUse'), countOf('outOfUse')],
+        [
+          t('columns.certificate'),
+          asset.certificateExpiresOn && words.day(asset.certificateExpiresOn),
+        ],
+      ]),
       section(
-        'As it stands',
+        t('readiness.standing'),
         [1],
-        reasons.map((reason) => ({ cells: [say(reasonWords(reason))] })),
+        reasons.map((reason) => ({ cells: [say(reasonWords(words, reason))] })),
       ),
-      section('Uncovered days', [21, 27, 52], gaps, ['From', 'To', 'Days']),
+      section(t('readiness.gaps.heading'), [26, 26, 48], gaps, [
+        t('readiness.gaps.from'),
+        t('readiness.gaps.to'),
+        t('readiness.gaps.days'),
+      ]),
       section(
-        'Checks and returns to service',
-        [21, 27, 18, 34],
-        entries.map((entry) => entryRow(entry, timeZone)),
-        ['When', 'Result', 'Who', 'Findings'],
+        t('readiness.entries'),
+        [26, 26, 18, 30],
+        entries.map((entry) => entryRow(entry, setting)),
+        [t('pdf.history.when'), t('columns.result'), t('pdf.history.who'), t('columns.findings')],
       ),
     ],
   };

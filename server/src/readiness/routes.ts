@@ -3,6 +3,7 @@ import { byId, registerQuerySchema } from '@toeboard/domain/admin';
 import { exportOptions, sendAttachment, whileAwaited } from '../exports/attachment';
 import { serveTable } from '../exports/table-routes';
 import type { Routes } from '../http/routes';
+import { wordsOf } from '../locales/request';
 import { findLetterhead, print } from '../pdfs/print';
 import { readinessExports } from './exports';
 import { openRegister } from './register';
@@ -22,11 +23,12 @@ export const readinessRoutes: Routes = (app, services, guards) => {
         querystring: registerQuerySchema,
       },
     },
-    async ({ caller, params, query }, reply) => {
+    async (request, reply) => {
+      const { caller, params, query } = request;
       const register = await openRegister(services, caller, params.id, query);
       const { projectId, tag } = register.asset;
-      const site = await findLetterhead(services.pool, projectId);
-      const printout = registerPrintout(register, site.timeZone);
+      const site = await findLetterhead(services.pool, projectId, wordsOf(request));
+      const printout = registerPrintout(register, site);
       const content = await print(services, site, printout, whileAwaited(reply));
       return sendAttachment(reply, fileNameOf(site.code, 'register', tag), 'pdf', content);
     },

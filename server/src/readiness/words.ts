@@ -1,42 +1,20 @@
-import type { AssetStatus, DueState, Reason } from '@toeboard/domain';
+import type { Reason } from '@toeboard/domain';
 import type { RegisterEntry } from '@toeboard/domain/admin';
-import { dayWords } from '../pdfs/parts';
+import type { Words } from '../locales/words';
 
-export const assetStatusWords: Record<AssetStatus, string> = {
-  ready: 'Ready',
-  checkDue: 'Check due',
-  doNotUse: 'Do not use',
-};
-
-export const dueWords: Record<DueState, string> = {
-  overdue: 'Overdue',
-  due: 'Due today',
-  inDate: 'In date',
-};
-
-const reasonNames: Record<Reason['code'], string> = {
-  criticalFailure: 'Critical item failed',
-  criticalDefect: 'Critical defect not fixed',
-  highDefect: 'High defect not fixed',
-  certificateExpired: 'Certificate expired',
-  neverChecked: 'Not checked yet',
-  overdue: 'Check overdue',
-  due: 'Check due',
-  failedItem: 'Item failed',
-  certificateExpiring: 'Certificate ends soon',
-};
-
-export const reasonWords = ({ code, label, day }: Reason) =>
-  reasonNames[code] +
-  (code === 'neverChecked' ? '' : ` (${dayWords(day)})`) +
+export const reasonWords = (words: Words, { code, label, day }: Reason) =>
+  words.plain.terms.reason[code] +
+  (code === 'neverChecked' ? '' : ` (${words.day(day)})`) +
   (label ? `: ${label}` : '');
 
-export function outcomeWords(entry: RegisterEntry) {
-  if (entry.type === 'return') return 'Returned to service';
-  return entry.failed.length > 0 ? 'Failed' : 'Passed';
+export function outcomeWords({ plain: { readiness } }: Words, entry: RegisterEntry) {
+  if (entry.type === 'return') return readiness.returned;
+  return entry.failed.length > 0 ? readiness.failed : readiness.passed;
 }
 
-export const findingWords = (entry: RegisterEntry) =>
+export const findingWords = ({ t }: Words, entry: RegisterEntry) =>
   entry.type === 'check'
-    ? entry.failed.map(({ label, critical }) => (critical ? `Critical: ${label}` : label))
-    : [entry.note, ...entry.cleared.map((label) => `Cleared: ${label}`)];
+    ? entry.failed.map(({ label, critical }) =>
+        critical ? t('readiness.critical', { label }) : label,
+      )
+    : [entry.note, ...entry.cleared.map((label) => t('readiness.cleared', { label }))];

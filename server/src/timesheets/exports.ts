@@ -16,10 +16,11 @@ import { narrowedCrew, reportDaySchema, shiftFilterSchema } from '@toeboard/doma
 import type { z } from 'zod';
 import type { Caller } from '../auth/callers';
 import { uncompiled } from '../database/transactions';
-import { mapPages, yesOrNo, type Column } from '../exports/table';
+import { mapPages, yesOrNo, type Column, type ColumnName } from '../exports/table';
 import { serveTable, type TableExport } from '../exports/table-routes';
 import { wallClock } from '../exports/wall-clock';
 import type { Routes } from '../http/routes';
+import type { Words } from '../locales/words';
 import { openSites, type Site } from '../reports/site';
 import type { Backend } from '../services';
 import { firstChanceOfWork, readWorkedShifts, type CrewMember } from './read';
@@ -68,45 +69,33 @@ async function* readWeeks({ pool }: Backend, sites: Site[], given: Filters) {
 const openWeeks = async (backend: Backend, caller: Caller, given: Filters) =>
   readWeeks(backend, await openSites(backend, caller, given.projectId, crewClockRefusal), given);
 
-const NOTE_WORDS: Record<ShiftNote, string> = {
-  noOut: 'No Out',
-  noIn: 'No In',
-  overlap: 'Overlap',
-  long: 'Long shift',
-  wrongClock: 'Wrong phone clock',
-  outsideFence: 'Outside the fence',
-  noLocation: 'No location',
-  mockLocation: 'Mock location',
-  lateEvent: 'Synced after the correction',
-  clocksChanged: 'Clocks changed',
-};
+const WEEKDAYS = [
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+  'sunday',
+] as const;
 
-const STATE_WORDS: Record<WorkedShift['state'], string> = {
-  counted: 'Counted',
-  running: 'Still on shift',
-  unknown: 'Not counted',
-  struckOut: 'Struck out',
-};
-
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-
-const inWords = (notes: ShiftNote[]) =>
-  [...new Set(notes)].map((note) => NOTE_WORDS[note]).join('; ');
+const inWords = ({ plain }: Words, notes: ShiftNote[]) =>
+  [...new Set(notes)].map((note) => plain.terms.shiftNote[note]).join('; ');
 
 /** Blank, and not nought, where no shift was counted. */
 const hoursOf = (shifts: WorkedShift[]) =>
   shifts.some(({ state }) => state === 'counted') ? decimalHours(totalMinutes(shifts)) : null;
 
 const whoAndWhere: Column<WeekRow>[] = [
-  { title: 'Name', value: ({ person }) => person.name },
-  { title: 'Email', value: ({ person }) => person.email },
-  { title: 'Project code', value: ({ site }) => site.code },
-  { title: 'Project', value: ({ site }) => site.name },
-  { title: 'Week starting', type: 'day', value: ({ monday }) => monday },
+  { title: 'name', value: ({ person }) => person.name },
+  { title: 'email', value: ({ person }) => person.email },
+  { title: 'projectCode', value: ({ site }) => site.code },
+  { title: 'project', value: ({ site }) => site.name },
+  { title: 'weekStarting', type: 'day', value: ({ monday }) => monday },
 ];
 
 const timeColumn = (
-  title: string,
+  title: ColumnName,
   instantOf: (shift: WorkedShift) => string | null | undefined,
 ): Column<ShiftRow> => ({
   title,
@@ -116,27 +105,30 @@ const timeColumn = (
 
 const shiftColumns: Column<ShiftRow>[] = [
   ...whoAndWhere,
-  { title: 'Date', type: 'day', value: ({ shift }) => shift.date },
-  timeColumn('In', ({ inAt }) => inAt),
-  timeColumn('Out', ({ outAt }) => outAt),
-  { title: 'Hours', value: ({ shift }) => hoursOf([shift]) },
-  { title: 'Minutes', value: ({ shift }) => (shift.state === 'counted' ? shift.minutes : null) },
-  { title: 'Status', value: ({ shift }) => STATE_WORDS[shift.state] },
-  { title: 'Notes', value: ({ shift }) => inWords(shift.notes) },
-  timeColumn('Clocked in', ({ clocked }) => clocked?.in?.at),
-  timeColumn('Clocked out', ({ clocked }) => clocked?.out?.at),
-  { title: 'Corrected by', value: ({ shift }) => shift.corrections.at(-1)?.authorName },
-  timeColumn('Corrected at', ({ corrections }) => corrections.at(-1)?.madeAt),
-  { title: 'Reason', value: ({ shift }) => shift.corrections.at(-1)?.reason },
+  { title: 'date', type: 'day', value: ({ shift }) => shift.date },
+  timeColumn('in', ({ inAt }) => inAt),
+  timeColumn('out', ({ outAt }) => outAt),
+  { title: 'hours', value: ({ shift }) => hoursOf([shift]) },
+  { title: 'minutes', value: ({ shift }) => (shift.state === 'counted' ? shift.minutes : null) },
+  { title: 'status', value: ({ shift }, { plain }) => plain.terms.shiftState[shift.state] },
+  { title: 'notes', value: ({ shift }, words) => inWords(words, shift.notes) },
+  timeColumn('clockedIn', ({ clocked }) => clocked?.in?.at),
+  timeColumn('clockedOut', ({ clocked }) => clocked?.out?.at),
+  { title: 'correctedBy', value: ({ shift }) => shift.corrections.at(-1)?.authorName },
+  timeColumn('correctedAt', ({ corrections }) => corrections.at(-1)?.madeAt),
+  { title: 'reason', value: ({ shift }) => shift.corrections.at(-1)?.reason },
   {
-    title: 'Self-corrected',
-    value: ({ shift }) => yesOrNo(shift.corrections.slice(-1).some(isSelfCorrection)),
+    title: 'selfCorrected',
+    value: ({ shift }, words) => yesOrNo(words, shift.corrections.slice(-1).some(isSelfCorrection)),
   },
-  { title: 'Time zone', value: ({ site }) => site.timeZone },
-  { title: 'Shift ID', value: ({ shift }) => shift.id },
+  { title: 'timeZone', value: ({ site }) => site.timeZone },
+  { title: 'shiftId', value: ({ shift }) => shift.id },
 ];
 
-const countColumn = (title: string, counts: (shift: WorkedShift) => boolean): Column<WeekRow> => ({
+const countColumn = (
+  title: ColumnName,
+  counts: (shift: WorkedShift) => boolean,
+): Column<WeekRow> => ({
   title,
   value: ({ person }) => person.shifts.filter(counts).length,
 });
@@ -148,14 +140,15 @@ const weekColumns: Column<WeekRow>[] = [
     value: ({ person, monday }: WeekRow) =>
       hoursOf(person.shifts.filter(({ date }) => date === shiftDay(monday, index))),
   })),
-  { title: 'Total hours', value: ({ person }) => decimalHours(totalMinutes(person.shifts)) },
-  { title: 'Total minutes', value: ({ person }) => totalMinutes(person.shifts) },
-  countColumn('Shifts not counted', ({ state }) => state === 'unknown' || state === 'running'),
-  countColumn('Shifts corrected', ({ corrections }) => corrections.length > 0),
-  countColumn('Shifts with exceptions', hasException),
+  { title: 'totalHours', value: ({ person }) => decimalHours(totalMinutes(person.shifts)) },
+  { title: 'totalMinutes', value: ({ person }) => totalMinutes(person.shifts) },
+  countColumn('shiftsNotCounted', ({ state }) => state === 'unknown' || state === 'running'),
+  countColumn('shiftsCorrected', ({ corrections }) => corrections.length > 0),
+  countColumn('shiftsWithExceptions', hasException),
   {
-    title: 'Exceptions',
-    value: ({ person }) => inWords(person.shifts.flatMap(({ notes }) => notes).filter(isException)),
+    title: 'exceptions',
+    value: ({ person }, words) =>
+      inWords(words, person.shifts.flatMap(({ notes }) => notes).filter(isException)),
   },
 ];
 

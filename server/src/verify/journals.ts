@@ -1,11 +1,11 @@
 import { statement, type Db } from '../database/statements';
-import { counted } from '../exports/words';
 import { entryHash, genesisHash, type EntryRow } from '../journal/journal';
 import { readEntries, readHead } from '../journal/read';
 import { derivedEvidence } from './derived';
 import type { Evidence } from './evidence';
 import { hashedEvidence } from './hashed';
 import { safetyEvidence } from './safety';
+import { counted } from './words';
 
 const checks = [...hashedEvidence, ...derivedEvidence, ...safetyEvidence].map((evidence) => ({
   ...evidence,

@@ -2,11 +2,11 @@ import { idSchema, sha256Schema } from '@toeboard/domain';
 import { z } from 'zod';
 import { statement, type Db } from '../database/statements';
 import { snapshot } from '../database/transactions';
-import { counted } from '../exports/words';
 import { genesisHash } from '../journal/journal';
 import type { FileBackend } from '../services';
 import { verifyFiles } from './files';
 import { verifyJournal } from './journals';
+import { counted } from './words';
 
 /** Reads what `anchorOf` writes. */
 export const anchorSchema = z

@@ -1,7 +1,7 @@
-import { errorCodeSchema, messageOf, statusOf, type WriteResult } from '@toeboard/domain';
+import { errorCodeSchema, statusOf, type WriteResult } from '@toeboard/domain';
 import type { Journal } from '../journal/journal';
 import { receiptOf } from '../journal/places';
-import { Refusal } from '../refusal';
+import { messageOf, Refusal } from '../refusal';
 import type { Outcome } from './sql';
 import type { Item } from './subject';
 import { issueVoucher } from './vouchers';

@@ -1,6 +1,7 @@
-import { idSchema, messageOf, statusOf } from '@toeboard/domain';
+import { idSchema, statusOf } from '@toeboard/domain';
 import { describe, expect, test } from 'vitest';
 import { backUp } from '../../../test/support/backup';
+import { messageOf } from '../../src/refusal';
 import { callers } from './callers';
 import { watchChanges } from './changes';
 import { placesIn, valueAt, withValueAt } from './places';

@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { wordsIn } from '../../locales/words';
 import { drawSections } from './sections';
 import type { Sheet } from './sheet';
 import { drawStack, pictureStrip, textStrips, type Pdf } from './strips';
@@ -45,7 +46,7 @@ function drawTitle(pdf: Pdf, { reference, title, subtitle, badges }: Sheet, top:
   return drawStack(lines, page.left, top);
 }
 
-function drawFooters(pdf: Pdf, { footer }: Sheet) {
+function drawFooters(pdf: Pdf, { footer, locale }: Sheet) {
   const lines = footer.flatMap((text) =>
     textStrips(pdf, { text, style: 'detail' }, page.width - PAGE_NUMBER_WIDTH).slice(0, 1),
   );
@@ -54,7 +55,7 @@ function drawFooters(pdf: Pdf, { footer }: Sheet) {
     pdf.switchToPage(index);
     pdf.rect(page.left, page.footer - 5, page.width, 0.5).fill(colours.rule);
     drawStack(lines, page.left, page.footer);
-    const text = `Page ${index + 1} of ${count}`;
+    const text = wordsIn(locale).t('pdf.page', { page: index + 1, pages: count });
     drawStack(
       textStrips(pdf, { text, style: 'label', align: 'right' }, page.width),
       page.left,
@@ -68,7 +69,7 @@ export function buildPdf(sheet: Sheet) {
     size: 'A4',
     margin: 0,
     bufferPages: true,
-    lang: 'en-GB',
+    lang: sheet.locale,
     displayTitle: true,
     info: {
       Title: `${sheet.reference}: ${sheet.title}`,

@@ -4,7 +4,7 @@ import type { Markup } from '@toeboard/domain';
 
 export type Tone = 'neutral' | 'primary' | 'accent' | 'success' | 'warning' | 'destructive';
 
-export interface Words {
+export interface Passage {
   text: string;
   style?: 'title' | 'heading' | 'strong' | 'body' | 'label' | 'detail';
   tone?: Tone;
@@ -25,7 +25,7 @@ export interface Figure {
 }
 
 /** Stacked from the top. */
-export type Cell = (Words | Figure)[];
+export type Cell = (Passage | Figure)[];
 
 export interface Row {
   cells: Cell[];
@@ -37,15 +37,17 @@ export interface Row {
 }
 
 export interface Section {
-  heading?: Words;
+  heading?: Passage;
   shares: number[];
   /** Repeated on each page that the section reaches. */
-  titles?: Words[];
+  titles?: Passage[];
   /** A section without any is left out. */
   rows: Row[];
 }
 
 export interface Sheet {
+  /** A BCP 47 tag. */
+  locale: string;
   organisation: { name: string; address: string; logo: Picture | null };
   reference: string;
   title: string;

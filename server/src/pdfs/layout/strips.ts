@@ -1,6 +1,6 @@
 import { markupPaths, readSignatureSvg, type Markup } from '@toeboard/domain';
 import { setParagraph, type Measure } from './paragraphs';
-import type { Figure, Picture, Words } from './sheet';
+import type { Figure, Passage, Picture } from './sheet';
 import { colours, tones, typeStyles } from './theme';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -43,11 +43,11 @@ function drawText(pdf: Pdf, text: string, x: number, y: number) {
   if (reordered) pdf.endMarkedContent();
 }
 
-export function textStrips(pdf: Pdf, words: Words, width: number): Strip[] {
-  const style = typeStyles[words.style ?? 'body'];
-  const tone = words.tone ?? style.tone;
+export function textStrips(pdf: Pdf, passage: Passage, width: number): Strip[] {
+  const style = typeStyles[passage.style ?? 'body'];
+  const tone = passage.tone ?? style.tone;
   const measure: Measure = ({ face, text }) => pdf.font(face, style.size).widthOfString(text);
-  const tidy = words.text.normalize().replaceAll('\t', '  ').trim();
+  const tidy = passage.text.normalize().replaceAll('\t', '  ').trim();
 
   // One blank line stands for any number.
   const paragraphs = tidy
@@ -57,7 +57,7 @@ export function textStrips(pdf: Pdf, words: Words, width: number): Strip[] {
   return paragraphs.flatMap((paragraph) => {
     const { lines, fromRight } = setParagraph(paragraph, style.bold, width, measure);
     // One line, such as a name, keeps to its column's edge whichever way it reads.
-    const { align = fromRight && lines.length > 1 ? 'right' : 'left' } = words;
+    const { align = fromRight && lines.length > 1 ? 'right' : 'left' } = passage;
     return lines.map((runs) => {
       const used = runs.reduce((sum, run) => sum + measure(run), 0);
       function draw(x: number, y: number) {

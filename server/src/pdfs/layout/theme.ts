@@ -1,4 +1,4 @@
-import type { Tone, Words } from './sheet';
+import type { Passage, Tone } from './sheet';
 
 export const colours = { text: '#0f172a', rule: '#dbe2ec', accent: '#ec7414' };
 
@@ -17,7 +17,7 @@ interface TypeStyle {
   tone?: Tone;
 }
 
-export const typeStyles: Record<NonNullable<Words['style']>, TypeStyle> = {
+export const typeStyles: Record<NonNullable<Passage['style']>, TypeStyle> = {
   title: { size: 19, bold: true, tone: 'primary' },
   heading: { size: 12, bold: true, tone: 'primary' },
   strong: { size: 9.5, bold: true },

@@ -39,6 +39,7 @@ const assets = importOf('assets', () => `Tag,Name,Type\n${randomUUID()},Dumper,D
 
 export const rows: Row[] = [
   ['GET /admin/session', staff()],
+  ['PUT /admin/session/language', staff(), () => ({ body: { language: 'en' } })],
   ['DELETE /admin/session', staff()],
 
   ['GET /admin/organisation', staff()],

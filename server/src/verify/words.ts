@@ -1,0 +1,2 @@
+/** The operator's commands are in English. */
+export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
