@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import type { Device, DeviceViews } from './device/types';
 import { i18n } from './lib/i18n';
+import { openPreferences } from './lib/preferences';
 import { DeviceContext, ViewsContext } from './providers/device';
 import { SessionContext } from './providers/session';
 import { createSession, type AppSettings } from './services/session/session';
@@ -24,10 +25,12 @@ interface Services {
  */
 export function createRoot({ device, views, settings }: Services) {
   const session = createSession({ device, settings, language: () => i18n.language });
-  device.background.schedule(session.syncInBackground);
+  // No request goes before the language is known, since the server would keep the wrong one for mail.
+  const preferencesRead = openPreferences(device);
+  device.background.schedule(() => preferencesRead.then(session.syncInBackground));
 
   return function Root() {
-    useEffect(() => void session.start(), []);
+    useEffect(() => void preferencesRead.then(session.start), []);
 
     return (
       <DeviceContext value={device}>
