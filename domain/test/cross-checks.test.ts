@@ -118,7 +118,7 @@ describe('briefings', () => {
       ['Wendy'],
     ],
     ['signing as a visitor will do', [talk('12 08:00', { name: ' wendy ' })], ['Late']],
-    ['a newcomer’s induction', [{ ...talk('12 08:00'), title: 'Site Induction' }], []],
+    ['a newcomer’s induction', [{ ...talk('12 08:00'), induction: true }], []],
     ['a talk after Wendy left', [talk('12 16:00')], ['Late']],
     ['the night crew’s talk', [talk('12 20:45')], ['Nina']],
     ['the night crew’s talk after midnight', [talk('13 00:30', undefined, '2027-01-13')], ['Nina']],

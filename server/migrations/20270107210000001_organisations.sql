@@ -51,8 +51,8 @@ create table users (
   active boolean not null,
   -- Null until an invited person chooses a password.
   password_hash text,
-  -- What their mail is written in.
-  locale text not null default 'en-GB',
+  -- What their mail is written in, such as es-MX. Null until a client says.
+  locale text,
   unique (org_id, id)
 );
 create index on users (org_id, searchable(name), id);

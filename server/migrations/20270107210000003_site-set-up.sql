@@ -9,6 +9,7 @@ create table template_versions (
   fields json not null check (json_typeof(fields) = 'array'),
   content text,
   asset_type text check ((kind = 'assetCheck') = (asset_type is not null)),
+  induction boolean not null check (kind = 'briefing' or not induction),
   -- False once it is superseded or withdrawn.
   published boolean not null,
   bytes integer not null,

@@ -16,12 +16,12 @@ import { TemplateContents } from './template-contents';
 function RestoreDialog({ template }: { template: Template }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const { id, version, title, fields, content, assetType } = template;
+  const { id, version, title, fields, content, assetType, induction } = template;
   async function restore() {
     const { revision } = await call('getTemplate', { params: { id } });
     await call('saveDraft', {
       params: { id },
-      body: { revision, draft: { title, fields, content, assetType } },
+      body: { revision, draft: { title, fields, content, assetType, induction } },
     });
     await navigate(`/templates/${id}`);
   }

@@ -32,6 +32,7 @@ export const templateDraftSchema = z.object({
     .max(limits.templateFields),
   content: textSchema().nullable(),
   assetType: shortText.nullable(),
+  induction: z.boolean().optional(),
 });
 export type TemplateDraft = z.infer<typeof templateDraftSchema>;
 
@@ -105,6 +106,7 @@ export const tidyTemplate = (kind: TemplateKind, draft: TemplateDraft): Template
   fields: draft.fields.map(tidyField),
   content: (kind === 'briefing' && draft.content?.trim()) || null,
   assetType: (kind === 'assetCheck' && draft.assetType?.trim()) || null,
+  induction: kind === 'briefing' && draft.induction === true,
 });
 
 function fieldRules(field: Field, keyIsRepeated: boolean): Rule[] {

@@ -82,6 +82,8 @@ export const templateSchema = z.object({
   content: z.string().nullable(),
   /** The type of asset that a check is for. */
   assetType: z.string().nullable(),
+  /** A briefing for newcomers, which the rest of the crew need not sign. */
+  induction: z.boolean().optional(),
 });
 export type Template = z.infer<typeof templateSchema>;
 

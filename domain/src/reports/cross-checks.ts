@@ -4,6 +4,7 @@ import { assetSchema, idsOfAsset, type Asset } from '../assets';
 import { LONG_SHIFT_MS } from '../clock/shifts';
 import { startOfShift, totalMinutes, type WorkedShift } from '../clock/worked-shifts';
 import { dayInZone, shiftDay, timeInZone } from '../dates';
+import type { Template } from '../forms/templates';
 import { daySchema, idSchema } from '../primitives';
 import { searchable } from '../records/gist';
 import { dayworkTotals } from '../records/kinds';
@@ -18,8 +19,6 @@ const ROUNDING_MINUTES = 15;
 // A crew can be briefed in the cabin before anyone clocks in.
 const BRIEFED_EARLY_MS = HOUR_MS;
 const USUAL_SHIFT_MS = 10 * HOUR_MS;
-// Only its title says that a briefing is for newcomers, and not for the whole crew.
-const INDUCTION = /\b(induction|orientation)s?\b/i;
 
 const evidenceSchema = z.object({ id: idSchema, reference: z.int(), title: z.string() });
 
@@ -61,7 +60,8 @@ export const modulesLackedBy = (check: CrossCheck, modules: readonly Module[]) =
   modulesOfCheck[check].filter((module) => !modules.includes(module));
 
 export type CheckedRecord = z.infer<typeof evidenceSchema> &
-  Pick<SiteRecord, 'kind' | 'status' | 'date' | 'authorId' | 'lines' | 'attendees'>;
+  Pick<SiteRecord, 'kind' | 'status' | 'date' | 'authorId' | 'lines' | 'attendees'> &
+  Pick<Template, 'induction'>;
 
 export interface RegisteredPlant extends Pick<Asset, 'id' | 'aliases' | 'tag' | 'name'> {
   /** Its type has a published check. */
@@ -164,7 +164,7 @@ function wasMeantFor(briefing: CheckedRecord, shift: WorkedShift, timeZone: stri
 
 function missedBriefing({ records, crew, timeZone }: SiteDays, day: string): Finding[] {
   const held = records.filter(({ kind }) => kind === 'briefing');
-  const forCrew = held.filter(({ title }) => !INDUCTION.test(title));
+  const forCrew = held.filter(({ induction }) => !induction);
   const absences = crew.flatMap(({ id, name, shifts }) => {
     const worked = shifts.filter(({ date, inAt }) => date === day && inAt);
     const meant = forCrew.filter((each) =>

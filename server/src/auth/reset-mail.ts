@@ -13,7 +13,7 @@ const payloadSchema = forgotSchema.extend({ tags: z.array(z.string()) });
 
 const addJob = statement('select from graphile_worker.add_job($1, $2)');
 
-const selectPerson = statement<{ id: string; name: string; locale: string }>(
+const selectPerson = statement<{ id: string; name: string; locale: string | null }>(
   'select id, name, locale from users where email = $1 and active',
 );
 

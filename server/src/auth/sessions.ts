@@ -28,7 +28,7 @@ const insertSession = statement<Session>(`
   select id, $3, $4, $5, $6 from users where id = $1 and password_hash = $2 for share
   returning id, user_id, device_id`);
 
-const renewSession = statement<Session & { active: boolean; locale: string }>(`
+const renewSession = statement<Session & { active: boolean; locale: string | null }>(`
   update sessions s set expires_at = $3 from users u
   where s.refresh_hash = $1 and not s.ended and s.expires_at > $2 and u.id = s.user_id
   returning s.id, s.user_id, s.device_id, u.active, u.locale`);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { searchable } from '@toeboard/domain';
+import { searchable, type Language } from '@toeboard/domain';
 import type { Starter, StarterOrder, StarterPick } from '@toeboard/domain/admin';
 import { statement, type Db } from '../database/statements';
 import { changeSetUp, type Actor } from '../journal/set-up-change';
@@ -18,16 +18,23 @@ const insertCopy = statement(
   'insert into starter_copies (org_id, template_id, starter) values ($1, $2, $3)',
 );
 
-export async function readLibrary(db: Db, orgId: string): Promise<Starter[]> {
+const keysByTitle = new Map(
+  Object.values(starters)
+    .flat()
+    .map(({ key, draft }) => [searchable(draft.title), key]),
+);
+
+/** A copy counts in whichever language it was made. */
+export async function readLibrary(db: Db, orgId: string, language: Language): Promise<Starter[]> {
   const templates = await selectTemplates(db, orgId);
   const copied = await selectCopies(db, orgId);
   const origins = new Map(copied.map(({ template_id, starter }) => [template_id, starter]));
-  return starters.map((starter) => ({
+  return starters[language].map((starter) => ({
     ...starter,
     copies: templates.filter(
       ({ id, title }) =>
         origins.get(id) === starter.key ||
-        searchable(title.trim()) === searchable(starter.draft.title),
+        keysByTitle.get(searchable(title.trim())) === starter.key,
     ),
   }));
 }
@@ -46,10 +53,15 @@ function copyOf({ kind, draft, taggedAs, copies }: Starter, pick: StarterPick): 
 }
 
 /** Copies are counted under the lock, so an order that is sent twice adds each template once. */
-export const addStarters = (backend: Backend, by: Actor, { picks, publish }: StarterOrder) =>
+export const addStarters = (
+  backend: Backend,
+  by: Actor,
+  { picks, publish }: StarterOrder,
+  language: Language,
+) =>
   changeSetUp(backend, by, [], async (scope) => {
     const { db } = scope;
-    const library = await readLibrary(db, by.orgId);
+    const library = await readLibrary(db, by.orgId, language);
     const added = new Set<string>();
     for (const pick of picks) {
       const copy = copyOf(found(library.find(({ key }) => key === pick.key)), pick);

@@ -6,6 +6,7 @@ export interface StarterPlan extends Omit<Starter, 'draft' | 'copies'> {
   fields: Field[];
   content?: string;
   assetType?: string;
+  induction?: boolean;
 }
 
 type Settings = Partial<Field>;

@@ -60,4 +60,5 @@ const byTag = new LRUCache<string, Words>({
 });
 
 /** From BCP 47 tags, best first. With none that we know, British English. */
-export const wordsIn = (...tags: string[]) => byTag.memo(pickLocale(tags).tag);
+export const wordsIn = (...tags: (string | null)[]) =>
+  byTag.memo(pickLocale(tags.filter((tag) => tag !== null)).tag);

@@ -9,7 +9,9 @@ import { acceptedTags } from '../locales/request';
 export const chosenLocale = (request: FastifyRequest, { language }: { language?: Language }) =>
   language && pickLocale(acceptedTags(request), language).tag;
 
-const updateLocale = statement('update users set locale = $2 where id = $1 and locale <> $2');
+const updateLocale = statement(
+  'update users set locale = $2 where id = $1 and locale is distinct from $2',
+);
 
 export async function saveLocale(db: Db, userId: string, locale: string | undefined) {
   if (locale) await updateLocale(db, userId, locale);
@@ -18,4 +20,4 @@ export async function saveLocale(db: Db, userId: string, locale: string | undefi
 /** Takes an inviter, and the people whose mail follows theirs until they first sign in. */
 export const passOnLocale = statement(`
   update users u set locale = inviter.locale from users inviter
-  where inviter.id = $1 and u.id = any ($2) and u.locale <> inviter.locale`);
+  where inviter.id = $1 and u.id = any ($2) and u.locale is distinct from inviter.locale`);

@@ -21,7 +21,7 @@ export interface Reader {
 }
 
 // Until an invitation is accepted, nobody has shown that the address is theirs.
-const selectUser = statement<{ user: User; locale: string }>(`
+const selectUser = statement<{ user: User; locale: string | null }>(`
   select ${USER_JSON} as user, u.locale from users u join organisations o on o.id = u.org_id
   where u.id = $1 and u.active and u.password_hash is not null`);
 

@@ -20,7 +20,7 @@ const addJobs = statement(`
       'payload', json_build_object('userId', id, 'invitation', $3::boolean)))
     from unnest($2::uuid[]) id))`);
 
-const selectRecipient = statement<{ user: User; invited: boolean; locale: string }>(`
+const selectRecipient = statement<{ user: User; invited: boolean; locale: string | null }>(`
   select ${USER_JSON} as user, u.password_hash is null as invited, u.locale
   from users u join organisations o on o.id = u.org_id where u.id = $1 and u.active`);
 

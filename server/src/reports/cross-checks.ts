@@ -6,8 +6,11 @@ import type { Site } from './site';
 
 const selectRecords = statement<CheckedRecord>(`
   select l.id, l.reference, l.title, l.kind, l.status, to_json(l.date) as date,
-    l.author_id as "authorId", r.content -> 'lines' as lines, r.content -> 'attendees' as attendees
-  from listings l, lateral (select content::json from records where id = l.id offset 0) r
+    l.author_id as "authorId", r.content -> 'lines' as lines, r.content -> 'attendees' as attendees,
+    exists (select from template_versions
+      where id = r.template_id and version = r.template_version and induction) as induction
+  from listings l, lateral (
+    select content::json, template_id, template_version from records where id = l.id offset 0) r
   where l.project_id = $1 and l.kind in ('daywork', 'briefing') and l.date between $2 and $3
   order by l.reference`);
 

@@ -26,7 +26,8 @@ const TEMPLATES = `
   left join lateral ${PUBLICATIONS} latest on latest.turn = v.version
   cross join lateral (
     select coalesce(d.draft, json_build_object(
-      'title', v.title, 'fields', v.fields, 'content', v.content, 'assetType', v.asset_type)) as draft
+      'title', v.title, 'fields', v.fields, 'content', v.content, 'assetType', v.asset_type,
+      'induction', v.induction)) as draft
   ) working`;
 
 const VERSIONS = `array(

@@ -8,5 +8,6 @@ export const templateFeed: Feed = {
   bytes: 'e.bytes + 50',
   json: `json_build_object(
     'id', e.id, 'orgId', e.org_id, 'kind', e.kind, 'title', e.title, 'version', e.version,
-    'fields', e.fields, 'published', e.published, 'content', e.content, 'assetType', e.asset_type)`,
+    'fields', e.fields, 'published', e.published, 'content', e.content, 'assetType', e.asset_type,
+    'induction', e.induction)`,
 };

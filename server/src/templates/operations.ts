@@ -41,8 +41,8 @@ const markUnpublished = statement(
 
 const insertVersion = statement(`
   insert into template_versions
-    (id, version, org_id, kind, title, fields, content, asset_type, bytes, position, published)
-  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, true)`);
+    (id, version, org_id, kind, title, fields, content, asset_type, induction, bytes, position, published)
+  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, true)`);
 
 async function unpublish({ db, log }: SetUpScope, latest: Latest, action: JournalAction) {
   const { id, org_id, version, published } = latest;
@@ -66,11 +66,11 @@ export async function publishVersion(
 
   const version = (latest?.version ?? 0) + 1;
   const template = { ...tidyTemplate(kind, draft), id, orgId, kind, version };
-  const { title, fields, content, assetType } = template;
+  const { title, fields, content, assetType, induction } = template;
   const columns = [id, version, orgId, kind, title, JSON.stringify(fields), content, assetType];
   const bytes = Buffer.byteLength(JSON.stringify(template));
   const position = scope.log(orgId, 'template.published', id, template);
-  await insertVersion(scope.db, ...columns, bytes, position);
+  await insertVersion(scope.db, ...columns, induction, bytes, position);
   return { ...template, published: true };
 }
 

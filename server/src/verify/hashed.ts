@@ -66,7 +66,8 @@ function numbered(noun: string, actions: string, select: string, all: string): E
 const templateVersion = numbered(
   'template version',
   `'template.published'`,
-  `select id, org_id as "orgId", kind, version, title, fields, content, asset_type as "assetType"
+  `select id, org_id as "orgId", kind, version, title, fields, content, asset_type as "assetType",
+     induction
    from template_versions where id = e.subject_id and version`,
   'template_versions where org_id = $1',
 );

@@ -1,8 +1,9 @@
 import { check, fact, OPTIONAL, section, text, when, type StarterPlan } from '../questions';
 
-export const induction: StarterPlan = {
+export const siteInduction: StarterPlan = {
   key: 'induction',
   kind: 'briefing',
+  induction: true,
   title: 'Site induction',
   summary: 'What everyone must know before they first go on site.',
   timing:
