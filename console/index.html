@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Toeboard</title>
     <link rel="icon" href="./src/mark.svg" />
+    <script src="/appearance.js"></script>
   </head>
   <body>
     <div id="root"></div>

@@ -2,9 +2,15 @@
 
 @layer base {
   :root {
-    --control: 3rem;
+    --text-scale: 1;
     /* Keeps the keyboard's focus clear of the bars that stick to a page's edges. */
-    scroll-padding-block: 4rem 8rem;
+    scroll-padding-block: 5rem calc(9rem * var(--text-scale));
+  }
+
+  @media print {
+    :root {
+      --text-scale: 1 !important;
+    }
   }
 
   body {
@@ -20,4 +26,8 @@
   :focus-visible {
     @apply outline outline-2 outline-offset-2 outline-primary;
   }
+}
+
+.dark:root {
+  color-scheme: dark;
 }

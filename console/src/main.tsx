@@ -8,6 +8,7 @@ import { RouterProvider } from 'react-router/dom';
 import { queryClient } from './api/query-client';
 import { i18n } from './lib/i18n';
 import { configureValidation } from './lib/validation';
+import { restorePreferences } from './preferences/preferences';
 import { routes } from './routes';
 import { ToastHost } from './ui/toast';
 
@@ -16,11 +17,13 @@ configureValidation();
 
 const router = createBrowserRouter(routes, { basename: CONSOLE_PATH });
 
-createRoot(document.getElementById('root')!).render(
-  <StrictMode>
-    <QueryClientProvider client={queryClient}>
-      <RouterProvider router={router} />
-      <ToastHost />
-    </QueryClientProvider>
-  </StrictMode>,
+void restorePreferences().then(() =>
+  createRoot(document.getElementById('root')!).render(
+    <StrictMode>
+      <QueryClientProvider client={queryClient}>
+        <RouterProvider router={router} />
+        <ToastHost />
+      </QueryClientProvider>
+    </StrictMode>,
+  ),
 );

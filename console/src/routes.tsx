@@ -38,6 +38,7 @@ export const routes: RouteObject[] = [
         timesheets: () => import('./timesheets/timesheets-page'),
         checks: () => import('./checks/checks-page'),
         mail: () => import('./mail/mail-settings-page'),
+        preferences: () => import('./preferences/preferences-page'),
         pack: () => import('./audit-pack/pack-page'),
         records: () => import('./records/records-page'),
         'records/:id': () => import('./records/record-page'),

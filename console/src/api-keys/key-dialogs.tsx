@@ -5,34 +5,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
 import { sectionIcons } from '../shell/sections';
-import { Button } from '../ui/button';
 import { ConfirmDialog } from '../ui/confirm-dialog';
-import { CopyBox } from '../ui/copy-box';
-import { Dialog } from '../ui/dialog';
-import { openDialog, useCloseDialog } from '../ui/dialog-host';
+import { openDialog } from '../ui/dialog-host';
 import { FormDialog } from '../ui/form-dialog';
 import { TextField } from '../ui/form-fields';
-import { Notice } from '../ui/notice';
-
-function SecretDialog({ name, secret }: { name: string; secret: string }) {
-  const { t } = useTranslation();
-  const close = useCloseDialog();
-  return (
-    <Dialog
-      icon={sectionIcons.keys}
-      title={t('keys.secret.title', { name })}
-      description={t('keys.secret.lead')}
-      buttons={
-        <Button variant="primary" onClick={close}>
-          {t('common.done')}
-        </Button>
-      }
-    >
-      <CopyBox label={t('keys.secret.label')} text={secret} />
-      <Notice tone="warning">{t('keys.secret.warning')}</Notice>
-    </Dialog>
-  );
-}
+import { SecretDialog } from '../ui/secret-dialog';
 
 export function NewKeyDialog() {
   const { t } = useTranslation();
@@ -45,7 +22,18 @@ export function NewKeyDialog() {
       description={t('keys.create.lead')}
       submitLabel={t('keys.create.confirm')}
       action={(body) => call('createApiKey', { body })}
-      onDone={({ secret }, { name }) => openDialog(<SecretDialog name={name} secret={secret} />)}
+      onDone={({ secret }, { name }) =>
+        openDialog(
+          <SecretDialog
+            icon={sectionIcons.keys}
+            title={t('keys.secret.title', { name })}
+            description={t('keys.secret.lead')}
+            label={t('keys.secret.label')}
+            secret={secret}
+            warning={t('keys.secret.warning')}
+          />,
+        )
+      }
     >
       <TextField control={form.control} name="name" label={t('keys.create.name')} />
     </FormDialog>

@@ -9,8 +9,8 @@ import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { CopyBox } from '../ui/copy-box';
 import { openDialog } from '../ui/dialog-host';
-import { EmptyState } from '../ui/empty-state';
 import { IconBadge } from '../ui/icon';
+import { EmptySection } from '../ui/listing';
 import { Loaded } from '../ui/loaded';
 import { Page } from '../ui/page';
 import { Pill } from '../ui/pill';
@@ -80,11 +80,7 @@ export default function KeysPage() {
       <Loaded query={query}>
         {(keys) =>
           keys.length === 0 ? (
-            <EmptyState
-              icon={sectionIcons.keys}
-              title={t('keys.empty.title')}
-              message={t('keys.empty.message')}
-            />
+            <EmptySection section="keys" />
           ) : (
             <>
               <Table
@@ -104,7 +100,7 @@ export default function KeysPage() {
               <Card title={t('keys.usage.title')} description={t('keys.usage.lead')}>
                 <CopyBox
                   label={t('keys.usage.example')}
-                  text={`curl -H "Authorization: Bearer YOUR_KEY" ${location.origin}/exports/records.csv`}
+                  text={`curl -H "Authorization: Bearer ${t('keys.usage.placeholder')}" ${location.origin}/exports/records.csv`}
                 />
                 <p className="text-muted-foreground">{t('keys.usage.more')}</p>
               </Card>

@@ -1,4 +1,5 @@
-import { kilobytes, limits, megabytes, type AnyErrorCode } from '@toeboard/domain';
+import type { AnyErrorCode } from '@toeboard/domain';
+import { errorValues } from '@toeboard/domain/words';
 import { i18n } from '../lib/i18n';
 
 export type FailureCode = AnyErrorCode | 'unreachable' | 'unexpected';
@@ -6,9 +7,10 @@ export type FailureCode = AnyErrorCode | 'unreachable' | 'unexpected';
 export class Failure extends Error {
   constructor(
     readonly code: FailureCode,
-    message: string = code,
+    /** The server's own words, in the language that was asked for. */
+    readonly said?: string,
   ) {
-    super(message);
+    super(said ?? code);
   }
 }
 
@@ -29,18 +31,9 @@ export const endsSignIn = isOneOf(
   'csrf_failed',
 );
 
+// Only the server knows which of several causes it was.
+const isExplainedByServer = isOneOf('import_unreadable', 'import_too_large');
+
 export const wordsForError = (error: unknown): string =>
-  i18n.t(`errors.${codeOf(error)}`, {
-    recordSize: kilobytes(limits.recordBytes),
-    mediaSize: megabytes(limits.mediaBytes),
-    documentSize: megabytes(limits.documentBytes),
-    importSize: megabytes(limits.importBytes),
-    packItems: limits.auditPackItems,
-    cells: limits.workbookCells,
-    questions: limits.templateFields,
-    templateRows: limits.templateImportRows,
-    templateSize: megabytes(limits.importedTemplateBytes),
-    rows: limits.importRows,
-    columns: limits.importColumns,
-    serverWords: error instanceof Failure ? error.message : '',
-  });
+  (error instanceof Failure && isExplainedByServer(error) && error.said) ||
+  i18n.t(`errors.${codeOf(error)}`, errorValues);

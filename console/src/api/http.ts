@@ -10,6 +10,7 @@ import {
 } from '@toeboard/domain/admin';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
+import { i18n } from '../lib/i18n';
 import { Failure } from './failure';
 
 export interface Exchange<Reply> extends AxiosRequestConfig {
@@ -43,7 +44,12 @@ async function withBlobOpened(response: AxiosResponse<unknown>) {
 /** Throws nothing but a `Failure`. */
 export async function send<Reply>({ reply, ...config }: Exchange<Reply>): Promise<Reply> {
   const response = await axios
-    .request<unknown>({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null, ...config })
+    .request<unknown>({
+      timeout: REQUEST_TIMEOUT_MS,
+      validateStatus: null,
+      ...config,
+      headers: { ...config.headers, 'accept-language': i18n.language },
+    })
     .then(withBlobOpened)
     .catch(() => {
       throw new Failure('unreachable');

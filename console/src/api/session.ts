@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import { CSRF_HEADER, type BodyOf, type ConsoleSession } from '@toeboard/domain/admin';
 import { create } from 'zustand';
+import { spokenLanguage } from '../lib/i18n';
 import { endsSignIn } from './failure';
 import { exchangeOf, send, type Exchange } from './http';
 import { queryClient } from './query-client';
@@ -32,7 +33,9 @@ export const sessionQuery = queryOptions({
 });
 
 export async function signIn(body: BodyOf<'signIn'>) {
-  const session = await send(exchangeOf('signIn', { body }));
+  const session = await send(
+    exchangeOf('signIn', { body: { ...body, language: spokenLanguage() } }),
+  );
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, session);
   useLapsed.setState(false);

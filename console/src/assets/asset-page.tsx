@@ -1,5 +1,5 @@
 import { joinDetails } from '@toeboard/domain';
-import { mdiPencilOutline, mdiPrinterOutline, mdiTruckOutline } from '@mdi/js';
+import { mdiPrinterOutline } from '@mdi/js';
 import type { RegisteredAsset } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
@@ -10,16 +10,14 @@ import { ReadinessPill, validityWords } from '../readiness/looks';
 import { StatusCard } from '../readiness/status-card';
 import { Ago } from '../ui/ago';
 import { Button, ButtonLink, TextLink } from '../ui/button';
-import { Card, Fact, Facts } from '../ui/card';
-import { openDialog } from '../ui/dialog-host';
+import { Card, CardLink, Fact, Facts } from '../ui/card';
 import { Loaded } from '../ui/loaded';
 import { Notice } from '../ui/notice';
 import { Columns, Page } from '../ui/page';
-import { AssetDialog } from './asset-dialog';
+import { actionsFor } from './asset-actions';
 import { AssetHistory } from './asset-history';
 import { OpenDefectsPill } from './asset-row';
 import { Label } from './label';
-import { MoveAssetDialog } from './move-asset-dialog';
 import { useAssetType } from './use-asset-types';
 
 function AssetView({ asset }: { asset: RegisteredAsset }) {
@@ -37,19 +35,13 @@ function AssetView({ asset }: { asset: RegisteredAsset }) {
         </>
       }
       description={joinDetails(asset.type, asset.tag)}
-      actions={
-        <>
-          <Button
-            icon={mdiTruckOutline}
-            onClick={() => openDialog(<MoveAssetDialog asset={asset} />)}
-          >
-            {t('assets.move.open')}
+      actions={actionsFor(asset)
+        .toReversed()
+        .map(({ label, icon, run }) => (
+          <Button key={label} icon={icon} onClick={run}>
+            {label}
           </Button>
-          <Button icon={mdiPencilOutline} onClick={() => openDialog(<AssetDialog asset={asset} />)}>
-            {t('common.edit')}
-          </Button>
-        </>
-      }
+        ))}
     >
       {type?.hasCheck === false && (
         <Notice
@@ -81,7 +73,7 @@ function AssetView({ asset }: { asset: RegisteredAsset }) {
               </Facts>
             </Card>
             <Card title={t('assets.label')}>
-              <div className="h-40 rounded-xl border">
+              <div className="aspect-[5/3] max-h-48 overflow-hidden rounded-xl border">
                 <Label asset={asset} />
               </div>
               <ButtonLink
@@ -97,7 +89,7 @@ function AssetView({ asset }: { asset: RegisteredAsset }) {
       >
         <StatusCard
           asset={asset}
-          action={<TextLink to={`/readiness/${asset.id}`}>{t('readiness.register.open')}</TextLink>}
+          action={<CardLink to={`/readiness/${asset.id}`}>{t('readiness.register.open')}</CardLink>}
         />
         <AssetHistory id={asset.id} />
       </Columns>

@@ -1,17 +1,14 @@
-import { mdiPencilOutline, mdiTruckOutline } from '@mdi/js';
 import type { RegisteredAsset } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
 import { DuePill, ReadinessPill } from '../readiness/looks';
 import { Ago } from '../ui/ago';
-import { openDialog } from '../ui/dialog-host';
 import { Tick } from '../ui/inputs';
 import { statusLooks } from '../ui/looks';
 import { ActionsMenu } from '../ui/menu';
 import { Pill, Pills } from '../ui/pill';
 import { ActionsCell, Cell, Row, Subject } from '../ui/table';
-import { AssetDialog } from './asset-dialog';
-import { MoveAssetDialog } from './move-asset-dialog';
+import { actionsFor } from './asset-actions';
 
 export function OpenDefectsPill({ count }: { count: number }) {
   const { t } = useTranslation();
@@ -44,7 +41,7 @@ export function AssetRow({ asset, selected, selectable, onSelect }: AssetRowProp
       <Cell>
         <Subject to={asset.id} title={asset.name} detail={asset.type} />
       </Cell>
-      <Cell className="min-w-24 font-mono text-[13px]">{asset.tag}</Cell>
+      <Cell className="min-w-24 font-mono text-detail">{asset.tag}</Cell>
       <Cell>{site.name}</Cell>
       <Cell>
         <Pills>
@@ -59,21 +56,7 @@ export function AssetRow({ asset, selected, selectable, onSelect }: AssetRowProp
         <OpenDefectsPill count={asset.openDefects} />
       </Cell>
       <ActionsCell>
-        <ActionsMenu
-          name={asset.name}
-          items={[
-            {
-              label: t('common.edit'),
-              icon: mdiPencilOutline,
-              run: () => openDialog(<AssetDialog asset={asset} />),
-            },
-            {
-              label: t('assets.move.open'),
-              icon: mdiTruckOutline,
-              run: () => openDialog(<MoveAssetDialog asset={asset} />),
-            },
-          ]}
-        />
+        <ActionsMenu name={asset.name} items={actionsFor(asset)} />
       </ActionsCell>
     </Row>
   );

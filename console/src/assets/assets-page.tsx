@@ -10,12 +10,10 @@ import { useFilters } from '../lib/use-filters';
 import { ModuleNotice } from '../organisation/module-notice';
 import { NeedsProject } from '../projects/needs-project';
 import { ProjectFilter } from '../projects/project-choices';
-import { sectionIcons } from '../shell/sections';
 import { Button, ButtonLink } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
-import { EmptyState } from '../ui/empty-state';
 import { FilterBar, OneFilter, SearchFilter } from '../ui/filters';
-import { Listing } from '../ui/listing';
+import { EmptySection, Listing } from '../ui/listing';
 import { Page } from '../ui/page';
 import { Table } from '../ui/table';
 import { AssetDialog } from './asset-dialog';
@@ -75,17 +73,7 @@ export default function AssetsPage() {
       <Listing
         query={query}
         filters={filters}
-        empty={
-          hasProject ? (
-            <EmptyState
-              icon={sectionIcons.assets}
-              title={t('assets.empty.title')}
-              message={t('assets.empty.message')}
-            />
-          ) : (
-            <NeedsProject />
-          )
-        }
+        empty={hasProject ? <EmptySection section="assets" /> : <NeedsProject />}
       >
         {(assets) => (
           <Table

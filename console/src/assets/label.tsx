@@ -11,7 +11,7 @@ export function Label({ asset: { tag, name } }: { asset: Asset }) {
   const { t } = useTranslation();
   const { orgName } = useSession().user;
   return (
-    <div className="flex size-full items-center overflow-hidden py-[2mm] pl-[1mm] pr-[2mm] [container-type:size]">
+    <div className="flex size-full items-center overflow-hidden bg-paper text-ink py-[2mm] pl-[1mm] pr-[2mm] [container-type:size]">
       <QRCodeSVG
         value={tag}
         level="Q"

@@ -5,6 +5,7 @@ import { assetsQuerySchema } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRead } from '../api/queries';
+import { wordedOptions } from '../lib/i18n';
 import { useFilters } from '../lib/use-filters';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -12,6 +13,7 @@ import { Select } from '../ui/inputs';
 import { Loaded } from '../ui/loaded';
 import { Notice } from '../ui/notice';
 import { Page } from '../ui/page';
+import { Scroller } from '../ui/scroller';
 import { Label } from './label';
 
 const paperSchema = z.enum(['a4', 'letter']);
@@ -27,12 +29,12 @@ function Sheets({ assets, paper }: { assets: Asset[]; paper: keyof typeof LABELS
     <ul
       key={sheet}
       data-sheet={paper}
-      className="mx-auto mt-6 grid justify-between bg-card shadow-lg ring-1 ring-border print:m-0 print:break-before-page print:!pb-0 print:shadow-none print:ring-0 print:first-of-type:break-before-auto"
+      className="mx-auto my-6 grid justify-between bg-paper shadow-lg ring-1 ring-border print:m-0 print:break-before-page print:!pb-0 print:shadow-none print:ring-0 print:first-of-type:break-before-auto"
     >
       {assets.slice(sheet * each, (sheet + 1) * each).map((asset) => (
         <li
           key={asset.id}
-          className="rounded-lg outline-dashed outline-1 -outline-offset-1 outline-border print:outline-0"
+          className="rounded-lg outline-dashed outline-1 -outline-offset-1 outline-input/50 print:outline-0"
         >
           <Label asset={asset} />
         </li>
@@ -61,10 +63,7 @@ export default function LabelsPage() {
               <Select
                 aria-label={t('assets.labels.paper')}
                 value={paper}
-                options={paperSchema.options.map((value) => ({
-                  value,
-                  label: t(`assets.labels.${value}`),
-                }))}
+                options={wordedOptions('assets.labels', paperSchema.options)}
                 onChange={({ target }) => set({ paper: paperSchema.parse(target.value) })}
               />
               <Button
@@ -103,7 +102,9 @@ export default function LabelsPage() {
           </Loaded>
         </Page>
       </div>
-      <Sheets assets={assets} paper={paper} />
+      <Scroller label={t('assets.labels.paper')}>
+        <Sheets assets={assets} paper={paper} />
+      </Scroller>
     </>
   );
 }

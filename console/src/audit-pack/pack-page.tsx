@@ -10,13 +10,13 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSession } from '../auth/use-session';
-import { formatSize } from '../lib/format';
+import { formatCount, formatDays, formatSize } from '../lib/format';
 import { useFilters } from '../lib/use-filters';
 import { ReportPage } from '../reports/report-page';
 import { useReportProject } from '../reports/use-report-project';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
-import { DaysFilter, formatDays } from '../ui/days-filter';
+import { DaysFilter } from '../ui/days-filter';
 import { Icon } from '../ui/icon';
 import { Loaded } from '../ui/loaded';
 import { FailureNotice, Notice } from '../ui/notice';
@@ -31,7 +31,7 @@ function Contents({ preview }: { preview: PackPreview }) {
   const { records, defects, fileBytes, filesAwaited } = preview;
   return (
     <>
-      <dl className="grid grid-cols-3 gap-3">
+      <dl className="grid grid-cols-1 gap-3 sm:grid-cols-3">
         {(['records', 'defects', 'files'] as const).map((what) => (
           <div
             key={what}
@@ -40,9 +40,7 @@ function Contents({ preview }: { preview: PackPreview }) {
             <dt className="text-muted-foreground">
               {t(`pack.holds.${what}`, { size: formatSize(fileBytes) })}
             </dt>
-            <dd className="text-2xl font-bold text-primary">
-              {t('pack.number', { value: preview[what] })}
-            </dd>
+            <dd className="text-2xl font-bold text-primary">{formatCount(preview[what])}</dd>
           </div>
         ))}
       </dl>
@@ -121,7 +119,7 @@ export default function PackPage() {
   const project = useReportProject(projectId);
   return (
     <ReportPage section="pack" project={project} onProject={(id) => set({ projectId: id })}>
-      <div className="flex items-center gap-2">
+      <div className="flex flex-wrap items-center gap-2">
         <DaysFilter value={period} onChange={set} />
         {(period.from ?? period.to) && (
           <Button variant="ghost" onClick={() => set({ from: undefined, to: undefined })}>

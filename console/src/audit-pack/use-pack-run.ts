@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { call } from '../api/client';
 import { saveFrom } from '../exports/downloads';
+import { i18n } from '../lib/i18n';
 
 export interface PackRun {
   id: string;
@@ -27,7 +28,7 @@ export async function startPack(
   // A download cannot show a refusal or ask for a password, so this call meets them first.
   await call('previewPack', { params: { id: projectId }, query: period });
   const id = crypto.randomUUID();
-  saveFrom(auditPackUrl(projectId, { ...period, progressId: id }));
+  saveFrom(auditPackUrl(projectId, { ...period, progressId: id, locale: i18n.language }));
   usePackRun.setState({ run: { ...run, id, startedAtMs: Date.now() } });
 }
 

@@ -2,6 +2,7 @@ import { daySchema, localDateOfDay, shiftDay } from '@toeboard/domain';
 import { auditQuerySchema, auditTopicSchema } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
+import { wordedOptions } from '../lib/i18n';
 import { useFilters } from '../lib/use-filters';
 import { useEveryone } from '../people/use-everyone';
 import { ProjectFilter } from '../projects/project-choices';
@@ -33,10 +34,7 @@ export default function AuditPage() {
         <ManyFilter
           label={t('audit.about')}
           value={values.topic}
-          options={auditTopicSchema.options.map((value) => ({
-            value,
-            label: t(`audit.topic.${value}`),
-          }))}
+          options={wordedOptions('audit.topic', auditTopicSchema.options)}
           onChange={(topic) => set({ topic })}
         />
         <OneFilter

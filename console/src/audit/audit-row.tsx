@@ -44,7 +44,7 @@ function SubjectLink({ entry }: { entry: AuditEntry }) {
   const { type, name, reference } = entry.subject;
   return (
     <TextLink to={addressOf(entry)}>
-      {name || (isCaptured(type) && t(`common.kind.${type}`))}
+      {name || (isCaptured(type) && t(`terms.kind.${type}`))}
       {reference !== null && ` #${reference}`}
     </TextLink>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LanguageMenu } from '../preferences/language-menu';
 import { Mark } from '../ui/mark';
 import { WindowTitle } from '../ui/page';
 
@@ -25,7 +26,7 @@ function Scaffold() {
       strokeLinecap="round"
       className="min-h-0 w-full flex-1"
     >
-      <g className="stroke-primary-foreground opacity-40">
+      <g className="stroke-paper opacity-40">
         {PLATFORMS.map(({ place, braced }) => (
           <g key={place} transform={place}>
             <path d={`M0-74V${LIFT}M${BAY}-74V${LIFT}`} strokeWidth={4} />
@@ -61,9 +62,9 @@ export function Welcome({
 }) {
   const { t } = useTranslation();
   return (
-    <main className="grid min-h-dvh [--control:3rem] lg:grid-cols-2">
+    <main className="grid min-h-dvh grid-cols-1 desk:grid-cols-2">
       <WindowTitle title={title} />
-      <div className="m-auto flex w-full max-w-md flex-col gap-5 p-8">
+      <div className="m-auto flex w-full max-w-md flex-col gap-5 p-5 tablet:p-8">
         <p className="mb-6 flex items-center gap-3 text-2xl font-bold tracking-tight text-primary">
           <Mark className="size-12" />
           {t('common.appName')}
@@ -73,11 +74,12 @@ export function Welcome({
           <p className="mt-1 text-muted-foreground">{message}</p>
         </div>
         {children}
+        <LanguageMenu />
       </div>
-      <div className="sticky top-0 hidden h-dvh flex-col bg-primary text-primary-foreground lg:flex">
+      <div className="sticky top-0 hidden h-dvh flex-col bg-primary text-paper dark:bg-primary-tint desk:flex">
         <div className="max-w-lg px-14 pt-24">
           <p className="text-4xl font-bold leading-tight tracking-tight">{t('auth.slogan')}</p>
-          <p className="mt-4 text-base text-primary-foreground/80">{t('auth.sloganDetail')}</p>
+          <p className="mt-4 text-base text-paper/80">{t('auth.sloganDetail')}</p>
         </div>
         <Scaffold />
       </div>

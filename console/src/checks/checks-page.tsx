@@ -10,15 +10,15 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSession, useSite } from '../auth/use-session';
+import { formatDayAs } from '../lib/format';
 import { useFilters } from '../lib/use-filters';
-import { formatDayAs, listsOf } from '../reports/format';
+import { listsOf } from '../reports/list-links';
 import { ReportPage } from '../reports/report-page';
 import { useReportProject } from '../reports/use-report-project';
 import { WeekStepper } from '../reports/week-stepper';
-import { sectionIcons } from '../shell/sections';
 import { Card } from '../ui/card';
-import { EmptyState } from '../ui/empty-state';
 import { Icon } from '../ui/icon';
+import { EmptySection } from '../ui/listing';
 import { Loaded } from '../ui/loaded';
 import { checkIcons, FindingRow } from './finding-row';
 
@@ -30,7 +30,7 @@ function WhatIsChecked() {
   return (
     <section
       aria-label={t('checks.about')}
-      className="grid gap-5 rounded-2xl bg-muted/70 p-5 lg:grid-cols-3"
+      className="grid grid-cols-1 gap-5 rounded-2xl bg-muted/70 p-5 lg:grid-cols-3"
     >
       {crossChecks.map((check) => {
         const [off] = modulesLackedBy(check, modules);
@@ -40,9 +40,9 @@ function WhatIsChecked() {
               <Icon icon={checkIcons[check]} className="text-muted-foreground" />
               {t(`checks.${check}.name`)}
             </h2>
-            <p className="text-[13px] text-muted-foreground">
+            <p className="text-detail text-muted-foreground">
               {off
-                ? t('checks.off', { name: t(`organisation.module.${off}`) })
+                ? t('checks.off', { name: t(`terms.module.${off}`) })
                 : t(`checks.${check}.about`)}
             </p>
           </div>
@@ -59,13 +59,7 @@ function Findings({ project: { id }, to }: { project: VisibleProject; to?: strin
     <Loaded query={query}>
       {({ findings }) => (
         <>
-          {findings.length === 0 && (
-            <EmptyState
-              icon={sectionIcons.checks}
-              title={t('checks.empty.title')}
-              message={t('checks.empty.message')}
-            />
-          )}
+          {findings.length === 0 && <EmptySection section="checks" />}
           {[...new Set(findings.map(({ day }) => day))].map((day) => (
             <Card key={day} flush title={formatDayAs('long', day)}>
               <ul className="divide-y">

@@ -1,8 +1,8 @@
 import type { Finding } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { formatReference } from '../lib/format';
+import { formatList, formatMinutes, formatReference } from '../lib/format';
 import { i18n } from '../lib/i18n';
-import { formatMinutes, type ListLink } from '../reports/format';
+import type { ListLink } from '../reports/list-links';
 import { ButtonLink } from '../ui/button';
 import { IconBadge } from '../ui/icon';
 import { kindIcons } from '../ui/looks';
@@ -20,7 +20,7 @@ const linksTo = (kind: 'daywork' | 'briefing', records: { id: string; reference:
   }));
 
 function describe(finding: Finding, list: ListLink) {
-  const { t, language } = i18n;
+  const { t } = i18n;
   const { day } = finding;
   const shifts = { label: t('checks.shifts'), to: list('timesheets', { week: day, day }) };
   switch (finding.check) {
@@ -52,9 +52,10 @@ function describe(finding: Finding, list: ListLink) {
       return {
         title: t('checks.missedBriefing.title'),
         detail: t('checks.missedBriefing.found', {
-          names: new Intl.ListFormat(language).format(finding.people.map(({ name }) => name)),
-          topics: new Intl.ListFormat(language, { type: 'disjunction' }).format(
+          names: formatList(finding.people.map(({ name }) => name)),
+          topics: formatList(
             new Set(finding.briefings.map(({ title }) => `“${title}”`)),
+            'disjunction',
           ),
         }),
         evidence: [...linksTo('briefing', finding.briefings), shifts],

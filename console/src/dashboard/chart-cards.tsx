@@ -7,7 +7,7 @@ import {
   lastDays,
 } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { formatDayAs } from '../reports/format';
+import { formatCount, formatDayAs } from '../lib/format';
 import { Card } from '../ui/card';
 import { NothingHere } from '../ui/listing';
 import { ColumnChart, RowChart } from './charts';
@@ -34,19 +34,24 @@ export function DefectsCard({ dashboard: { defects, today }, list }: PartProps) 
       return {
         count,
         figure,
-        name: `${t(`common.severity.${severity}`)}, ${t(`dashboard.defects.age.${age}`)}: ${figure}`,
+        name: `${t(`terms.severity.${severity}`)}, ${t(`dashboard.defects.age.${age}`)}: ${figure}`,
         to: list('defects', { status: UNFIXED, severity, ...daysOfAges(today)[age] }),
       };
     }),
   }));
   const series = WORST_FIRST.map((severity) => ({
-    label: t(`common.severity.${severity}`),
+    label: t(`terms.severity.${severity}`),
     fill: severityFills[severity],
   }));
   return (
     <Card title={t('dashboard.defects.title')} description={t('dashboard.defects.lead')}>
       {defects.open.some(({ count }) => count > 0) ? (
-        <ColumnChart series={series} groups={groups} height={260} />
+        <ColumnChart
+          title={t('dashboard.defects.title')}
+          series={series}
+          groups={groups}
+          height={260}
+        />
       ) : (
         <NothingHere>{t('dashboard.defects.empty')}</NothingHere>
       )}
@@ -89,7 +94,7 @@ export function ReviewCard({ dashboard: { awaitingReview }, list }: PartProps) {
     .filter(({ count }) => count > 0)
     .toSorted((a, b) => b.count - a.count)
     .map(({ kind, count }) => {
-      const [label, figure] = [t(`common.kind.${kind}`), formatBacklog({ count })];
+      const [label, figure] = [t(`terms.kind.${kind}`), formatBacklog({ count })];
       return {
         label,
         count,
@@ -114,13 +119,13 @@ const activityFills = { records: 'bg-primary', defects: 'bg-accent' };
 const ACTIVITIES = ['records', 'defects'] as const;
 
 export function ActivityCard({ dashboard: { activity, defects }, list }: PartProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const shown = ACTIVITIES.filter((section) => defects || section === 'records');
   const groups = activity.map((week) => {
     const label = formatDayAs('short', week.monday);
     const bars = shown.map((section) => ({
       count: week[section],
-      figure: week[section].toLocaleString(i18n.language),
+      figure: formatCount(week[section]),
       name: t(`dashboard.activity.${section}`, { count: week[section], week: label }),
       to: list(section, { ...weekOf(week.monday) }),
     }));
@@ -136,7 +141,12 @@ export function ActivityCard({ dashboard: { activity, defects }, list }: PartPro
       description={t('dashboard.activity.lead', { weeks: ACTIVITY_WEEKS })}
     >
       {activity.some((week) => week.records + week.defects > 0) ? (
-        <ColumnChart series={series} groups={groups} height={170} />
+        <ColumnChart
+          title={t('dashboard.activity.title')}
+          series={series}
+          groups={groups}
+          height={170}
+        />
       ) : (
         <NothingHere>{t('dashboard.activity.empty')}</NothingHere>
       )}

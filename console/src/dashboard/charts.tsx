@@ -1,5 +1,6 @@
 import { Link } from 'react-router';
 import { cn } from '../lib/cn';
+import { Scroller } from '../ui/scroller';
 
 /** One bar. It is a link, so the keyboard and a screen reader reach every figure. */
 interface Datum {
@@ -13,6 +14,7 @@ interface Datum {
 }
 
 interface ColumnChartProps {
+  title: string;
   /** `fill` is a background class. */
   series: { label: string; fill: string }[];
   /** Each has a bar for each series. */
@@ -22,22 +24,22 @@ interface ColumnChartProps {
 
 const percent = (share: number) => `${share * 100}%`;
 
-export function ColumnChart({ series, groups, height }: ColumnChartProps) {
+export function ColumnChart({ title, series, groups, height }: ColumnChartProps) {
   const most = Math.max(2, ...groups.flatMap(({ bars }) => bars.map(({ count }) => count)));
   return (
     <>
-      <div className="flex overflow-x-auto pt-1">
+      <Scroller label={title} className="flex pt-1">
         {groups.map(({ label, bars }) => (
           <div key={label} className="flex-1">
             <div className="flex border-b border-border px-1" style={{ height }}>
               {bars.map(({ count, figure, name, to }, index) => (
-                <div key={to} className="min-w-8 flex-1">
+                <div key={to} className="min-w-control flex-1">
                   {count > 0 && (
                     <Link
                       to={to}
                       aria-label={name}
                       title={name}
-                      className="flex h-full items-end rounded-md px-0.5 pt-6 hover:bg-primary-tint"
+                      className="flex h-full items-end rounded-md !-outline-offset-2 px-1 pt-6 hover:bg-primary-tint"
                     >
                       <span
                         className={cn('relative min-h-0.5 grow rounded-t', series[index]?.fill)}
@@ -55,7 +57,7 @@ export function ColumnChart({ series, groups, height }: ColumnChartProps) {
             <p className="px-1 pt-1.5 text-center text-xs text-muted-foreground">{label}</p>
           </div>
         ))}
-      </div>
+      </Scroller>
       <ul className="!mt-2 flex flex-wrap justify-center gap-x-5 gap-y-1 text-xs text-muted-foreground">
         {series.map(({ label, fill }) => (
           <li key={label} className="flex items-center gap-1.5">

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useRead } from '../api/queries';
 import { useFilters } from '../lib/use-filters';
 import { DueCard } from '../readiness/due-card';
-import { listsOf } from '../reports/format';
+import { listsOf } from '../reports/list-links';
 import { ReportPage } from '../reports/report-page';
 import { useReportProject } from '../reports/use-report-project';
 import { Loaded } from '../ui/loaded';
@@ -24,10 +24,10 @@ function ProjectDashboard({ project: { id, timeZone } }: { project: VisibleProje
           <>
             <Tiles {...part} />
             <DueCard projectId={id} />
-            <div className="grid gap-5 lg:grid-cols-2 lg:[&>:last-child:nth-child(odd)]:col-span-2">
+            <div className="grid grid-cols-1 gap-5 lg:grid-cols-[2fr_1fr] lg:[&>:last-child:nth-child(odd)]:col-span-2">
               <DefectsCard {...part} />
-              <QuestionsCard {...part} />
               <ReviewCard {...part} />
+              <QuestionsCard {...part} />
               <OnSiteCard {...part} timeZone={timeZone} />
             </div>
             <ActivityCard {...part} />

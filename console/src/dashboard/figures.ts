@@ -1,7 +1,7 @@
 import { defectStatusSchema, needsFixing } from '@toeboard/domain';
 import { MOST_COUNTED, type Dashboard } from '@toeboard/domain/admin';
-import { i18n } from '../lib/i18n';
-import type { ListLink } from '../reports/format';
+import { formatCount } from '../lib/format';
+import type { ListLink } from '../reports/list-links';
 
 export interface PartProps {
   dashboard: Dashboard;
@@ -12,6 +12,6 @@ export const UNFIXED = defectStatusSchema.options.filter(needsFixing);
 
 /** The sum of some backlogs, with a plus where the server stopped counting one. */
 export function formatBacklog(...parts: { count: number }[]) {
-  const total = parts.reduce((sum, { count }) => sum + count, 0).toLocaleString(i18n.language);
+  const total = formatCount(parts.reduce((sum, { count }) => sum + count, 0));
   return parts.some(({ count }) => count >= MOST_COUNTED) ? `${total}+` : total;
 }

@@ -1,8 +1,8 @@
-import { dayInZone, timeInZone } from '@toeboard/domain';
+import { dayInZone } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
+import { formatTime } from '../lib/format';
 import { Avatar } from '../ui/avatar';
-import { TextLink } from '../ui/button';
-import { Card } from '../ui/card';
+import { Card, CardLink } from '../ui/card';
 import { NothingHere } from '../ui/listing';
 import { LinkRow } from '../ui/table';
 import type { PartProps } from './figures';
@@ -17,9 +17,9 @@ export function OnSiteCard({
   const { t } = useTranslation();
   if (!onSite) return null;
   const seeAll = onSite.length > PEOPLE_SHOWN && (
-    <TextLink to={list('timesheets', { onSite: true })}>
+    <CardLink to={list('timesheets', { onSite: true })}>
       {t('dashboard.onSite.all', { total: onSite.length })}
-    </TextLink>
+    </CardLink>
   );
   return (
     <Card
@@ -37,7 +37,7 @@ export function OnSiteCard({
             picture={<Avatar name={name} />}
             title={name}
             detail={t(`dashboard.onSite.${day === today ? 'since' : 'sinceYesterday'}`, {
-              time: timeInZone(since, timeZone),
+              time: formatTime(since, timeZone),
             })}
             to={list('timesheets', { userId: id, week: day })}
           />

@@ -1,23 +1,24 @@
 import { FINDING_DAYS } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { formatCount } from '../lib/format';
 import { sectionIcons } from '../shell/sections';
 import { IconBadge } from '../ui/icon';
 import type { Look } from '../ui/tones';
 import { formatBacklog, UNFIXED, type PartProps } from './figures';
 
-type TileProps = Look & Record<'label' | 'detail' | 'to', string> & { figure: string | number };
+type TileProps = Look & Record<'label' | 'detail' | 'to' | 'figure', string>;
 
 function Tile({ icon, tone, label, figure, detail, to }: TileProps) {
   return (
     <Link
       to={to}
-      className="flex flex-1 basis-2/5 lg:basis-44 items-start justify-between gap-3 rounded-2xl border bg-card px-5 py-4 hover:border-primary/40 hover:bg-primary-tint/60"
+      className="flex min-w-0 flex-1 basis-full sm:basis-2/5 lg:basis-44 items-start justify-between gap-3 rounded-2xl border bg-card px-5 py-4 hover:border-primary/40 hover:bg-primary-tint/60"
     >
-      <div>
+      <div className="min-w-0">
         <p className="font-semibold">{label}</p>
         <p className="text-3xl font-bold leading-10 tracking-tight text-primary">{figure}</p>
-        <p className="text-[13px] text-muted-foreground">{detail}</p>
+        <p className="text-detail text-muted-foreground">{detail}</p>
       </div>
       <IconBadge icon={icon} tone={tone} className="size-10" />
     </Link>
@@ -36,7 +37,7 @@ export function Tiles({
           icon={sectionIcons.people}
           tone="success"
           label={t('dashboard.onSite.title')}
-          figure={onSite.length}
+          figure={formatCount(onSite.length)}
           detail={t('dashboard.onSite.detail')}
           to={list('timesheets', { onSite: true })}
         />
@@ -66,7 +67,7 @@ export function Tiles({
         icon={sectionIcons.checks}
         tone={findings > 0 ? 'warning' : 'neutral'}
         label={t('checks.title')}
-        figure={findings}
+        figure={formatCount(findings)}
         detail={t('dashboard.findings', { count: findings, days: FINDING_DAYS })}
         to={list('checks')}
       />

@@ -30,7 +30,7 @@ function DefectTimeline({ defect }: { defect: Defect }) {
       <Moment
         icon={kindIcons.defect}
         tone="accent"
-        title={t('defects.raisedByName', { name: defect.createdByName })}
+        title={t('terms.defectEvent.raise', { name: defect.createdByName })}
         when={formatInstant(defect.createdAt, timeZone)}
       >
         <Quote>{defect.description}</Quote>
@@ -41,8 +41,11 @@ function DefectTimeline({ defect }: { defect: Defect }) {
           <Moment
             key={id}
             {...stepLooks[action]}
-            title={t(`defects.step.${action}.event`, { name: actorName })}
-            when={joinDetails(formatInstant(at, timeZone), !applied && t('defects.tooLate'))}
+            title={t(`terms.defectEvent.${action}`, { name: actorName })}
+            when={joinDetails(
+              formatInstant(at, timeZone),
+              !applied && t('terms.defectEvent.tooLate'),
+            )}
           >
             {action === 'assign' && (
               <p>

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
 import { useSession } from '../auth/use-session';
 import { ExportButton } from '../exports/export-button';
+import { wordedOptions } from '../lib/i18n';
 import { useFilters } from '../lib/use-filters';
 import { ModuleNotice } from '../organisation/module-notice';
 import { FieldWorkFilters } from '../records/field-work-filters';
-import { sectionIcons } from '../shell/sections';
-import { EmptyState } from '../ui/empty-state';
 import { FlagFilter, ManyFilter } from '../ui/filters';
-import { Listing } from '../ui/listing';
+import { EmptySection, Listing } from '../ui/listing';
 import { Page } from '../ui/page';
 import { Table } from '../ui/table';
 import { DefectRow } from './defect-row';
@@ -32,19 +31,13 @@ export default function DefectsPage() {
         <ManyFilter
           label={t('defects.severity')}
           value={values.severity}
-          options={severitySchema.options.map((value) => ({
-            value,
-            label: t(`common.severity.${value}`),
-          }))}
+          options={wordedOptions('terms.severity', severitySchema.options)}
           onChange={(severity) => set({ severity })}
         />
         <ManyFilter
           label={t('common.statusLabel')}
           value={values.status}
-          options={defectStatusSchema.options.map((value) => ({
-            value,
-            label: t(`common.status.${value}`),
-          }))}
+          options={wordedOptions('terms.status', defectStatusSchema.options)}
           onChange={(status) => set({ status })}
         />
         <FlagFilter
@@ -58,22 +51,12 @@ export default function DefectsPage() {
           onChange={(mine) => set({ assigneeId: mine ? user.id : undefined })}
         />
       </FieldWorkFilters>
-      <Listing
-        query={query}
-        filters={filters}
-        empty={
-          <EmptyState
-            icon={sectionIcons.defects}
-            title={t('defects.empty.title')}
-            message={t('defects.empty.message')}
-          />
-        }
-      >
+      <Listing query={query} filters={filters} empty={<EmptySection section="defects" />}>
         {(defects) => (
           <Table
             label={t('defects.title')}
             columns={[
-              t('common.kind.defect'),
+              t('terms.kind.defect'),
               t('common.project'),
               t('defects.severity'),
               t('defects.assignee'),

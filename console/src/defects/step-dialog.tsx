@@ -30,6 +30,12 @@ function stepSchemaFor({ id: defectId, reopenCount }: Defect, action: DefectActi
   const id = crypto.randomUUID();
   let at: string | undefined;
   return typedSchema
+    .extend({
+      note: z
+        .string()
+        .trim()
+        .min(action === 'comment' ? 1 : 0),
+    })
     .transform(({ note, assigneeId, dueDate }): z.input<typeof defectEventWriteSchema> => ({
       id,
       defectId,
@@ -60,7 +66,7 @@ function AssignmentFields({ defect: { projectId, assigneeId, assigneeName } }: {
           });
         }
         return (
-          <div className="grid gap-4 sm:grid-cols-2">
+          <div className="grid grid-cols-1 gap-4 sm:grid-cols-2">
             <SelectField
               control={control}
               name="assigneeId"

@@ -2,10 +2,8 @@ import { devicesQuerySchema } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
 import { useFilters } from '../lib/use-filters';
-import { sectionIcons } from '../shell/sections';
-import { EmptyState } from '../ui/empty-state';
 import { FilterBar, FlagFilter, SearchFilter } from '../ui/filters';
-import { Listing } from '../ui/listing';
+import { EmptySection, Listing } from '../ui/listing';
 import { Page } from '../ui/page';
 import { DevicesTable } from './devices-table';
 
@@ -28,17 +26,7 @@ export default function DevicesPage() {
           onChange={(holding) => set({ holding })}
         />
       </FilterBar>
-      <Listing
-        query={query}
-        filters={filters}
-        empty={
-          <EmptyState
-            icon={sectionIcons.devices}
-            title={t('devices.empty.title')}
-            message={t('devices.empty.message')}
-          />
-        }
-      >
+      <Listing query={query} filters={filters} empty={<EmptySection section="devices" />}>
         {(devices) => <DevicesTable devices={devices} />}
       </Listing>
     </Page>

@@ -41,7 +41,7 @@ function HeldRow({ item, selected, onToggle }: HeldRowProps) {
   const name =
     type !== 'record' && type !== 'defect' && type !== 'clockEvent'
       ? t(`devices.write.${type}`)
-      : t(`common.kind.${kind}`);
+      : t(`terms.kind.${kind}`);
   const when = formatInstant(item.queuedAt, site.timeZone);
   const standing = item.decision ?? (stranded ? 'stranded' : 'waiting');
   return (
@@ -98,7 +98,7 @@ export function HeldWork({ device }: { device: DeviceDetail }) {
       }
       action={
         device.held.some(({ stranded }) => stranded) && (
-          <div className="flex gap-2">
+          <div className="flex flex-wrap gap-2">
             {(['discard', 'take'] as const).map((decision) => (
               <Button
                 key={decision}

@@ -1,5 +1,5 @@
 import { mdiChevronRight, mdiTrayArrowUp } from '@mdi/js';
-import { idSchema, joinDetails } from '@toeboard/domain';
+import { idSchema } from '@toeboard/domain';
 import {
   flagSchema,
   folderSchema,
@@ -8,21 +8,17 @@ import {
 } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useSession } from '../auth/use-session';
 import { matches } from '../lib/lists';
 import { useFilters } from '../lib/use-filters';
 import { ModuleNotice } from '../organisation/module-notice';
-import { NeedsProject } from '../projects/needs-project';
-import { sectionIcons } from '../shell/sections';
+import { ReportPage } from '../reports/report-page';
+import { useReportProject } from '../reports/use-report-project';
 import { Button, TextLink } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
-import { EmptyState } from '../ui/empty-state';
 import { FilterBar, FlagFilter, SearchFilter } from '../ui/filters';
 import { Icon } from '../ui/icon';
-import { Select } from '../ui/inputs';
-import { NoMatch } from '../ui/listing';
+import { EmptySection, NoMatch } from '../ui/listing';
 import { Loaded } from '../ui/loaded';
-import { Page } from '../ui/page';
 import { Table } from '../ui/table';
 import { DocumentRow } from './document-row';
 import { folderAddress, FolderRow } from './folder-row';
@@ -43,7 +39,10 @@ function Trail({ project, folder }: { project: VisibleProject; folder: string })
     <nav aria-label={t('documents.folder')} className="-my-2 flex flex-wrap items-center">
       {['', ...pathsTo(parentOfFolder(folder))].map((path) => (
         <span key={path} className="flex items-center">
-          <TextLink to={folderAddress(project.id, path)} className="py-2">
+          <TextLink
+            to={folderAddress(project.id, path)}
+            className="flex min-h-control min-w-control items-center"
+          >
             {nameOfFolder(path) || project.name}
           </TextLink>
           <Icon icon={mdiChevronRight} className="mx-1 text-muted-foreground" />
@@ -58,7 +57,6 @@ function Trail({ project, folder }: { project: VisibleProject; folder: string })
 
 function Shelf({ project }: { project: VisibleProject }) {
   const { t } = useTranslation();
-  const { projects } = useSession();
   const {
     values: { folder = '', search, withdrawn = false },
     set,
@@ -73,31 +71,9 @@ function Shelf({ project }: { project: VisibleProject }) {
     ? []
     : folders.filter(({ path }) => parentOfFolder(path) === folder);
   return (
-    <Page
-      title={t('documents.title')}
-      description={t('documents.lead')}
-      actions={
-        <Button
-          variant="primary"
-          icon={mdiTrayArrowUp}
-          onClick={() => openDialog(<UploadDialog projectId={project.id} folder={folder} />)}
-        >
-          {t('documents.upload.open')}
-        </Button>
-      }
-    >
+    <>
       <ModuleNotice module="documents" />
       <FilterBar filters={filters}>
-        <Select
-          aria-label={t('common.project')}
-          className="w-72 font-semibold"
-          value={project.id}
-          options={projects.map(({ id, name, code, archived }) => ({
-            value: id,
-            label: joinDetails(name, code, archived && t('projects.archived')),
-          }))}
-          onChange={({ target }) => set({ projectId: target.value, folder: undefined })}
-        />
         <SearchFilter
           label={t('documents.search')}
           value={search}
@@ -141,23 +117,36 @@ function Shelf({ project }: { project: VisibleProject }) {
             );
           }
           if (filters.active) return <NoMatch filters={filters} />;
-          return (
-            <EmptyState
-              icon={sectionIcons.documents}
-              title={t('documents.empty.title')}
-              message={t('documents.empty.message')}
-            />
-          );
+          return <EmptySection section="documents" />;
         }}
       </Loaded>
-    </Page>
+    </>
   );
 }
 
 export default function DocumentsPage() {
-  const { projects } = useSession();
-  const { projectId } = useFilters(filterSchema).values;
-  const project =
-    projects.find(({ id }) => id === projectId) ?? projects.find(({ archived }) => !archived);
-  return project ? <Shelf project={project} /> : <NeedsProject />;
+  const { t } = useTranslation();
+  const { values, set } = useFilters(filterSchema);
+  const project = useReportProject(values.projectId);
+  const upload = project && (
+    <Button
+      variant="primary"
+      icon={mdiTrayArrowUp}
+      onClick={() =>
+        openDialog(<UploadDialog projectId={project.id} folder={values.folder ?? ''} />)
+      }
+    >
+      {t('documents.upload.open')}
+    </Button>
+  );
+  return (
+    <ReportPage
+      section="documents"
+      project={project}
+      action={upload}
+      onProject={(projectId) => set({ projectId, folder: undefined })}
+    >
+      {project && <Shelf project={project} />}
+    </ReportPage>
+  );
 }

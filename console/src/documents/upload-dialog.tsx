@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiTrayArrowUp } from '@mdi/js';
 import { limits, megabytes } from '@toeboard/domain';
 import { documentPlaceSchema, folderSchema, type ManagedDocument } from '@toeboard/domain/admin';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChange } from '../api/queries';
@@ -11,7 +10,7 @@ import { useUnsavedWork } from '../lib/unsaved-work';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { useCloseDialog } from '../ui/dialog-host';
-import { DiscardDialog } from '../ui/discard-dialog';
+import { useCancel } from '../ui/discard-dialog';
 import { FileDrop } from '../ui/file-drop';
 import { TextField } from '../ui/form-fields';
 import { toast } from '../ui/toast';
@@ -34,7 +33,6 @@ export function UploadDialog({ projectId, folder, revising }: UploadDialogProps)
   const project = useSite(projectId).name;
   const { live, folders } = useDocuments(projectId);
   const { uploads, unsent, choose, remove, sendAll } = useUploads();
-  const [asking, setAsking] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { folder },
@@ -51,7 +49,7 @@ export function UploadDialog({ projectId, folder, revising }: UploadDialogProps)
     close();
     toast(t('documents.upload.done', { count: uploads.length }));
   });
-  const cancel = unsent.length > 0 ? () => setAsking(true) : close;
+  const { cancel, question } = useCancel(unsent.length > 0);
 
   return (
     <>
@@ -110,7 +108,7 @@ export function UploadDialog({ projectId, folder, revising }: UploadDialogProps)
           ))}
         </ul>
       </Dialog>
-      {asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={close} />}
+      {question}
     </>
   );
 }

@@ -12,13 +12,13 @@ export function DownloadsTray() {
   return (
     <aside
       aria-label={t('exports.downloads')}
-      className="fixed bottom-6 right-6 z-30 w-80 divide-y rounded-xl border bg-card shadow-lg print:hidden"
+      className="fixed bottom-4 right-4 z-30 w-[23em] max-w-[calc(100%-2rem)] divide-y rounded-xl border bg-card shadow-lg print:hidden"
     >
       {downloads.map(({ url, label, bytes, cancel }) => (
         <div key={url} className="flex items-center gap-3 py-2 pl-4 pr-1.5 text-primary">
           <Spinner />
           <div className="min-w-0 flex-1">
-            <p className="truncate font-semibold">{label}</p>
+            <p className="font-semibold">{label}</p>
             <p className="text-muted-foreground">
               {bytes > 0
                 ? t('exports.received', { size: formatSize(bytes) })

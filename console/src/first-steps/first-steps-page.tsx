@@ -41,7 +41,7 @@ function Step({
         tone={next ? 'accent' : 'primary'}
         className="size-11 rounded-xl"
       />
-      <div className="flex-1 basis-64">
+      <div className="min-w-0 flex-1 basis-64">
         <h3 className="text-base font-semibold">{t(`firstSteps.${step}.title`)}</h3>
         <p className="text-muted-foreground">{t(`firstSteps.${step}.message`)}</p>
       </div>
@@ -51,21 +51,21 @@ function Step({
         </Pill>
       )}
       {step === 'devices' ? (
-        <div className="w-96 max-w-full">
+        <div className="w-[27em] max-w-full">
           <CopyBox label={t('firstSteps.devices.address')} text={location.origin} />
         </div>
       ) : step === 'templates' ? (
         <ButtonLink
           to="/templates/library"
           variant={next ? 'primary' : 'outline'}
-          className="min-w-44"
+          className="sm:min-w-44"
         >
           {t('library.open')}
         </ButtonLink>
       ) : (
         <Button
           variant={next ? 'primary' : 'outline'}
-          className="min-w-44"
+          className="sm:min-w-44"
           onClick={() => openDialog(dialogs[step])}
         >
           {t(`${step}.add`)}
@@ -107,7 +107,7 @@ export default function FirstStepsPage() {
         )}
       </Loaded>
       <h2 className="-mb-2 mt-2 text-base font-semibold text-primary">{t('firstSteps.extras')}</h2>
-      <ul className="grid gap-3 lg:grid-cols-3">
+      <ul className="grid grid-cols-1 gap-3 lg:grid-cols-3">
         {EXTRAS.map((extra) => (
           <li key={extra} className="relative rounded-2xl border p-4 hover:bg-primary-tint/60">
             <Subject

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
 import { Card } from '../ui/card';
 import { Select } from '../ui/inputs';
+import { Scroller } from '../ui/scroller';
 
 interface ColumnMatcherProps<Use> {
   columns: (Omit<ImportReport['columns'][number], 'use'> & { use: Use })[];
@@ -31,36 +32,38 @@ export function ColumnMatcher<Use extends string>({
       title={t('imports.columns.title')}
       description={t('imports.columns.lead', { count: uses.length })}
     >
-      <ul className="flex divide-x overflow-x-auto">
-        {columns.map(({ header, samples }, index) => {
-          const name = header || t('imports.columns.unnamed', { number: index + 1 });
-          return (
-            <li
-              key={index}
-              className={cn(
-                'w-44 shrink-0 grow px-5 py-4',
-                uses[index] === 'skip' && 'bg-muted/50 text-muted-foreground',
-              )}
-            >
-              <Select
-                aria-label={t('imports.columns.use', { name })}
-                className="mb-3"
-                value={uses[index]}
-                options={options}
-                onChange={({ target }) => assign(index, offered[target.selectedIndex] ?? 'skip')}
-              />
-              <p title={name} className="truncate font-semibold">
-                {name}
-              </p>
-              {samples.map((sample, row) => (
-                <p key={row} className="truncate text-[13px] text-muted-foreground">
-                  {sample}
+      <Scroller label={t('imports.columns.title')}>
+        <ul className="flex divide-x">
+          {columns.map(({ header, samples }, index) => {
+            const name = header || t('imports.columns.unnamed', { number: index + 1 });
+            return (
+              <li
+                key={index}
+                className={cn(
+                  'w-[14em] shrink-0 grow px-5 py-4',
+                  uses[index] === 'skip' && 'bg-muted/50 text-muted-foreground',
+                )}
+              >
+                <Select
+                  aria-label={t('imports.columns.use', { name })}
+                  className="mb-3"
+                  value={uses[index]}
+                  options={options}
+                  onChange={({ target }) => assign(index, offered[target.selectedIndex] ?? 'skip')}
+                />
+                <p title={name} className="line-clamp-1 break-all font-semibold">
+                  {name}
                 </p>
-              ))}
-            </li>
-          );
-        })}
-      </ul>
+                {samples.map((sample, row) => (
+                  <p key={row} className="line-clamp-1 break-all text-detail text-muted-foreground">
+                    {sample}
+                  </p>
+                ))}
+              </li>
+            );
+          })}
+        </ul>
+      </Scroller>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '@toeboard/domain/admin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wordedOptions } from '../lib/i18n';
 import { Field } from '../ui/field';
 import { useSettledText } from '../ui/filters';
 import { Input, Select, type Option } from '../ui/inputs';
@@ -50,7 +51,7 @@ export function FileOptions({ options, layout, onChange, children }: FileOptions
     }),
   );
   return (
-    <div className="grid gap-4 sm:grid-cols-2 lg:auto-cols-fr lg:grid-flow-col lg:grid-cols-none">
+    <div className="grid grid-cols-1 gap-4 sm:grid-cols-2 lg:auto-cols-fr lg:grid-flow-col lg:grid-cols-none">
       {sheets.length > 0 ? (
         <Choice
           label={t('imports.sheet')}
@@ -62,10 +63,7 @@ export function FileOptions({ options, layout, onChange, children }: FileOptions
         <Choice
           label={t('imports.encoding')}
           value={options.encoding ?? 'utf-8'}
-          options={encodingSchema.options.map((value) => ({
-            value,
-            label: t(`imports.encodings.${value}`),
-          }))}
+          options={wordedOptions('imports.encodings', encodingSchema.options)}
           onChange={(encoding) =>
             onChange({ ...SUGGEST_AGAIN, encoding: encodingSchema.parse(encoding) })
           }

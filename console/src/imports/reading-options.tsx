@@ -1,6 +1,7 @@
 import { roleSchema } from '@toeboard/domain';
 import type { ImportOptions, ImportReport, ImportSubject } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
+import { wordedOptions } from '../lib/i18n';
 import { useProjectOptions } from '../projects/project-choices';
 import { Choice, FileOptions } from './file-options';
 
@@ -26,7 +27,7 @@ export function ReadingOptions({ subject, options, report, onChange }: ReadingOp
         <Choice
           label={t('imports.defaultRole')}
           value={options.role ?? 'worker'}
-          options={roleSchema.options.map((value) => ({ value, label: t(`common.role.${value}`) }))}
+          options={wordedOptions('terms.role', roleSchema.options)}
           onChange={(role) => onChange({ role: roleSchema.parse(role) })}
         />
       )}

@@ -39,7 +39,7 @@ export function RowsCard({ subject, report: { counts, rows }, outcomes }: RowsCa
       title={t('imports.rows.title')}
       description={t(`imports.rows.${outcome}`)}
       action={
-        <div className="flex flex-wrap justify-end gap-2">
+        <div className="flex flex-wrap gap-2">
           {offered.map((each) => (
             <Button
               key={each}

@@ -151,7 +151,7 @@ export function AddDialog({ starters }: { starters: Starter[] }) {
             {t('library.dialog.assetTypes')}
           </legend>
           <p className="mb-3 text-muted-foreground">{t('library.dialog.assetTypesLead')}</p>
-          <div className="grid gap-4 sm:grid-cols-2">
+          <div className="grid grid-cols-1 gap-4 sm:grid-cols-2">
             {typed.map((pick) => (
               <AssetTypeField key={pick.index} {...pick} />
             ))}

@@ -28,7 +28,7 @@ function Shelf({ kind, starters }: { kind: TemplateKind; starters: Starter[] }) 
   const allPicked = fresh.every((key) => picks.includes(key));
   return (
     <section aria-labelledby={id} className="space-y-2">
-      <div className="flex min-h-control items-center justify-between">
+      <div className="flex min-h-control flex-wrap items-center justify-between">
         <h2 id={id} className="text-base font-semibold text-primary">
           {t(`library.shelf.${kind}`)}
         </h2>
@@ -39,7 +39,7 @@ function Shelf({ kind, starters }: { kind: TemplateKind; starters: Starter[] }) 
         )}
       </div>
       <ModuleNotice module={moduleOfKind[kind]} />
-      <ul className="grid gap-3 md:grid-cols-2 xl:grid-cols-3">
+      <ul className="grid grid-cols-1 gap-3 md:grid-cols-2 xl:grid-cols-3">
         {starters.map((starter) => (
           <StarterCard key={starter.key} starter={starter} />
         ))}

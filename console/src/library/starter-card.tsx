@@ -64,17 +64,17 @@ export function StarterCard({ starter }: { starter: Starter }) {
       <div className="relative flex flex-1">
         <IconBadge
           icon={icons[key] ?? kindIcons[kind]}
-          className={cn('absolute left-4 top-4', picked && 'bg-card')}
+          className={cn('absolute left-4 top-4 hidden sm:grid', picked && 'bg-card')}
         />
         <Tick
           label={draft.title}
           hint={summary}
           checked={picked}
           onChange={({ target }) => setPicked([key], target.checked)}
-          className="flex-1 flex-row-reverse items-start justify-between pl-16 pr-4 pt-4 [&_.font-medium]:font-semibold"
+          className="flex-1 flex-row-reverse items-start justify-between px-4 sm:pl-16 pt-4 [&_.font-medium]:font-semibold"
         />
       </div>
-      <div className="flex items-center justify-between gap-2 pb-1 pl-4 pr-1 text-[13px] text-muted-foreground">
+      <div className="flex flex-wrap items-center justify-between gap-x-2 sm:flex-nowrap pb-1 pl-4 pr-1 text-detail text-muted-foreground">
         <span>
           <AddedPill starter={starter} />
           {copies.length === 0 &&

@@ -31,8 +31,8 @@ function MailChoices({ saved }: { saved: MailKind[] }) {
           <SwitchRow
             key={kind}
             icon={icons[kind]}
-            label={t(`mail.kind.${kind}`)}
-            hint={t(`mail.hint.${kind}`)}
+            label={t(`terms.mailKind.${kind}`)}
+            hint={t(`terms.mailHint.${kind}`)}
             checked={wanted.includes(kind)}
             onChange={(on) => toggle(kind, on)}
           />

@@ -40,8 +40,8 @@ export function LogoCard({ logo }: { logo: string | null }) {
   return (
     <Card title={t('organisation.logo')}>
       <FailureNotice error={upload.error} />
-      <div className="flex items-center gap-5">
-        <div className="flex h-24 w-32 shrink-0 items-center justify-center rounded-xl border bg-muted/50 p-2">
+      <div className="flex flex-wrap items-center gap-5">
+        <div className="flex h-24 w-32 shrink-0 items-center justify-center rounded-xl border bg-paper p-2">
           {logo ? (
             <img
               src={urlOf('getLogo', { query: { version: logo } })}
@@ -52,7 +52,7 @@ export function LogoCard({ logo }: { logo: string | null }) {
             <Icon icon={mdiImageOutline} className="size-8 text-input" />
           )}
         </div>
-        <div className="space-y-3">
+        <div className="min-w-0 flex-1 basis-48 space-y-3">
           <p className="text-muted-foreground">
             {t('organisation.logoHint', { size: megabytes(limits.mediaBytes) })}
           </p>

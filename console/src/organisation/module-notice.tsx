@@ -8,7 +8,7 @@ export function ModuleNotice({ module }: { module: Module }) {
   if (useSession().user.modules.includes(module)) return null;
   return (
     <Notice tone="warning">
-      {t('organisation.moduleOff', { name: t(`organisation.module.${module}`) })}
+      {t('organisation.moduleOff', { name: t(`terms.module.${module}`) })}
     </Notice>
   );
 }

@@ -30,7 +30,7 @@ async function turnOff(module: Module) {
 
 function TurnOffDialog({ module }: { module: Module }) {
   const { t } = useTranslation();
-  const name = t(`organisation.module.${module}`);
+  const name = t(`terms.module.${module}`);
   return (
     <ConfirmDialog
       icon={icons[module]}
@@ -54,7 +54,7 @@ export function ModulesCard({ saved }: { saved: Module[] }) {
           <SwitchRow
             key={module}
             icon={icons[module]}
-            label={t(`organisation.module.${module}`)}
+            label={t(`terms.module.${module}`)}
             hint={t(`organisation.moduleHint.${module}`)}
             checked={modules.includes(module)}
             onChange={(on) =>

@@ -54,7 +54,7 @@ export function InviteDialog({ projectId }: { projectId?: string }) {
     >
       <PersonFields />
       {projects.length > 0 && (
-        <div className="grid gap-4 sm:auto-cols-fr sm:grid-flow-col">
+        <div className="grid grid-cols-1 gap-4 sm:auto-cols-fr sm:grid-flow-col">
           <ChecklistField
             control={control}
             name="projectIds"

@@ -3,6 +3,7 @@ import { roleSchema } from '@toeboard/domain';
 import { peopleQuerySchema, personStatusSchema } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
+import { wordedOptions } from '../lib/i18n';
 import { useFilters } from '../lib/use-filters';
 import { ProjectFilter } from '../projects/project-choices';
 import { Button, ButtonLink } from '../ui/button';
@@ -44,16 +45,13 @@ export default function PeoplePage() {
         <OneFilter
           label={t('people.role')}
           value={values.role}
-          options={roleSchema.options.map((value) => ({ value, label: t(`common.role.${value}`) }))}
+          options={wordedOptions('terms.role', roleSchema.options)}
           onChange={(role) => set({ role })}
         />
         <OneFilter
           label={t('common.statusLabel')}
           value={values.status}
-          options={personStatusSchema.options.map((value) => ({
-            value,
-            label: t(`people.status.${value}`),
-          }))}
+          options={wordedOptions('people.status', personStatusSchema.options)}
           onChange={(status) => set({ status })}
         />
         <FlagFilter

@@ -9,7 +9,7 @@ export function PersonFields() {
   const { control } = useFormContext<Invitation>();
   return (
     <>
-      <div className="grid gap-4 sm:grid-cols-2">
+      <div className="grid grid-cols-1 gap-4 sm:grid-cols-2">
         <TextField control={control} name="name" label={t('people.fullName')} />
         <TextField control={control} name="email" type="email" label={t('common.email')} />
       </div>
@@ -19,7 +19,7 @@ export function PersonFields() {
         label={t('people.role')}
         options={roleSchema.options.map((value) => ({
           value,
-          label: t(`common.role.${value}`),
+          label: t(`terms.role.${value}`),
           hint: t(`people.roleHint.${value}`),
         }))}
       />

@@ -75,8 +75,8 @@ export default function PersonPage() {
           title={person.name}
           pills={<PersonStatusPill person={person} />}
           description={joinDetails(
-            t(`common.role.${person.role}`),
-            person.admin && t('common.role.admin'),
+            t(`terms.role.${person.role}`),
+            person.admin && t('terms.role.admin'),
             person.email,
           )}
           actions={

@@ -37,8 +37,8 @@ export function PersonRow({ person }: { person: Person }) {
         />
       </Cell>
       <Cell>
-        {t(`common.role.${person.role}`)}
-        {person.admin && <Detail>{t('common.role.admin')}</Detail>}
+        {t(`terms.role.${person.role}`)}
+        {person.admin && <Detail>{t('terms.role.admin')}</Detail>}
       </Cell>
       <Cell>
         {first?.name ?? <span className="text-muted-foreground">{t('common.none')}</span>}

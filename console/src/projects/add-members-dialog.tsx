@@ -57,7 +57,7 @@ export function AddMembersDialog({
               options={candidates.map((person) => ({
                 value: person.id,
                 label: person.name,
-                hint: joinDetails(t(`common.role.${person.role}`), person.email),
+                hint: joinDetails(t(`terms.role.${person.role}`), person.email),
               }))}
             />
           )

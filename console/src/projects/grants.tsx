@@ -3,7 +3,7 @@ import { grantsSchema } from '@toeboard/domain/admin';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { i18n } from '../lib/i18n';
+import { i18n, wordedOptions } from '../lib/i18n';
 import { ChecklistField } from '../ui/form-fields';
 
 /** The people who join one project, or the projects that one person joins. */
@@ -20,7 +20,7 @@ export function GrantsField() {
       control={control}
       name="grants"
       label={t('projects.members.grants')}
-      options={grantSchema.options.map((value) => ({ value, label: t(`projects.grant.${value}`) }))}
+      options={wordedOptions('projects.grant', grantSchema.options)}
     />
   );
 }

@@ -60,7 +60,7 @@ export function MemberRow({ person, project, children }: Member & { children: Re
       ) : (
         <Cell
           colSpan={grantSchema.options.length}
-          className="w-72 text-[13px] text-muted-foreground"
+          className="w-72 text-detail text-muted-foreground"
         >
           {t('projects.members.supervisorsOnly')}
         </Cell>

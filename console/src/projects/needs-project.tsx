@@ -1,7 +1,10 @@
+import { mdiPlus } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { sectionIcons } from '../shell/sections';
-import { ButtonLink } from '../ui/button';
+import { Button } from '../ui/button';
+import { openDialog } from '../ui/dialog-host';
 import { EmptyState } from '../ui/empty-state';
+import { ProjectDialog } from './project-dialog';
 
 export function NeedsProject() {
   const { t } = useTranslation();
@@ -11,9 +14,9 @@ export function NeedsProject() {
       title={t('projects.needed.title')}
       message={t('projects.needed.message')}
     >
-      <ButtonLink to="/projects" variant="primary">
-        {t('projects.needed.go')}
-      </ButtonLink>
+      <Button variant="primary" icon={mdiPlus} onClick={() => openDialog(<ProjectDialog />)}>
+        {t('projects.add')}
+      </Button>
     </EmptyState>
   );
 }

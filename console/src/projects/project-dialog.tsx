@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { DEFAULT_GEOFENCE_M, numberAsTyped, readNumber } from '@toeboard/domain';
+import { DEFAULT_GEOFENCE_M, numberAsShown, numberAsTyped, readNumber } from '@toeboard/domain';
 import { projectDetailsSchema, type ManagedProject } from '@toeboard/domain/admin';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,11 @@ export function ProjectDialog({ project }: { project?: ManagedProject }) {
     defaultValues: {
       name: project?.name ?? '',
       code: project?.code ?? '',
-      position: project ? [project.siteLat, project.siteLng].map(numberAsTyped).join(', ') : '',
+      position: project
+        ? [project.siteLat, project.siteLng]
+            .map((degrees) => numberAsShown(degrees, '.'))
+            .join(', ')
+        : '',
       geofenceM: numberAsTyped(project?.geofenceM ?? DEFAULT_GEOFENCE_M),
       timeZone,
     },
@@ -78,7 +82,7 @@ export function ProjectDialog({ project }: { project?: ManagedProject }) {
         if (!project) void navigate(`/projects/${id}`);
       }}
     >
-      <div className="grid gap-4 sm:grid-cols-[2fr_1fr]">
+      <div className="grid grid-cols-1 gap-4 sm:grid-cols-[2fr_1fr]">
         <TextField control={control} name="name" label={t('common.name')} />
         <TextField control={control} name="code" label={t('projects.code')} />
       </div>
@@ -88,7 +92,7 @@ export function ProjectDialog({ project }: { project?: ManagedProject }) {
         label={t('projects.position')}
         hint={t('projects.form.positionHint')}
       />
-      <div className="grid gap-4 sm:grid-cols-2">
+      <div className="grid grid-cols-1 gap-4 sm:grid-cols-2">
         <TextField
           control={control}
           name="geofenceM"

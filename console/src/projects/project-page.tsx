@@ -33,7 +33,7 @@ function Members({ project }: { project: ManagedProject }) {
       description={t('projects.memberCount', { count: project.memberCount })}
       action={
         !project.archived && (
-          <div className="flex gap-2">
+          <div className="flex flex-wrap gap-2">
             <Button
               variant="ghost"
               onClick={() => openDialog(<InviteDialog projectId={project.id} />)}
@@ -61,7 +61,7 @@ function Members({ project }: { project: ManagedProject }) {
                   picture={<Avatar name={person.name} />}
                   title={person.name}
                   detail={joinDetails(
-                    t(`common.role.${person.role}`),
+                    t(`terms.role.${person.role}`),
                     person.status !== 'active' && t(`people.status.${person.status}`),
                   )}
                 />

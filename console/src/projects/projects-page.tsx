@@ -9,10 +9,9 @@ import { useFilters } from '../lib/use-filters';
 import { sectionIcons } from '../shell/sections';
 import { Button } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
-import { EmptyState } from '../ui/empty-state';
 import { FilterBar, FlagFilter, SearchFilter } from '../ui/filters';
 import { IconBadge } from '../ui/icon';
-import { NoMatch } from '../ui/listing';
+import { EmptySection, NoMatch } from '../ui/listing';
 import { Loaded } from '../ui/loaded';
 import { Page } from '../ui/page';
 import { Cell, Row, Subject, Table } from '../ui/table';
@@ -94,13 +93,7 @@ export default function ProjectsPage() {
             );
           }
           if (filters.active) return <NoMatch filters={filters} />;
-          return (
-            <EmptyState
-              icon={sectionIcons.projects}
-              title={t('projects.empty.title')}
-              message={t('projects.empty.message')}
-            />
-          );
+          return <EmptySection section="projects" />;
         }}
       </Loaded>
     </Page>

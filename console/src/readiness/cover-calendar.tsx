@@ -3,7 +3,6 @@ import {
   daysBetween,
   daysIn,
   gapsIn,
-  localDateOfDay,
   mondayOf,
   weekOf,
   type Cover,
@@ -11,7 +10,7 @@ import {
 } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
-import { formatDay } from '../lib/format';
+import { formatDay, formatDayAs, formatDays } from '../lib/format';
 import { Icon } from '../ui/icon';
 import { Pill, Pills } from '../ui/pill';
 import { tones } from '../ui/tones';
@@ -30,16 +29,14 @@ const looks: Record<Cover, { icon: string; paint: string }> = {
 };
 
 function Month({ first, days }: { first: string; days: RegisterDay[] }) {
-  const { t, i18n } = useTranslation();
-  const named = (day: string, style: Intl.DateTimeFormatOptions) =>
-    localDateOfDay(day).toLocaleDateString(i18n.language, style);
+  const { t } = useTranslation();
   return (
     <div className="break-inside-avoid">
-      <h3 className="mb-1 font-semibold">{named(first, { month: 'long', year: 'numeric' })}</h3>
+      <h3 className="mb-1 font-semibold first-letter:uppercase">{formatDayAs('month', first)}</h3>
       <div className="grid grid-cols-7 gap-1 text-center text-xs">
         {daysIn(weekOf(first)).map((day) => (
           <span key={day} aria-hidden className="text-muted-foreground">
-            {named(day, { weekday: 'narrow' })}
+            {formatDayAs('initial', day)}
           </span>
         ))}
         {Array.from({ length: daysBetween(mondayOf(first), first) }, (_, index) => (
@@ -48,7 +45,7 @@ function Month({ first, days }: { first: string; days: RegisterDay[] }) {
         {days.map(({ day, cover }) => {
           const words = t('readiness.register.dayCover', {
             day: formatDay(day),
-            cover: t(`readiness.cover.${cover}`),
+            cover: t(`terms.cover.${cover}`),
           });
           return (
             <span
@@ -72,8 +69,7 @@ function Month({ first, days }: { first: string; days: RegisterDay[] }) {
 }
 
 export function CoverCalendar({ days }: { days: RegisterDay[] }) {
-  const { t, i18n } = useTranslation();
-  const dates = new Intl.DateTimeFormat(i18n.language, { dateStyle: 'medium' });
+  const { t } = useTranslation();
   const firsts = days.filter(({ day }, index) => index === 0 || day.endsWith('-01'));
   const shown = (Object.keys(looks) as Cover[]).filter((each) =>
     days.some(({ cover }) => cover === each),
@@ -81,7 +77,7 @@ export function CoverCalendar({ days }: { days: RegisterDay[] }) {
   const gaps = gapsIn(days);
   return (
     <div className="space-y-4 p-5 [print-color-adjust:exact]">
-      <div className="grid grid-cols-[repeat(auto-fill,minmax(12.5rem,1fr))] gap-x-6 gap-y-4">
+      <div className="grid grid-cols-[repeat(auto-fill,minmax(min(14.25em,100%),1fr))] gap-x-6 gap-y-4">
         {firsts.map(({ day: first }) => (
           <Month
             key={first}
@@ -90,23 +86,23 @@ export function CoverCalendar({ days }: { days: RegisterDay[] }) {
           />
         ))}
       </div>
-      <ul className="flex flex-wrap gap-x-5 gap-y-2 text-[13px] text-muted-foreground">
+      <ul className="flex flex-wrap gap-x-5 gap-y-2 text-detail text-muted-foreground">
         {shown.map((cover) => (
           <li key={cover} className="flex items-center gap-1.5">
             <span className={cn('rounded-md border p-0.5', looks[cover].paint)}>
               <Icon icon={looks[cover].icon} className="size-3" />
             </span>
-            {t(`readiness.cover.${cover}`)}
+            {t(`terms.cover.${cover}`)}
           </li>
         ))}
       </ul>
       {gaps.length > 0 && (
-        <div className="flex gap-3 border-t pt-4">
+        <div className="flex flex-wrap gap-3 border-t pt-4">
           <h3 className="font-semibold leading-6">{t('readiness.register.gaps')}</h3>
           <Pills>
             {gaps.map(({ from, to }) => (
               <Pill key={from} icon={looks.uncovered.icon} tone="destructive">
-                {dates.formatRange(localDateOfDay(from), localDateOfDay(to))}
+                {formatDays({ from, to })}
               </Pill>
             ))}
           </Pills>

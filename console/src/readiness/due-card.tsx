@@ -2,9 +2,8 @@ import { isOwed, joinDetails, mostOverdueFirst, needsCheck, type Dueness } from 
 import type { JudgedAsset, SiteReadiness } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
-import { listsOf } from '../reports/format';
-import { TextLink } from '../ui/button';
-import { Card } from '../ui/card';
+import { listsOf } from '../reports/list-links';
+import { Card, CardLink } from '../ui/card';
 import { IconBadge } from '../ui/icon';
 import { NothingHere } from '../ui/listing';
 import { Loaded } from '../ui/loaded';
@@ -55,7 +54,7 @@ export function DueCard({ projectId }: { projectId: string }) {
       title={t('readiness.card.title')}
       description={query.data && t('readiness.card.summary', query.data.counts)}
       action={
-        <TextLink to={`/readiness?projectId=${projectId}`}>{t('readiness.card.all')}</TextLink>
+        <CardLink to={`/readiness?projectId=${projectId}`}>{t('readiness.card.all')}</CardLink>
       }
     >
       <Loaded query={query}>
@@ -63,11 +62,11 @@ export function DueCard({ projectId }: { projectId: string }) {
           const lines = mostPressing(readiness, projectId);
           if (lines.length === 0) return <NothingHere>{t('readiness.card.none')}</NothingHere>;
           return (
-            <ul className="-mb-px grid lg:grid-cols-2">
+            <ul className="-mb-px grid grid-cols-1 lg:grid-cols-2">
               {lines.map(({ icon, dueness, ...subject }) => (
                 <li
                   key={subject.to}
-                  className="relative flex items-center justify-between gap-3 border-b px-5 py-2.5 hover:bg-primary-tint/60 lg:odd:border-r"
+                  className="relative flex flex-wrap items-center justify-between gap-x-3 gap-y-1 sm:flex-nowrap sm:[&>span]:shrink-0 border-b px-5 py-2.5 hover:bg-primary-tint/60 lg:odd:border-r"
                 >
                   <Subject picture={<IconBadge icon={icon} />} {...subject} />
                   {dueness ? <DuePill dueness={dueness} /> : <ReadinessPill status="doNotUse" />}

@@ -2,9 +2,8 @@ import type { ScheduledWork } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../auth/use-session';
 import { formatDay } from '../lib/format';
-import { listsOf } from '../reports/format';
-import { TextLink } from '../ui/button';
-import { Card } from '../ui/card';
+import { listsOf } from '../reports/list-links';
+import { Card, CardLink } from '../ui/card';
 import { IconBadge } from '../ui/icon';
 import { NothingHere } from '../ui/listing';
 import { kindIcons } from '../ui/looks';
@@ -15,9 +14,9 @@ export function InspectionsCard({ work, projectId }: { work: ScheduledWork[]; pr
   const { t } = useTranslation();
   const title = t('readiness.inspections.title');
   const action = useSession().user.admin && (
-    <TextLink to={`/schedules?projectId=${projectId}`}>
+    <CardLink to={`/schedules?projectId=${projectId}`}>
       {t('readiness.inspections.schedule')}
-    </TextLink>
+    </CardLink>
   );
   return (
     <Card flush title={title} action={action}>

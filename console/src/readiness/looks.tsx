@@ -24,22 +24,28 @@ export const readinessLooks: Record<AssetStatus | DueState | 'returned', Look> =
   returned: { icon: mdiCheckDecagramOutline, tone: 'primary' },
 };
 
+/** With its day, where the console has room for one. */
 export const reasonName = ({ code, day }: Reason) =>
-  i18n.t(`readiness.reason.${code}`, { day: formatDay(day) });
+  i18n.t(`readiness.reason.${code}`, {
+    day: formatDay(day),
+    defaultValue: i18n.t(`terms.reason.${code}`),
+  });
 
 export const validityWords = (validDays: number | null | undefined) =>
-  validDays ? i18n.t('readiness.every', { count: validDays }) : i18n.t('readiness.noSchedule');
+  validDays ? i18n.t('terms.every', { count: validDays }) : i18n.t('readiness.noSchedule');
 
 export function ReadinessPill({ status }: { status: AssetStatus }) {
   const { t } = useTranslation();
-  return <Pill {...readinessLooks[status]}>{t(`readiness.status.${status}`)}</Pill>;
+  return <Pill {...readinessLooks[status]}>{t(`terms.assetStatus.${status}`)}</Pill>;
 }
 
 export function DuePill({ dueness: { state, daysLate, dueOn } }: { dueness: Dueness }) {
   const { t } = useTranslation();
   return (
     <Pill {...readinessLooks[state]}>
-      {t(`readiness.dueness.${state}`, { count: daysLate, day: formatDay(dueOn) })}
+      {state === 'overdue'
+        ? t('terms.daysOverdue', { count: daysLate })
+        : t(`readiness.dueness.${state}`, { day: formatDay(dueOn) })}
     </Pill>
   );
 }

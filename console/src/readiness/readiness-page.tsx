@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { readOf } from '../api/queries';
 import { useSession } from '../auth/use-session';
 import { ExportButton } from '../exports/export-button';
+import { formatCount } from '../lib/format';
+import { wordedOptions } from '../lib/i18n';
 import { useFilters } from '../lib/use-filters';
 import { ReportPage } from '../reports/report-page';
 import { useReportProject } from '../reports/use-report-project';
@@ -23,7 +25,7 @@ const filtersSchema = plantQuerySchema.extend({ projectId: idSchema.optional() }
 function Counts({ counts }: Pick<SiteReadiness, 'counts'>) {
   const { t } = useTranslation();
   return (
-    <ul className="grid grid-cols-2 gap-5 lg:grid-cols-4">
+    <ul className="grid grid-cols-1 gap-5 sm:grid-cols-2 lg:grid-cols-4">
       {(['doNotUse', 'overdue', 'due', 'ready'] as const).map((name) => {
         const { icon, tone } = readinessLooks[name];
         return (
@@ -31,7 +33,7 @@ function Counts({ counts }: Pick<SiteReadiness, 'counts'>) {
             <IconBadge icon={icon} tone={counts[name] > 0 ? tone : 'neutral'} className="size-11" />
             <p className="font-semibold">
               <span className="block text-2xl font-bold leading-7 text-primary">
-                {counts[name]}
+                {formatCount(counts[name])}
               </span>{' '}
               {t(`readiness.count.${name}`)}
             </p>
@@ -65,7 +67,7 @@ function Plant({ projectId, wanted, onWanted, plant, matching }: SiteProps & Sit
   );
   return (
     <>
-      <div className="grid grid-cols-[minmax(0,1fr)_auto] gap-2">
+      <div className="flex flex-wrap items-start gap-2">
         <FilterBar filters={filters}>
           <SearchFilter
             label={t('assets.search')}
@@ -75,10 +77,7 @@ function Plant({ projectId, wanted, onWanted, plant, matching }: SiteProps & Sit
           <OneFilter
             label={t('common.statusLabel')}
             value={wanted.status}
-            options={assetStatusSchema.options.map((value) => ({
-              value,
-              label: t(`readiness.status.${value}`),
-            }))}
+            options={wordedOptions('terms.assetStatus', assetStatusSchema.options)}
             onChange={(status) => onWanted({ status })}
           />
         </FilterBar>

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { readOf } from '../api/queries';
 import { useSite } from '../auth/use-session';
 import { download } from '../exports/downloads';
-import { formatDay } from '../lib/format';
+import { formatDays } from '../lib/format';
 import { useFilters } from '../lib/use-filters';
 import { useIdParam } from '../lib/use-id-param';
 import { Button } from '../ui/button';
@@ -75,7 +75,7 @@ function Register({
           flush
           title={t('readiness.register.days')}
           description={joinDetails(
-            t('common.days.between', { from: formatDay(days[0]?.day ?? from), to: formatDay(to) }),
+            formatDays({ from: days[0]?.day ?? from, to }),
             validityWords(dueness?.validDays),
             (dueness !== null || count > 0) && t('readiness.register.summary', { count }),
           )}

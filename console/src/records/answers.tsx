@@ -14,7 +14,7 @@ import {
 } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
-import { formatDay } from '../lib/format';
+import { formatDay, formatInstant, formatReading } from '../lib/format';
 import { passRangeOf } from '../templates/field-words';
 import { CriticalPill, FailedPill } from '../ui/looks';
 import { Pills } from '../ui/pill';
@@ -57,13 +57,13 @@ function AnswerValue({ field, content }: { field: Field; content: Content }) {
   if (typeof answer === 'object' && !Array.isArray(answer)) return <Whereabouts of={answer} />;
   if (field.type === 'date') {
     const { day, time } = dayAndTimeIn(answer);
-    return time ? t('records.dayAndTime', { day: formatDay(day), time }) : formatDay(day);
+    return time ? formatInstant(`${day}T${time}Z`, 'UTC') : formatDay(day);
   }
   const passes = passRangeOf(field);
   return (
     <span className="min-w-0 whitespace-pre-wrap">
       {typeof answer === 'number'
-        ? answer
+        ? formatReading(answer)
         : joinDetails(...chosenIn(answer).map((value) => optionNameOf(content.kind, field, value)))}
       {passes && <Detail>{passes}</Detail>}
     </span>
@@ -96,7 +96,7 @@ export function AnswerList({ fields, content }: { fields: Field[]; content: Cont
                 </Pills>
               )}
             </dt>
-            <dd className="flex items-start justify-between gap-3 font-medium">
+            <dd className="flex flex-wrap items-start justify-between gap-x-3 gap-y-1 font-medium">
               <AnswerValue field={field} content={content} />
               {failed && <FailedPill />}
             </dd>

@@ -11,7 +11,7 @@ export function AssetFact({ asset }: Pick<RecordDetail, 'asset'>) {
   return (
     asset && (
       <Fact label={t('common.asset')}>
-        {admin ? <TextLink to={`/assets/${asset.id}`}>{asset.name}</TextLink> : asset.name}
+        <TextLink to={`/${admin ? 'assets' : 'readiness'}/${asset.id}`}>{asset.name}</TextLink>
         <Detail>{asset.tag}</Detail>
       </Fact>
     )

@@ -31,7 +31,7 @@ function MediaImage({ id, markup, label, fit = 'contain', className }: MediaImag
       <span
         className={cn(
           className,
-          'grid min-h-16 place-items-center bg-muted p-2 text-center text-[13px] font-normal text-muted-foreground',
+          'grid min-h-[5em] place-items-center bg-muted p-2 text-center text-detail font-normal text-muted-foreground',
         )}
       >
         {t(missing ? 'records.media.notUploaded' : 'records.media.notLoaded')}
@@ -64,7 +64,7 @@ function MediaImage({ id, markup, label, fit = 'contain', className }: MediaImag
 }
 
 export const Signature = (props: { id: string; label: string }) => (
-  <MediaImage {...props} className="h-16 w-44 rounded-lg border p-1" />
+  <MediaImage {...props} className="h-16 w-44 rounded-lg border bg-paper p-1" />
 );
 
 function PhotoDialog({ photos, first, title }: { photos: Photo[]; first: number; title: string }) {
@@ -148,7 +148,7 @@ export function Photos({ photos, title }: { photos: Photo[]; title: string }) {
             label={t('records.media.photo', { number: index + 1, total: photos.length })}
             markup={markup}
             fit="cover"
-            className="h-32 w-44"
+            className="h-32 w-44 max-w-full"
           />
         </button>
       ))}

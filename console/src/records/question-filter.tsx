@@ -20,11 +20,11 @@ export function QuestionFilter({ templateId, question, onClear }: QuestionFilter
   return (
     <Button
       aria-pressed
-      title={label}
-      className={cn(chipStyle(true), 'max-w-md pr-2')}
+
+      className={cn(chipStyle(true), 'pr-2')}
       onClick={onClear}
     >
-      <span className="truncate">{label}</span>
+      <span className="min-w-0">{label}</span>
       <Icon icon={mdiClose} className="size-4" />
     </Button>
   );

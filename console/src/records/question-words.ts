@@ -6,13 +6,13 @@ import { choicesOf } from '../templates/field-words';
 
 export function labelOf(kind: RecordKind, { key, label }: Field) {
   if (!isBuiltIn(kind)) return label;
-  const labels: Record<string, string> = i18n.t('records.builtIn', { returnObjects: true });
+  const labels: Record<string, string> = i18n.t('terms.builtIn', { returnObjects: true });
   return labels[key] ?? label;
 }
 
 export function optionNameOf(kind: RecordKind, field: Field, value: string) {
   if (kind !== 'diary' || field.key !== 'weather')
     return choicesOf(field).find((choice) => choice.value === value)?.label ?? value;
-  const names: Record<string, string> = i18n.t('records.weather', { returnObjects: true });
+  const names: Record<string, string> = i18n.t('terms.weather', { returnObjects: true });
   return names[value] ?? value;
 }

@@ -10,7 +10,7 @@ import {
 } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
-import { formatInstant } from '../lib/format';
+import { formatInstant, formatReading } from '../lib/format';
 import { Topic } from '../templates/topic';
 import { Card } from '../ui/card';
 import { Cell, Row, Subject, Table } from '../ui/table';
@@ -74,9 +74,9 @@ function Lines({ lines }: { lines: DayworkLine[] }) {
             <Cell>
               <Subject title={label} detail={operatives} />
             </Cell>
-            <Cell>{t(`records.lines.${type}`)}</Cell>
+            <Cell>{t(`terms.line.${type}`)}</Cell>
             <Cell className="font-medium tabular-nums">
-              {qty} {unit}
+              {formatReading(qty)} {unit}
             </Cell>
           </Row>
         ))}

@@ -53,7 +53,7 @@ export function RecordHistory({ record, template }: HistoryProps) {
             <Moment
               key={index}
               {...statusLooks[action]}
-              title={t(`records.history.${again || own || action}`, { name: actorName })}
+              title={t(`terms.history.${again || own || action}`, { name: actorName })}
               when={formatInstant(at, timeZone)}
             >
               <Quote>{comment}</Quote>

@@ -51,7 +51,7 @@ function Background({ record, template, asset, defects }: RecordDetail) {
               title={title}
               detail={joinDetails(
                 formatReference('defect', reference),
-                t(`common.status.${status}`),
+                t(`terms.status.${status}`),
               )}
             />
           ))}
@@ -73,7 +73,7 @@ function RecordView(detail: RecordDetail) {
   return (
     <Page
       parent={{ to: '/records', label: t('records.title') }}
-      title={template?.title ?? t(`common.kind.${kind}`)}
+      title={template?.title ?? t(`terms.kind.${kind}`)}
       description={joinDetails(formatReference(kind, record.reference), site.name)}
       pills={
         <>

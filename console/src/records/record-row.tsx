@@ -28,7 +28,7 @@ export function RecordRow({ record }: { record: ListedRecord }) {
         <Subject
           to={`/records/${record.id}`}
           picture={<IconBadge icon={kindIcons[kind]} />}
-          title={record.title || t(`common.kind.${kind}`)}
+          title={record.title || t(`terms.kind.${kind}`)}
           detail={
             <span className="line-clamp-1">
               {joinDetails(

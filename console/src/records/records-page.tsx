@@ -8,11 +8,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
 import { ExportButton } from '../exports/export-button';
+import { wordedOptions } from '../lib/i18n';
 import { useFilters } from '../lib/use-filters';
-import { sectionIcons } from '../shell/sections';
-import { EmptyState } from '../ui/empty-state';
 import { FlagFilter, ManyFilter } from '../ui/filters';
-import { Listing } from '../ui/listing';
+import { EmptySection, Listing } from '../ui/listing';
 import { Page } from '../ui/page';
 import { Table } from '../ui/table';
 import { FieldWorkFilters } from './field-work-filters';
@@ -40,19 +39,13 @@ export default function RecordsPage() {
         <ManyFilter
           label={t('common.type')}
           value={values.kind}
-          options={recordKindSchema.options.map((value) => ({
-            value,
-            label: t(`common.kind.${value}`),
-          }))}
+          options={wordedOptions('terms.kind', recordKindSchema.options)}
           onChange={(kind) => set({ kind })}
         />
         <ManyFilter
           label={t('common.statusLabel')}
           value={values.status}
-          options={recordRowSchema.shape.status.options.map((value) => ({
-            value,
-            label: t(`common.status.${value}`),
-          }))}
+          options={wordedOptions('terms.status', recordRowSchema.shape.status.options)}
           onChange={(status) => set({ status })}
         />
         <FlagFilter
@@ -60,6 +53,13 @@ export default function RecordsPage() {
           value={values.failed}
           onChange={(failed) => set({ failed })}
         />
+        {values.templateId && !values.question && (
+          <FlagFilter
+            label={query.data?.items[0]?.title || t('records.oneTemplate')}
+            value
+            onChange={() => set({ templateId: undefined })}
+          />
+        )}
         {values.templateId && values.question && (
           <QuestionFilter
             templateId={values.templateId}
@@ -68,17 +68,7 @@ export default function RecordsPage() {
           />
         )}
       </FieldWorkFilters>
-      <Listing
-        query={query}
-        filters={filters}
-        empty={
-          <EmptyState
-            icon={sectionIcons.records}
-            title={t('records.empty.title')}
-            message={t('records.empty.message')}
-          />
-        }
-      >
+      <Listing query={query} filters={filters} empty={<EmptySection section="records" />}>
         {(records) => (
           <Table
             label={t('records.title')}

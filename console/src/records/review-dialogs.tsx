@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { reviewWriteSchema, type SiteRecord } from '@toeboard/domain';
+import { textSchema, type SiteRecord } from '@toeboard/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { sendWrite } from '../api/client';
 import { useSession } from '../auth/use-session';
 import { ConfirmDialog } from '../ui/confirm-dialog';
@@ -31,12 +32,14 @@ export function ApproveDialog({ record }: { record: SiteRecord }) {
   );
 }
 
+const returnSchema = z.object({ comment: textSchema().trim().min(1) });
+
 export function ReturnDialog({ record }: { record: SiteRecord }) {
   const { t } = useTranslation();
   const review = useReviewOf(record);
   const form = useForm({
-    resolver: zodResolver(reviewWriteSchema),
-    defaultValues: { ...review, decision: 'returned', comment: '' },
+    resolver: zodResolver(returnSchema),
+    defaultValues: { comment: '' },
   });
   return (
     <FormDialog
@@ -45,7 +48,7 @@ export function ReturnDialog({ record }: { record: SiteRecord }) {
       title={t('records.return.title')}
       description={t('records.return.message', { name: record.authorName })}
       submitLabel={t('records.return.confirm')}
-      action={(body) => sendWrite('review', body)}
+      action={({ comment }) => sendWrite('review', { ...review, decision: 'returned', comment })}
       onDone={() => toast(t('records.return.done'))}
     >
       <TextField

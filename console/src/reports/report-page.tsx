@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../auth/use-session';
 import { NeedsProject } from '../projects/needs-project';
-import { optionsOf } from '../projects/project-choices';
+import { ProjectSelect } from '../projects/project-choices';
 import { sectionIcons } from '../shell/sections';
 import { EmptyState } from '../ui/empty-state';
-import { Select } from '../ui/inputs';
 import { NotFound } from '../ui/loaded';
 import { Page } from '../ui/page';
 
 interface ReportPageProps {
-  section: 'dashboard' | 'readiness' | 'timesheets' | 'checks' | 'pack';
+  section: 'dashboard' | 'readiness' | 'timesheets' | 'checks' | 'pack' | 'documents';
   project: VisibleProject | undefined;
   onProject: (projectId: string) => void;
+  action?: ReactNode;
   children: ReactNode;
 }
 
@@ -32,20 +32,16 @@ function NoProject() {
 }
 
 /** A page that is about one project at a time. */
-export function ReportPage({ section, project, onProject, children }: ReportPageProps) {
+export function ReportPage({ section, project, onProject, action, children }: ReportPageProps) {
   const { t } = useTranslation();
-  const { projects } = useSession();
-  const chooser = project && (
-    <Select
-      aria-label={t('common.project')}
-      className="w-64 font-semibold"
-      value={project.id}
-      options={optionsOf(projects)}
-      onChange={({ target }) => onProject(target.value)}
-    />
+  const actions = project && (
+    <>
+      <ProjectSelect value={project.id} onChange={onProject} />
+      {action}
+    </>
   );
   return (
-    <Page title={t(`${section}.title`)} description={t(`${section}.lead`)} actions={chooser}>
+    <Page title={t(`${section}.title`)} description={t(`${section}.lead`)} actions={actions}>
       {project ? children : <NoProject />}
     </Page>
   );

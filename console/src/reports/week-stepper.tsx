@@ -1,6 +1,7 @@
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
-import { localDateOfDay, shiftDay, type DaySpan } from '@toeboard/domain';
+import { shiftDay, type DaySpan } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
+import { formatDays } from '../lib/format';
 import { Button, IconButton } from '../ui/button';
 
 interface WeekStepperProps {
@@ -11,27 +12,27 @@ interface WeekStepperProps {
 }
 
 export function WeekStepper({ span: { from, to }, today, onChange }: WeekStepperProps) {
-  const { t, i18n } = useTranslation();
-  const days = new Intl.DateTimeFormat(i18n.language, { dateStyle: 'medium' });
+  const { t } = useTranslation();
   function step(count: number) {
     const day = shiftDay(to, count);
     onChange(day < today ? day : undefined);
   }
   return (
-    <div className="flex items-center gap-1">
+    <div className="flex flex-wrap items-center gap-1">
       <div className="flex items-center rounded-lg ring-1 ring-inset ring-input/60">
         <IconButton
           icon={mdiChevronLeft}
           label={t('timesheets.earlier')}
           onClick={() => step(-7)}
         />
-        <span aria-live="polite" className="min-w-48 text-center font-semibold">
-          {days.formatRange(localDateOfDay(from), localDateOfDay(to))}
+        <span aria-live="polite" className="text-center sm:min-w-48 font-semibold">
+          {formatDays({ from, to })}
         </span>
         <IconButton
           icon={mdiChevronRight}
           label={t('timesheets.later')}
-          disabled={to >= today}
+          aria-disabled={to >= today}
+          className="aria-disabled:pointer-events-none aria-disabled:text-border"
           onClick={() => step(7)}
         />
       </div>

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { call } from '../api/client';
 import { useRead } from '../api/queries';
-import { useSession } from '../auth/use-session';
 import { useFilters } from '../lib/use-filters';
-import { optionsOf } from '../projects/project-choices';
+import { ProjectSelect } from '../projects/project-choices';
 import { validityWords } from '../readiness/looks';
 import { useReportProject } from '../reports/use-report-project';
 import { sectionIcons } from '../shell/sections';
@@ -14,7 +13,6 @@ import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { openDialog } from '../ui/dialog-host';
 import { IconBadge } from '../ui/icon';
-import { Select } from '../ui/inputs';
 import { NothingHere } from '../ui/listing';
 import { Loaded } from '../ui/loaded';
 import { kindIcons } from '../ui/looks';
@@ -101,20 +99,14 @@ function TypesCard({ schedules }: Schedules) {
 
 function TemplatesCard({ schedules }: Schedules) {
   const { t } = useTranslation();
-  const { projects } = useSession();
+
   const { values, set } = useFilters(filtersSchema);
   const projectId = useReportProject(values.projectId)?.id;
   const query = useRead('listTemplates', {});
   const title = t('schedules.templates.title');
   const own = schedules.filter((schedule) => schedule.projectId === projectId);
   const chooser = projectId && (
-    <Select
-      aria-label={t('common.project')}
-      className="w-64 font-semibold"
-      value={projectId}
-      options={optionsOf(projects)}
-      onChange={({ target }) => set({ projectId: target.value })}
-    />
+    <ProjectSelect value={projectId} onChange={(id) => set({ projectId: id })} />
   );
   return (
     <Card flush title={title} description={t('schedules.templates.lead')} action={chooser}>
@@ -133,7 +125,7 @@ function TemplatesCard({ schedules }: Schedules) {
                       id: templateId,
                       icon: kindIcons[kind],
                       name,
-                      detail: t(`common.kind.${kind}`),
+                      detail: t(`terms.kind.${kind}`),
                       validDays:
                         own.find((each) => each.templateId === templateId)?.validDays ?? null,
                       save: (validDays) =>

@@ -15,7 +15,7 @@ export function Restricted({ to }: { to: Audience }) {
       title={t('shell.restricted.title')}
       message={t('shell.restricted.message')}
     >
-      <ButtonLink to="/records">{t('shell.restricted.leave')}</ButtonLink>
+      <ButtonLink to="/">{t('common.goHome')}</ButtonLink>
     </EmptyState>
   );
 }

@@ -1,5 +1,5 @@
 import { mdiCloudOffOutline } from '@mdi/js';
-import { Suspense, useEffect, useRef } from 'react';
+import { Suspense, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { DownloadsTray } from '../exports/downloads-tray';
@@ -10,26 +10,28 @@ import { Icon } from '../ui/icon';
 import { Skeleton } from '../ui/loaded';
 import { LeaveGuard } from './leave-guard';
 import { Sidebar } from './sidebar';
+import { TopBar } from './top-bar';
+import { usePageFocus } from './use-page-focus';
 
 export function Shell() {
   const { t } = useTranslation();
   const { pathname } = useLocation();
   const online = useOnline();
   const main = useRef<HTMLElement>(null);
-  const focusPage = () => main.current?.focus({ preventScroll: true });
-  useEffect(focusPage, [pathname]);
+  usePageFocus(main);
 
   return (
     <div className="flex min-h-dvh print:block print:min-h-0">
       <Button
-        className="fixed left-3 top-3 z-50 -translate-y-20 focus:translate-y-0 print:hidden"
-        onClick={focusPage}
+        className="fixed left-3 top-3 z-50 -translate-y-40 focus:translate-y-0 print:hidden"
+        onClick={() => main.current?.focus({ preventScroll: true })}
       >
         {t('shell.skip')}
       </Button>
       <Sidebar />
       <div className="min-w-0 flex-1">
-        <div aria-live="polite" className="sticky top-0 z-20 print:hidden">
+        <TopBar />
+        <div aria-live="polite" className="top-0 z-20 tall:sticky print:hidden">
           {!online && (
             <p className="flex items-center justify-center gap-2 border-b border-accent/40 bg-accent-tint p-2.5 font-medium text-accent-strong">
               <Icon icon={mdiCloudOffOutline} />
@@ -40,7 +42,7 @@ export function Shell() {
         <main
           ref={main}
           tabIndex={-1}
-          className="mx-auto max-w-7xl px-5 pb-20 pt-7 !outline-none xl:px-8 print:p-0"
+          className="mx-auto max-w-[92em] px-3 pb-20 pt-5 !outline-none [container-type:inline-size] tablet:px-8 tablet:pt-7 print:!p-0"
         >
           <Suspense key={pathname} fallback={<Skeleton />}>
             <Outlet />

@@ -1,21 +1,39 @@
-import { mdiEmailOutline, mdiFlagOutline, mdiLogout, mdiUnfoldMoreHorizontal } from '@mdi/js';
+import {
+  mdiEmailOutline,
+  mdiFlagOutline,
+  mdiLogout,
+  mdiTuneVariant,
+  mdiUnfoldMoreHorizontal,
+} from '@mdi/js';
 import { audienceRefusal } from '@toeboard/domain/admin';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, useNavigate } from 'react-router';
+import { NavLink, useMatch, useNavigate } from 'react-router';
 import { askToSignOut } from '../auth/sign-out';
 import { useSession } from '../auth/use-session';
 import { useFirstSteps } from '../first-steps/use-first-steps';
+import { cn } from '../lib/cn';
 import { Avatar } from '../ui/avatar';
 import { Icon } from '../ui/icon';
 import { Mark } from '../ui/mark';
 import { Menu } from '../ui/menu';
 import { sectionGroups, sectionIcons } from './sections';
 
+/** Navy in both themes, with a focus ring that shows on it. */
+export const navyStyle =
+  'border-accent bg-primary text-paper dark:bg-primary-tint print:hidden [&_:focus-visible]:-outline-offset-2 [&_:focus-visible]:outline-paper';
+
 function SectionLink({ to, icon, label }: { to: string; icon: string; label: string }) {
+  const link = useRef<HTMLAnchorElement>(null);
+  const current = useMatch(`${to}/*`) !== null;
+  useEffect(() => {
+    if (current) link.current?.scrollIntoView({ block: 'nearest' });
+  }, [current]);
   return (
     <NavLink
+      ref={link}
       to={to}
-      className="group flex min-h-control items-center rounded-lg font-medium text-primary-foreground/80 hover:bg-primary-foreground/10 aria-[current]:bg-primary-foreground/15 aria-[current]:text-primary-foreground max-xl:flex-col max-xl:justify-center max-xl:py-1.5 max-xl:text-center max-xl:text-xs xl:gap-3 xl:px-3 [@media(pointer:fine)_and_(max-height:900px)]:min-h-8"
+      className="group flex min-h-control items-center gap-3 rounded-lg px-3 py-1 font-medium text-paper/80 hover:bg-paper/10 aria-[current]:bg-paper/15 aria-[current]:text-paper"
     >
       <Icon icon={icon} className="group-aria-[current]:text-accent" />
       {label}
@@ -23,31 +41,70 @@ function SectionLink({ to, icon, label }: { to: string; icon: string; label: str
   );
 }
 
-function Account() {
+export function Sections() {
   const { t } = useTranslation();
   const { user } = useSession();
+  const { left } = useFirstSteps();
+  return (
+    <nav
+      aria-label={t('shell.sections')}
+      className="flex-1 scroll-py-8 space-y-3 overflow-y-auto px-3 py-2 [scrollbar-color:theme(colors.paper/40%)_transparent] [scrollbar-width:thin]"
+    >
+      {left > 0 && (
+        <SectionLink to="/first-steps" icon={mdiFlagOutline} label={t('firstSteps.title')} />
+      )}
+      {sectionGroups
+        .filter(({ who }) => !audienceRefusal(user, who))
+        .map(({ name, sections }) => (
+          <div key={name}>
+            <p className="px-3 pb-1 text-xs font-semibold text-paper/60">
+              {t(`shell.group.${name}`)}
+            </p>
+            {sections.map((section) => (
+              <SectionLink
+                key={section}
+                to={`/${section}`}
+                icon={sectionIcons[section]}
+                label={t(`${section}.title`)}
+              />
+            ))}
+          </div>
+        ))}
+    </nav>
+  );
+}
+
+export function Brand() {
+  const { t } = useTranslation();
+  const { orgName } = useSession().user;
+  return (
+    <div className="flex min-w-0 items-center gap-1.5 p-3">
+      <Mark className="size-11" />
+      <div className="min-w-0">
+        <p className="text-lg font-bold leading-5 tracking-tight">{t('common.appName')}</p>
+        <p title={orgName} className="line-clamp-2 text-xs text-paper/70">
+          {orgName}
+        </p>
+      </div>
+    </div>
+  );
+}
+
+export function AccountMenu({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
   const navigate = useNavigate();
   return (
     <Menu
+      trigger={children}
       items={[
+        {
+          label: t('preferences.title'),
+          icon: mdiTuneVariant,
+          run: () => void navigate('/preferences'),
+        },
         { label: t('mail.title'), icon: mdiEmailOutline, run: () => void navigate('/mail') },
         { label: t('auth.signOut'), icon: mdiLogout, run: askToSignOut },
       ]}
-      trigger={
-        <button className="relative m-2 flex items-center justify-center gap-3 rounded-lg p-2 text-left hover:bg-primary-foreground/10">
-          <Avatar name={user.name} />
-          <span className="min-w-0 flex-1 max-xl:sr-only">
-            <span className="block truncate font-semibold">{user.name}</span>
-            <span className="block text-xs text-primary-foreground/70">
-              {t(`common.role.${user.admin ? 'admin' : user.role}`)}
-            </span>
-          </span>
-          <Icon
-            icon={mdiUnfoldMoreHorizontal}
-            className="text-primary-foreground/70 max-xl:hidden"
-          />
-        </button>
-      }
     />
   );
 }
@@ -55,44 +112,27 @@ function Account() {
 export function Sidebar() {
   const { t } = useTranslation();
   const { user } = useSession();
-  const { left } = useFirstSteps();
   return (
-    <header className="sticky top-0 flex h-dvh w-24 shrink-0 flex-col border-b-[6px] border-accent bg-primary text-primary-foreground xl:w-56 print:hidden [&_:focus-visible]:-outline-offset-2 [&_:focus-visible]:outline-primary-foreground">
-      <div className="flex items-center justify-center gap-1.5 px-3 pb-3 pt-5">
-        <Mark className="size-11" />
-        <div className="min-w-0 flex-1 max-xl:sr-only">
-          <p className="text-lg font-bold leading-5 tracking-tight">{t('common.appName')}</p>
-          <p title={user.orgName} className="truncate text-xs text-primary-foreground/70">
-            {user.orgName}
-          </p>
-        </div>
-      </div>
-      <nav
-        aria-label={t('shell.sections')}
-        className="relative flex-1 overflow-y-auto px-1.5 xl:px-3"
-      >
-        {left > 0 && (
-          <SectionLink to="/first-steps" icon={mdiFlagOutline} label={t('firstSteps.title')} />
-        )}
-        {sectionGroups
-          .filter(({ who }) => !audienceRefusal(user, who))
-          .map(({ name, sections }) => (
-            <div key={name} className="mt-2 xl:mt-4">
-              <p className="px-3 pb-1 text-xs font-semibold text-primary-foreground/60 max-xl:sr-only">
-                {t(`shell.group.${name}`)}
-              </p>
-              {sections.map((section) => (
-                <SectionLink
-                  key={section}
-                  to={`/${section}`}
-                  icon={sectionIcons[section]}
-                  label={t(`${section}.title`)}
-                />
-              ))}
-            </div>
-          ))}
-      </nav>
-      <Account />
+    <header
+      className={cn(
+        navyStyle,
+        'sticky top-0 hidden h-dvh w-[calc(5.25rem+10em)] shrink-0 flex-col border-b-[6px] desk:flex print:!hidden',
+      )}
+    >
+      <Brand />
+      <Sections />
+      <AccountMenu>
+        <button className="flex items-center gap-3 border-t border-paper/15 px-4 py-2.5 text-left hover:bg-paper/10">
+          <Avatar name={user.name} />
+          <span className="min-w-0 flex-1">
+            <span className="line-clamp-2 font-semibold">{user.name}</span>
+            <span className="block text-xs text-paper/70">
+              {t(`terms.role.${user.admin ? 'admin' : user.role}`)}
+            </span>
+          </span>
+          <Icon icon={mdiUnfoldMoreHorizontal} className="text-paper/70" />
+        </button>
+      </AccountMenu>
     </header>
   );
 }

@@ -7,6 +7,7 @@ import {
 } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '../imports/file-options';
+import { wordedOptions } from '../lib/i18n';
 import { Field } from '../ui/field';
 import { Input } from '../ui/inputs';
 
@@ -23,7 +24,7 @@ export function DraftOptions({ report, options, onChange, title, onTitle }: Draf
   const { translation } = report;
   const kind = options.kind ?? report.kind;
   return (
-    <div className="grid gap-4 lg:auto-cols-fr lg:grid-flow-col lg:grid-cols-[calc(50%-0.5rem)]">
+    <div className="grid grid-cols-1 gap-4 lg:auto-cols-fr lg:grid-flow-col lg:grid-cols-[calc(50%-0.5rem)]">
       <Field label={t('templates.titleLabel')}>
         {(ties) => (
           <Input
@@ -38,10 +39,7 @@ export function DraftOptions({ report, options, onChange, title, onTitle }: Draf
         label={t('common.type')}
         hint={t(`templateImports.kindHint.${kind}`)}
         value={kind}
-        options={importedKindSchema.options.map((value) => ({
-          value,
-          label: t(`common.kind.${value}`),
-        }))}
+        options={wordedOptions('terms.kind', importedKindSchema.options)}
         onChange={(chosen) => onChange({ kind: importedKindSchema.parse(chosen) })}
       />
       {translation && translation.languages.length > 1 && (

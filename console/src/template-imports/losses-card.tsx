@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { i18n } from '../lib/i18n';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { copy } from '../ui/copy-box';
 import { Pill } from '../ui/pill';
 import { Cell, Detail, Row, Table } from '../ui/table';
-import { toast, toastFailure } from '../ui/toast';
 import type { Look } from '../ui/tones';
 
 const looks = {
@@ -25,9 +25,7 @@ function rowsOf(losses: Loss[]) {
 
 function copyAll(losses: Loss[]) {
   const lines = losses.map((loss) => `${rowsOf([loss])}: ${loss.text}\n${reasonFor(loss)}\n`);
-  navigator.clipboard
-    .writeText(lines.join('\n'))
-    .then(() => toast(i18n.t('common.copied')), toastFailure);
+  copy(lines.join('\n'));
 }
 
 /** A line for each reason, so that these don't bury the losses that matter. */

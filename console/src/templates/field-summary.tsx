@@ -40,7 +40,7 @@ export function FieldSummary({ field, number, source }: FieldSummaryProps) {
     .join(', ');
   return (
     <span className="flex min-w-0 items-center gap-3">
-      <IconBadge icon={fieldIcons[field.type]} />
+      <IconBadge icon={fieldIcons[field.type]} className="hidden sm:grid" />
       <span className="min-w-0 font-semibold">
         <span className="tabular-nums text-muted-foreground">{number}.</span> {nameOf(field)}
         <Detail>
@@ -56,7 +56,7 @@ export function FieldSummary({ field, number, source }: FieldSummaryProps) {
           )}
         </Detail>
         {field.showIf && source && (
-          <span className="flex gap-1 text-[13px] font-medium text-primary">
+          <span className="flex gap-1 text-detail font-medium text-primary">
             <Icon icon={mdiSubdirectoryArrowRight} className="size-4" />
             {conditionWords(field.showIf, source)}
           </span>

@@ -1,10 +1,11 @@
 import { isFailing, yesNoNa, type Condition, type Field } from '@toeboard/domain';
+import { formatList, formatReading } from '../lib/format';
 import { i18n } from '../lib/i18n';
 
 /** What can be picked in answer to a question. Most types have nothing. */
 export function choicesOf({ type, options }: Field): { value: string; label: string }[] {
   if (type === 'yesNoNa') {
-    return yesNoNa.map((value) => ({ value, label: i18n.t(`common.answer.${value}`) }));
+    return yesNoNa.map((value) => ({ value, label: i18n.t(`terms.answer.${value}`) }));
   }
   return (options ?? []).map((value) => ({ value, label: value }));
 }
@@ -12,10 +13,11 @@ export function choicesOf({ type, options }: Field): { value: string; label: str
 export const failingChoicesOf = (field: Field) =>
   choicesOf(field).filter(({ value }) => isFailing(field, value));
 
-function spanOf(of: 'range' | 'passes', min: Field['min'], max: Field['max']) {
-  if (min != null && max != null) return i18n.t(`templates.${of}.between`, { min, max });
-  if (min != null) return i18n.t(`templates.${of}.atLeast`, { min });
-  return max != null && i18n.t(`templates.${of}.atMost`, { max });
+function spanOf(of: 'range' | 'passes', ...ends: Field['min' | 'max'][]) {
+  const [min, max] = ends.map((end) => end != null && formatReading(end));
+  if (min && max) return i18n.t(`terms.${of}.between`, { min, max });
+  if (min) return i18n.t(`terms.${of}.atLeast`, { min });
+  return max && i18n.t(`terms.${of}.atMost`, { max });
 }
 
 export const rangeOf = ({ min, max }: Field) => spanOf('range', min, max);
@@ -27,11 +29,15 @@ export const nameOf = ({ label }: Pick<Field, 'label'>) =>
 /** "Only if “Any leaks?” is Yes". `source` is the question that the condition names. */
 export function conditionWords({ test, options, value }: Condition, source: Field) {
   const named = choicesOf(source).filter((choice) => options?.includes(choice.value));
-  const either = new Intl.ListFormat(i18n.language, { type: 'disjunction' });
+
   return i18n.t(`templates.onlyIf.${test}`, {
     question: nameOf(source),
-    options: either.format(named.map(({ label }) => label)) || '…',
-    value: value ?? '…',
+    options:
+      formatList(
+        named.map(({ label }) => label),
+        'disjunction',
+      ) || '…',
+    value: value == null ? '…' : formatReading(value),
   });
 }
 

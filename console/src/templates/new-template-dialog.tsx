@@ -34,7 +34,7 @@ export function NewTemplateDialog() {
         label={t('common.type')}
         options={templateKindSchema.options.map((value) => ({
           value,
-          label: t(`common.kind.${value}`),
+          label: t(`terms.kind.${value}`),
           hint: t(`templates.kindHint.${value}`),
         }))}
       />

@@ -26,7 +26,7 @@ export function TemplateContents({ draft }: { draft: TemplateDraft }) {
                   number={draft.fields.indexOf(field) + 1}
                   source={sourceOf(field, draft.fields)}
                 />
-                <div className="ml-12 mt-1 space-y-1 text-[13px] empty:hidden">
+                <div className="mt-1 sm:ml-12 space-y-1 text-detail empty:hidden">
                   {field.options && <p className="line-clamp-3">{field.options.join(' / ')}</p>}
                   {field.guidance && (
                     <p className="whitespace-pre-wrap border-l-2 pl-2 text-muted-foreground">

@@ -71,7 +71,7 @@ export function TemplateRow({ template }: { template: TemplateSummary }) {
           to={template.id}
           picture={<IconBadge icon={kindIcons[template.kind]} />}
           title={template.title.trim() || t('templates.untitled')}
-          detail={joinDetails(t(`common.kind.${template.kind}`), template.assetType)}
+          detail={joinDetails(t(`terms.kind.${template.kind}`), template.assetType)}
         />
       </Cell>
       <Cell>

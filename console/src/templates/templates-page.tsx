@@ -4,14 +4,13 @@ import { searchSchema, templateStatusSchema } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRead } from '../api/queries';
+import { wordedOptions } from '../lib/i18n';
 import { matches } from '../lib/lists';
 import { useFilters } from '../lib/use-filters';
-import { sectionIcons } from '../shell/sections';
 import { Button, ButtonLink } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
-import { EmptyState } from '../ui/empty-state';
 import { FilterBar, OneFilter, SearchFilter } from '../ui/filters';
-import { NoMatch } from '../ui/listing';
+import { EmptySection, NoMatch } from '../ui/listing';
 import { Loaded } from '../ui/loaded';
 import { Page } from '../ui/page';
 import { Table } from '../ui/table';
@@ -60,19 +59,13 @@ export default function TemplatesPage() {
         <OneFilter
           label={t('common.type')}
           value={values.kind}
-          options={templateKindSchema.options.map((value) => ({
-            value,
-            label: t(`common.kind.${value}`),
-          }))}
+          options={wordedOptions('terms.kind', templateKindSchema.options)}
           onChange={(kind) => set({ kind })}
         />
         <OneFilter
           label={t('common.statusLabel')}
           value={values.status}
-          options={templateStatusSchema.options.map((value) => ({
-            value,
-            label: t(`templates.status.${value}`),
-          }))}
+          options={wordedOptions('templates.status', templateStatusSchema.options)}
           onChange={(status) => set({ status })}
         />
       </FilterBar>
@@ -105,15 +98,11 @@ export default function TemplatesPage() {
           }
           if (filters.active) return <NoMatch filters={filters} />;
           return (
-            <EmptyState
-              icon={sectionIcons.templates}
-              title={t('templates.empty.title')}
-              message={t('templates.empty.message')}
-            >
+            <EmptySection section="templates">
               <ButtonLink to="library" variant="primary">
                 {t('library.open')}
               </ButtonLink>
-            </EmptyState>
+            </EmptySection>
           );
         }}
       </Loaded>

@@ -7,7 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
 import { useSession } from '../auth/use-session';
-import { formatDayAs, formatMinutes } from '../reports/format';
+import { formatDayAs, formatMinutes } from '../lib/format';
 import { FormDialog } from '../ui/form-dialog';
 import { RadioField, SelectField, TextField } from '../ui/form-fields';
 import { Notice } from '../ui/notice';
@@ -89,7 +89,7 @@ export function CorrectionDialog({ project, people, shift, day }: CorrectionDial
       )}
       {typed.verdict === 'count' && (
         <div>
-          <div className="grid gap-3 sm:grid-cols-[4fr_3fr_3fr]">
+          <div className="grid grid-cols-1 gap-3 sm:grid-cols-[4fr_3fr_3fr]">
             <TextField control={control} name="times.day" type="date" label={t('common.date')} />
             <TextField
               control={control}
@@ -104,7 +104,7 @@ export function CorrectionDialog({ project, people, shift, day }: CorrectionDial
               label={t('timesheets.out')}
             />
           </div>
-          <p aria-live="polite" className="mt-1.5 text-[13px] text-muted-foreground">
+          <p aria-live="polite" className="mt-1.5 text-detail text-muted-foreground">
             {preview && (
               <strong className="text-primary">
                 {t('timesheets.form.preview', {

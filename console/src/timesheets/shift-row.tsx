@@ -5,15 +5,12 @@ import {
   isException,
   isSelfCorrection,
   joinDetails,
-  timeInZone,
   type Correction,
 } from '@toeboard/domain';
 import type { TimesheetPerson, TimesheetShift, VisibleProject } from '@toeboard/domain/admin';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
-import { formatDay, formatInstant } from '../lib/format';
-import { formatDayAs, formatMinutes } from '../reports/format';
+import { formatDay, formatDayAs, formatInstant, formatMinutes, formatTime } from '../lib/format';
 import { Avatar } from '../ui/avatar';
 import { Button } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
@@ -39,19 +36,19 @@ function End({ shift, end, timeZone }: EndProps) {
     at && !clocked && t('timesheets.end.notClocked'),
     clocked &&
       clocked.at !== at &&
-      t('timesheets.end.clocked', { time: timeInZone(clocked.at, timeZone) }),
+      t('timesheets.end.clocked', { time: formatTime(clocked.at, timeZone) }),
     clocked && !clocked.detail && t('timesheets.end.elsewhere'),
     outsideFence && t('timesheets.end.away', { metres: Math.round(distanceM ?? 0) }),
-    distanceM === null && t('timesheets.note.noLocation'),
-    mocked && t('timesheets.end.mocked'),
+    distanceM === null && t('terms.shiftNote.noLocation'),
+    mocked && t('terms.shiftNote.mockLocation'),
     isClockWrong(errorMs) &&
       t(`timesheets.end.${errorMs > 0 ? 'fast' : 'slow'}`, {
-        error: formatDistanceStrict(0, errorMs),
+        error: formatMinutes(Math.round(Math.abs(errorMs) / 60_000)),
       }),
   ].filter((detail) => typeof detail === 'string');
   return (
     <Cell className="whitespace-nowrap tabular-nums">
-      {at ? timeInZone(at, timeZone) : '–'}
+      {at ? formatTime(at, timeZone) : '–'}
       {details.map((detail) => (
         <Detail key={detail}>{detail}</Detail>
       ))}
@@ -64,15 +61,15 @@ function Corrections({ corrections, timeZone }: { corrections: Correction[]; tim
   const superseded = ({ times }: Correction) =>
     t('timesheets.superseded', {
       what: times
-        ? `${timeInZone(times.inAt, timeZone)} – ${timeInZone(times.outAt, timeZone)}`
-        : t('timesheets.state.struckOut'),
+        ? `${formatTime(times.inAt, timeZone)} – ${formatTime(times.outAt, timeZone)}`
+        : t('terms.shiftState.struckOut'),
     });
   return corrections.toReversed().map((correction, index) => (
     <p
       key={correction.id}
       className={cn(
         'mt-1.5 whitespace-pre-wrap [overflow-wrap:anywhere]',
-        index > 0 && 'border-l-2 pl-2 text-[13px] text-muted-foreground',
+        index > 0 && 'border-l-2 pl-2 text-detail text-muted-foreground',
       )}
     >
       {joinDetails(index > 0 && superseded(correction), correction.reason)}
@@ -113,7 +110,7 @@ export function ShiftRow({ project, person, shift, mayCorrect }: ShiftRowProps) 
               : 'text-muted-foreground',
         )}
       >
-        {state === 'counted' ? formatMinutes(shift.minutes) : t(`timesheets.state.${state}`)}
+        {state === 'counted' ? formatMinutes(shift.minutes) : t(`terms.shiftState.${state}`)}
       </Cell>
       <Cell className="w-1/3 min-w-52">
         <Pills>
@@ -123,7 +120,7 @@ export function ShiftRow({ project, person, shift, mayCorrect }: ShiftRowProps) 
               icon={isException(note) ? mdiAlert : mdiSunClockOutline}
               tone={isException(note) ? exceptionTone : 'neutral'}
             >
-              {t(`timesheets.note.${note}`)}
+              {t(`terms.shiftNote.${note}`)}
             </Pill>
           ))}
           {latest && (

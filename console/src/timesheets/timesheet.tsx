@@ -1,10 +1,12 @@
 import { hasException, totalMinutes } from '@toeboard/domain';
 import type { ReplyOf, VisibleProject } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
-import { formatMinutes, listsOf } from '../reports/format';
+import { formatMinutes } from '../lib/format';
+import { listsOf } from '../reports/list-links';
 import { sectionIcons } from '../shell/sections';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+import { EmptySection } from '../ui/listing';
 import { Notice } from '../ui/notice';
 import { Cell, Row, Table } from '../ui/table';
 import { matchingShifts, narrowingOf, type TimesheetFilters } from './filters';
@@ -61,13 +63,7 @@ function WholeWeek({ project, sheet, filters }: TimesheetProps) {
   const exceptions = shifts.filter(hasException).length;
   const uncounted = shifts.filter(({ state }) => state === 'unknown').length;
   if (shifts.length === 0) {
-    return (
-      <EmptyState
-        icon={sectionIcons.timesheets}
-        title={t('timesheets.empty.title')}
-        message={t('timesheets.empty.message')}
-      />
-    );
+    return <EmptySection section="timesheets" />;
   }
   return (
     <>
@@ -85,7 +81,7 @@ function WholeWeek({ project, sheet, filters }: TimesheetProps) {
         </Notice>
       )}
       <WeekGrid week={sheet} people={sheet.people} list={listsOf(project.id)} />
-      <p className="text-[13px] text-muted-foreground">
+      <p className="text-detail text-muted-foreground">
         {t('timesheets.footnote')} {t('timesheets.zone', { timeZone: project.timeZone })}
       </p>
     </>

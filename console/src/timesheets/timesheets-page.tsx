@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSession, useSite } from '../auth/use-session';
 import { ExportButton } from '../exports/export-button';
+import { formatDayAs } from '../lib/format';
 import { useFilters } from '../lib/use-filters';
 import { ModuleNotice } from '../organisation/module-notice';
-import { formatDayAs } from '../reports/format';
 import { ReportPage } from '../reports/report-page';
 import { useReportProject } from '../reports/use-report-project';
 import { WeekStepper } from '../reports/week-stepper';
@@ -45,7 +45,7 @@ function ProjectWeek({ project, filters }: { project: VisibleProject; filters: T
 
   return (
     <>
-      <div className="flex items-start justify-between gap-3">
+      <div className="flex flex-wrap items-start gap-2">
         <FilterBar filters={narrowingOf(filters)}>
           {onSite ? (
             <FlagFilter
@@ -79,7 +79,7 @@ function ProjectWeek({ project, filters }: { project: VisibleProject; filters: T
             onChange={(on) => set({ exceptions: on })}
           />
         </FilterBar>
-        <div className="flex flex-wrap justify-end gap-2 md:shrink-0">
+        <div className="flex flex-wrap gap-2">
           {mayCorrect && (
             <Button icon={mdiPlus} disabled={!query.data} onClick={addShift}>
               {t('timesheets.form.add.title')}

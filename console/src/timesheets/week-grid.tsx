@@ -3,7 +3,8 @@ import { daysIn, hasException, totalMinutes, type DaySpan } from '@toeboard/doma
 import type { TimesheetPerson, TimesheetShift } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
-import { formatDayAs, formatMinutesBriefly, type ListLink } from '../reports/format';
+import { formatDayAs, formatMinutesBriefly } from '../lib/format';
+import type { ListLink } from '../reports/list-links';
 import { Avatar } from '../ui/avatar';
 import { Icon } from '../ui/icon';
 import { Cell, Row, Subject, Table } from '../ui/table';
@@ -42,9 +43,9 @@ function DayHours({ shifts }: { shifts: TimesheetShift[] }) {
     >
       {mark && <Icon icon={marks[mark].icon} className="size-3.5" />}
       {gap
-        ? t(`timesheets.note.${gap}`)
+        ? t(`terms.shiftNote.${gap}`)
         : running
-          ? t('timesheets.state.running')
+          ? t('terms.shiftState.running')
           : formatMinutesBriefly(minutes)}
       {mark && <span className="sr-only">{t(`timesheets.mark.${mark}`)}</span>}
     </span>

@@ -3,7 +3,7 @@ export function Avatar({ name }: { name: string }) {
   return (
     <span
       aria-hidden
-      className="grid size-9 shrink-0 place-items-center rounded-full bg-primary-tint text-xs font-bold uppercase text-primary"
+      className="grid size-[max(2.25rem,2.25em)] shrink-0 place-items-center rounded-full bg-primary-tint text-xs font-bold uppercase text-primary dark:bg-border"
     >
       {letters[0]}
       {letters.slice(1).at(-1)}

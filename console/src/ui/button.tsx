@@ -5,7 +5,7 @@ import { cn } from '../lib/cn';
 import { Icon, Spinner } from './icon';
 
 const buttonStyle = cva(
-  'inline-flex h-control shrink-0 items-center justify-center gap-2 whitespace-nowrap rounded-lg px-4 font-semibold transition-colors active:opacity-80 disabled:pointer-events-none disabled:opacity-40',
+  'inline-flex min-h-control min-w-control max-w-full shrink-0 items-center justify-center gap-2 rounded-lg px-4 py-1 text-center font-semibold transition-colors active:opacity-80 disabled:pointer-events-none disabled:opacity-40',
   {
     variants: {
       variant: {

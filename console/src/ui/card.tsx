@@ -1,5 +1,7 @@
 import { useId, type ReactNode } from 'react';
+import type { LinkProps } from 'react-router';
 import { cn } from '../lib/cn';
+import { ButtonLink } from './button';
 
 interface CardProps {
   title: string;
@@ -14,8 +16,8 @@ export function Card({ title, description, action, flush, children }: CardProps)
   const id = useId();
   return (
     <section aria-labelledby={id} className="min-w-0 overflow-hidden rounded-2xl border bg-card">
-      <div className="flex items-center justify-between gap-4 border-b px-5 py-3.5">
-        <div className="min-w-0">
+      <div className="flex flex-wrap items-center gap-x-4 gap-y-2 border-b px-5 py-3.5">
+        <div className="min-w-0 flex-1 basis-40">
           <h2 id={id} className="text-base font-semibold text-primary">
             {title}
           </h2>
@@ -28,6 +30,11 @@ export function Card({ title, description, action, flush, children }: CardProps)
   );
 }
 
+/** A card's action, when it only leads elsewhere. */
+export const CardLink = (props: LinkProps) => (
+  <ButtonLink variant="ghost" className="-m-3 px-3" {...props} />
+);
+
 export const Facts = ({ children }: { children: ReactNode }) => (
   <dl className="space-y-3">{children}</dl>
 );
@@ -36,9 +43,9 @@ export const Facts = ({ children }: { children: ReactNode }) => (
 export function Fact({ label, children }: { label: string; children: ReactNode }) {
   if (!children) return null;
   return (
-    <div className="grid grid-cols-[6.5rem_minmax(0,1fr)] gap-3">
-      <dt className="text-muted-foreground">{label}</dt>
-      <dd className="font-medium">{children}</dd>
+    <div className="flex flex-wrap gap-x-3">
+      <dt className="min-w-0 basis-28 text-muted-foreground">{label}</dt>
+      <dd className="min-w-0 flex-1 basis-36 font-medium">{children}</dd>
     </div>
   );
 }

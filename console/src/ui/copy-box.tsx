@@ -1,23 +1,26 @@
 import { mdiContentCopy } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
+import { i18n } from '../lib/i18n';
 import { Button } from './button';
 import { Input } from './inputs';
 import { toast, toastFailure } from './toast';
 
+export const copy = (text: string) =>
+  void navigator.clipboard.writeText(text).then(() => toast(i18n.t('common.copied')), toastFailure);
+
 export function CopyBox({ label, text }: { label: string; text: string }) {
   const { t } = useTranslation();
-  const copy = () =>
-    navigator.clipboard.writeText(text).then(() => toast(t('common.copied')), toastFailure);
+
   return (
-    <div className="flex gap-2">
+    <div className="flex flex-wrap gap-2">
       <Input
         readOnly
         aria-label={label}
         value={text}
-        className="bg-muted/50 font-mono text-[13px]"
+        className="min-w-0 flex-1 basis-48 bg-muted/50 font-mono text-detail"
         onFocus={({ target }) => target.select()}
       />
-      <Button icon={mdiContentCopy} onClick={() => void copy()}>
+      <Button icon={mdiContentCopy} onClick={() => copy(text)}>
         {t('common.copy')}
       </Button>
     </div>

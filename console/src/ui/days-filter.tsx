@@ -1,17 +1,13 @@
-import { dayOfLocalDate, shiftDay } from '@toeboard/domain';
+import { dayOfLocalDate, shiftDay, type DaySpan } from '@toeboard/domain';
 import { Popover } from 'radix-ui';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '../lib/format';
-import { i18n } from '../lib/i18n';
+import { formatDays } from '../lib/format';
 import { Button } from './button';
 import { Field } from './field';
 import { chipFor, useSettledText } from './filters';
 import { Input } from './inputs';
 
-interface Days {
-  from?: string;
-  to?: string;
-}
+type Days = Partial<DaySpan>;
 
 const RECENT_DAYS = [1, 7, 30];
 
@@ -19,13 +15,6 @@ const recent = (count: number): Days => ({
   from: shiftDay(dayOfLocalDate(new Date()), 1 - count),
   to: undefined,
 });
-
-/** Empty when neither end is set. */
-export function formatDays({ from, to }: Days) {
-  if (!from && !to) return '';
-  const span = from ? (to ? 'between' : 'since') : 'until';
-  return i18n.t(`common.days.${span}`, { from: from && formatDay(from), to: to && formatDay(to) });
-}
 
 export function DaysFilter({
   value: { from, to },
@@ -43,30 +32,32 @@ export function DaysFilter({
   return (
     <Popover.Root>
       <Popover.Trigger asChild>{chipFor(t('common.date'), chosen)}</Popover.Trigger>
-      <Popover.Content
-        aria-label={t('common.date')}
-        align="start"
-        sideOffset={4}
-        collisionPadding={8}
-        className="z-20 space-y-4 rounded-xl border bg-card p-4 shadow-lg"
-      >
-        <div className="flex gap-2">
-          {RECENT_DAYS.map((count) => (
-            <Popover.Close key={count} asChild>
-              <Button className="flex-1" onClick={() => onChange(recent(count))}>
-                {t('common.days.recent', { count })}
-              </Button>
-            </Popover.Close>
-          ))}
-        </div>
-        <div className="grid grid-cols-2 gap-2">
-          {(['from', 'to'] as const).map((end) => (
-            <Field key={end} label={t(`common.days.${end}`)}>
-              {(ties) => <Input type="date" {...ties} {...boxes[end]} />}
-            </Field>
-          ))}
-        </div>
-      </Popover.Content>
+      <Popover.Portal>
+        <Popover.Content
+          aria-label={t('common.date')}
+          align="start"
+          sideOffset={4}
+          collisionPadding={8}
+          className="z-20 max-h-[var(--radix-popover-content-available-height)] max-w-[var(--radix-popover-content-available-width)] space-y-4 overflow-y-auto rounded-xl border bg-card p-4 shadow-lg"
+        >
+          <div className="flex flex-wrap gap-2">
+            {RECENT_DAYS.map((count) => (
+              <Popover.Close key={count} asChild>
+                <Button className="grow" onClick={() => onChange(recent(count))}>
+                  {t('common.days.recent', { count })}
+                </Button>
+              </Popover.Close>
+            ))}
+          </div>
+          <div className="flex flex-wrap gap-2 *:grow">
+            {(['from', 'to'] as const).map((end) => (
+              <Field key={end} label={t(`common.days.${end}`)}>
+                {(ties) => <Input type="date" {...ties} {...boxes[end]} />}
+              </Field>
+            ))}
+          </div>
+        </Popover.Content>
+      </Popover.Portal>
     </Popover.Root>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from './button';
 import { useCloseDialog } from './dialog-host';
 import { Form } from './field';
 import { IconBadge } from './icon';
+import { UnderHeading } from './page';
 import type { Tone } from './tones';
 
 export interface DialogHeading {
@@ -48,7 +49,7 @@ export function Dialog({
       <Primitive.Portal>
         <div
           data-backdrop
-          className="fixed inset-0 z-30 flex items-center justify-center bg-foreground/40 p-5"
+          className="fixed inset-0 z-30 flex items-center justify-center bg-scrim/60 p-2 tablet:p-5"
         >
           <Primitive.Content
             role={role}
@@ -56,13 +57,17 @@ export function Dialog({
             onCloseAutoFocus={returnFocus}
             onInteractOutside={(event) => event.preventDefault()}
             className={cn(
-              'flex max-h-full w-full overflow-hidden rounded-2xl bg-card shadow-2xl outline-none',
+              'relative max-h-full w-full scroll-pb-[8em] scroll-pt-10 overflow-y-auto rounded-2xl bg-card shadow-2xl outline-none [container-type:inline-size] dark:border',
               wide ? 'max-w-2xl' : 'max-w-lg',
             )}
           >
-            <Form className="flex w-full flex-col" onSubmit={onSubmit}>
-              <div className="flex gap-4 p-6 pb-5">
-                <IconBadge icon={icon} tone={tone} className="size-11 rounded-full" />
+            <Form onSubmit={onSubmit}>
+              <div className="flex gap-4 p-4 sm:p-6 sm:pb-5">
+                <IconBadge
+                  icon={icon}
+                  tone={tone}
+                  className="hidden size-11 rounded-full sm:grid"
+                />
                 <div className="min-w-0">
                   <Primitive.Title className="text-lg font-semibold leading-6 text-primary">
                     {title}
@@ -72,10 +77,10 @@ export function Dialog({
                   </Primitive.Description>
                 </div>
               </div>
-              <div className="space-y-4 overflow-y-auto px-6 pb-6 pt-1 empty:hidden">
-                {children}
+              <div className="space-y-4 px-4 pb-6 pt-1 empty:hidden sm:px-6">
+                <UnderHeading value>{children}</UnderHeading>
               </div>
-              <div className="flex flex-wrap justify-end gap-2 border-t bg-muted/50 px-6 py-4">
+              <div className="sticky bottom-0 z-10 flex flex-wrap justify-end gap-2 border-t bg-muted px-4 py-3 *:grow sm:px-6 sm:py-4 sm:*:grow-0">
                 {buttons}
               </div>
             </Form>

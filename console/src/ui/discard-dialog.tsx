@@ -1,7 +1,9 @@
 import { mdiPencilOffOutline } from '@mdi/js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
 import { Dialog } from './dialog';
+import { useCloseDialog } from './dialog-host';
 
 export function DiscardDialog({
   onKeep,
@@ -29,4 +31,14 @@ export function DiscardDialog({
       }
     />
   );
+}
+
+/** Closes a dialog, asking first while it holds unsaved work. Draw `question` beside the dialog. */
+export function useCancel(unsaved: boolean) {
+  const close = useCloseDialog();
+  const [asking, setAsking] = useState(false);
+  return {
+    cancel: unsaved ? () => setAsking(true) : close,
+    question: asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={close} />,
+  };
 }

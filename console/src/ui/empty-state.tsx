@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
+import { UnderHeading, WindowTitle } from './page';
 
 interface EmptyStateProps {
   icon: string;
@@ -31,11 +32,14 @@ function SignedBay({ icon }: { icon: string }) {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const isWholePage = !use(UnderHeading);
+  const Heading = isWholePage ? 'h1' : 'h2';
   return (
-    <div className="flex flex-col items-center px-6 py-14 text-center">
+    <div className="flex flex-col items-center px-2 py-14 text-center *:max-w-full">
       <SignedBay icon={icon} />
-      <h2 className="mt-4 text-lg font-semibold text-primary">{title}</h2>
-      <p className="mt-1 max-w-md text-balance text-muted-foreground">{message}</p>
+      {isWholePage && <WindowTitle title={title} />}
+      <Heading className="mt-4 text-lg font-semibold text-primary">{title}</Heading>
+      <p className="mt-1 text-balance sm:!max-w-md text-muted-foreground">{message}</p>
       {children && <div className="mt-5 flex flex-wrap justify-center gap-2">{children}</div>}
     </div>
   );

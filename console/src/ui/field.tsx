@@ -39,14 +39,14 @@ export function Field({ label, hint, error, className, children }: FieldProps) {
       {children({ id, 'aria-invalid': Boolean(error), 'aria-describedby': `${id}-notes` })}
       <div id={`${id}-notes`}>
         <FieldError message={error} />
-        {hint && <p className="mt-1.5 text-[13px] text-muted-foreground">{hint}</p>}
+        {hint && <p className="mt-1.5 text-detail text-muted-foreground">{hint}</p>}
       </div>
     </div>
   );
 }
 
 interface FormProps {
-  className: string;
+  className?: string;
   onSubmit?: () => unknown;
   children: ReactNode;
 }

@@ -10,17 +10,17 @@ import type { Filtering } from '../lib/use-filters';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Input } from './inputs';
-import { MenuFrame, menuItemStyle } from './menu';
+import { MenuFrame, menuItemStyle, menuTick } from './menu';
 
 const SETTLE_MS = 250;
 
 export const chipStyle = (on: boolean) =>
-  cn('max-w-64 gap-1 px-3 font-medium', on ? 'border-primary bg-primary-tint' : 'text-foreground');
+  cn('gap-1 px-3 text-left font-medium', on ? 'border-primary bg-primary-tint' : 'text-foreground');
 
 export function FilterBar({ filters, children }: { filters: Filtering; children: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <div role="search" className="flex flex-wrap items-center gap-2">
+    <div role="search" className="flex min-w-0 grow flex-wrap items-center gap-2">
       {children}
       {filters.active && (
         <Button variant="ghost" className="px-3" onClick={filters.clear}>
@@ -56,7 +56,7 @@ export function useSettledText(value = '', onSettle: (text: string) => void) {
 
 export function SearchFilter({ label, value, onChange }: FilterProps<string>) {
   return (
-    <div className="relative min-w-44 max-w-xs flex-1">
+    <div className="relative flex-1 basis-64 sm:max-w-80">
       <Icon
         icon={mdiMagnify}
         className="pointer-events-none absolute inset-y-0 left-3 my-auto text-muted-foreground"
@@ -76,7 +76,7 @@ export function SearchFilter({ label, value, onChange }: FilterProps<string>) {
 /** The button that opens a filter, and names what is chosen in it. */
 export const chipFor = (label: string, chosen: string) => (
   <Button className={cn(chipStyle(Boolean(chosen)), 'pr-2')}>
-    <span className="truncate">{chosen ? `${label}: ${chosen}` : label}</span>
+    <span className="min-w-0">{chosen ? `${label}: ${chosen}` : label}</span>
     <Icon icon={mdiChevronDown} className="text-muted-foreground" />
   </Button>
 );
@@ -84,14 +84,6 @@ export const chipFor = (label: string, chosen: string) => (
 interface Choices<Value> {
   options: { value: Value; label: string }[];
 }
-
-const tick = (
-  <span className="size-5 shrink-0 text-primary">
-    <DropdownMenu.ItemIndicator>
-      <Icon icon={mdiCheck} />
-    </DropdownMenu.ItemIndicator>
-  </span>
-);
 
 export function OneFilter<Value extends string>({
   label,
@@ -109,7 +101,7 @@ export function OneFilter<Value extends string>({
       >
         {[{ value: '', label: t('common.any') }, ...options].map((option) => (
           <DropdownMenu.RadioItem key={option.value} value={option.value} className={menuItemStyle}>
-            {tick}
+            {menuTick}
             {option.label}
           </DropdownMenu.RadioItem>
         ))}
@@ -138,7 +130,7 @@ export function ManyFilter<Value extends string>({
           onCheckedChange={(checked) => onChange(toggled(value, option.value, checked))}
           onSelect={(event) => event.preventDefault()}
         >
-          {tick}
+          {menuTick}
           {option.label}
         </DropdownMenu.CheckboxItem>
       ))}

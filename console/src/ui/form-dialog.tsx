@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSubmit, type Submission } from '../lib/use-submit';
 import { Button } from './button';
 import { Dialog, type DialogHeading } from './dialog';
 import { useCloseDialog } from './dialog-host';
-import { DiscardDialog } from './discard-dialog';
+import { useCancel } from './discard-dialog';
 import { FailureNotice } from './notice';
 
 interface FormDialogProps<Typed extends FieldValues, Checked, Reply>
@@ -24,7 +24,6 @@ export function FormDialog<Typed extends FieldValues, Checked, Reply>({
 }: FormDialogProps<Typed, Checked, Reply>) {
   const { t } = useTranslation();
   const close = useCloseDialog();
-  const [asking, setAsking] = useState(false);
   const { submit, busy, unsaved, failure } = useSubmit({
     form,
     action,
@@ -33,7 +32,7 @@ export function FormDialog<Typed extends FieldValues, Checked, Reply>({
       onDone(reply, values);
     },
   });
-  const cancel = unsaved ? () => setAsking(true) : close;
+  const { cancel, question } = useCancel(unsaved);
   return (
     <>
       <Dialog
@@ -52,13 +51,13 @@ export function FormDialog<Typed extends FieldValues, Checked, Reply>({
         }
       >
         {failure && (
-          <div className="sticky -top-1 z-10 bg-card py-1">
+          <div className="sticky top-0 z-10 bg-card py-1">
             <FailureNotice error={failure} />
           </div>
         )}
         <FormProvider {...form}>{children}</FormProvider>
       </Dialog>
-      {asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={close} />}
+      {question}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { useTranslation } from 'react-i18next';
 import { matches, toggled } from '../lib/lists';
 import { Field, FieldError, type Labelled } from './field';
-import { Input, Select, Textarea, Tick, type Option } from './inputs';
+import { Input, RadioCards, Select, Textarea, Tick, type Option } from './inputs';
 
 interface Bound<Values extends FieldValues> extends Labelled {
   control: Control<Values, unknown, unknown>;
@@ -85,24 +85,7 @@ export function RadioField<Values extends FieldValues>({
   options,
 }: WithOptions<Values>) {
   const { value, onChange } = useController({ control, name }).field;
-  return (
-    <fieldset>
-      <legend className="mb-1.5 font-semibold">{label}</legend>
-      <div className="grid gap-2 sm:grid-cols-2">
-        {options.map((option) => (
-          <Tick
-            {...option}
-            key={option.value}
-            type="radio"
-            name={name}
-            checked={value === option.value}
-            onChange={() => onChange(option.value)}
-            className="rounded-xl border px-3.5 py-2.5 has-[:checked]:border-primary has-[:checked]:bg-primary-tint"
-          />
-        ))}
-      </div>
-    </fieldset>
-  );
+  return <RadioCards label={label} options={options} value={value} onChange={onChange} />;
 }
 
 const MOST_WITHOUT_SEARCH = 6;

@@ -32,7 +32,7 @@ export function Select({
   ...props
 }: ComponentProps<'select'> & { options: Option[] }) {
   return (
-    <div className={cn('relative', className)}>
+    <div className={cn('relative max-w-full', className)}>
       <select className={cn(CONTROL, 'appearance-none truncate pr-9')} {...props}>
         {options.map(({ value, label }) => (
           <option key={value} value={value}>
@@ -56,10 +56,19 @@ interface TickProps extends ComponentProps<'input'> {
   bare?: boolean;
 }
 
-export function Tick({ type = 'checkbox', label, hint, bare, className, ...props }: TickProps) {
+export function Tick({
+  type = 'checkbox',
+  label,
+  hint,
+  bare,
+  lang,
+  className,
+  ...props
+}: TickProps) {
   const id = useId();
   return (
     <label
+      lang={lang}
       className={cn(
         'relative z-[1] flex min-h-control min-w-control cursor-pointer items-center gap-3 has-[:disabled]:cursor-default',
         className,
@@ -77,12 +86,54 @@ export function Tick({ type = 'checkbox', label, hint, bare, className, ...props
           {label}
         </span>
         {hint && (
-          <span id={`${id}-hint`} className="block text-[13px] text-muted-foreground">
+          <span id={`${id}-hint`} className="block text-detail text-muted-foreground">
             {hint}
           </span>
         )}
       </span>
     </label>
+  );
+}
+
+interface RadioCardsProps<Value> {
+  label: string;
+  /** The label is only spoken, as under a heading that says the same. */
+  bare?: boolean;
+  value: Value;
+  options: (Option & { value: Value })[];
+  onChange: (value: Value) => void;
+}
+
+export function RadioCards<Value extends string>({
+  label,
+  bare,
+  value,
+  options,
+  onChange,
+}: RadioCardsProps<Value>) {
+  const name = useId();
+  return (
+    <fieldset className="min-w-0">
+      <legend className={bare ? 'sr-only' : 'mb-1.5 font-semibold'}>{label}</legend>
+      <div
+        className={cn(
+          'grid grid-cols-1 gap-2',
+          options.length === 3 ? 'md:grid-cols-3' : 'sm:grid-cols-2',
+        )}
+      >
+        {options.map((option) => (
+          <Tick
+            {...option}
+            key={option.value}
+            type="radio"
+            name={name}
+            checked={value === option.value}
+            onChange={() => onChange(option.value)}
+            className="rounded-xl border px-3.5 py-2.5 has-[:checked]:border-primary has-[:checked]:bg-primary-tint"
+          />
+        ))}
+      </div>
+    </fieldset>
   );
 }
 

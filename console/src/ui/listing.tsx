@@ -1,9 +1,11 @@
 import { mdiMagnify } from '@mdi/js';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pages } from '../api/queries';
 import type { Filtering } from '../lib/use-filters';
+import { sectionIcons } from '../shell/sections';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { Loaded, Skeleton } from './loaded';
@@ -61,3 +63,24 @@ export function Listing<Item>({ query, filters, empty, children }: ListingProps<
 export const NothingHere = ({ children }: { children: ReactNode }) => (
   <p className="px-5 py-8 text-center text-muted-foreground">{children}</p>
 );
+
+type WithEmptyWords<Key> = Key extends `${infer Section}.empty.title` ? Section : never;
+
+export function EmptySection({
+  section,
+  children,
+}: {
+  section: WithEmptyWords<ParseKeys> & keyof typeof sectionIcons;
+  children?: ReactNode;
+}) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={sectionIcons[section]}
+      title={t(`${section}.empty.title`)}
+      message={t(`${section}.empty.message`)}
+    >
+      {children}
+    </EmptyState>
+  );
+}

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { codeOf, wordsForError } from '../api/failure';
-import { Button } from './button';
+import { Button, ButtonLink } from './button';
 import { EmptyState } from './empty-state';
 import { Notice } from './notice';
 
@@ -86,6 +86,8 @@ export function NotFound() {
       icon={mdiHelp}
       title={t('common.notFound.title')}
       message={t('common.notFound.message')}
-    />
+    >
+      <ButtonLink to="/">{t('common.goHome')}</ButtonLink>
+    </EmptyState>
   );
 }

@@ -59,12 +59,12 @@ const severityLooks: Record<Severity, Look> = {
 
 export function StatusPill({ status }: { status: Status }) {
   const { t } = useTranslation();
-  return <Pill {...statusLooks[status]}>{t(`common.status.${status}`)}</Pill>;
+  return <Pill {...statusLooks[status]}>{t(`terms.status.${status}`)}</Pill>;
 }
 
 export function SeverityPill({ severity }: { severity: Severity }) {
   const { t } = useTranslation();
-  return <Pill {...severityLooks[severity]}>{t(`common.severity.${severity}`)}</Pill>;
+  return <Pill {...severityLooks[severity]}>{t(`terms.severity.${severity}`)}</Pill>;
 }
 
 /** One failed answer or, with a count, how many a record has. */

@@ -1,4 +1,4 @@
-import { mdiDotsHorizontal } from '@mdi/js';
+import { mdiCheck, mdiDotsHorizontal } from '@mdi/js';
 import { DropdownMenu } from 'radix-ui';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,15 @@ interface MenuItem {
 export type MenuItems = (MenuItem | false)[];
 
 export const menuItemStyle =
-  'flex min-h-control cursor-pointer select-none items-center gap-2.5 rounded-lg px-3 font-medium -outline-offset-2 data-[highlighted]:bg-primary-tint';
+  'flex min-h-control cursor-pointer select-none items-center gap-2.5 rounded-lg px-3 py-1.5 font-medium -outline-offset-2 data-[highlighted]:bg-primary-tint';
+
+export const menuTick = (
+  <span className="size-5 shrink-0 text-primary">
+    <DropdownMenu.ItemIndicator>
+      <Icon icon={mdiCheck} />
+    </DropdownMenu.ItemIndicator>
+  </span>
+);
 
 type MenuFrameProps = DropdownMenu.DropdownMenuContentProps & { trigger: ReactNode };
 
@@ -29,7 +37,7 @@ export function MenuFrame({ trigger, ...content }: MenuFrameProps) {
           align="end"
           sideOffset={4}
           collisionPadding={8}
-          className="z-40 max-h-[var(--radix-dropdown-menu-content-available-height)] min-w-52 overflow-y-auto rounded-xl border bg-card p-1.5 shadow-lg outline-none"
+          className="z-40 max-h-[var(--radix-dropdown-menu-content-available-height)] min-w-[13rem] max-w-[var(--radix-dropdown-menu-content-available-width)] overflow-y-auto rounded-xl border bg-card p-1.5 shadow-lg outline-none"
           {...content}
         />
       </DropdownMenu.Portal>

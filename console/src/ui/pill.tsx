@@ -7,11 +7,11 @@ export function Pill({ icon, tone, children }: Look & { children: ReactNode }) {
   return (
     <span
       className={cn(
-        'inline-flex items-center gap-1 whitespace-nowrap rounded-full border py-0.5 pl-1.5 pr-2.5 align-middle text-xs font-semibold leading-[18px]',
+        'inline-flex items-center gap-1 rounded-[1em] border py-0.5 pl-1.5 pr-2.5 align-middle text-xs font-semibold leading-normal [td_&]:whitespace-nowrap',
         tones[tone],
       )}
     >
-      <Icon icon={icon} className="size-3.5" />
+      <Icon icon={icon} className="size-[1.17em]" />
       {children}
     </span>
   );

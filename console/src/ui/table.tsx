@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { cn } from '../lib/cn';
 import { Icon } from './icon';
+import { Scroller } from './scroller';
 
 interface TableProps {
   label: string;
@@ -20,16 +21,12 @@ const CELL = 'px-2 first:pl-5 last:pr-5 lg:px-3';
 export function Table({ label, columns, actions, flush, children }: TableProps) {
   const { t } = useTranslation();
   return (
-    <div className={cn('relative overflow-x-auto bg-card', !flush && 'rounded-2xl border')}>
+    <Scroller label={label} className={cn('bg-card', !flush && 'rounded-2xl border')}>
       <table aria-label={label} className="w-full text-left">
-        <thead className="border-b bg-muted/50 text-[13px] text-muted-foreground">
+        <thead className="border-b bg-muted/50 text-detail text-muted-foreground">
           <tr>
             {columns.map((column, index) => (
-              <th
-                key={index}
-                scope="col"
-                className={cn(CELL, 'h-10 whitespace-nowrap font-semibold')}
-              >
+              <th key={index} scope="col" className={cn(CELL, 'h-10 py-1.5 font-semibold')}>
                 {column}
               </th>
             ))}
@@ -42,7 +39,7 @@ export function Table({ label, columns, actions, flush, children }: TableProps) 
         </thead>
         <tbody className="divide-y">{children}</tbody>
       </table>
-    </div>
+    </Scroller>
   );
 }
 
@@ -54,11 +51,11 @@ export const Row = ({ className, ...props }: ComponentProps<'tr'>) => (
 );
 
 export const Cell = ({ className, ...props }: ComponentProps<'td'>) => (
-  <td className={cn(CELL, 'max-w-72 py-2.5', className)} {...props} />
+  <td className={cn(CELL, 'h-control max-w-72 py-2.5', className)} {...props} />
 );
 
 export const ActionsCell = ({ children }: { children: ReactNode }) => (
-  <td className="px-3">
+  <td className="whitespace-nowrap px-3">
     <div className="relative flex justify-end gap-1">{children}</div>
   </td>
 );
@@ -74,8 +71,8 @@ interface SubjectProps {
 /** What a row is about. */
 export function Subject({ picture, title, detail, to }: SubjectProps) {
   return (
-    <div className="flex min-w-40 items-center gap-3">
-      {picture && <span className="max-lg:[td_&]:hidden">{picture}</span>}
+    <div className="flex min-w-0 items-center gap-3 [td_&]:min-w-40">
+      {picture && <span className="hidden sm:block [td_&]:hidden lg:[td_&]:block">{picture}</span>}
       <div className="min-w-0 [overflow-wrap:anywhere]">
         {to ? (
           <Link
@@ -95,12 +92,12 @@ export function Subject({ picture, title, detail, to }: SubjectProps) {
 }
 
 export const Detail = ({ children }: { children: ReactNode }) => (
-  <span className="block text-[13px] font-normal text-muted-foreground">{children}</span>
+  <span className="block text-detail font-normal text-muted-foreground">{children}</span>
 );
 
 /** A row of a card that leads somewhere. */
 export const LinkRow = (subject: SubjectProps & { to: string }) => (
-  <div className="relative flex items-center justify-between gap-3 border-b px-5 py-2.5 last:border-0 hover:bg-primary-tint/60">
+  <div className="relative flex min-h-control items-center justify-between gap-3 border-b px-5 py-2.5 last:border-0 hover:bg-primary-tint/60">
     <Subject {...subject} />
     <Icon icon={mdiChevronRight} className="text-muted-foreground" />
   </div>

@@ -30,15 +30,15 @@ export function ToastHost() {
     <div
       role="status"
       aria-live="polite"
-      className="pointer-events-none fixed inset-x-0 bottom-6 z-50 flex justify-center px-6 print:hidden"
+      className="pointer-events-none fixed inset-x-0 bottom-6 z-50 flex justify-center px-3 print:hidden"
     >
       {words && (
-        <div className="flex min-h-12 items-center gap-2.5 rounded-full border bg-card pl-4 pr-5 font-medium shadow-lg">
+        <div className="flex min-h-12 min-w-0 items-center gap-2.5 rounded-3xl border bg-card pl-4 pr-5 font-medium shadow-lg">
           <Icon
             icon={failed ? mdiAlertCircle : mdiCheckCircle}
             className={failed ? 'text-destructive' : 'text-success'}
           />
-          {words}
+          <span className="min-w-0 py-2">{words}</span>
           {failed && (
             <IconButton
               icon={mdiClose}

@@ -61,7 +61,7 @@ test('a record is returned with a comment, and a review that comes second is ref
 
   await button(sarah, 'Return').click();
   await button(sarah, 'Return record').click();
-  await expect(dialog(sarah).getByRole('alert')).toContainText('needs a comment');
+  await expect(dialog(sarah).getByRole('alert')).toContainText('This is required');
   await fill(sarah, { 'What needs changing?': 'Count the lifts again.' });
   await confirm(sarah, 'Return record');
   await expect(card(sarah, 'History')).toContainText('Count the lifts again.');

@@ -1,3 +1,4 @@
+export { enErrors as sharedErrors, enTerms as terms } from '@toeboard/domain/words';
 export { default as assets } from './assets.json';
 export { default as audit } from './audit.json';
 export { default as auth } from './auth.json';
@@ -18,6 +19,7 @@ export { default as keys } from './keys.json';
 export { default as organisation } from './organisation.json';
 export { default as pack } from './pack.json';
 export { default as people } from './people.json';
+export { default as preferences } from './preferences.json';
 export { default as projects } from './projects.json';
 export { default as readiness } from './readiness.json';
 export { default as records } from './records.json';

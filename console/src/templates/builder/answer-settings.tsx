@@ -14,7 +14,7 @@ export function AnswerSettings({ editor, question, faults }: QuestionProps) {
   switch (question.type) {
     case 'number':
       return (
-        <div className="grid grid-cols-2 gap-3">
+        <div className="grid grid-cols-1 gap-3 sm:grid-cols-2">
           {numberLimits.map((end) => (
             <Field
               key={end}
@@ -31,7 +31,7 @@ export function AnswerSettings({ editor, question, faults }: QuestionProps) {
               )}
             </Field>
           ))}
-          <p className="col-span-2 text-[13px] text-muted-foreground">{t('builder.passHint')}</p>
+          <p className="col-span-full text-detail text-muted-foreground">{t('builder.passHint')}</p>
         </div>
       );
     case 'yesNoNa':
@@ -40,14 +40,14 @@ export function AnswerSettings({ editor, question, faults }: QuestionProps) {
           {(['no', 'yes'] as const).map((answer) => (
             <Tick
               key={answer}
-              label={t('templates.failsOn', { answers: t(`common.answer.${answer}`) })}
+              label={t('templates.failsOn', { answers: t(`terms.answer.${answer}`) })}
               checked={question.failOn.includes(answer)}
               onChange={({ target }) =>
                 edit({ failOn: toggled(question.failOn, answer, target.checked) })
               }
             />
           ))}
-          <p className="text-[13px] text-muted-foreground">{t('builder.failHint')}</p>
+          <p className="text-detail text-muted-foreground">{t('builder.failHint')}</p>
         </div>
       );
     case 'choice':
@@ -82,7 +82,7 @@ export function FailureSettings({ editor, question: { key, critical, weight } }:
   const { t } = useTranslation();
   const points = weight ?? 1;
   return (
-    <div className="grid items-center gap-3 sm:grid-cols-[1fr_10rem]">
+    <div className="grid grid-cols-1 items-center gap-3 sm:grid-cols-[1fr_12em]">
       <Tick
         label={t('templates.critical')}
         hint={t('builder.criticalHint')}

@@ -62,7 +62,7 @@ function Builder({ template }: { template: TemplateDetail }) {
       title={outline.title.trim() || t('templates.untitled')}
       pills={<TemplatePills template={template} />}
       description={joinDetails(
-        t(`common.kind.${kind}`),
+        t(`terms.kind.${kind}`),
         version !== null && t('templates.versionNumber', { version }),
         t('templates.questionCount', { count: draft.fields.length }),
       )}

@@ -57,7 +57,7 @@ export function ConditionEditor({ editor, question, field, source, index }: Ques
         <Select
           aria-label={t('builder.condition.test')}
           aria-invalid={Boolean(problem) && place >= 0}
-          className="w-40"
+          className="w-[14em]"
           value={suits ? rule.test : ''}
           options={[
             ...(suits ? [] : unset),

@@ -57,7 +57,11 @@ export function Extras(props: QuestionProps) {
   return (
     <div ref={frame} className="space-y-2">
       {used.map((extra) => (
-        <div key={extra} data-extra={extra} className="relative rounded-xl bg-muted p-3">
+        <div
+          key={extra}
+          data-extra={extra}
+          className="relative rounded-xl bg-muted p-3 [&_label[for]]:pr-8 [&_legend]:pr-8"
+        >
           {editors[extra]}
           <IconButton
             icon={mdiClose}

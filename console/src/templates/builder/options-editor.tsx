@@ -53,7 +53,7 @@ export function OptionsEditor({ options, error, onChange }: OptionsEditorProps) 
             key={option.id}
             role="group"
             aria-label={t('builder.options.option', { number })}
-            className="-mr-2 flex items-center gap-3"
+            className="-mr-2 flex flex-wrap items-center gap-x-3 sm:flex-nowrap"
           >
             <Input
               aria-label={t('builder.options.option', { number })}
@@ -98,7 +98,7 @@ export function OptionsEditor({ options, error, onChange }: OptionsEditorProps) 
         >
           {t('builder.options.add')}
         </Button>
-        <p className="text-[13px] text-muted-foreground">{t('builder.options.hint')}</p>
+        <p className="text-detail text-muted-foreground">{t('builder.options.hint')}</p>
       </div>
     </fieldset>
   );

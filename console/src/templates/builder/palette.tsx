@@ -23,9 +23,9 @@ export function Palette({ editor }: { editor: Editor }) {
   const heading =
     place < questions.length ? t('builder.addAfter', { number: place }) : t('builder.add');
   return (
-    <div className="sticky bottom-0 z-10 space-y-2 border-t bg-background pb-4">
-      <div className="flex min-h-control items-center gap-3">
-        <p id={id} className="flex-1 font-semibold">
+    <div className="bottom-0 z-10 space-y-2 border-t bg-background pb-4 md:sticky">
+      <div className="flex min-h-control flex-wrap items-center gap-x-3 py-1">
+        <p id={id} className="grow font-semibold">
           {full ? t('builder.full', { limit: limits.templateFields }) : heading}
         </p>
         {deleted.length > 0 && (
@@ -47,7 +47,7 @@ export function Palette({ editor }: { editor: Editor }) {
             key={type}
             icon={fieldIcons[type]}
             disabled={full}
-            className="h-14 flex-1 flex-col gap-0.5 border-transparent bg-primary-tint px-2 text-xs hover:border-primary"
+            className="min-h-14 grow flex-col gap-0.5 border-transparent bg-primary-tint px-2 text-xs hover:border-primary"
             onClick={() => editor.insert(newQuestion(type), place)}
           >
             {t(`templates.fieldType.${type}`)}

@@ -3,6 +3,7 @@ import { canFail, fieldTypeSchema, limits } from '@toeboard/domain';
 import type { MouseEvent } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
+import { wordedOptions } from '../../lib/i18n';
 import { IconButton } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Input, onEnter, Select, Tick } from '../../ui/inputs';
@@ -28,7 +29,7 @@ export function QuestionEditor(props: QuestionProps) {
 
   return (
     <div ref={reveal} className="space-y-3 border-t px-4 pb-2 pt-4">
-      <div className="grid gap-3 sm:grid-cols-[1fr_10rem]">
+      <div className="grid grid-cols-1 gap-3 sm:grid-cols-[1fr_12em]">
         <Field label={t('builder.question')} error={faults?.label ?? faults?.key}>
           {(ties) => (
             <Input
@@ -49,10 +50,7 @@ export function QuestionEditor(props: QuestionProps) {
             <Select
               {...ties}
               value={type}
-              options={fieldTypeSchema.options.map((value) => ({
-                value,
-                label: t(`templates.fieldType.${value}`),
-              }))}
+              options={wordedOptions('templates.fieldType', fieldTypeSchema.options)}
               onChange={({ target }) =>
                 editor.edit(key, { type: fieldTypeSchema.parse(target.value) })
               }
@@ -63,10 +61,10 @@ export function QuestionEditor(props: QuestionProps) {
       <AnswerSettings {...props} />
       {canFail(props.field) && <FailureSettings {...props} />}
       <Extras {...props} />
-      <div className="-mr-2 flex items-center">
+      <div className="-mr-2 flex flex-wrap items-center">
         <Tick
           label={t('common.required')}
-          className="mr-auto"
+          className="mr-auto w-full sm:w-auto"
           checked={required}
           onChange={({ target }) => editor.edit(key, { required: target.checked })}
         />

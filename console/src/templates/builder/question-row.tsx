@@ -43,8 +43,8 @@ const Heading = memo(function Heading(props: RowProps) {
       className="flex min-w-0 flex-1 items-center gap-2 rounded-xl py-2 pr-3 text-left"
       onClick={() => editor.select(open ? null : field.key)}
     >
-      <FieldSummary field={field} source={source} number={index + 1} />
-      <span className="ml-auto">
+      <span className="flex min-w-0 grow flex-wrap items-center justify-between gap-2">
+        <FieldSummary field={field} source={source} number={index + 1} />
         {(faulty || broken) && (
           <Pill icon={mdiAlertCircleOutline} tone="destructive">
             {t('builder.incomplete')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAssetTypeNames } from '../../assets/use-asset-types';
 import { Field } from '../../ui/field';
 import { Suggestions } from '../../ui/form-fields';
-import { Input, Textarea } from '../../ui/inputs';
+import { Input, Textarea, Tick } from '../../ui/inputs';
 import type { Outline } from './editor';
 import type { Faults } from './problems';
 
@@ -19,7 +19,7 @@ export function TemplateFields({ kind, outline, faults, onChange }: TemplateFiel
   const assetTypes = useAssetTypeNames();
   return (
     <>
-      <div className="grid gap-4 sm:auto-cols-fr sm:grid-flow-col">
+      <div className="grid grid-cols-1 gap-4 sm:auto-cols-fr sm:grid-flow-col">
         <Field label={t('templates.titleLabel')} error={faults.title}>
           {(ties) => (
             <Input
@@ -51,6 +51,14 @@ export function TemplateFields({ kind, outline, faults, onChange }: TemplateFiel
           </Field>
         )}
       </div>
+      {kind === 'briefing' && (
+        <Tick
+          label={t('builder.induction')}
+          hint={t('builder.inductionHint')}
+          checked={outline.induction ?? false}
+          onChange={({ target }) => onChange({ induction: target.checked })}
+        />
+      )}
       {kind === 'briefing' && (
         <Field
           label={t('builder.content')}

@@ -24,15 +24,18 @@ function PhonePreview({ kind, draft: { title, content, fields }, selected }: Pre
   }, [selected, place]);
 
   return (
-    <aside aria-label={t('builder.preview.title')} className="mx-auto w-80 lg:sticky lg:top-5">
-      <div className="flex h-[clamp(26rem,100dvh-12rem,42rem)] flex-col overflow-hidden rounded-[2.5rem] border-8 border-foreground bg-background">
-        <div className="flex items-center gap-2 border-b py-3 pl-3 pr-14">
+    <aside
+      aria-label={t('builder.preview.title')}
+      className="mx-auto w-[23em] max-w-full lg:sticky lg:top-5"
+    >
+      <div className="flex h-[clamp(30em,100dvh-12rem,48em)] flex-col overflow-hidden rounded-[2.5rem] border-8 border-ink dark:border-input bg-background">
+        <div className="flex items-center gap-2 border-b py-3 pl-3 pr-3 sm:pr-14">
           <IconBadge icon={mdiChevronLeft} tone="neutral" className="rounded-full text-primary" />
           <div className="min-w-0 flex-1 text-center">
-            <p className="truncate text-[15px] font-semibold text-primary">
+            <p className="line-clamp-2 text-base font-semibold text-primary">
               {title.trim() || t('templates.untitled')}
             </p>
-            <p className="text-xs text-muted-foreground">{t(`common.kind.${kind}`)}</p>
+            <p className="text-xs text-muted-foreground">{t(`terms.kind.${kind}`)}</p>
           </div>
         </div>
         <div
@@ -55,7 +58,7 @@ function PhonePreview({ kind, draft: { title, content, fields }, selected }: Pre
         </div>
         <div
           aria-hidden
-          className="grid grid-cols-2 gap-2 border-t p-3 pb-4 text-center font-semibold"
+          className="flex flex-wrap gap-2 border-t p-3 pb-4 text-center font-semibold *:grow *:px-3"
         >
           <span className="rounded-xl bg-muted py-3 text-primary">
             {t('builder.preview.saveDraft')}
@@ -65,7 +68,7 @@ function PhonePreview({ kind, draft: { title, content, fields }, selected }: Pre
           </span>
         </div>
       </div>
-      <p className="mt-2 text-center text-[13px] text-muted-foreground">
+      <p className="mt-2 text-center text-detail text-muted-foreground">
         {t('builder.preview.hint')}
       </p>
     </aside>
