@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import {
   accessOf,
   moduleSchema,
+  placeOfReceipt,
+  receiptOf,
   type Asset,
   type ClockEvent,
   type Correction,
@@ -82,13 +84,14 @@ export const emptyTables = () => ({
 });
 
 /** Appends to the journal, and returns the new position. */
-export const journal = (tables: Tables) => tables.journal.push(randomUUID().slice(0, 8));
+export const journal = (tables: Tables) => tables.journal.push(randomUUID().slice(-12));
 
-export const latestReceipt = ({ journal }: Tables) => `${journal.length}.${journal.at(-1)}`;
+export const latestReceipt = ({ journal }: Tables) =>
+  receiptOf({ number: 0, position: journal.length, hash: journal.at(-1)! });
 
 export function isInHistory({ journal }: Tables, receipt: string) {
-  const [position, mark] = receipt.split('.');
-  return journal[Number(position) - 1] === mark;
+  const place = placeOfReceipt(receipt);
+  return place !== null && journal[place.position - 1] === place.hash;
 }
 
 export function userOf({ users, org }: Tables, id: string): User {

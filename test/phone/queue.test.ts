@@ -231,8 +231,8 @@ describe('on a slow link', () => {
 
   test('checking a long day’s receipts comes to an end', async () => {
     const { phone, link, clock } = await offlineWorker();
-    await inspectMany(phone, 200);
-    link.tell({ delayMs: 12 * SECOND });
+    await inspectMany(phone, 200, { photos: 1 });
+    link.tell({ delayMs: 12 * SECOND }, { on: 'pull' });
     void phone.setOnline(true);
     await clock.advance(5 * MINUTE);
     expect(phone.app.outbox.items().size).toBe(0);

@@ -41,6 +41,23 @@ onBothServers((newSite) => {
     },
   );
 
+  test('one receipt shows that a restore lost part of a long list', async () => {
+    worker.link.tell({ drop: 'after' }, { on: 'send', times: 1 });
+    await inspect(worker);
+    await worker.settle();
+    const restore = await site.backUp();
+    await worker.setOnline(false);
+    for (let count = 0; count < 60; count++) await inspect(worker);
+    await worker.settle();
+    worker.link.calls.length = 0;
+    worker.link.tell({ meanwhile: restore }, { on: 'pull', times: 1 });
+    await worker.setOnline(true);
+    await supervisor.sync();
+
+    expect(worker.link.callsTo('pull')[0].args[1].receipts).not.toContain(',');
+    expect(await supervisor.rows(site.projectId)).toHaveLength(61);
+  });
+
   test('an approval waits visibly for its record to be resent', async () => {
     const restore = await site.backUp();
     const id = await inspect(worker);

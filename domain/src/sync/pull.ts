@@ -11,6 +11,23 @@ import { idSchema, instantSchema } from '../primitives';
 import { projectSchema } from '../projects';
 import { siteRecordSchema } from '../records/schemas';
 
+/** An entry in the journal of this number. */
+interface Place {
+  number: number;
+  position: number;
+  hash: string;
+}
+
+const RECEIPT = /^(\d{1,9})\.([1-9]\d{0,8})\.([0-9a-f]{12})$/;
+
+export const receiptOf = ({ number, position, hash }: Place) =>
+  `${number}.${position}.${hash.slice(0, 12)}`;
+
+export function placeOfReceipt(receipt: string): Place | null {
+  const [, number, position, hash] = RECEIPT.exec(receipt) ?? [];
+  return hash ? { number: Number(number), position: Number(position), hash } : null;
+}
+
 export const pullQuerySchema = z.object({
   /** The cursor of the last page that was stored. Without it, the pull starts from nothing. */
   since: z.string().optional(),
@@ -49,7 +66,7 @@ export const pullPageSchema = z.object({
   records: z.array(siteRecordSchema),
   defects: z.array(defectSchema),
   clockEvents: z.array(clockEventSchema),
-  /** Only those to the user's own shifts. */
+  /** Each goes to those who see the clock events that it corrects. */
   shiftCorrections: z.array(correctionSchema),
   removals: z.array(removalSchema),
 });

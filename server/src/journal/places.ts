@@ -1,16 +1,6 @@
 import { lookup, type Db } from '../database/statements';
 import type { Place } from './journal';
 
-const RECEIPT = /^(\d{1,9})\.([1-9]\d{0,8})\.([0-9a-f]{12})$/;
-
-export const receiptOf = ({ number, position, hash }: Place) =>
-  `${number}.${position}.${hash.slice(0, 12)}`;
-
-export function placeOfReceipt(receipt: string): Place | null {
-  const [, number, position, hash] = RECEIPT.exec(receipt) ?? [];
-  return hash ? { number: Number(number), position: Number(position), hash } : null;
-}
-
 /** SQL for the `Place` of a row that has `project_id` and `position`. */
 export const placeSql = (row: string) => `(
   select json_build_object('number', j.number, 'position', e.position, 'hash', e.hash)

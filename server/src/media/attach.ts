@@ -1,11 +1,10 @@
-import { captureRefusal, viewRefusal, type UploadReply } from '@toeboard/domain';
+import { captureRefusal, receiptOf, viewRefusal, type UploadReply } from '@toeboard/domain';
 import type { Author } from '../auth/callers';
 import type { Db } from '../database/statements';
 import { commitFile } from '../files/put-hashed';
 import { accountRefusal } from '../handover/admission';
 import { lockingTransaction } from '../journal/held-locks';
 import { lockedJournal, lockJournals, saveJournals } from '../journal/journal';
-import { receiptOf } from '../journal/places';
 import { findStanding } from '../projects/sql';
 import { Refusal } from '../refusal';
 import type { FileBackend } from '../services';

@@ -1,10 +1,10 @@
-import { limits, pullPageSchema, pullQuerySchema } from '@toeboard/domain';
+import { limits, placeOfReceipt, pullPageSchema, pullQuerySchema } from '@toeboard/domain';
 import { admit, bearerOf, sharingQueries, type Caller } from '../auth/callers';
 import { statement } from '../database/statements';
 import { snapshot } from '../database/transactions';
 import { minutes } from '../durations';
 import { replies, sendJsonText, type Routes } from '../http/routes';
-import { historyHolds, placeOfReceipt } from '../journal/places';
+import { historyHolds } from '../journal/places';
 import { Refusal } from '../refusal';
 import type { Backend } from '../services';
 import { decodeCursor, type Cursor } from './cursor';

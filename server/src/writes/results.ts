@@ -1,6 +1,5 @@
-import { errorCodeSchema, statusOf, type WriteResult } from '@toeboard/domain';
+import { errorCodeSchema, receiptOf, statusOf, type WriteResult } from '@toeboard/domain';
 import type { Journal } from '../journal/journal';
-import { receiptOf } from '../journal/places';
 import { messageOf, Refusal } from '../refusal';
 import type { Outcome } from './sql';
 import type { Item } from './subject';

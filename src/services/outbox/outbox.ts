@@ -14,6 +14,8 @@ import { openSent } from './sent';
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
+export type ProgressOf = (write: QueuedWrite) => Partial<Delivery> | null | undefined | false;
+
 const keyOf = (id: string) => keys.items + id;
 const isEmpty = (item: OutboxItem) => !item.draft && item.writes.length === 0;
 
@@ -114,18 +116,18 @@ export async function openOutbox(device: Device, store: ScopedStore, scope: stri
       };
     },
 
-    /** Notes how far writes have got. The mirror can lag in this, since a resend is harmless. */
-    mark: (progressOf: (write: QueuedWrite) => Partial<Delivery> | null | undefined | false) =>
+    /**
+     * Notes how far writes have got, among these items or all. The mirror can lag in this, since a
+     * resend is harmless.
+     */
+    mark: (progressOf: ProgressOf, itemIds?: ReadonlySet<string>) =>
       inTurn(() => {
-        const changed = [...items().values()].flatMap((item) => {
-          const progress = item.writes.map(progressOf);
-          if (!progress.some(Boolean)) return [];
-          return [
-            {
-              ...item,
-              writes: item.writes.map((write, index) => ({ ...write, ...progress[index] })),
-            },
-          ];
+        const changed = [...(itemIds ?? items().keys())].flatMap((id) => {
+          const item = items().get(id);
+          const progress = item?.writes.map(progressOf);
+          if (!item || !progress?.some(Boolean)) return [];
+          const writes = item.writes.map((write, index) => ({ ...write, ...progress[index] }));
+          return [{ ...item, writes }];
         });
         return commit(changed, { mirrored: false });
       }),

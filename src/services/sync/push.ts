@@ -1,6 +1,7 @@
 import {
   limits,
   outcomeOf,
+  placeOfReceipt,
   writeTypeSchema,
   type WriteResult,
   type WriteType,
@@ -22,6 +23,17 @@ function nextList(waiting: QueueEntry[], maxItems: number): QueueEntry[] {
     .filter(({ write }, index) => (bytes += write.bytes) <= LIST_BYTES || index === 0);
 }
 
+/** One reply speaks of one history, in which a journal's furthest entry vouches for all before it. */
+function furthestReceipts(results: Result[]) {
+  const furthest = new Map<number | undefined, { position: number; receipt: string }>();
+  for (const { receipt = '' } of results) {
+    const { number, position = 0 } = placeOfReceipt(receipt) ?? {};
+    if (position > (furthest.get(number)?.position ?? 0))
+      furthest.set(number, { position, receipt });
+  }
+  return (receipt: string) => furthest.get(placeOfReceipt(receipt)?.number)?.receipt ?? receipt;
+}
+
 async function noteResults(
   { outbox, setbacks, log }: Round,
   list: QueueEntry[],
@@ -29,6 +41,7 @@ async function noteResults(
 ) {
   const progress = new Map<string, Partial<Delivery>>();
   const events: SyncEvent[] = [];
+  const furthestFrom = furthestReceipts(results);
   for (const [index, result] of results.entries()) {
     const entry = list[index];
     if (!entry) continue;
@@ -54,7 +67,7 @@ async function noteResults(
       reference,
       voucher,
       unsentFiles,
-      receipts: receipt ? [receipt] : [],
+      receipts: receipt ? [furthestFrom(receipt)] : [],
     });
     events.push({
       event: state === 'accepted' ? 'sent' : state,
@@ -63,7 +76,8 @@ async function noteResults(
       code,
     });
   }
-  await outbox.mark(({ hash }) => progress.get(hash));
+  const itemIds = new Set(list.map(({ item }) => item.id));
+  await outbox.mark(({ hash }) => progress.get(hash), itemIds);
   log.add(...events);
 }
 
