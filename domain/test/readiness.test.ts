@@ -175,11 +175,11 @@ describe('roll call', () => {
       punch('Bo', 'in', 1),
       punch('Bo', 'out', 2),
     ];
-    const listed = whoIsClockedIn(events).map((person) => ({
+    const listed = whoIsClockedIn(events, []).map((person) => ({
       ...person,
       here: person.id === 'Zoe',
     }));
-    const later = whoIsClockedIn([...events, punch('Ann', 'out', 3), punch('Bo', 'in', 3)]);
+    const later = whoIsClockedIn([...events, punch('Ann', 'out', 3), punch('Bo', 'in', 3)], []);
     expect(withClockedIn(listed, later)).toMatchObject([
       { name: 'Ann', here: false, clockedOut: true },
       { name: 'Zoe', here: true, clockedOut: false },

@@ -16,6 +16,9 @@ import type { Context } from './context';
 import { newId, nowIso } from './ids';
 import { nullIfDamaged } from './storage/store';
 
+// The latest days of clocking may span the end of a month.
+const CORRECTION_MONTHS = 2;
+
 /** Each project's latest, by its id. */
 type RollCalls = Record<string, RollCall | undefined>;
 
@@ -40,9 +43,11 @@ export async function openRollCalls({ device, store, cache }: Context, unsent: (
 
   async function clockedIn(projectId: string) {
     const asOf = cache.position.getState().syncedAt[projectId] ?? null;
-    const synced = await cache.project(projectId).clockEvents.readLast(ROLL_CALL_DAYS);
+    const { clockEvents, corrections } = cache.project(projectId);
+    const synced = await clockEvents.readLast(ROLL_CALL_DAYS);
+    const corrected = await corrections.readLast(CORRECTION_MONTHS);
     const own = unsent().filter((punch) => punch.projectId === projectId);
-    return { asOf, people: whoIsClockedIn([...own, ...synced]) };
+    return { asOf, people: whoIsClockedIn([...own, ...synced], corrected) };
   }
 
   const forgetLeftProjects = () =>

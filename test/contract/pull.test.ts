@@ -84,7 +84,7 @@ onBothServers((newSite) => {
     expect(idsOf((await supervisor.pull()).clockEvents)).toEqual(idsOf([own, other]));
   });
 
-  test('a correction goes only to the person whose shift it is', async () => {
+  test('a correction goes only to supervisors and the person whose shift it is', async () => {
     const [event, { id }] = [make.punch(), make.punch()];
     await worker.send('clockEvent', event);
     const shift = { projectId, userId: site.worker.id, shiftId: event.id, followsId: null };
@@ -93,7 +93,9 @@ onBothServers((newSite) => {
     expect((await worker.pull()).shiftCorrections).toMatchObject([
       { ...correction, authorId: site.supervisor.id, authorName: site.supervisor.name },
     ]);
-    expect((await supervisor.pull()).shiftCorrections).toEqual([]);
+    expect((await supervisor.pull()).shiftCorrections).toMatchObject([correction]);
+    const workmate = await signIn(site, await site.addPerson('Ann Lee', 'worker'));
+    expect((await workmate.pull()).shiftCorrections).toEqual([]);
   });
 
   test('a new version of a template leaves the old one, unpublished', async () => {

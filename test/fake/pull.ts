@@ -17,14 +17,16 @@ interface Cursor {
   projects: Record<string, { position: number; access: string }>;
 }
 
+const seesHoursOf = (access, { userId }) =>
+  userId === access.userId ? mayView(access, 'clock') : seesCrewClockEvents(access);
+
 const mayPull = {
   assets: (access) => mayView(access, 'assetCheck'),
   documents: (access) => !documentRefusal(access),
   records: (access, record) => mayView(access, record.kind),
   defects: (access) => mayView(access, 'defect'),
-  clockEvents: (access, { userId }) =>
-    userId === access.userId ? mayView(access, 'clock') : seesCrewClockEvents(access),
-  shiftCorrections: (access, { userId }) => userId === access.userId && mayView(access, 'clock'),
+  clockEvents: seesHoursOf,
+  shiftCorrections: seesHoursOf,
   removals: () => true,
 };
 

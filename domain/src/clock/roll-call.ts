@@ -1,4 +1,6 @@
+import type { Correction } from './corrections';
 import { likelyTimeOf, LONG_SHIFT_MS, openShift, pairShifts, type Punch } from './shifts';
+import { withCorrections } from './worked-shifts';
 
 /** It looks at this many of the latest days on which anyone clocked, whatever the phone's date. */
 export const ROLL_CALL_DAYS = 2;
@@ -21,15 +23,21 @@ export interface RollCall {
   finishedAt: string | null;
 }
 
-/** Those whose last event is an In, by name. */
-export function whoIsClockedIn(events: readonly Punch[]): Mustered[] {
+/** Those whose last event is an In that no correction has ended, by name. */
+export function whoIsClockedIn(
+  events: readonly Punch[],
+  corrections: readonly Correction[],
+): Mustered[] {
   const byPerson = new Map<string, Map<string, Punch>>();
   for (const event of events) {
     const own = byPerson.get(event.userId) ?? new Map<string, Punch>();
     byPerson.set(event.userId, own.set(event.id, event));
   }
-  return [...byPerson.values()]
-    .flatMap((own) => openShift(pairShifts([...own.values()]))?.first ?? [])
+  return [...byPerson]
+    .flatMap(([id, own]) => {
+      const theirs = corrections.filter(({ userId }) => userId === id);
+      return openShift(withCorrections(pairShifts([...own.values()]), theirs))?.first ?? [];
+    })
     .map((event) => ({
       id: event.userId,
       name: event.userName,

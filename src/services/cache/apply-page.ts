@@ -48,6 +48,7 @@ async function applyProject(cache: Cache, page: PullPage, { id, timeZone }: Proj
   await project.documents.remove(removed('document'));
   await project.documents.put(own(page.documents));
   await project.clockEvents.put(own(page.clockEvents));
+  await project.corrections.put(own(page.shiftCorrections));
   await project.records.put(records);
   await project.defects.put(defects);
   // Last, so that the list never names something that cannot be opened.
@@ -67,7 +68,7 @@ async function applyCorrections({ ownCorrections }: Cache, page: PullPage) {
   const held = page.resetProjectIds.length > 0 ? await ownCorrections.all() : [];
   const outdated = held.filter(({ projectId }) => page.resetProjectIds.includes(projectId));
   await ownCorrections.remove(outdated.map(({ id }) => id));
-  await ownCorrections.put(page.shiftCorrections);
+  await ownCorrections.put(page.shiftCorrections.filter(({ userId }) => userId === page.user.id));
 }
 
 /** Stores a page and then its cursor. Every step can be repeated after a kill. */

@@ -6,7 +6,7 @@ import type { PullPosition, Setup } from '~/models/cache';
 import { folders, keys } from '~/models/keys';
 import { nullIfDamaged, type Store } from '../storage/store';
 import { openCollection } from './collection';
-import { openProjectCache, utcDayOf, type ProjectCache } from './project-cache';
+import { monthOfCorrection, openProjectCache, utcDayOf, type ProjectCache } from './project-cache';
 
 export type Cache = Awaited<ReturnType<typeof openCache>>;
 
@@ -93,7 +93,7 @@ export async function openCache(files: Files, store: Store, scope: string) {
     ownCorrections: openCollection<Correction>(
       store,
       keys.ownCorrections,
-      { buckets: ({ madeAt }) => madeAt.slice(0, 7) },
+      { buckets: monthOfCorrection },
       onDamage,
     ),
     project,

@@ -2,6 +2,7 @@ import {
   likelyTimeOf,
   type Asset,
   type ClockEvent,
+  type Correction,
   type Defect,
   type SiteDocument,
   type SiteRecord,
@@ -24,6 +25,7 @@ export const bucketOfReference = ({ reference }: { reference: number | null }) =
   referenceBucket(reference ?? 0, WHOLE_ITEMS_PER_BUCKET);
 export const utcDayOf = ({ at }: { at: string | number }) =>
   new Date(at).toISOString().slice(0, 10);
+export const monthOfCorrection = ({ madeAt }: Correction) => madeAt.slice(0, 7);
 
 const naturally = new Intl.Collator(undefined, { numeric: true });
 
@@ -51,5 +53,6 @@ export function openProjectCache(store: Store, projectId: string, onDamage: () =
     clockEvents: open<ClockEvent>('clock', {
       buckets: (event) => utcDayOf({ at: likelyTimeOf(event) }),
     }),
+    corrections: open<Correction>('corrections', { buckets: monthOfCorrection }),
   };
 }
