@@ -1,9 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser'].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+import { launchOptions } from './dev/chromium';
 
 // Playwright empties its output folder, so each run has its own. Workers inherit the name.
 process.env.TOEBOARD_RUN ??= String(process.pid);
@@ -25,7 +21,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    ...(executablePath ? { launchOptions: { executablePath } } : { channel: 'chrome' }),
+    launchOptions,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 15_000,
