@@ -1,10 +1,10 @@
 import type { AnyErrorCode } from '../errors';
 import type { Language } from '../languages';
 import { kilobytes, limits, megabytes } from '../limits';
-import enErrors from './en/errors.json';
-import enTerms from './en/terms.json';
-import esErrors from './es/errors.json';
-import esTerms from './es/terms.json';
+import enErrors from './en/errors.json' with { type: 'json' };
+import enTerms from './en/terms.json' with { type: 'json' };
+import esErrors from './es/errors.json' with { type: 'json' };
+import esTerms from './es/terms.json' with { type: 'json' };
 
 // i18next resources that the phone app, the console and the server each mount among their own.
 

@@ -1,6 +1,6 @@
 import type { Language } from '@toeboard/domain';
 import { tidyTemplate } from '@toeboard/domain/admin';
-import es from '../es.json';
+import es from '../es.json' with { type: 'json' };
 import { translateStarter, type Written } from '../translate';
 import { hotWork, nearMiss } from './forms';
 import { harness, liftingAccessory } from './gear';
