@@ -69,6 +69,13 @@ const consoleErrors = {
   shift_changed: 409,
   shift_overlaps: 409,
   not_stranded: 409,
+  own_account: 409,
+  person_active: 409,
+  person_anonymised: 409,
+  work_undecided: 409,
+  work_at_risk: 409,
+  visitor_has_account: 409,
+  asset_retired: 409,
 
   document_too_large: 413,
   logo_too_large: 413,

@@ -23,6 +23,8 @@ export const mediaSchema = z.object({
   signs: sha256Schema.nullish(),
   /** On a photo: the arrows and circles to show over it. */
   markup: markupSchema.nullish(),
+  /** On a signature: the person was anonymised, and the file is gone. */
+  erased: z.boolean().nullish(),
 });
 export type Media = z.infer<typeof mediaSchema>;
 

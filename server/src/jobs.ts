@@ -9,6 +9,8 @@ import { DIGEST_JOB, mailDigest, queueDigests } from './notices/digest';
 import { NOTICE_JOB } from './notices/queue';
 import { mailNotice } from './notices/send-notice';
 import { LINK_MAIL_JOB, mailLink } from './people/link-mail';
+import { ANONYMISE_JOB, anonymiseWork } from './privacy/job';
+import { removeUnwantedFiles } from './privacy/unwanted-files';
 import type { Services } from './services';
 
 const CRONTAB = `
@@ -27,10 +29,11 @@ export function runJobs(app: App, services: Services) {
     [LINK_MAIL_JOB]: (payload) => mailLink(services, payload),
     [NOTICE_JOB]: (payload) => mailNotice(services, payload),
     [DIGEST_JOB]: (payload) => mailDigest(services, payload),
+    [ANONYMISE_JOB]: (payload) => anonymiseWork(services, payload, closing.signal),
     queue_digests: () => queueDigests(services),
     update_listings: () => updateAllListings(services.pool, closing.signal),
     delete_expired: () => deleteExpired(services),
-    sweep_files: () => sweepFiles(services),
+    sweep_files: () => sweepFiles(services).then(() => removeUnwantedFiles(services)),
   };
 
   app.addHook('onReady', async () => {

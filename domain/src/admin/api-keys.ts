@@ -9,8 +9,8 @@ export const apiKeySchema = z.object({
   id: idSchema,
   name: z.string(),
   ending: z.string(),
-  /** A key is suspended while its maker is not an admin who can sign in. */
-  status: z.enum(['active', 'suspended', 'revoked']),
+  /** A key is also revoked when its maker's password changes, or they stop being an admin. */
+  status: z.enum(['active', 'revoked']),
   createdByName: z.string(),
   createdAt: instantSchema,
   lastUsedAt: instantSchema.nullable(),

@@ -3,7 +3,14 @@ import { assetNamingSchema } from '../assets';
 import { daySchema, idSchema, instantSchema, nameSchema } from '../primitives';
 import { byId, type EndpointTable } from './endpoint';
 import { defectRowSchema, recordRowSchema } from './field-work';
-import { commaList, countedPageOf, pageOf, pageQuerySchema, searchSchema } from './queries';
+import {
+  commaList,
+  countedPageOf,
+  flagSchema,
+  pageOf,
+  pageQuerySchema,
+  searchSchema,
+} from './queries';
 import { judgedAssetSchema } from './readiness';
 
 export const assetDetailsSchema = assetNamingSchema.extend({
@@ -39,7 +46,7 @@ const happening = z.object({
 });
 
 export const assetEventSchema = z.discriminatedUnion('type', [
-  happening.extend({ type: z.enum(['added', 'edited']) }),
+  happening.extend({ type: z.enum(['added', 'edited', 'retired', 'restored']) }),
   happening.extend({ type: z.literal('moved'), fromProjectId: idSchema }),
   happening.extend({ type: z.literal('check'), record: recordRowSchema }),
   happening.extend({ type: z.literal('defect'), defect: defectRowSchema }),
@@ -51,6 +58,8 @@ export const assetsQuerySchema = pageQuerySchema.extend({
   projectId: idSchema.optional(),
   type: nameSchema.optional(),
   ids: commaList(idSchema),
+  /** Without it, retired assets are left out, unless a search or `ids` finds them. */
+  retired: flagSchema,
 });
 
 export const assetEndpoints = {
@@ -101,6 +110,22 @@ export const assetEndpoints = {
     who: 'admin',
     params: byId,
     body: newAssetSchema.pick({ projectId: true }),
+    reply: registeredAssetSchema,
+  },
+  retireAsset: {
+    summary: 'Take an asset off phones and due lists, and keep its history',
+    method: 'POST',
+    path: '/admin/assets/:id/retire',
+    who: 'admin',
+    params: byId,
+    reply: registeredAssetSchema,
+  },
+  restoreAsset: {
+    summary: 'Bring a retired asset back to its project',
+    method: 'POST',
+    path: '/admin/assets/:id/restore',
+    who: 'admin',
+    params: byId,
     reply: registeredAssetSchema,
   },
   getAssetHistory: {

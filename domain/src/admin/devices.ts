@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Access } from '../access';
 import { statusOf } from '../errors';
 import { limits } from '../limits';
-import { idSchema, instantSchema, sha256Schema } from '../primitives';
+import { idSchema, instantSchema } from '../primitives';
 import { handoverDecisionSchema, heldWriteSchema, type HeldWrite } from '../sync/handover';
 import { writeRefusal } from '../sync/writes';
 import type { EndpointTable } from './endpoint';
@@ -51,6 +51,17 @@ export const devicesQuerySchema = pageQuerySchema.extend({
   holding: flagSchema,
 });
 
+/** A held write as the admin saw it, since the phone can describe it anew at any time. */
+const shownWriteSchema = heldWriteSchema.pick({
+  hash: true,
+  type: true,
+  kind: true,
+  projectId: true,
+});
+export type ShownWrite = z.infer<typeof shownWriteSchema>;
+
+export const asShown = (write: ShownWrite) => shownWriteSchema.parse(write);
+
 const byDevice = z.object({ userId: idSchema, id: idSchema });
 
 export const deviceEndpoints = {
@@ -86,7 +97,7 @@ export const deviceEndpoints = {
     params: byDevice,
     body: z.object({
       decision: handoverDecisionSchema,
-      hashes: z.array(sha256Schema).min(1).max(limits.heldWrites),
+      writes: z.array(shownWriteSchema).min(1).max(limits.heldWrites),
     }),
     reply: deviceDetailSchema,
   },

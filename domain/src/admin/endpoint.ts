@@ -16,6 +16,8 @@ export interface Endpoint {
   /** A `file` is the whole body, sent as `UPLOAD_TYPE`. */
   body?: z.ZodType | 'file';
   reply: z.ZodType | 'file';
+  /** A HEAD would do all of the work for nothing. */
+  noHead?: true;
 }
 
 export type EndpointTable = Record<string, Endpoint>;

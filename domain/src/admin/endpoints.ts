@@ -10,6 +10,7 @@ import { importEndpoints } from './imports';
 import { libraryEndpoints } from './library';
 import { organisationEndpoints } from './organisation';
 import { peopleEndpoints } from './people';
+import { privacyEndpoints } from './privacy';
 import { projectEndpoints } from './projects';
 import { queryString, type QueryValues } from './queries';
 import { readinessEndpoints } from './readiness';
@@ -23,6 +24,7 @@ export const endpoints = {
   ...sessionEndpoints,
   ...organisationEndpoints,
   ...peopleEndpoints,
+  ...privacyEndpoints,
   ...projectEndpoints,
   ...templateEndpoints,
   ...libraryEndpoints,

@@ -14,6 +14,7 @@ export * from './imports';
 export * from './library';
 export * from './organisation';
 export * from './people';
+export * from './privacy';
 export * from './projects';
 export * from './queries';
 export * from './readiness';

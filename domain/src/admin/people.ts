@@ -22,8 +22,18 @@ export const membershipSchema = z.object({ projectId: idSchema, grants: grantsSc
 export type Membership = z.infer<typeof membershipSchema>;
 
 /** `invited` is someone who has not chosen a password yet, and `reset`, not since a reset. */
-export const personStatusSchema = z.enum(['active', 'invited', 'reset', 'disabled']);
+export const personStatusSchema = z.enum([
+  'active',
+  'invited',
+  'reset',
+  'disabled',
+  'anonymising',
+  'anonymised',
+]);
 export type PersonStatus = z.infer<typeof personStatusSchema>;
+
+export const isAnonymous = ({ status }: { status: PersonStatus }) =>
+  status === 'anonymising' || status === 'anonymised';
 
 export const personSchema = personDetailsSchema.extend({
   id: idSchema,

@@ -14,7 +14,11 @@ import { reportDaySchema } from './reports';
 export const PLANT_SHOWN = 200;
 export const REGISTER_DAYS = { usual: 84, most: 366 };
 
-export const judgedAssetSchema = assetSchema.extend({ readiness: readinessSchema });
+export const judgedAssetSchema = assetSchema.extend({
+  readiness: readinessSchema,
+  /** Set while it is off hire or scrapped. Phones do not hold it then, and nothing is due. */
+  retiredAt: instantSchema.nullish(),
+});
 export type JudgedAsset = z.infer<typeof judgedAssetSchema>;
 
 const scheduledWorkSchema = z.object({

@@ -118,7 +118,8 @@ function asClocked(shift: Shift, timeZone: string, nowMs: number): Reading {
     long: long && known,
     wrongClock,
     outsideFence: here.some((event) => event.outsideFence),
-    noLocation: here.some((event) => !positionOf(event)),
+    // Anonymising takes the position away, and leaves the distance.
+    noLocation: here.some((event) => !positionOf(event) && event.distanceM === null),
     mockLocation: here.some((event) => event.mocked),
     lateEvent: false,
     clocksChanged: known && clocksChanged(first.at, out.at, timeZone),

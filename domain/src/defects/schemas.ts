@@ -3,7 +3,14 @@ import { fieldKeySchema } from '../forms/templates';
 import { optionalPositionShape } from '../geo';
 import { limits } from '../limits';
 import { mediaListSchema } from '../media';
-import { daySchema, idSchema, instantSchema, nameSchema, textSchema } from '../primitives';
+import {
+  daySchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  sha256Schema,
+  textSchema,
+} from '../primitives';
 
 export const severitySchema = z.enum(['low', 'medium', 'high', 'critical']);
 export type Severity = z.infer<typeof severitySchema>;
@@ -88,5 +95,6 @@ export const defectSchema = defectWriteSchema.extend({
   /** In the order in which the server took them. */
   events: z.array(defectEventSchema),
   takenIn: z.boolean().nullish(),
+  anonymisedFrom: sha256Schema.optional(),
 });
 export type Defect = z.infer<typeof defectSchema>;

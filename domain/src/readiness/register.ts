@@ -15,11 +15,17 @@ export type Cover = z.infer<typeof coverSchema>;
 export const registerDaySchema = z.object({ day: daySchema, cover: coverSchema });
 export type RegisterDay = z.infer<typeof registerDaySchema>;
 
+type Spells = readonly { from: string; until: string | null }[];
+
+const isWithin = (spells: Spells, day: string) =>
+  spells.some(({ from, until }) => from <= day && (!until || day < until));
+
 export interface AssetPast {
   /** From the last one before the span. */
   checkDays: readonly string[];
   /** From a critical failure to its return to service, if it has had one. */
-  stoppages: readonly { from: string; until: string | null }[];
+  stoppages: Spells;
+  retirements?: Spells;
   /** Each setting of its type's validity, oldest first. */
   validities: readonly { from: string; validDays: number | null }[];
 }
@@ -29,7 +35,7 @@ export interface AssetPast {
  * Days before the first setting are judged by that setting.
  */
 export function registerDays(past: AssetPast, span: DaySpan, today: string): RegisterDay[] {
-  const { checkDays, stoppages, validities } = past;
+  const { checkDays, stoppages, retirements = [], validities } = past;
 
   const checked = new Set(checkDays);
   let lastDay = checkDays
@@ -39,8 +45,8 @@ export function registerDays(past: AssetPast, span: DaySpan, today: string): Reg
 
   function coverOn(day: string): Cover {
     if (checked.has(day)) lastDay = day;
-    if (stoppages.some(({ from, until }) => from <= day && (!until || day < until)))
-      return 'outOfUse';
+    if (lastDay !== day && isWithin(retirements, day)) return 'notNeeded';
+    if (isWithin(stoppages, day)) return 'outOfUse';
     if (lastDay === day) return 'checked';
     const { validDays } = validities.findLast(({ from }) => from <= day) ?? validities[0] ?? {};
     if (!validDays) return 'notNeeded';

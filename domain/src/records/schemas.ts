@@ -137,5 +137,7 @@ export const siteRecordSchema = recordWriteSchema.extend({
   aliases: z.array(idSchema).nullish(),
   /** An admin took it in after its author lost access. */
   takenIn: z.boolean().nullish(),
+  /** Set when anonymising changed the content: the hash that it had before. */
+  anonymisedFrom: sha256Schema.optional(),
 });
 export type SiteRecord = z.infer<typeof siteRecordSchema>;

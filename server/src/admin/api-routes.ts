@@ -19,6 +19,7 @@ import { libraryHandlers } from '../library/handlers';
 import { fieldWorkHandlers } from '../listings/handlers';
 import { organisationHandlers } from '../organisations/handlers';
 import { peopleHandlers } from '../people/handlers';
+import { privacyHandlers } from '../privacy/handlers';
 import { projectHandlers } from '../projects/handlers';
 import { readinessHandlers } from '../readiness/handlers';
 import { reportHandlers } from '../reports/handlers';
@@ -31,6 +32,7 @@ const allHandlers: Handlers<Endpoints> = (services) => ({
   ...sessionHandlers(services),
   ...organisationHandlers(services),
   ...peopleHandlers(services),
+  ...privacyHandlers(services),
   ...projectHandlers(services),
   ...templateHandlers(services),
   ...libraryHandlers(services),
@@ -75,6 +77,7 @@ export const adminRoutes: Routes = (app, services, guards) => {
       schema: schemaOf(endpoint),
       ...(who === 'anyone' ? { bodyLimit: OPEN_BODY_BYTES } : { onRequest: guards.inConsole(who) }),
       ...(endpoint.reply === 'file' && { compress: false }),
+      exposeHeadRoute: !endpoint.noHead,
       handler(request, reply) {
         const { params, query, body, caller } = request;
         // The schemas above have given each part the type that its handler expects.

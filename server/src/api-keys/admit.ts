@@ -10,19 +10,13 @@ import type { Backend } from '../services';
 /** It tells a key from a phone's token, and lets a scanner find one that has leaked. */
 export const KEY_PREFIX = 'toeboard_key_';
 
-/** SQL on `api_keys k` and its maker, `users u`, who has seen the key and may have kept it. */
-export const KEY_STATUS = `case
-  when k.revoked_at is not null then 'revoked'
-  when u.active and u.admin then 'active'
-  else 'suspended' end`;
-
 const LAST_USE_PRECISION_MS = minutes(1);
 
 const useKey = statement<{ user: User }>(`
   with good as (
     select k.id, ${USER_JSON} as maker
     from api_keys k join users u on u.id = k.created_by join organisations o on o.id = k.org_id
-    where k.hash = $1 and ${KEY_STATUS} = 'active'),
+    where k.hash = $1 and k.revoked_at is null and u.active and u.admin),
   used as (
     update api_keys set last_used_at = $2
     where id = (select id from good) and coalesce(last_used_at < $3, true))

@@ -1,20 +1,29 @@
 import type { assetEndpoints } from '@toeboard/domain/admin';
-import type { Handlers } from '../admin/handlers';
+import type { Call, Handlers } from '../admin/handlers';
 import type { Actor } from '../journal/set-up-change';
 import { updateListings } from '../listings/follow';
 import { readAssetHistory } from './history';
-import { addAsset, moveAsset, updateAsset } from './operations';
+import { addAsset, moveAsset, setRetired, updateAsset } from './operations';
 import { listAssets, listAssetTypes, readAsset } from './register';
 
 export const assetHandlers: Handlers<typeof assetEndpoints> = (services) => {
   const { pool } = services;
   const read = (by: Actor, id: string) => readAsset(services, by.orgId, id);
 
+  const retiring =
+    (retired: boolean) =>
+    async ({ by, params }: Call<'retireAsset' | 'restoreAsset'>) => {
+      await setRetired(services, by, params.id, retired);
+      return read(by, params.id);
+    };
+
   return {
     listAssets: ({ by, query }) => listAssets(services, by.orgId, query),
     listAssetTypes: ({ by }) => listAssetTypes(pool, by.orgId),
     getAsset: ({ by, params }) => read(by, params.id),
     addAsset: async ({ by, body }) => read(by, (await addAsset(services, by, body)).id),
+    retireAsset: retiring(true),
+    restoreAsset: retiring(false),
 
     async updateAsset({ by, params, body }) {
       await updateAsset(services, by, params.id, body);

@@ -22,10 +22,11 @@ const EVENT_JSON = `json_build_object(
 const happenings = (assetId: string) => sql`(
   select hash::text as key, at, journal_id as project_id, actor_id, subject_id as asset_id,
     content_hash, null::uuid as listing_id,
-    case action when 'asset.added' then 'added' when 'asset.updated' then 'edited' else 'moved' end as type
+    case action when 'asset.updated' then 'edited' when 'asset.movedIn' then 'moved'
+      else split_part(action, '.', 2) end as type
   from journal_entries
   where subject_id = ${assetId} and changes_set_up(action)
-    and action in ('asset.added', 'asset.updated', 'asset.movedIn')
+    and action in ('asset.added', 'asset.updated', 'asset.movedIn', 'asset.retired', 'asset.restored')
   union all
   select type || id, at, project_id, author_id, asset_id, null, id,
     case type when 'defect' then 'defect' else 'check' end

@@ -4,9 +4,9 @@ import { newAssetSchema, type AssetDetails, type NewAsset } from '@toeboard/doma
 import { statement, type Db } from '../database/statements';
 import { changeSetUp, type Actor, type SetUpScope } from '../journal/set-up-change';
 import { forgetRemoval, noteRemoval } from '../projects/removals';
-import { found, parseOrRefuse } from '../refusal';
+import { found, parseOrRefuse, Refusal } from '../refusal';
 import type { Backend } from '../services';
-import { insertAssets } from './sql';
+import { insertAssets, type AssetRow } from './sql';
 
 const updateDetails = statement(`
   update assets set position = $2, tag = $3, name = $4, type = $5,
@@ -17,9 +17,15 @@ const updateSite = statement(
   'update assets set project_id = $2, position = $3, placed_at = $4 where id = $1',
 );
 
-const selectSite = statement<{ project_id: string }>('select project_id from assets where id = $1');
+const updateRetirement = statement(
+  'update assets set position = $2, retired_at = $3 where id = $1',
+);
 
-const siteOf = async (db: Db, id: string) => found((await selectSite(db, id))[0]).project_id;
+const selectRow = statement<AssetRow>('select * from assets where id = $1');
+
+const readRow = async (db: Db, id: string) => found((await selectRow(db, id))[0]);
+
+const siteOf = async (db: Db, id: string) => (await readRow(db, id)).project_id;
 
 /** The journals of their projects must be locked. */
 export function storeAssets(
@@ -54,11 +60,23 @@ export async function updateAsset(backend: Backend, by: Actor, id: string, detai
 
 export async function moveAsset(backend: Backend, by: Actor, id: string, to: string) {
   await changeSetUp(backend, by, [await siteOf(backend.pool, id), to], async ({ db, log, at }) => {
-    const from = await siteOf(db, id);
+    const { project_id: from, retired_at } = await readRow(db, id);
+    if (retired_at) throw new Refusal('asset_retired');
     if (from === to) return;
     const move = { id, from, to };
     await noteRemoval(db, from, id, 'asset', log(from, 'asset.movedOut', id, move));
     await forgetRemoval(db, to, id);
     await updateSite(db, id, to, log(to, 'asset.movedIn', id, move), at);
+  });
+}
+
+/** A retired asset leaves phones, but work that names it is still accepted. */
+export async function setRetired(backend: Backend, by: Actor, id: string, retired: boolean) {
+  await changeSetUp(backend, by, [await siteOf(backend.pool, id)], async ({ db, log, at }) => {
+    const { project_id: site, retired_at } = await readRow(db, id);
+    if (retired === (retired_at !== null)) return;
+    const position = log(site, retired ? 'asset.retired' : 'asset.restored', id, { id });
+    await (retired ? noteRemoval(db, site, id, 'asset', position) : forgetRemoval(db, site, id));
+    await updateRetirement(db, id, position, retired ? at : null);
   });
 }

@@ -10,6 +10,7 @@ import type { Backend } from '../services';
 import { assetFeed } from './sql';
 
 const ASSET_JSON = `join_objects(${assetFeed.json}::text, json_build_object(
+  'retiredAt', iso_instant(e.retired_at),
   'timeZone', (select time_zone from projects where id = e.project_id),
   'openDefects', (select count(*) from defects where asset_id = e.id and ${NEEDS_FIXING})))::json`;
 
@@ -23,7 +24,8 @@ async function judgeFor({ pool, time }: Backend, orgId: string) {
   const schedules = await selectSchedules(pool, orgId);
   return ({ timeZone, ...asset }: StoredAsset): RegisteredAsset => {
     const today = dayInZone(time.now(), timeZone);
-    return { ...asset, readiness: readinessOf(asset, { schedules, timeZone, today }) };
+    const outlook = { schedules: asset.retiredAt ? [] : schedules, timeZone, today };
+    return { ...asset, readiness: readinessOf(asset, outlook) };
   };
 }
 
@@ -33,8 +35,8 @@ export async function readAsset(backend: Backend, orgId: string, id: string) {
 }
 
 const selectSpellings = statement<AssetType>(`
-  select type, count(*)::integer as assets, false as "hasCheck" from assets
-  where org_id = $1 group by type
+  select type, count(*) filter (where retired_at is null)::integer as assets, false as "hasCheck"
+  from assets where org_id = $1 group by type
   union all
   select asset_type, 0, true from template_versions
   where org_id = $1 and published and asset_type is not null
@@ -61,12 +63,14 @@ const spellingsOf = async (db: Db, orgId: string, wanted: string) =>
 
 export async function listAssets(backend: Backend, orgId: string, query: QueryOf<'listAssets'>) {
   const db = backend.pool;
+  const { retired = query.search || query.ids ? null : false } = query;
   const where = allOf(
     sql`e.org_id = ${orgId}`,
     holdsWords(`e.tag || ' ' || e.name || ' ' || e.type`, query.search),
     query.projectId && sql`e.project_id = ${query.projectId}`,
     query.type && sql`e.type = any (${await spellingsOf(db, orgId, query.type)})`,
     query.ids && sql`e.id = any (${query.ids})`,
+    retired !== null && sql`(e.retired_at is not null) = ${retired}`,
   );
   const order = { 'e.tag': textSchema() };
   const list = { item: ASSET_JSON, alias: 'e', from: sql`assets`, where, order };

@@ -36,6 +36,7 @@ const rowOf = ({ author, body, actedAt }: Incoming): AssetRow => ({
   project_id: body.projectId,
   placed_at: actedAt,
   last_check_at: null,
+  retired_at: null,
   position: 0,
 });
 
@@ -57,11 +58,19 @@ export const siteAssetSubject: Subject<SiteAssetWrite> = {
     const assets = assetChanges();
     const added: AssetRow[] = [];
     const aliases: object[] = [];
+    const restored: { id: string; from: string }[] = [];
     const moves: { id: string; from: string; to: string; position: number }[] = [];
 
     function place(asset: AssetRow, item: Incoming, journals: Journals) {
-      const { id, project_id: from, placed_at } = asset;
+      const { id, project_id: from, placed_at, retired_at } = asset;
       const { projectId: to, actedAt } = item;
+      if (retired_at) {
+        if (actedAt <= retired_at) return;
+        // It is on site again, so it must be checked again, and any fault still stands.
+        asset.retired_at = null;
+        restored.push({ id, from });
+        assets.note(asset, 'asset.restored', item, journals);
+      }
       const comes = bringsAssetHere(
         { projectId: from, placedAtMs: placed_at.getTime() },
         { projectId: to, atMs: actedAt.getTime() },
@@ -102,6 +111,7 @@ export const siteAssetSubject: Subject<SiteAssetWrite> = {
           insertAssets(db, added),
           insertAliases(db, aliases),
           assets.save(db),
+          ...restored.map(({ id, from }) => forgetRemoval(db, from, id)),
           ...moves.flatMap(({ id, from, to, position }) => [
             noteRemoval(db, from, id, 'asset', position),
             forgetRemoval(db, to, id),

@@ -10,11 +10,12 @@ export interface AssetRow {
   type: string;
   last_check_at: Date | null;
   placed_at: Date;
+  retired_at: Date | null;
   position: number;
 }
 
 const selectAssets = lookupById<AssetRow>(`
-  select id, org_id, project_id, tag, type, last_check_at, placed_at, position from assets
+  select id, org_id, project_id, tag, type, last_check_at, placed_at, retired_at, position from assets
   where id = (select asset_id from asset_ids where id = wanted.id limit 1)`);
 
 /** By any of their ids. All of one asset's ids give the same object, so no change to it is lost. */
@@ -30,13 +31,14 @@ export const updateAssets = bulkUpdate<AssetRow>('assets', [
   'project_id',
   'last_check_at',
   'placed_at',
+  'retired_at',
   'position',
 ]);
 
 export const assetFeed: Feed = {
   list: 'assets',
   table: 'assets',
-  visible: 'viewer.sees_assets',
+  visible: 'viewer.sees_assets and e.retired_at is null',
   bytes: `octet_length(e.tag || e.name || e.type) + ${SAFETY_BYTES}`,
   json: `json_build_object(
     'id', e.id, 'projectId', e.project_id, 'tag', e.tag, 'name', e.name, 'type', e.type,

@@ -20,14 +20,14 @@ import { readMe } from './read-me';
 import type { Scope } from './scope';
 import type { Entry } from './zip';
 
-type NamedFile = { id: string; kind: string; sha256: string } & (
+type NamedFile = { id: string; kind: string; sha256: string; erased_by: number | null } & (
   (StoredFile & { mime: MediaMime }) | { remote_key: null }
 );
 
 const sourcesOf = (type: ListingType, writeTypes: string) => ({
   readPages: pageReader<Selected>(`${type}s`, 'e.status'),
   selectFiles: statement<NamedFile>(`
-    select id, kind, sha256, remote_key, mime, bytes from media
+    select id, kind, sha256, erased_by, remote_key, mime, bytes from media
     where ${type}_id = $1 and shared order by position, id`),
   // A copy that lost on arrival is its author's alone.
   selectWrites: statement<{ position: number; type: string; body: string }>(`
@@ -58,7 +58,7 @@ const csvOf = <Key extends string>(
 const BUSY_WAIT_MS = 1_000;
 
 /** A rush of other PDFs must not end a pack that is half sent. */
-async function patiently<Result>(job: () => Promise<Result>): Promise<Result> {
+export async function patiently<Result>(job: () => Promise<Result>): Promise<Result> {
   try {
     return await job();
   } catch (error) {
@@ -97,14 +97,16 @@ export function packEntries(
       yield { path: `${folder}/writes/${position}-${writeType}.json`, content: Buffer.from(body) };
     }
     for (const file of await sources[type].selectFiles(pool, id)) {
-      const original = file.remote_key !== null && (await readIntact(files, file));
+      const original =
+        file.remote_key !== null && !file.erased_by && (await readIntact(files, file));
       if (original) {
         yield {
           path: `${folder}/files/${file.id}.${mediaExtensions[file.mime]}`,
           content: original,
         };
       } else {
-        const reason = words.t(`pack.missing.${file.remote_key ? 'unreadable' : 'awaited'}`);
+        const fault = file.remote_key ? 'unreadable' : 'awaited';
+        const reason = words.t(`pack.missing.${file.erased_by ? 'erased' : fault}`);
         tally.missing.push({ ...file, folder, reason });
       }
     }

@@ -13,7 +13,8 @@ const countFiles = statement<Omit<PackPreview, 'records' | 'defects'>>(`
   select count(remote_key)::integer as files, coalesce(sum(bytes), 0)::float8 as "fileBytes",
     (count(*) - count(remote_key))::integer as "filesAwaited"
   from media
-  where shared and (record_id = any (${idsIn('records', '$2')}) or defect_id = any (${idsIn('defects', '$3')}))`);
+  where shared and erased_by is null
+    and (record_id = any (${idsIn('records', '$2')}) or defect_id = any (${idsIn('defects', '$3')}))`);
 
 export const auditPackHandlers: Handlers<typeof auditPackEndpoints> = (services) => ({
   async previewPack({ caller, params, query }) {

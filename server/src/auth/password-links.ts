@@ -1,6 +1,7 @@
-import { statement, type Db } from '../database/statements';
+import { revokeApiKeys } from '../api-keys/operations';
+import { statement } from '../database/statements';
 import { newToken, sha256 } from '../hashing';
-import { changeSetUp } from '../journal/set-up-change';
+import { changeSetUp, type SetUpScope } from '../journal/set-up-change';
 import { Refusal } from '../refusal';
 import type { Backend, Services } from '../services';
 import { hashPassword } from './passwords';
@@ -36,9 +37,15 @@ const endSignIns = statement(`
     browsers as (delete from console_sessions where user_id = $1)
   update sessions set ended = true where user_id = $1 and not ended`);
 
-export async function replacePassword(db: Db, userId: string, passwordHash: string) {
-  await updatePassword(db, userId, passwordHash);
-  await endSignIns(db, userId);
+/** Ends whatever someone who knew the old password could have made with it. */
+export async function replacePassword(
+  scope: SetUpScope,
+  { id, orgId }: Pick<LinkOwner, 'id' | 'orgId'>,
+  passwordHash: string,
+) {
+  await updatePassword(scope.db, id, passwordHash);
+  await endSignIns(scope.db, id);
+  await revokeApiKeys(scope, orgId, { madeBy: id });
 }
 
 /** A one-time link to the page on which this person chooses a password. */
@@ -62,10 +69,11 @@ export async function ownerOfLink({ pool, time }: Backend, token: string): Promi
 export async function setPasswordByLink(backend: Backend, token: string, password: string) {
   const owner = await ownerOfLink(backend, token);
   const passwordHash = await hashPassword(password);
-  await changeSetUp(backend, owner, [], async ({ db, log }) => {
+  await changeSetUp(backend, owner, [], async (scope) => {
+    const { db, log } = scope;
     const links = await deleteLinksOf(db, owner.id);
     if (!links.some(({ hash }) => hash === sha256(token))) throw new Refusal('link_expired');
-    await replacePassword(db, owner.id, passwordHash);
+    await replacePassword(scope, owner, passwordHash);
     await loginThrottle.clear(db, owner.email);
     log(owner.orgId, 'person.passwordSet', owner.id, { id: owner.id });
   });

@@ -1,4 +1,4 @@
-import type { deviceEndpoints } from '@toeboard/domain/admin';
+import { asShown, type deviceEndpoints, type ShownWrite } from '@toeboard/domain/admin';
 import type { Handlers } from '../admin/handlers';
 import { statement } from '../database/statements';
 import { decideHandover } from '../handover/operations';
@@ -10,6 +10,8 @@ const endSignInsOn = statement(`
   with handovers as (
     delete from bearer_tokens where user_id = $1 and device_id = $2 and purpose = 'handover')
   update sessions set ended = true where user_id = $1 and device_id = $2`);
+
+const keyOf = (write: ShownWrite) => JSON.stringify(asShown(write));
 
 export const deviceHandlers: Handlers<typeof deviceEndpoints> = (services) => {
   const read = (by: Actor, device: DeviceKey) => readDevice(services, by.orgId, device);
@@ -27,12 +29,12 @@ export const deviceHandlers: Handlers<typeof deviceEndpoints> = (services) => {
       return read(by, params);
     },
 
-    async decideHandover({ by, params, body: { decision, hashes } }) {
+    async decideHandover({ by, params, body: { decision, writes } }) {
       const { held } = await read(by, params);
-      const stranded = new Set(held.filter((item) => item.stranded).map(({ hash }) => hash));
-      if (hashes.some((hash) => !stranded.has(hash))) throw new Refusal('not_stranded');
-      const decisions = hashes.map((hash) => ({ hash, decision }));
-      await decideHandover(services, by, params.userId, decisions, held);
+      const stranded = new Set(held.filter((item) => item.stranded).map(keyOf));
+      if (writes.some((write) => !stranded.has(keyOf(write)))) throw new Refusal('not_stranded');
+      const decisions = writes.map(({ hash }) => ({ hash, decision }));
+      await decideHandover(services, by, params.userId, decisions, writes);
       return read(by, params);
     },
   };

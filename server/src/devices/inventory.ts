@@ -3,6 +3,7 @@ import { isStranded, type Device, type DeviceDetail, type QueryOf } from '@toebo
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { allOf, holdsWords, readCountedPage, selectItems } from '../database/lists';
+import { describeWrite } from '../handover/admission';
 import { findStandings } from '../projects/sql';
 import { found } from '../refusal';
 import type { Backend } from '../services';
@@ -11,7 +12,7 @@ export type DeviceKey = Pick<Device, 'userId' | 'id'>;
 
 interface Stored extends Omit<Device, 'drafts' | 'unsent' | 'undecided'> {
   report: HeldReport | null;
-  decisions: Record<string, HandoverDecision> | null;
+  decisions: Record<string, [HandoverDecision, shownAs: string | null]> | null;
 }
 
 const devicesOf = ({ time }: Backend, orgId: string) => sql`(
@@ -26,7 +27,7 @@ const DEVICE_JSON = `json_build_object(
   'userActive', d.user_active, 'signedIn', d.signed_in, 'lastSyncAt', iso_instant(d.last_sync_at),
   'reportedAt', iso_instant(d.held_reported_at), 'report', d.held,
   'decisions', (
-    select json_object_agg(hash, decision) from handover_decisions
+    select json_object_agg(hash, array[decision, shown_as]) from handover_decisions
     where user_id = d.user_id and not d.all_sent))`;
 
 /** Judges what each phone reported by the access that its user has now. */
@@ -41,7 +42,10 @@ async function assess({ pool }: Backend, devices: Stored[]): Promise<DeviceDetai
     const held = [...byHash.values()].map((write) => {
       const standing = standingOf(device.userId, write.projectId);
       const stranded = isStranded(write, standing?.active ? standing.access : null);
-      return { ...write, stranded, decision: decisions?.[write.hash] ?? null };
+      const [decision = null, shownAs] = decisions?.[write.hash] ?? [];
+      const relabelled =
+        shownAs && shownAs !== describeWrite(write.type, write.projectId, write.kind);
+      return { ...write, stranded, decision: relabelled ? null : decision };
     });
     const undecided = held.filter(({ stranded, decision }) => stranded && !decision).length;
     return { ...device, drafts: report?.drafts ?? 0, unsent: held.length, undecided, held };
@@ -69,11 +73,20 @@ export async function listDevices(backend: Backend, orgId: string, query: QueryO
   return { ...page, items: await assess(backend, page.items) };
 }
 
-export async function readDevice(backend: Backend, orgId: string, { userId, id }: DeviceKey) {
+/** All of a person's phones, or the one with this id. */
+export async function devicesOfPerson(
+  backend: Backend,
+  orgId: string,
+  userId: string,
+  id?: string,
+) {
   const stored = await selectItems<Stored>(
     backend.pool,
     sql`select ${raw(DEVICE_JSON)} as item from ${devicesOf(backend, orgId)} d
-        where d.user_id = ${userId} and d.id = ${id}`,
+        where d.user_id = ${userId} and d.id = coalesce(${id}, d.id)`,
   );
-  return found((await assess(backend, stored))[0]);
+  return assess(backend, stored);
 }
+
+export const readDevice = async (backend: Backend, orgId: string, { userId, id }: DeviceKey) =>
+  found((await devicesOfPerson(backend, orgId, userId, id))[0]);

@@ -15,3 +15,7 @@ export function accountRefusal(author: Author, standing: Standing | undefined): 
  */
 export const describeWrite = (type: WriteType, projectId = '', kind = '') =>
   [type, projectId, type === 'record' ? kind : ''].join();
+
+/** The same, for a row of `writes`. */
+export const describeWriteSql = (row: string) =>
+  `format('%s,%s,%s', ${row}.type, ${row}.project_id, ${row}.body::json ->> 'kind')`;

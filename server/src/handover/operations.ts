@@ -1,4 +1,5 @@
-import { heldReplySchema, type HeldReply, type HeldWrite } from '@toeboard/domain';
+import { heldReplySchema, type HeldReply } from '@toeboard/domain';
+import type { ShownWrite } from '@toeboard/domain/admin';
 import { bulk } from '../database/statements';
 import { changeSetUp, type Actor } from '../journal/set-up-change';
 import { parseOrRefuse } from '../refusal';
@@ -18,7 +19,7 @@ export async function decideHandover(
   by: Actor,
   userId: string,
   input: HeldReply['decisions'],
-  shown: readonly HeldWrite[] = [],
+  shown: readonly ShownWrite[] = [],
 ) {
   const decisions = parseOrRefuse(heldReplySchema.shape.decisions, input);
   const lastByHash = new Map(decisions.map(({ hash, decision }) => [hash, decision]));

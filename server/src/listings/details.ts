@@ -25,7 +25,7 @@ import { LISTING_JSON, namedAssetSql, type ListingType } from './sql';
 const detailOf = <Entity>({ table, json }: Feed, type: ListingType, id: string) =>
   statement<Pick<RecordDetail, 'asset' | 'missingMedia'> & { entity: Entity }>(`
     select (${json})::json as entity, ${namedAssetSql('e.asset_id')} as asset,
-      array(select id from media where ${type}_id = e.id and shared and remote_key is null)
+      array(select id from media where ${type}_id = e.id and shared and num_nonnulls(remote_key, erased_by) = 0)
         as "missingMedia"
     from ${table} e, (select $2::uuid as id) viewer where e.id = ${id}`);
 

@@ -1,6 +1,7 @@
 import { captureRefusal, receiptOf, viewRefusal, type UploadReply } from '@toeboard/domain';
 import type { Author } from '../auth/callers';
 import type { Db } from '../database/statements';
+import { newKey } from '../files/file-store';
 import { commitFile } from '../files/put-hashed';
 import { accountRefusal } from '../handover/admission';
 import { lockingTransaction } from '../journal/held-locks';
@@ -60,13 +61,15 @@ async function attachLocked(
     subjectId: id,
     contentHash: file.sha256,
   });
-  changes.change(row, { ...file, position: place.position });
+  // An erased signature gets a key that names nothing, so its bytes are not kept.
+  const remote_key = row.erased_by ? newKey() : file.remote_key;
+  changes.change(row, { ...file, remote_key, position: place.position });
   await Promise.all([
     saveJournals(db, journals),
     changes.save(db),
     named ? null : resendOwner[owner.type](db, owner.id, place.position),
   ]);
-  return { remoteKey: file.remote_key, receipt: receiptOf(place) };
+  return { remoteKey: remote_key, receipt: receiptOf(place) };
 }
 
 /** Ties a received file to the write that names it. One that is refused or repeated is removed. */

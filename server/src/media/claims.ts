@@ -42,7 +42,8 @@ export async function openClaims(db: Db, items: readonly Item[]) {
         else if (shared && !earlier.shared) changes.change(earlier, { shared });
       }
     },
-    missing: (item: Item) => idsNamedBy(item).filter((id) => !known.get(id)?.remote_key),
+    missing: (item: Item) =>
+      idsNamedBy(item).filter((id) => !known.get(id)?.remote_key && !known.get(id)?.erased_by),
     save: changes.save,
   };
 }

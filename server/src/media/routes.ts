@@ -88,6 +88,7 @@ export const mediaRoutes: Routes = (app, services, guards) => {
       const { id, project_id, owner_kind, remote_key, mime, bytes, sha256 } = media;
       await checkViewAccess(pool, caller, project_id, (access) => viewRefusal(access, owner_kind));
       if (!media.shared && media.author_id !== caller.user.id) throw new Refusal('not_author');
+      if (media.erased_by) throw new Refusal('not_found');
       if (!remote_key || !mime || !bytes) throw new Refusal('not_uploaded');
       const name = `${id}.${mediaExtensions[mime]}`;
       return sendFile(reply, files, { name, remote_key, mime, bytes, sha256 });

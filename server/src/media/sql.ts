@@ -1,6 +1,7 @@
 import type { CaptureKind, Media, MediaMime } from '@toeboard/domain';
 import { rowChanges } from '../database/row-changes';
 import { bulkInsert, bulkUpdate, lookupById, statement } from '../database/statements';
+import { describeWriteSql } from '../handover/admission';
 import type { Place } from '../journal/journal';
 import { placeSql } from '../journal/places';
 import { recordIdSql } from '../records/sql';
@@ -18,6 +19,8 @@ export interface MediaRow {
   sha256: string;
   declared: boolean;
   shared: boolean;
+  /** Set on the signature of someone who was anonymised. Its bytes are never kept. */
+  erased_by?: number | null;
   /** This and what follows come with the upload. */
   remote_key?: string | null;
   mime?: MediaMime | null;
@@ -31,7 +34,7 @@ export const ownerColumns = (type: OwnerType, id: string) => ({
 });
 
 const COLUMNS = `id, org_id, project_id, record_id, defect_id, author_id, kind, sha256, declared,
-  shared, remote_key, mime, bytes, position`;
+  shared, erased_by, remote_key, mime, bytes, position`;
 
 export const findMedia = lookupById<MediaRow>(`select ${COLUMNS} from media where id = wanted.id`);
 
@@ -75,6 +78,7 @@ export const selectOwner = statement<Owner>(`
 export const selectTakenWrite = statement(`
   select from writes w
   join handover_decisions d on d.user_id = w.author_id and d.hash = w.hash and d.decision = 'take'
+    and coalesce(d.shown_as = ${describeWriteSql('w')}, true)
   where w.author_id = $1 and w.owner_id = $2
     and w.body::jsonb -> 'media' @> jsonb_build_array(jsonb_build_object('id', $3::text))
   limit 1`);
@@ -83,7 +87,7 @@ export const selectTakenWrite = statement(`
 export const contentWithMediaSql = (ownerColumn: 'record_id' | 'defect_id') => `
   case when e.lists_media then e.content else join_objects(e.content, (
     select json_build_object('media', coalesce(json_agg(json_build_object(
-      'id', id, 'kind', kind, 'mime', mime, 'bytes', bytes, 'sha256', sha256
+      'id', id, 'kind', kind, 'mime', mime, 'bytes', bytes, 'sha256', sha256, 'erased', erased_by > 0
     ) order by position), '[]'))
     from media where ${ownerColumn} = e.id and not declared))
   end`;

@@ -26,7 +26,7 @@ export async function settleRestore(backend: Backend, referencesToSkip: number) 
     await changeAccess(backend, { orgId: id, id: null }, async (scope) => {
       const { db, log } = scope;
       await endSignInsAndLinks(db, id);
-      await revokeApiKeys(backend, scope, id);
+      await revokeApiKeys(scope, id);
       await skipReferences(db, id, referencesToSkip);
       log(id, 'organisation.restored', id, { referencesToSkip });
     });

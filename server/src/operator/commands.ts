@@ -4,6 +4,7 @@ import { CONSOLE_PATH, INVITATION_DAYS } from '@toeboard/domain/admin';
 import { z } from 'zod';
 import { keepPendingFiles } from '../files/sweep';
 import type { LinkBackend } from '../people/link-mail';
+import { eraseFilesAgain } from '../privacy/unwanted-files';
 import { parseOrRefuse } from '../refusal';
 import type { FileBackend } from '../services';
 import { anchorSchema, verify } from '../verify/verify';
@@ -62,6 +63,7 @@ const commands = new Map(
       async (backend, { skip }) => {
         await keepPendingFiles(backend);
         await settleRestore(backend, skip);
+        await eraseFilesAgain(backend);
         return `All sign-ins, links and API keys have ended, and references have skipped ${skip} ahead.`;
       },
     ),

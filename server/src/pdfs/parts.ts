@@ -64,8 +64,13 @@ export const severityTones: Record<Severity, Tone> = {
 
 export const standingBadges = (
   { t }: Words,
-  { status, takenIn }: { status: Status; takenIn?: boolean | null },
+  {
+    status,
+    takenIn,
+    anonymisedFrom,
+  }: { status: Status; takenIn?: boolean | null; anonymisedFrom?: string },
 ): Sheet['badges'] => [
+  ...(anonymisedFrom ? [{ text: t('pdf.anonymised'), tone: 'neutral' as const }] : []),
   ...(takenIn ? [{ text: t('columns.takenIn'), tone: 'warning' as const }] : []),
   { text: t(`terms.status.${status}`), tone: statusTones[status] },
 ];

@@ -19,12 +19,12 @@ const DRAWN_SIGNATURE_BYTES = 50_000;
 // sharp works on the four threads that Node also needs for uploads, compression and passwords.
 const decoding = pLimit(2);
 
-type Stored = StoredFile & { id: string; mime: MediaMime };
+type Stored = StoredFile & { id: string; mime: MediaMime; erased_by: number | null };
 
 // An answer can hold any id, so only its owner's own files are looked at.
 const selectFiles = statement<Stored>(`
-  select id, remote_key, mime, bytes, sha256 from media
-  where (record_id = $1 or defect_id = $2) and shared and remote_key is not null`);
+  select id, remote_key, mime, bytes, sha256, erased_by from media
+  where (record_id = $1 or defect_id = $2) and shared and num_nonnulls(remote_key, erased_by) > 0`);
 
 /** Null when the store cannot give exactly the bytes that were uploaded. */
 export async function readIntact(files: FileStore, file: StoredFile) {
@@ -62,6 +62,7 @@ async function pictureOf(
 ): Promise<Picture> {
   const noun = as === 'photo' ? 'photo' : 'signature';
   if (!file) return { absent: t(`pdf.${noun}.awaited`) };
+  if (file.erased_by) return { absent: t('pdf.signature.erased') };
   const content = await readIntact(files, file);
   if (content && file.mime === 'image/svg+xml' && file.bytes <= DRAWN_SIGNATURE_BYTES) {
     return { signatureSvg: content.toString() };

@@ -3,7 +3,7 @@ import type { peopleEndpoints, Person, QueryOf } from '@toeboard/domain/admin';
 import sql, { raw } from 'sql-template-tag';
 import type { Call, Handlers } from '../admin/handlers';
 import { allOf, holdsWords, readCountedPage, type List } from '../database/lists';
-import { statement } from '../database/statements';
+import { statement, type Db } from '../database/statements';
 import type { Actor } from '../journal/set-up-change';
 import { found } from '../refusal';
 import { invitePerson, issueLink } from './invitations';
@@ -21,6 +21,9 @@ const PERSON_JSON = `json_build_object(
 const selectPerson = statement<{ person: Person }>(
   `select ${PERSON_JSON} as person from users u where u.id = $1 and u.org_id = $2`,
 );
+
+export const readPerson = async (db: Db, by: Actor, id: string) =>
+  found((await selectPerson(db, id, by.orgId))[0]).person;
 
 const isOn = (projectId: string) =>
   sql`exists (select from members where user_id = u.id and project_id = ${projectId})`;
@@ -43,8 +46,7 @@ const peopleList = ({ orgId }: Actor, query: QueryOf<'listPeople'>): List => ({
 
 export const peopleHandlers: Handlers<typeof peopleEndpoints> = (services) => {
   const { pool } = services;
-  const read = async (by: Actor, id: string) =>
-    found((await selectPerson(pool, id, by.orgId))[0]).person;
+  const read = (by: Actor, id: string) => readPerson(pool, by, id);
 
   const reissue =
     (reset: boolean) =>

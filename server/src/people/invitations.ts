@@ -74,7 +74,7 @@ export async function issueLink(
     if (!active) throw new Refusal('person_disabled');
     await deleteLinksOf(scope.db, id);
     if (unknownPassword && !invited) {
-      await replacePassword(scope.db, id, unknownPassword);
+      await replacePassword(scope, { id, orgId: by.orgId }, unknownPassword);
       scope.log(by.orgId, 'person.passwordReset', id, { id });
     }
     await noteLinks(scope, by, { userIds: [id], delivery, invitation: invited });

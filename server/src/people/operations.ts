@@ -6,6 +6,7 @@ import {
   type PersonDetails,
 } from '@toeboard/domain/admin';
 import { z } from 'zod';
+import { revokeApiKeys } from '../api-keys/operations';
 import { deleteLinksOf } from '../auth/password-links';
 import { hashPassword } from '../auth/passwords';
 import { bulkInsert, statement } from '../database/statements';
@@ -24,13 +25,17 @@ const newPersonSchema = personDetailsSchema.extend({
 
 const insertPeople = bulkInsert('users');
 
-const applyChanges = statement<{ lost_admin: boolean; new_email: boolean; was_active: boolean }>(`
+type Effects = Record<'lost_admin' | 'new_email' | 'was_active' | 'anonymised', boolean>;
+
+const applyChanges = statement<Effects>(`
   update users u
   set name = coalesce($3, u.name), email = coalesce($4, u.email), role = coalesce($5, u.role),
-    admin = coalesce($6, u.admin), active = coalesce($7, u.active)
+    admin = coalesce($6, u.admin), active = coalesce($7, u.active),
+    former_names = array_remove(u.former_names || u.name, coalesce($3, u.name))
   from users before where before.id = u.id and u.id = $1 and u.org_id = $2
   returning before.admin and before.active and not (u.admin and u.active) as lost_admin,
-    before.email <> u.email as new_email, before.active as was_active`);
+    before.email <> u.email as new_email, before.active as was_active,
+    exists (select from anonymisations where id = $1) as anonymised`);
 
 // Someone who has yet to choose a password cannot take over from an admin who has one.
 const selectSuccessor = statement(`
@@ -73,10 +78,12 @@ export async function updatePerson(
   input: z.input<typeof personChangesSchema>,
 ) {
   const changes = parseOrRefuse(personChangesSchema, input);
-  await changeAccess(backend, by, async ({ db, log }) => {
+  await changeAccess(backend, by, async (scope) => {
+    const { db, log } = scope;
     const { name, email, role, admin, active } = changes;
     const [row] = await applyChanges(db, id, by.orgId, name, email, role, admin, active);
-    const { lost_admin, new_email, was_active } = found(row);
+    const { lost_admin, new_email, was_active, anonymised } = found(row);
+    if (anonymised) throw new Refusal('person_anonymised');
     if (lost_admin && (await selectSuccessor(db, id)).length === 0) {
       throw new Refusal('last_admin');
     }
@@ -84,6 +91,7 @@ export async function updatePerson(
     const switched = active ? 'person.enabled' : 'person.disabled';
     const action = active === !was_active ? switched : 'person.updated';
     await resendRosters(db, id, log(by.orgId, action, id, changes));
+    if (lost_admin) await revokeApiKeys(scope, by.orgId, { madeBy: id });
   });
 }
 

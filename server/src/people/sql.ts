@@ -7,7 +7,9 @@ export const USER_JSON = `json_build_object(
 
 /** SQL for the `PersonStatus` of `users u`. */
 export const STATUS_SQL = `case
-  when not u.active then 'disabled'
+  when not u.active then coalesce((
+    select case when finished then 'anonymised' else 'anonymising' end
+    from anonymisations where id = u.id), 'disabled')
   when u.password_hash is null then 'invited'
   when 'person.passwordReset' = (
     select action from journal_entries

@@ -6,6 +6,7 @@ import { defectFeed } from '../defects/feed';
 import { documentFeed } from '../documents/sql';
 import { genesisHash } from '../journal/journal';
 import { findPlaces } from '../journal/places';
+import { onceAnonymised } from '../privacy/sql';
 import { removalFeed } from '../projects/removals';
 import { selectProjectsJson } from '../projects/sql';
 import { recordFeed } from '../records/feed';
@@ -36,7 +37,11 @@ const stages = [
   {
     of: 'projects',
     moves: 'trailing',
-    read: stage(recordFeed, defectFeed, clockEventFeed, correctionFeed),
+    read: stage(
+      recordFeed,
+      defectFeed,
+      ...[clockEventFeed, correctionFeed].flatMap((feed) => [feed, onceAnonymised(feed)]),
+    ),
   },
 ] as const;
 

@@ -92,7 +92,8 @@ export function stage(...feeds: Feed[]) {
       const values = [...viewer, ...spanValues(spans.filter(unread))];
       await Promise.all(
         readers.map(async ({ list, select }) => {
-          lists[list] = (await select(db, ...values)).map(({ json }) => json);
+          const rows = await select(db, ...values);
+          (lists[list] ??= []).push(...rows.map(({ json }) => json));
         }),
       );
     }

@@ -31,7 +31,8 @@ interface PlantRow {
   asset: JudgedAsset;
 }
 
-const plantOn = ({ pool }: Backend, site: Site) => uncompiled(pool, (db) => readPlant(db, site));
+const plantOn = ({ pool }: Backend, site: Site, which?: { retiredToo: boolean }) =>
+  uncompiled(pool, (db) => readPlant(db, site, which));
 
 const siteColumns: Column<{ site: Site }>[] = [
   { title: 'projectCode', value: ({ site }) => site.code },
@@ -161,7 +162,7 @@ const checkRegisterExport: TableExport<typeof registerFilters> = {
       for (const site of sites) {
         const onSite = wallClock(site.timeZone);
         const span = { from, to: to && to < site.today ? to : site.today };
-        for (const asset of await plantOn(backend, site)) {
+        for (const asset of await plantOn(backend, site, { retiredToo: true })) {
           const { days, entries } = await readRegister(backend.pool, site, asset, span);
           const dated = entries.reverse().map((entry) => {
             const day = dayInZone(entry.at, site.timeZone);

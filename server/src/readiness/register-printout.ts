@@ -42,7 +42,11 @@ export function registerPrintout(
     owner: {},
     reference: t('readiness.register'),
     title: asset.name,
-    badges: [{ text: t(`terms.assetStatus.${status}`), tone: statusTones[status] }],
+    badges: [
+      asset.retiredAt
+        ? { text: t('readiness.retired'), tone: 'neutral' }
+        : { text: t(`terms.assetStatus.${status}`), tone: statusTones[status] },
+    ],
     sections: [
       factsSection([
         [t('columns.tag'), asset.tag],

@@ -23,10 +23,16 @@ import { found } from '../refusal';
 import { openSite, type Site } from '../reports/site';
 import type { Backend } from '../services';
 
+interface Spell {
+  from: string;
+  until: string | null;
+}
+
 interface Past {
   since: string;
   earlierCheck: string | null;
-  stoppages: { from: string; until: string | null }[];
+  stoppages: Spell[];
+  retirements: Spell[];
   validities: { from: string; validDays: number | null }[];
 }
 
@@ -41,6 +47,12 @@ const selectPast = statement<Past>(`
         select iso_instant(min(at)) from clearances
         where asset_id = a.id and record_id = f.record_id and field_key = f.field_key))
       from check_failures f where f.asset_id = a.id and f.critical)) as stoppages,
+    to_json(array (
+      select json_build_object('from', iso_instant(at), 'until', iso_instant(until)) from (
+        select action, at, lead(at) over (partition by journal_id order by position) as until
+        from journal_entries where subject_id = a.id and changes_set_up(action)
+          and action in ('asset.retired', 'asset.restored')) turns
+      where action = 'asset.retired')) as retirements,
     to_json(array (
       select json_build_object('from', iso_instant(set_at), 'validDays', valid_days)
       from schedule_settings where org_id = a.org_id and asset_type = $3
@@ -81,22 +93,21 @@ function registerSpan(query: RegisterQuery, today: string): DaySpan {
 /** An asset's checks and returns to service on any project, and the cover of each day since it came. */
 export async function readRegister(db: Db, site: Site, asset: Asset, span: DaySpan) {
   const dayOf = (instant: string) => dayInZone(instant, site.timeZone);
+  const daysOf = ({ from, until }: Spell) => ({ from: dayOf(from), until: until && dayOf(until) });
   // Wide enough for any time zone. The days are then told apart on the site's clock.
   const [after, before] = [new Date(shiftDay(span.from, -1)), new Date(shiftDay(span.to, 2))];
   const [pasts, rows] = await Promise.all([
     selectPast(db, asset.id, after, assetTypeKey(asset.type)),
     selectEntries(db, asset.id, after, before),
   ]);
-  const { since, earlierCheck, stoppages, validities } = found(pasts[0]);
+  const { since, earlierCheck, stoppages, retirements, validities } = found(pasts[0]);
   const entries = rows.map(({ entry }) => entry);
   const checkTimes = entries.flatMap(({ type, at }) => (type === 'check' ? at : []));
   const from = dayOf(since) > span.from ? dayOf(since) : span.from;
   const past = {
     checkDays: checkTimes.concat(earlierCheck ?? []).map(dayOf),
-    stoppages: stoppages.map(({ from, until }) => ({
-      from: dayOf(from),
-      until: until && dayOf(until),
-    })),
+    stoppages: stoppages.map(daysOf),
+    retirements: retirements.map(daysOf),
     validities: validities.map((validity) => ({ ...validity, from: dayOf(validity.from) })),
   };
   return {

@@ -21,7 +21,7 @@ const RECORDS_WEIGHED = 200;
 
 const selectAssets = statement<{ asset: Asset }>(`
   select ${assetFeed.json} as asset from (
-    select * from assets where org_id = $1 and project_id = $2 and tag > $3
+    select * from assets where org_id = $1 and project_id = $2 and tag > $3 and ($4 or retired_at is null)
     order by tag limit ${ASSETS_PER_READ}) e
   order by tag`);
 
@@ -36,12 +36,12 @@ const selectScheduled = statement<
   where s.org_id = $1 and s.project_id = $2 order by t.title`);
 
 /** The most pressing first, and then by tag. */
-export async function readPlant(db: Db, site: Site): Promise<JudgedAsset[]> {
+export async function readPlant(db: Db, site: Site, { retiredToo = false } = {}) {
   if (!site.modules.includes('assets')) return [];
   const outlook = { ...site, schedules: await selectSchedules(db, site.orgId) };
   const plant: JudgedAsset[] = [];
   for (let more = true; more;) {
-    const rows = await selectAssets(db, site.orgId, site.id, plant.at(-1)?.tag ?? '');
+    const rows = await selectAssets(db, site.orgId, site.id, plant.at(-1)?.tag ?? '', retiredToo);
     for (const { asset } of rows) plant.push({ ...asset, readiness: readinessOf(asset, outlook) });
     more = rows.length === ASSETS_PER_READ;
   }

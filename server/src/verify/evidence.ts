@@ -13,7 +13,9 @@ export interface Evidence<Row = never> {
   agrees(row: Row, entry: EntryRow): boolean;
 }
 
-export const onTopic = (...topics: string[]) => `e.action ~ '^(${topics.join('|')})[.]'`;
+/** The entries that first stored something. */
+export const onTopic = (...topics: string[]) =>
+  `e.action ~ '^(${topics.join('|')})[.](?!anonymised)'`;
 
 export const atEntry = (table: string) =>
   `${table} where project_id = e.journal_id and position = e.position`;

@@ -8,14 +8,17 @@ interface Kept {
   name: string;
   remote_key: string;
   sha256: string;
+  erased?: boolean;
 }
 
 const PAGE_FILES = 500;
 const READS_AT_ONCE = 4;
 
 const selectMedia = statement<Kept & { position: number }>(`
-  select kind || ' ' || id as name, remote_key, sha256, position from media
-  where project_id = $1 and position > $2 order by position limit ${PAGE_FILES}`);
+  select kind || ' ' || id as name, remote_key, sha256, erased_by is not null as erased, position
+  from media
+  where project_id = $1 and position > $2 and remote_key not in (select name from unwanted_files)
+  order by position limit ${PAGE_FILES}`);
 
 const selectDocuments = statement<Kept>(`
   select format('revision %s of document %s', r.revision, d.id) as name, r.remote_key, r.sha256
@@ -35,11 +38,12 @@ export async function verifyFiles(
 ) {
   let count = 0;
   const checkAll = (list: Kept[]) =>
-    pLimit(READS_AT_ONCE).map(list, async ({ name, remote_key, sha256 }) => {
-      count += 1;
+    pLimit(READS_AT_ONCE).map(list, async ({ name, remote_key, sha256, erased }) => {
+      if (!erased) count += 1;
       const hash = await hashOf(files, remote_key).catch(() => null);
-      if (hash !== sha256)
-        report(`the file ${remote_key} (${name}) ${hash ? 'was changed' : 'cannot be read'}`);
+      if (hash === (erased ? null : sha256)) return;
+      const fault = hash ? 'was changed' : 'cannot be read';
+      report(`the file ${remote_key} (${name}) ${erased ? 'was erased, and is back' : fault}`);
     });
 
   await checkAll(await selectDocuments(pool, projectId));

@@ -1,5 +1,6 @@
 import { writeRoutes } from '@toeboard/domain';
 import { freezeNatively, sha256 } from '../hashing';
+import { VOUCHED_HASH } from '../privacy/sql';
 import { allEqual, atEntry, inProject, onTopic, type Evidence } from './evidence';
 
 // What the journal holds a hash of.
@@ -13,15 +14,38 @@ const isAsJournalled: Evidence<Authored>['agrees'] = (row, entry) =>
     [row.subject_id, entry.subject_id],
   );
 
-const write: Evidence<Authored & { hash: string; action: string }> = {
+const firstHashOf = (body: string) =>
+  (JSON.parse(body) as { anonymisedFrom?: string }).anonymisedFrom;
+
+const write: Evidence<Authored & { hash: string; vouched: string; action: string }> = {
   noun: 'write',
   when: onTopic(...Object.keys(writeRoutes)),
-  row: `select body, hash, author_id, owner_id as subject_id, type || case
+  row: `select body, hash, author_id, owner_id as subject_id, ${VOUCHED_HASH} as vouched, type || case
       when conflict is not null then '.conflicted' when taken_in then '.takenIn' else '.accepted' end as action
     from ${atEntry('writes')}`,
   all: inProject('writes'),
   agrees: (row, entry) =>
-    isAsJournalled(row, entry) && row.hash === entry.content_hash && row.action === entry.action,
+    isAsJournalled(row, { ...entry, content_hash: row.vouched }) &&
+    (row.vouched === row.hash || firstHashOf(row.body) === row.hash) &&
+    allEqual([row.hash, entry.content_hash], [row.action, entry.action]),
+};
+
+const redaction: Evidence<{ subject_id: string }> = {
+  noun: 'redaction',
+  when: `e.action ~ '^(record|defect|clockEvent|shift)[.]anonymised'`,
+  row: `select (select subject_id from journal_entries where journal_id = project_id and position = original)
+    from ${atEntry('redactions')}`,
+  all: inProject('redactions'),
+  agrees: (row, entry) => row.subject_id === entry.subject_id,
+};
+
+const erasure: Evidence<{ sha256: string }> = {
+  noun: 'erasure',
+  when: `e.action = 'media.anonymised'`,
+  row: `select sha256 from media
+    where id = e.subject_id and project_id = e.journal_id and erased_by = e.position`,
+  all: `${inProject('media')} and erased_by is not null`,
+  agrees: (row, entry) => row.sha256 === entry.content_hash,
 };
 
 const shiftCorrection: Evidence<Authored> = {
@@ -82,7 +106,9 @@ const documentRevision = numbered(
 
 export const hashedEvidence: Evidence[] = [
   write,
+  redaction,
   upload,
+  erasure,
   shiftCorrection,
   templateVersion,
   documentRevision,

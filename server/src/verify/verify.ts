@@ -36,6 +36,12 @@ const selectHash = statement<{ hash: string }>(
   'select hash from journal_entries where journal_id = $1 and position = $2',
 );
 
+// These explain every change to stored work, so the operator should know of each.
+const selectAnonymisings = statement<{ line: string }>(`
+  select format('Anonymised on %s, as %s. Entries: %s.', left(iso_instant(begun_at), 10), label,
+    (select count(*) from redactions where anonymisation_id = id)) as line
+  from anonymisations order by begun_at`);
+
 async function passesThrough(db: Db, [id, position, hash]: Anchor) {
   return (
     hash === (position === 0 ? genesisHash(id) : (await selectHash(db, id, position))[0]?.hash)
@@ -67,5 +73,7 @@ export async function verify(backend: FileBackend, anchor?: Anchor) {
   const history = anchor
     ? 'The journal still holds the anchor’s history.'
     : 'A journal that was rebuilt whole would pass too. To rule that out, give --anchor from an earlier audit pack.';
-  return [checked, 'The stored work and files agree with the journals.', history].join('\n');
+  const anonymised = (await selectAnonymisings(pool)).map(({ line }) => line);
+  const verdict = 'The stored work and files agree with the journals.';
+  return [...anonymised, checked, verdict, history].join('\n');
 }

@@ -5,6 +5,7 @@ import { accountRefusal, describeWrite } from '../handover/admission';
 import { tryLocking } from '../journal/held-locks';
 import { lockedJournal, lockJournals, saveJournals } from '../journal/journal';
 import { openClaims } from '../media/claims';
+import { anonymiseArrivals } from '../privacy/arrivals';
 import { findStandings } from '../projects/sql';
 import { Refusal, refuseIf } from '../refusal';
 import type { Backend } from '../services';
@@ -144,6 +145,7 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
       batch.save(db),
       claims.save(db),
     ]);
+    await anonymiseArrivals(db, writes, backend.time.now());
     return results;
   }
 

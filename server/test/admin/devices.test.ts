@@ -1,6 +1,6 @@
 import { freeze, writeRoutes } from '@toeboard/domain';
 import { expect, test } from 'vitest';
-import { clientOf, serverForFile, signIn } from '../support';
+import { clientOf, photo, serverForFile, signIn } from '../support';
 import { codeOf, office, pluck } from './support';
 
 const server = await serverForFile();
@@ -17,8 +17,8 @@ async function withUnsentWork() {
   const report = (phone) => phone.post('/sync/held', { drafts: 3, writes });
   await report(wendy);
   const params = { userId: wendy.id, id: wendy.device.id };
-  const decide = (decision, { hash }) =>
-    ada.tries('decideHandover', { params, body: { decision, hashes: [hash] } });
+  const decide = (decision, write) =>
+    ada.tries('decideHandover', { params, body: { decision, writes: [write] } });
   return { ...site, bodies, writes, report, params, decide };
 }
 
@@ -55,7 +55,7 @@ test('only work that the phone holds and cannot send may be decided on', async (
     pluck(await ada.list('listDevices', { holding: true }), 'undecided');
   expect([await decide('discard', writes[0]), await undecided()]).toEqual(['not_stranded', [0]]);
   await leave(wendy);
-  expect(await decide('take', { hash: 'f'.repeat(64) })).toBe('not_stranded');
+  expect(await decide('take', { ...writes[0], hash: 'f'.repeat(64) })).toBe('not_stranded');
   expect([await decide('take', writes[0]), await undecided()]).toEqual(['ok', [1]]);
   await join(wendy);
   expect(await undecided()).toEqual([0]);
@@ -106,8 +106,43 @@ test('taking work in admits only what the admin was shown', async () => {
   await wendy.post('/sync/held', { drafts: 0, writes });
   await ada.call('decideHandover', {
     params: { userId: wendy.id, id: wendy.device.id },
-    body: { decision: 'take', hashes: pluck(writes, 'hash') },
+    body: { decision: 'take', writes },
   });
   for (const [type, body] of forbidden)
     expect(await wendy.write(type, body)).toMatchObject({ code: 'not_member' });
+});
+
+test('a phone that relabels its work, before or after the decision, gains nothing', async () => {
+  const { ada, wendy, writes, report, params, decide, diary, leave } = await withUnsentWork();
+  const forbidden = diary();
+  const shown = { ...writes[0], hash: freeze(writeRoutes.record.schema.parse(forbidden)).hash };
+  const label = (kind: string) => {
+    writes[0] = { ...shown, kind };
+    return report(wendy);
+  };
+  await leave(wendy);
+  await label('diary');
+  expect(await decide('take', shown)).toBe('not_stranded');
+
+  await label('inspection');
+  expect(await decide('take', shown)).toBe('ok');
+  await label('diary');
+  expect((await ada.call('getDevice', { params })).held[0]).toMatchObject({
+    kind: 'diary',
+    decision: null,
+  });
+  expect(await wendy.write('record', forbidden)).toMatchObject({ code: 'not_member' });
+});
+
+test('a file is taken in only with a write that is what the admin was shown', async () => {
+  const { wendy, writes, report, decide, withPhotos, leave } = await withUnsentWork();
+  const file = await photo();
+  const { id, revision: hash } = await wendy.write('record', withPhotos([file]));
+  await leave(wendy);
+  for (const [kind, answer] of Object.entries({ form: 'not_member', inspection: 'ok' })) {
+    writes[0] = { ...writes[0], hash, kind };
+    await report(wendy);
+    await decide('take', writes[0]);
+    expect(codeOf(await wendy.upload(id, file))).toBe(answer);
+  }
 });

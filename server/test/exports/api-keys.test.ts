@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { createApiKey } from '../../src/api-keys/operations';
 import { commandOf } from '../../src/operator/commands';
-import { office, pluck } from '../admin/support';
+import { office, pluck, useLink } from '../admin/support';
 import { clientOf, serverForFile, verdictOf } from '../support';
 import { readCsv } from './reading';
 import { download, submit } from './support';
@@ -39,13 +40,38 @@ test('a key is shown once and stored hashed, and its use, making and revoking ar
   ]);
 });
 
-test('a key is suspended while its maker is disabled', async () => {
-  const { by, ada, appoint, tool } = await withKey();
+const change = (body: object) => (bea, params) => bea.call('updatePerson', { params, body });
+const linkFor = (bea, params, name = 'resendLink') =>
+  bea.call(name, { params, body: { delivery: 'link' } });
+
+test.each([
+  ['has their password reset', (bea, ada) => linkFor(bea, ada, 'resetPassword')],
+  ['chooses a new password', async (bea, ada) => useLink(server, (await linkFor(bea, ada)).link)],
+  ['is disabled', change({ active: false })],
+  ['stops being an admin', change({ admin: false })],
+])('a key ends for good when its maker %s', async (_name, happen) => {
+  const { ada, appoint, tool } = await withKey();
   const bea = await appoint('Bea');
-  await server.setUp.disablePerson(by, ada.id);
-  expect(pluck(await bea.call('listApiKeys'), 'status')).toEqual(['suspended']);
-  await server.setUp.updatePerson(by, ada.id, { active: true });
+  await bea.call('createApiKey', { body: { name: 'Reports' } });
+  await change({ name: 'Ada King' })(bea, ada);
+  await linkFor(bea, ada);
   expect((await tool.get('/projects')).statusCode).toBe(200);
+
+  await happen(bea, ada);
+  // A request that was let in just before.
+  const session = ada.headers.cookie.split('=')[1];
+  await expect(createApiKey(server.services, ada, session, 'Late')).rejects.toMatchObject({
+    code: 'signed_out',
+  });
+  await change({ active: true, admin: true })(bea, ada);
+  expect(verdictOf(await tool.get('/projects'))).toBe('401 key_ended');
+  expect(await bea.call('listApiKeys')).toMatchObject([
+    { name: 'Reports', status: 'active' },
+    { name: 'Payroll', status: 'revoked' },
+  ]);
+  expect(pluck(await bea.list('listAudit', { topic: ['apiKey'] }), 'action')).toContain(
+    'apiKey.revoked',
+  );
 });
 
 test('the after-restore command ends every key', async () => {

@@ -1,8 +1,9 @@
-export { default as cells } from './cells.json';
-export { default as columns } from './columns.json';
-export { default as imports } from './imports.json';
-export { default as mail } from './mail.json';
-export { default as pack } from './pack.json';
-export { default as pages } from './pages.json';
-export { default as pdf } from './pdf.json';
-export { default as readiness } from './readiness.json';
+export { default as cells } from './cells.json' with { type: 'json' };
+export { default as columns } from './columns.json' with { type: 'json' };
+export { default as imports } from './imports.json' with { type: 'json' };
+export { default as mail } from './mail.json' with { type: 'json' };
+export { default as pack } from './pack.json' with { type: 'json' };
+export { default as pages } from './pages.json' with { type: 'json' };
+export { default as pdf } from './pdf.json' with { type: 'json' };
+export { default as privacy } from './privacy.json' with { type: 'json' };
+export { default as readiness } from './readiness.json' with { type: 'json' };

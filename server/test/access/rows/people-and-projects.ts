@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { moduleSchema, sha256OfText } from '@toeboard/domain';
+import { asShown } from '@toeboard/domain/admin';
 import { invitation, newEmail } from '../../admin/support';
 import { SITE } from '../../support';
 import { admins, staff, type Row } from '../rules';
@@ -24,7 +25,7 @@ async function aStrandedPhone({ server, addPerson, punch }) {
     'insert into devices (user_id, id, held, held_reported_at) values ($1, $2, $3, now())',
     [params.userId, params.id, { drafts: 0, writes: [write] }],
   );
-  return { params, body: { decision: 'take', hashes: [write.hash] } };
+  return { params, body: { decision: 'take', writes: [asShown(write)] } };
 }
 
 const aPhone = async (w) => ({ params: (await aStrandedPhone(w)).params });
@@ -73,6 +74,14 @@ export const rows: Row[] = [
   ['PATCH /admin/people/:id', owners, aPerson({ name: 'Gwen' })],
   ['POST /admin/people/:id/link', owners, aPerson({ delivery: 'link' })],
   ['POST /admin/people/:id/reset', owners, aPerson({ delivery: 'mail' })],
+  ['GET /admin/people/:id/export', owners, async (w) => ({ params: await w.addPerson() })],
+  [
+    'POST /admin/people/:id/anonymise',
+    owners,
+    async (w) => ({ params: await w.addPerson({ active: false }), body: {} }),
+  ],
+  ['GET /admin/visitors', admins(), () => ({ query: { name: 'Vera' } })],
+  ['POST /admin/visitors/anonymise', admins(), () => ({ body: { name: 'Vera' } })],
 
   ['GET /admin/devices', admins(), ({ wendy }) => ({ query: { userId: wendy.id } })],
   ['GET /admin/people/:userId/devices/:id', owners, aPhone],

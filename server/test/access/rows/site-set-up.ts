@@ -39,6 +39,8 @@ export const rows: Row[] = [
   ['GET /admin/assets/:id', owners, asset],
   ['GET /admin/assets/:id/history', owners, asset],
   ['PUT /admin/assets/:id', owners, async (w) => ({ params: await w.addAsset(), body: details() })],
+  ['POST /admin/assets/:id/retire', owners, async (w) => ({ params: await w.addAsset() })],
+  ['POST /admin/assets/:id/restore', owners, async (w) => ({ params: await w.addAsset() })],
   [
     'POST /admin/assets/:id/move',
     owners,
