@@ -4,6 +4,8 @@ export interface Coordinates {
   lat: number;
   lng: number;
   accuracyM?: number;
+  /** As Android marks a position that another app has faked. */
+  mocked?: boolean;
 }
 
 const KM_IN_A_DEGREE_OF_LATITUDE = 111.195;
@@ -22,6 +24,10 @@ export interface Conditions {
   position: Coordinates | 'noFix' | 'servicesOff';
   cameraDenied: boolean;
   locationDenied: boolean;
+  /** The address of a photo that the camera hands over at the next launch. */
+  pendingPhoto?: string;
+  /** From the next launch, it is a build that was given no server address. */
+  asksForServer?: boolean;
 }
 
 const USUAL_CONDITIONS: Conditions = {

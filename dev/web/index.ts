@@ -9,10 +9,14 @@ import { cutRequestsInAirplaneMode } from './stand-ins/airplane-mode';
 // The panel names each phone's frame, and a window keeps its name when it reloads.
 const phoneName = window.name || FIRST_PHONE;
 const controls = createControls(phoneName);
-const settings = { serverUrl: window.location.origin + API_PREFIX, allowHttp: true };
+const serverUrl = window.location.origin + API_PREFIX;
+const settings = {
+  serverUrl: controls.conditions().asksForServer ? null : serverUrl,
+  allowHttp: true,
+};
 const { device, views } = createStandIns(phoneName, controls);
 
-cutRequestsInAirplaneMode(settings.serverUrl, controls);
+cutRequestsInAirplaneMode(serverUrl, controls);
 window.phoneControls = controls;
 
 registerRootComponent(createRoot({ device, views, settings }));

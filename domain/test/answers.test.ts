@@ -22,14 +22,15 @@ describe('numbers', () => {
     [',5', 0.5],
     ['7.', 7],
     ['0,500', 0.5],
-    ['1.500', 1.5],
+    ['1.5000', 1.5],
+    ['0.125', 0.125],
     ['1234,567', 1234.567],
   ])('%j is %d', (typed, value) => {
     expect(readNumber(typed)).toEqual({ kind: 'number', value });
   });
 
-  test('"1,500" is queried', () => {
-    expect(readNumber('1,500')).toEqual({ kind: 'ambiguous', readings: [1.5, 1500] });
+  test.each(['1,500', '1.500'])('%j is queried', (typed) => {
+    expect(readNumber(typed)).toEqual({ kind: 'ambiguous', readings: [1.5, 1500] });
   });
 
   test.each([

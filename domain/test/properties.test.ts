@@ -154,7 +154,7 @@ test('any number that can be typed is shown as text that reads back the same', (
       fc.pre(read.kind === 'number');
       expect(readNumber(numberAsTyped(read.value))).toEqual(read);
     }),
-    { examples: [['.000000000000001'], ['.123456789012345']] },
+    { examples: [['.000000000000001'], ['.123456789012345'], ['2.1250']] },
   );
 });
 

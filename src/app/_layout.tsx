@@ -1,10 +1,10 @@
 import { PortalHost } from '@rn-primitives/portal';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootStack } from '~/components/navigation/root-stack';
+import { Theme } from '~/components/preferences/theme';
 import { UnreadableScreen } from '~/components/stopped-screens';
 import { iconFont } from '~/components/ui/icon';
 import { ToastHost } from '~/components/ui/toast';
@@ -22,15 +22,21 @@ export default function RootLayout() {
     if (ready) hideSplash();
   }, [ready]);
 
-  if (!ready) return null;
   return (
-    <GestureHandlerRootView>
-      <StatusBar style="dark" />
-      <WorkspaceProvider>
-        {session.phase === 'unreadable' ? <UnreadableScreen code={session.code} /> : <RootStack />}
-        <PortalHost />
-      </WorkspaceProvider>
-      <ToastHost />
-    </GestureHandlerRootView>
+    <Theme>
+      {ready && (
+        <GestureHandlerRootView>
+          <WorkspaceProvider>
+            {session.phase === 'unreadable' ? (
+              <UnreadableScreen code={session.code} />
+            ) : (
+              <RootStack />
+            )}
+            <PortalHost />
+          </WorkspaceProvider>
+          <ToastHost />
+        </GestureHandlerRootView>
+      )}
+    </Theme>
   );
 }

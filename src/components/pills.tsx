@@ -31,7 +31,7 @@ export const severityLooks: Record<Severity, PillLook> = {
 
 export function StatusPill({ status }: { status: RecordStatus | DefectStatus }) {
   const { t } = useTranslation();
-  return <Pill label={t(`common.status.${status}`)} {...statusLooks[status]} />;
+  return <Pill label={t(`terms.status.${status}`)} {...statusLooks[status]} />;
 }
 
 export function SyncPill({ state }: { state: SyncState }) {
@@ -41,5 +41,5 @@ export function SyncPill({ state }: { state: SyncState }) {
 
 export function SeverityPill({ severity }: { severity: Severity }) {
   const { t } = useTranslation();
-  return <Pill label={t(`common.severity.${severity}`)} {...severityLooks[severity]} />;
+  return <Pill label={t(`terms.severity.${severity}`)} {...severityLooks[severity]} />;
 }

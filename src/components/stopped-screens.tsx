@@ -4,6 +4,7 @@ import type { FailureCode } from '~/api/failure';
 import { wordsForCode } from '~/lib/failure-words';
 import { useAction } from '~/lib/hooks/use-action';
 import { useSession } from '~/providers/session';
+import { Theme } from './preferences/theme';
 import { Button } from './ui/button';
 import { ErrorState } from './ui/empty-state';
 import { Notice } from './ui/notice';
@@ -35,14 +36,17 @@ function StoppedScreen({ title, message, onRetry }: StoppedScreenProps) {
   );
 }
 
+/** It takes the place of the root layout, and so of its theme. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
-    <StoppedScreen
-      title={t('common.crash.title')}
-      message={t('common.crash.message')}
-      onRetry={retry}
-    />
+    <Theme>
+      <StoppedScreen
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        onRetry={retry}
+      />
+    </Theme>
   );
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@toeboard/domain';
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
+import { dateStyle, type DatePattern } from './date-styles';
 import { i18n } from './i18n';
 
 type Instant = string | number;
@@ -14,7 +15,10 @@ type Instant = string | number;
 const oneDecimal = (value: number) => Math.round(value * 10) / 10;
 
 /** "Thu 7 Jan 2027", from YYYY-MM-DD. It is the same day in every time zone. */
-export const formatDay = (day: string) => format(localDateOfDay(day), 'EEE d MMM yyyy');
+export function formatDay(day: string, pattern: DatePattern = 'day') {
+  const style = dateStyle();
+  return format(localDateOfDay(day), style[pattern], { locale: style.locale });
+}
 
 /** "Today", "Yesterday", "Tomorrow" or "Thu 7 Jan", with the year unless it is this one. */
 export function formatNearDay(day: string, today: string): string {
@@ -22,7 +26,7 @@ export function formatNearDay(day: string, today: string): string {
   if (day === shiftDay(today, -1)) return i18n.t('common.yesterday');
   if (day === shiftDay(today, 1)) return i18n.t('common.tomorrow');
   const thisYear = day.slice(0, 4) === today.slice(0, 4);
-  return thisYear ? format(localDateOfDay(day), 'EEE d MMM') : formatDay(day);
+  return formatDay(day, thisYear ? 'dayThisYear' : 'day');
 }
 
 /** "07:30", on the site's clock. */
@@ -30,7 +34,7 @@ export const formatTime = timeInZone;
 
 /** "7 Jan 2027, 07:30", on the site's clock. */
 export const formatDateTime = (instant: Instant, timeZone: string) =>
-  `${format(localDateOfDay(dayInZone(instant, timeZone)), 'd MMM yyyy')}, ${formatTime(instant, timeZone)}`;
+  `${formatDay(dayInZone(instant, timeZone), 'date')}, ${formatTime(instant, timeZone)}`;
 
 /** "just now", "5 min ago", "3 h ago" or "2 days ago". */
 export function formatAgo(instant: Instant, nowMs: number): string {
@@ -47,9 +51,22 @@ export function formatDuration(durationMs: number): string {
   const total = Math.max(0, Math.floor(durationMs / millisecondsInMinute));
   const hours = Math.floor(total / minutesInHour);
   const minutes = total % minutesInHour;
-  if (hours === 0) return i18n.t('common.unit.minutes', { minutes });
-  if (minutes === 0) return i18n.t('common.unit.hours', { hours });
-  return i18n.t('common.unit.hoursMinutes', { hours, minutes });
+  if (hours === 0) return i18n.t('terms.duration.minutes', { minutes });
+  if (minutes === 0) return i18n.t('terms.duration.hours', { hours });
+  return i18n.t('terms.duration.hoursMinutes', { hours, minutes });
+}
+
+/** "2.125" or "2,125", never rounded. */
+export const formatNumber = (value: number) => i18n.t('common.unit.none', { value });
+
+/** "From 1 to 30" or "Passes at 5 or less". Undefined if it has no bounds. */
+export function formatRange(kind: 'range' | 'passes', from?: number | null, to?: number | null) {
+  const [min, max] = [from, to].map((bound) => (bound == null ? undefined : formatNumber(bound)));
+  if (!min && !max) return undefined;
+  return i18n.t(`terms.${kind}.${min && max ? 'between' : min ? 'atLeast' : 'atMost'}`, {
+    min,
+    max,
+  });
 }
 
 /** "320 m" or "1.2 km". */
@@ -69,4 +86,4 @@ export function formatSize(bytes: number): string {
 
 /** A record's or a defect's own title or, lacking one, the name of its kind. */
 export const titleOf = ({ title, kind }: { title: string; kind: CaptureKind }) =>
-  title || i18n.t(`common.kind.${kind}`);
+  title || i18n.t(`terms.kind.${kind}`);

@@ -1,7 +1,7 @@
 import { expect } from './support';
 import { countTaps } from './support/browsing';
 import { button, openTile, option, shown, sign, textbox } from './support/filling';
-import { PUMP_CHECK, test } from './support/new-site';
+import { field, PUMP_CHECK, test } from './support/new-site';
 
 test(
   'a failed item prompts for a defect that is linked to the asset',
@@ -36,6 +36,36 @@ test(
     await expect.poll(site.records).toMatchObject([{ id: sourceRecordId, asset_id: site.pump.id }]);
   },
 );
+
+test('a failing number prompts once it is typed, even if Submit comes next', async ({
+  onSite,
+  site,
+}) => {
+  const fields = ['Front', 'Rear'].map((axle) =>
+    field(axle.toLowerCase(), axle, 'number', { passMin: 30 }),
+  );
+  await site.publish({ kind: 'assetCheck', title: 'Tyre pressures', assetType: 'Van', fields });
+  const { tag } = await site.addAsset('V-1', 'Crew van', 'Van');
+  const { page, scan } = await onSite('worker');
+  const prompt = page.getByRole('alertdialog');
+  await openTile(page, 'Asset check');
+  await scan(tag);
+
+  await textbox(page, 'Front').fill('2');
+  await expect(shown(page, 'Failed')).toBeVisible();
+  await expect(prompt).toBeHidden();
+  await textbox(page, 'Front').blur();
+  await expect(prompt).toContainText('Crew van (V-1) failed on “Front”');
+  await button(page, 'Not now').click();
+
+  await textbox(page, 'Rear').fill('12');
+  // On a phone, pressing a button leaves the cursor where it is.
+  await button(page, 'Submit').evaluate((submit: HTMLElement) => submit.click());
+  await expect(prompt).toContainText('failed on “Rear”');
+  await button(page, 'Not now').click();
+  await button(page, 'Submit').click();
+  await expect.poll(site.records).toMatchObject([{ answers: { front: 2, rear: 12 } }]);
+});
 
 test('a passed and signed check of n items takes at most n + 3 taps after the scan', async ({
   onSite,

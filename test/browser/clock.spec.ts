@@ -58,6 +58,24 @@ test(
   },
 );
 
+test('the geofence warning outlasts a second tap that is refused', async ({ onSite }) => {
+  const { page, setPosition } = await onSite('worker');
+  const warning = shown(page, 'You are outside the site boundary');
+  await setPosition(kilometreNorthOf(ON_SITE));
+  await openTile(page, 'Clock');
+  await button(page, 'Clock in').click();
+  await expect(warning).toBeVisible();
+  await button(page, 'Clock in').click();
+  await button(page, 'Stay clocked in').click();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  await expect(warning).toBeVisible();
+
+  await setPosition(ON_SITE);
+  await button(page, 'Clock out').click();
+  await expect(shown(page, /^Clocked out at/)).toBeVisible();
+  await expect(warning).toBeHidden();
+});
+
 test('clocking in takes 2 taps from a launch', async ({ onSite, clockEvents }) => {
   const { page, restart } = await onSite('worker');
   await page.getByRole('tablist').waitFor();

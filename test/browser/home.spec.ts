@@ -56,7 +56,7 @@ test('a launch opens the last project on Capture, with Clock in reach on a small
   await openMe(supervisor);
   await expect(heading(supervisor, 'Sarah Okafor')).toBeVisible();
   await supervisor.expectAccessible();
-  await button(supervisor.page, /^Switch project/).click();
+  await button(supervisor.page, /^Change project Calico/).click();
   await button(supervisor.page, /^Moss Lane/).click();
   await expect(heading(supervisor, 'Moss Lane')).toBeVisible();
   await expectTiles(supervisor, ['Clock', ...SUPERVISOR_TILES]);

@@ -6,14 +6,20 @@ import {
   formatDistance,
   formatDuration,
   formatNearDay,
+  formatNumber,
+  formatRange,
   formatSize,
   formatTime,
 } from '~/lib/format';
+import { i18n } from '~/lib/i18n';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 
-afterEach(() => vi.unstubAllEnvs());
+afterEach(async () => {
+  vi.unstubAllEnvs();
+  await i18n.changeLanguage('en-GB');
+});
 
 test.each([
   ['Pacific/Pago_Pago', 660],
@@ -71,4 +77,20 @@ test('amounts change unit at their edges', () => {
     '250 MB',
     '1 GB',
   ]);
+});
+
+test.each([
+  ['en-GB', 'Wed 4 Aug 2027', 'August 2027', '1234.5678', '1.2 km', 'From 0 to 19.5'],
+  ['en-US', 'Wed, Aug 4, 2027', 'August 2027', '1234.5678', '1.2 km', 'From 0 to 19.5'],
+  ['es-ES', 'mié 4 ago 2027', 'agosto de 2027', '1234,5678', '1,2 km', 'De 0 a 19,5'],
+  ['es-MX', 'mié 4 ago 2027', 'agosto de 2027', '1234.5678', '1.2 km', 'De 0 a 19.5'],
+])('%s has its own dates and numbers, and never rounds a reading', async (locale, ...shown) => {
+  await i18n.changeLanguage(locale);
+  expect([
+    formatDay('2027-08-04'),
+    formatDay('2027-08-04', 'month'),
+    formatNumber(1234.5678),
+    formatDistance(1_240),
+    formatRange('range', 0, 19.5),
+  ]).toEqual(shown);
 });

@@ -26,6 +26,6 @@ export function createCamera(controls: Controls): Camera {
       return (await chooseImages(1))[0] ?? null;
     },
     pickPhotos: chooseImages,
-    pendingPhotos: () => Promise.resolve([]),
+    pendingPhotos: () => Promise.resolve([controls.conditions().pendingPhoto ?? []].flat()),
   };
 }

@@ -13,8 +13,8 @@ export function createLocation({ conditions }: Controls): Location {
         if (locationDenied || position === 'servicesOff') {
           reject(new Error('Location is unavailable'));
         } else if (position !== 'noFix') {
-          const { lat, lng, accuracyM = OPEN_SKY_ACCURACY_M } = position;
-          resolve({ lat, lng, accuracyM, takenAtMs: Date.now(), mocked: false });
+          const { lat, lng, accuracyM = OPEN_SKY_ACCURACY_M, mocked = false } = position;
+          resolve({ lat, lng, accuracyM, takenAtMs: Date.now(), mocked });
         }
       }),
   };

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { ExactField } from '~/components/auth/form-field';
 import { useAuthForm } from '~/components/auth/use-auth-form';
 import { Welcome } from '~/components/auth/welcome';
+import { LanguageButton } from '~/components/preferences/language';
 import { Button } from '~/components/ui/button';
 import { Header } from '~/components/ui/header';
 import { Notice } from '~/components/ui/notice';
@@ -47,6 +48,7 @@ export default function ServerAddress() {
         onSubmitEditing={submit}
       />
       {refusal ? <Notice tone="destructive" message={refusal} /> : null}
+      <LanguageButton />
     </Screen>
   );
 }

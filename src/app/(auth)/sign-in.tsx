@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EmailField, PasswordField } from '~/components/auth/form-field';
 import { useAuthForm } from '~/components/auth/use-auth-form';
 import { Welcome } from '~/components/auth/welcome';
+import { LanguageButton } from '~/components/preferences/language';
 import { Button } from '~/components/ui/button';
 import { ListRow } from '~/components/ui/list-row';
 import { Notice } from '~/components/ui/notice';
@@ -52,6 +53,7 @@ export default function SignIn() {
           onPress={() => router.navigate('/server')}
         />
       )}
+      <LanguageButton />
     </Screen>
   );
 }

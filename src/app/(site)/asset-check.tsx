@@ -17,7 +17,7 @@ export default function AssetCheck() {
   const ready = status === 'ready' && (hasSynced || plant.length > 0);
   return (
     <IfPermitted kind="assetCheck">
-      <Screen scroll={!ready} header={<Header title={t('common.kind.assetCheck')} />}>
+      <Screen scroll={!ready} header={<Header title={t('terms.kind.assetCheck')} />}>
         {ready ? (
           <AssetFinder assets={plant} templates={templates} />
         ) : (

@@ -15,7 +15,7 @@ export function AssetRow({ asset, children, ...row }: Partial<ListRowProps> & { 
   const { status, dueness } = asset.readiness;
   const checked = lastCheck
     ? t('assets.lastChecked', { ago: formatAgo(lastCheck.at, now) })
-    : t('assets.neverChecked');
+    : t('terms.reason.neverChecked');
   return (
     <ListRow
       card

@@ -53,12 +53,12 @@ export function Viewfinder({ mode, onTag }: ViewfinderProps) {
     );
   }
   return (
-    <View className="h-56 overflow-hidden rounded-2xl bg-foreground">
+    <View className="h-56 overflow-hidden rounded-2xl bg-ink">
       {allowed && focused && mode === 'scanning' && <LatchedScanner onTag={onTag} />}
-      <View className="absolute inset-0 items-center justify-center gap-3 p-3">
-        <View className="h-36 w-52 rounded-2xl border-2 border-background" />
-        <View className="rounded-full bg-foreground/80 px-3 py-1">
-          <Text variant="detail" className="text-center font-medium text-background">
+      <View className="absolute inset-0 items-center justify-center gap-3 p-4">
+        <View className="w-52 flex-1 rounded-2xl border-2 border-paper" />
+        <View className="rounded-2xl bg-ink/80 px-3 py-1">
+          <Text variant="detail" className="text-center font-medium text-paper">
             {t('assets.aim')}
           </Text>
         </View>

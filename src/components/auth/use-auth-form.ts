@@ -3,7 +3,7 @@ import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
 import { failureCodeOf, type FailureCode } from '~/api/failure';
-import { wordsForError } from '~/lib/failure-words';
+import { wordsForCode } from '~/lib/failure-words';
 import { useAction } from '~/lib/hooks/use-action';
 
 interface AuthForm<Values extends FieldValues> {
@@ -27,14 +27,16 @@ export function useAuthForm<Values extends FieldValues>({
   });
   const { run, busy } = useAction(handleSubmit(onSubmit), (error) => {
     Keyboard.dismiss();
-    setError('root', { message: words?.[failureCodeOf(error)] ?? wordsForError(error) });
+    setError('root', { type: failureCodeOf(error) });
   });
+  // Worded as it is shown, since someone who can't read it will change the language.
+  const code = formState.errors.root?.type as FailureCode | undefined;
   return {
     control,
     setFocus,
     getValues,
     busy,
     submit: () => run(),
-    refusal: formState.errors.root?.message,
+    refusal: code && (words?.[code] ?? wordsForCode(code)),
   };
 }

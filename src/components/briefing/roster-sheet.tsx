@@ -1,7 +1,7 @@
 import { hasSigned, limits, type DraftAttendee, type RosterEntry } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { PickSheet } from '../form/pick-sheet';
-import { Button } from '../ui/button';
+import { Button, widths } from '../ui/button';
 
 interface RosterSheetProps {
   roster: readonly RosterEntry[];
@@ -24,7 +24,7 @@ export function RosterSheet({ roster, attendees, onChange, onClose }: RosterShee
     return {
       ...person,
       label: person.name,
-      detail: t(signed ? 'briefing.signed' : `common.role.${person.role}`),
+      detail: t(signed ? 'briefing.signed' : `terms.role.${person.role}`),
       checked: attendee !== undefined,
       disabled: attendee ? signed : room <= 0,
     };
@@ -46,7 +46,7 @@ export function RosterSheet({ roster, attendees, onChange, onClose }: RosterShee
         variant="secondary"
         label={t('briefing.everyone')}
         disabled={absent.length === 0 || absent.length > room}
-        className="shrink"
+        className={widths.lesser}
         onPress={() => add(absent)}
       />
     </PickSheet>

@@ -1,27 +1,28 @@
 import { topicLines, type TopicLine } from '@toeboard/domain';
 import { View } from 'react-native';
-import { cn } from '~/lib/cn';
 import type { PartProps } from '../form/kind-parts';
 import { Text } from '../ui/text';
 
-const LARGE_TYPE = 'text-[22px] leading-8';
+const LARGE_TYPE = 22;
 
 function Line({ line }: { line: TopicLine }) {
   const { text } = line;
   if (line.kind === 'heading') {
     return (
-      <Text tone="primary" className={cn(LARGE_TYPE, 'mt-3 font-bold')}>
+      <Text tone="primary" size={LARGE_TYPE} className="mt-3 font-bold">
         {text}
       </Text>
     );
   }
-  if (line.kind !== 'item') return <Text className={LARGE_TYPE}>{text}</Text>;
+  if (line.kind !== 'item') return <Text size={LARGE_TYPE}>{text}</Text>;
   return (
     <View className="flex-row gap-3">
-      <Text tone="primary" className={cn(LARGE_TYPE, 'font-bold')}>
+      <Text tone="primary" size={LARGE_TYPE} className="font-bold">
         {line.mark}
       </Text>
-      <Text className={cn(LARGE_TYPE, 'flex-1')}>{text}</Text>
+      <Text size={LARGE_TYPE} className="flex-1">
+        {text}
+      </Text>
     </View>
   );
 }

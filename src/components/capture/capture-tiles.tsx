@@ -30,7 +30,7 @@ export function CaptureTiles() {
             key={kind}
             icon={kindIcons[kind]}
             tone={kind === 'defect' ? 'accent' : 'primary'}
-            title={t(`capture.tile.${kind}`)}
+            title={t(kind === 'form' ? 'capture.tile.form' : `terms.kind.${kind}`)}
             detail={t(`capture.tile.${kind}Hint`)}
             onPress={() => router.navigate(path)}
           />

@@ -32,7 +32,7 @@ export function ClockTile() {
     <Tile
       icon={clockedIn ? 'clock-check-outline' : kindIcons.clock}
       tone={clockedIn ? 'success' : 'primary'}
-      title={t('common.kind.clock')}
+      title={t('terms.kind.clock')}
       detail={detail()}
       onPress={() => router.navigate('/clock')}
     />

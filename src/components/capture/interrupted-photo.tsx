@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { titleOf } from '~/lib/format';
 import { useOutboxItems } from '~/lib/hooks/use-outbox';
 import { draftPath } from '~/lib/navigation';
 import { useProject, useWorkspace } from '~/providers/workspace';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { Notice } from '../ui/notice';
 
 /** Says what became of the photo that was being taken when the system killed the app. */
@@ -31,21 +30,21 @@ export function InterruptedPhotoNotice() {
       title={t(`capture.photo.${outcome}`)}
       message={t(`capture.photo.${outcome}Detail`, { title: titleOf(item) })}
     >
-      <View className="flex-row gap-3">
+      <ButtonRow>
         <Button
           size="small"
           variant="outline"
           label={t('common.dismiss')}
-          className="flex-1"
+          className={widths.half}
           onPress={photos.dismissInterrupted}
         />
         <Button
           size="small"
           label={t('capture.photo.open')}
-          className="flex-1"
+          className={widths.half}
           onPress={openDraft}
         />
-      </View>
+      </ButtonRow>
     </Notice>
   );
 }

@@ -57,14 +57,10 @@ export function ClockScreen() {
   );
 
   return (
-    <Screen
-      header={<Header title={t('common.kind.clock')} />}
-      footer={buttons}
-      scrollRef={scroller}
-    >
+    <Screen header={<Header title={t('terms.kind.clock')} />} footer={buttons} scrollRef={scroller}>
       {status === 'ready' && <ClockState shifts={shifts} nowMs={nowMs} />}
       {waitingFor && <Notice icon="crosshairs-gps" message={t('clock.state.locating')} />}
-      {clocked && <PlaceNotice {...clocked} />}
+      {clocked && !waitingFor && <PlaceNotice {...clocked} />}
       {failure === 'not_clocked_in' ? (
         <Notice tone="warning" title={wordsForCode(failure)} message={t('clock.refusal.notIn')} />
       ) : (

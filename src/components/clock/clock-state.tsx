@@ -56,11 +56,11 @@ export function ClockState({ shifts, nowMs }: { shifts: OwnShift[]; nowMs: numbe
     >
       <View className="flex-row items-center gap-1.5">
         <Icon name={running ? 'clock-check-outline' : 'clock-outline'} tone={tone} />
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={tone} className="shrink">
           {t(`clock.state.${state}`)}
         </Text>
       </View>
-      <Text className="text-center text-[44px] font-bold leading-[56px]">
+      <Text size={44} maxScale={1} className="text-center font-bold">
         {running
           ? formatDuration(nowMs - Date.parse(running.first.at))
           : formatTime(nowMs, project.timeZone)}
@@ -76,7 +76,7 @@ export function ClockState({ shifts, nowMs }: { shifts: OwnShift[]; nowMs: numbe
         </Text>
       )}
       {running && (
-        <View className="mt-2 flex-row flex-wrap justify-center gap-1.5">
+        <View className="mt-2 flex-row flex-wrap justify-center self-stretch gap-1.5">
           <PlacePill punch={running.first} />
           <SyncPill state={running.first.syncState} />
         </View>

@@ -48,7 +48,7 @@ export function ShiftRow({ shift, nowMs }: { shift: OwnWorkedShift; nowMs: numbe
         </View>
         {state !== 'counted' ? (
           <Text variant="strong" tone={state === 'running' ? 'success' : 'neutral'}>
-            {t(state === 'running' ? 'clock.shift.running' : 'clock.shift.uncounted')}
+            {t(state === 'running' ? 'terms.shiftState.running' : 'terms.shiftState.unknown')}
           </Text>
         ) : (
           <Text variant="label" tone="primary">

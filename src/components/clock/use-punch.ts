@@ -19,11 +19,12 @@ export function usePunch() {
   const { clock, cache } = useWorkspace();
   const project = useProject();
   const [outcome, setOutcome] = useState<Outcome>({});
+  // A second tap is refused, and must not take the first one's warning away.
+  const showBesideWarning = (next: Outcome) => setOutcome(({ clocked }) => ({ clocked, ...next }));
 
   /** Several events are asked for together, so that all of them get the time of the press. */
   async function punch(...types: Punch['type'][]) {
-    const { clocked: earlier } = outcome;
-    setOutcome({ waitingFor: types.at(-1) });
+    showBesideWarning({ waitingFor: types.at(-1) });
     try {
       for (const clocked of await Promise.all(types.map((type) => clock.punch(type, project.id)))) {
         const { type, at, projectId } = clocked.event;
@@ -32,10 +33,9 @@ export function usePunch() {
         toast.success(t(`clock.done.${type}`, { time: formatTime(at, timeZone) }));
       }
     } catch (error) {
-      // A second tap is refused, and must not take the first one's warning away.
-      setOutcome({ clocked: earlier, failure: failureCodeOf(error) });
+      showBesideWarning({ failure: failureCodeOf(error) });
     }
   }
 
-  return { ...outcome, punch, dismiss: () => setOutcome({}) };
+  return { ...outcome, punch, dismiss: () => showBesideWarning({}) };
 }

@@ -75,7 +75,7 @@ export function WeekShifts({ shifts, corrections, nowMs }: WeekShiftsProps) {
           title={t('clock.week.total')}
           detail={t('clock.week.finishedShifts', { count })}
           trailing={
-            <Text tone="primary" className="text-xl font-bold">
+            <Text tone="primary" size={20} className="font-bold">
               {formatDuration(minutesToMilliseconds(totalMinutes(accepted)))}
             </Text>
           }

@@ -29,7 +29,7 @@ const isBlank = ({ label, qty, operatives }: DraftLine) => !(label || qty || ope
 const LineCard = memo(function LineCard({ editor, type, index, number, onRemove }: LineCardProps) {
   const { t } = useTranslation();
   const Fields = fieldsOfLine[type];
-  const name = t(`daywork.${type}.line`, { number });
+  const name = `${t(`terms.line.${type}`)} ${number}`;
   return (
     <Card role="group" aria-label={name} className="gap-0 overflow-hidden p-0">
       <View className="flex-row items-center bg-muted pl-4 pr-1">

@@ -1,6 +1,7 @@
 import { dayworkLineSchema, dayworkTotals, type DayworkLine } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatNumber } from '~/lib/format';
 import { RowGroup, Section } from '../ui/card';
 import { Text } from '../ui/text';
 import { Totals } from './totals';
@@ -24,7 +25,7 @@ export function LinesView({ lines }: { lines: readonly DayworkLine[] }) {
                     {operatives ? <Text variant="detail">{operatives}</Text> : null}
                   </View>
                   <Text variant="label" tone="primary" className="max-w-[45%] text-right">
-                    {`${qty} ${unit}`}
+                    {`${formatNumber(qty)} ${unit}`}
                   </Text>
                 </View>
               ))}

@@ -1,6 +1,7 @@
 import type { dayworkTotals } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatNumber } from '~/lib/format';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 
@@ -11,8 +12,8 @@ export function Totals({
 }: ReturnType<typeof dayworkTotals>) {
   const { t } = useTranslation();
   const totals = [
-    [t('daywork.labour.heading'), t('daywork.hourCount', { hours: labourHours })],
-    [t('daywork.plant.heading'), t('daywork.hourCount', { hours: plantHours })],
+    [t('daywork.labour.heading'), t('daywork.hourCount', { hours: formatNumber(labourHours) })],
+    [t('daywork.plant.heading'), t('daywork.hourCount', { hours: formatNumber(plantHours) })],
     [t('daywork.material.heading'), t('daywork.itemCount', { count: materialLines })],
   ];
   return (
@@ -26,7 +27,7 @@ export function Totals({
         {totals.map(([name, total]) => (
           <View key={name} className="grow">
             <Text variant="detail">{name}</Text>
-            <Text tone="primary" className="text-xl font-bold">
+            <Text tone="primary" size={20} className="font-bold">
               {total}
             </Text>
           </View>

@@ -31,7 +31,7 @@ export function AssigneeField({ value, onChange }: Choice) {
     .map(({ id, name, role }) => ({
       id,
       label: id === userId ? t('defects.assignment.you', { name }) : name,
-      detail: t(`common.role.${role}`),
+      detail: t(`terms.role.${role}`),
       checked: id === value,
     }));
   const nobody = { id: NOBODY, label: t('defects.unassigned'), checked: !value };
@@ -50,7 +50,7 @@ export function AssigneeField({ value, onChange }: Choice) {
         }}
       >
         <Icon name="account-hard-hat-outline" />
-        <Text tone={value ? undefined : 'neutral'} className="flex-1 text-[17px]">
+        <Text tone={value ? undefined : 'neutral'} size={17} className="flex-1">
           {shown}
         </Text>
         <Icon name="chevron-down" tone="neutral" />

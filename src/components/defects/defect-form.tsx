@@ -68,7 +68,7 @@ export function DefectForm({ draft }: { draft: Draft<'defect'> }) {
           label={t('defects.form.severity')}
           options={severitySchema.options.map((value) => ({
             value,
-            label: t(`common.severity.${value}`),
+            label: t(`terms.severity.${value}`),
             ...severityLooks[value],
           }))}
           value={severity.value}

@@ -46,7 +46,7 @@ export function DefectProgress({ defect }: { defect: DefectView }) {
               variant="detail"
               className={cn('text-center', index === reached && 'font-bold text-primary')}
             >
-              {t(`common.status.${stage}`)}
+              {t(`terms.status.${stage}`)}
             </Text>
           </View>
         ))}

@@ -2,8 +2,8 @@ import { defectActionsFor, type DefectAction } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { cn } from '~/lib/cn';
 import { useAction } from '~/lib/hooks/use-action';
 import { useToday } from '~/lib/hooks/use-today';
 import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
@@ -13,7 +13,7 @@ import { PhotoGrid } from '../media/photo-grid';
 import { SharePdf } from '../records/share-pdf';
 import { SummaryHeading } from '../records/summary-pills';
 import { referenceOf } from '../records/words';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { Header } from '../ui/header';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
@@ -70,17 +70,17 @@ export function DefectScreen({ defect }: { defect: DefectView }) {
     label: t(
       step === 'assign' && defect.assigneeId ? 'defects.action.reassign' : `defects.action.${step}`,
     ),
-    className: 'grow basis-2/5 px-2',
+    className: cn(widths.half, 'px-2'),
     onPress: () => take(step),
   });
 
   const actions = allowed.length > 0 && (
-    <View className="flex-row flex-wrap gap-3">
+    <ButtonRow>
       {ASIDE.filter((step) => allowed.includes(step) && step !== main).map((step) => (
         <Button key={step} variant="secondary" {...buttonFor(step)} />
       ))}
       {main && <Button busy={taking.busy} {...buttonFor(main)} />}
-    </View>
+    </ButtonRow>
   );
 
   return (

@@ -38,7 +38,7 @@ function Standing({ id, defectId, applied }: DefectEvent) {
   if (state === 'refused' || (state === 'pending' && applied)) return <SyncPill state={state} />;
   return (
     !applied && (
-      <Pill icon="clock-remove-outline" tone="warning" label={t('defects.event.tooLate')} />
+      <Pill icon="clock-remove-outline" tone="warning" label={t('terms.defectEvent.tooLate')} />
     )
   );
 }
@@ -51,7 +51,7 @@ export function DefectTimeline({ defect }: { defect: DefectView }) {
       <View role="list">
         <TimelineEntry
           {...statusLooks.open}
-          title={t('defects.event.raise', { name: defect.createdByName })}
+          title={t('terms.defectEvent.raise', { name: defect.createdByName })}
           at={defect.createdAt}
           last={events.length === 0}
         />
@@ -60,7 +60,7 @@ export function DefectTimeline({ defect }: { defect: DefectView }) {
             key={event.id}
             icon={stepLooks[event.action].icon}
             tone={event.applied ? stepLooks[event.action].tone : 'neutral'}
-            title={t(`defects.event.${event.action}`, { name: event.actorName })}
+            title={t(`terms.defectEvent.${event.action}`, { name: event.actorName })}
             at={event.at}
             note={event.note}
             last={event === events.at(-1)}

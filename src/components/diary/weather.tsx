@@ -24,7 +24,7 @@ export function Weather(props: FieldProps) {
   const { frame, control } = useChoice(props);
   const options = weatherOptions.map((value) => ({
     value,
-    label: t(`diary.weather.${value}`),
+    label: t(`terms.weather.${value}`),
     icon: icons[value],
   }));
   return (

@@ -88,7 +88,7 @@ export function Reader({
 
   return (
     <>
-      <View className="flex-1 border-t border-border bg-muted">
+      <View className="flex-1 bg-border">
         <DocumentView
           ref={view}
           Viewer={Viewer}
@@ -106,8 +106,8 @@ export function Reader({
           </View>
         )}
         {state.status === 'showing' && copy.mime === PDF && (
-          <View className="pointer-events-none absolute bottom-3 self-center rounded-full bg-foreground px-3 py-1">
-            <Text className="text-sm font-medium text-background">
+          <View className="pointer-events-none absolute bottom-3 self-center rounded-full bg-ink px-3 py-1">
+            <Text size={14} className="font-medium text-paper">
               {t('documents.viewer.page', { page: state.page, pages: state.pages })}
             </Text>
           </View>

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useAction } from '~/lib/hooks/use-action';
 import { goBack } from '~/lib/navigation';
 import { useWorkspace } from '~/providers/workspace';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { Header } from '../ui/header';
 import { Screen } from '../ui/screen';
 import { toast } from '../ui/toast';
@@ -96,20 +96,20 @@ export function DraftScreen(props: DraftScreenProps) {
         <>
           <SaveFailure editor={editor} />
           <ProblemCount editor={editor} />
-          <View className="flex-row gap-3">
+          <ButtonRow>
             <Button
               variant="secondary"
               label={t('forms.saveDraft')}
-              className="shrink"
+              className={widths.lesser}
               onPress={() => saveDraft.run()}
             />
             <Button
               label={submitLabel ?? t('forms.submit')}
               busy={submit.busy}
-              className="shrink grow"
+              className={widths.greater}
               onPress={() => submit.run()}
             />
-          </View>
+          </ButtonRow>
         </>
       }
     >

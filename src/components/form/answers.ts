@@ -10,7 +10,7 @@ import {
   type Media,
   type Position,
 } from '@toeboard/domain';
-import { formatDay, formatDistance } from '~/lib/format';
+import { formatDay, formatDistance, formatNumber } from '~/lib/format';
 import { i18n } from '~/lib/i18n';
 import type { WordedField } from './use-worded-fields';
 
@@ -25,8 +25,6 @@ export const filesOf = (ids: readonly string[], media: readonly Media[]) =>
 export const filesIn = (field: Field, answer: Answer | undefined, media: readonly Media[]) =>
   filesOf(mediaIdsOfAnswer(field, answer), media);
 
-/** Five decimal places are about a metre. */
-
 export const formatAccuracy = ({ accuracyM }: Position) =>
   accuracyM == null
     ? i18n.t('forms.location.unknownAccuracy')
@@ -35,12 +33,12 @@ export const formatAccuracy = ({ accuracyM }: Position) =>
 export function formatAnswer({ type, optionNames }: WordedField, answer: Answer): string {
   const position = positionIn(answer);
   if (position) return formatPosition(position);
-  if (typeof answer === 'number') return String(answer);
+  if (typeof answer === 'number') return formatNumber(answer);
   if (type === 'date') {
     const { day, time } = dayAndTimeIn(answer);
     return time ? i18n.t('forms.time.onDay', { day: formatDay(day), time }) : formatDay(day);
   }
   const choice = type === 'yesNoNa' && yesNoNa.find((each) => each === answer);
-  if (choice) return i18n.t(`forms.answer.${choice}`);
+  if (choice) return i18n.t(`terms.answer.${choice}`);
   return joinDetails(...chosenIn(answer).map((option) => optionNames?.[option] ?? option));
 }

@@ -20,6 +20,7 @@ const NumberAnswer = (props: FieldProps) => (
     min={props.field.min}
     max={props.field.max}
     passes={passRangeOf(props.field)}
+    onBlur={props.onTyped}
     {...typedAnswer(props)}
   />
 );

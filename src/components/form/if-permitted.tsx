@@ -13,7 +13,7 @@ export function IfPermitted({ kind, children }: { kind: CaptureKind; children: R
   const refusal = captureRefusal(useAccess(), kind);
   if (!refusal) return children;
   return (
-    <Screen header={<Header title={t(`common.kind.${kind}`)} />}>
+    <Screen header={<Header title={t(`terms.kind.${kind}`)} />}>
       <EmptyState drawing="barrier" title={t('forms.notAllowed')} message={wordsForCode(refusal)} />
     </Screen>
   );

@@ -30,14 +30,14 @@ function ItsDefect({ editor, field, prompts }: ItemDefectProps) {
   const { key: sourceFieldKey, label: item } = field;
   const assetId = editor.form.getValues('assetId');
   const asset = useAsset(projectId, assetId);
-  const [prompting, setPrompting] = useState(prompts);
+  const [answered, setAnswered] = useState(false);
   const isRaisedHere = useCallback(
     (row: Summary) =>
       row.sourceRecordId === sourceRecordId && row.sourceFieldKey === sourceFieldKey,
     [sourceRecordId, sourceFieldKey],
   );
   const [defect] = useRows(projectId, isRaisedHere).rows;
-  if (defect && prompting) setPrompting(false);
+  if (defect && !answered) setAnswered(true);
 
   /** The title already says all that a yes or a no does. */
   function finding() {
@@ -59,7 +59,7 @@ function ItsDefect({ editor, field, prompts }: ItemDefectProps) {
   }
 
   const raise = useAction(async () => {
-    setPrompting(false);
+    setAnswered(true);
     // By a second tap, the first one's defect already covers this screen.
     if (!(await editor.flush()) || !navigation.isFocused()) return;
     const remark = editor.form.getValues('remarks')?.[field.key];
@@ -97,7 +97,7 @@ function ItsDefect({ editor, field, prompts }: ItemDefectProps) {
         onPress={() => raise.run()}
       />
       <ConfirmDialog
-        open={prompting}
+        open={prompts && !answered}
         icon={kindIcons.defect}
         tone="accent"
         title={t('assets.failed.title')}
@@ -108,7 +108,7 @@ function ItsDefect({ editor, field, prompts }: ItemDefectProps) {
         confirmLabel={t('assets.failed.raise')}
         cancelLabel={t('assets.failed.later')}
         onConfirm={raise.run}
-        onCancel={() => setPrompting(false)}
+        onCancel={() => setAnswered(true)}
       />
     </>
   );

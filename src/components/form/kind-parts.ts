@@ -16,6 +16,8 @@ export interface FieldProps {
   fields: readonly Field[];
   /** A round button to go beside its label. */
   action?: ReactNode;
+  /** Called as the cursor leaves a number. */
+  onTyped?: () => void;
 }
 
 export interface LastQuestion {

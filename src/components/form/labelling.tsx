@@ -1,14 +1,10 @@
 import type { Field } from '@toeboard/domain';
-import { i18n } from '~/lib/i18n';
+import { formatRange } from '~/lib/format';
 import type { Labelled } from '../ui/field';
 import type { FieldProps } from './kind-parts';
 import { CriticalPill } from './pills';
 
-export function passRangeOf({ passMin: min, passMax: max }: Field) {
-  if (min != null && max != null) return i18n.t('forms.passes.between', { min, max });
-  if (min != null) return i18n.t('forms.passes.atLeast', { min });
-  return max == null ? undefined : i18n.t('forms.passes.atMost', { max });
-}
+export const passRangeOf = ({ passMin, passMax }: Field) => formatRange('passes', passMin, passMax);
 
 /** What stands above a question's control. */
 export const labelling = ({ field, action }: FieldProps): Labelled => ({

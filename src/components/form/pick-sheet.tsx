@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { matcherFor } from '~/services/records/filters';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { CheckboxRow, RadioRow } from '../ui/choice';
 import { EmptyState } from '../ui/empty-state';
 import { List } from '../ui/list';
@@ -60,10 +60,10 @@ export function PickSheet<Option extends PickOption>(props: PickSheetProps<Optio
   }
 
   const footer = multiple && (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       {children}
-      <Button label={t('forms.done')} className="grow" onPress={onClose} />
-    </View>
+      <Button label={t('forms.done')} className={widths.greater} onPress={onClose} />
+    </ButtonRow>
   );
   return (
     <Sheet open scroll={false} title={title} footer={footer} onClose={onClose}>

@@ -22,6 +22,7 @@ function ShownQuestion({ standing, parts, ...props }: QuestionProps) {
   const { editor, field } = props;
   const kind = editor.form.getValues('kind');
   const failed = useStore(standing, (now) => now.failed.has(field.key));
+  const settled = useStore(standing, (now) => now.settled.has(field.key));
   const [failedBefore, setFailedBefore] = useState(failed);
   if (failedBefore && !failed) setFailedBefore(false);
 
@@ -43,7 +44,7 @@ function ShownQuestion({ standing, parts, ...props }: QuestionProps) {
 
   return (
     <View testID={`question-${field.key}`} className="gap-2 pb-6">
-      <Control {...props} action={remarkButton} />
+      <Control {...props} action={remarkButton} onTyped={standing.settle} />
       {failed && <FailedPill />}
       {failed && field.critical && kind === 'assetCheck' && <CriticalItem />}
       {(remarking || failed) && (
@@ -52,8 +53,8 @@ function ShownQuestion({ standing, parts, ...props }: QuestionProps) {
       {failed && (kind === 'inspection' || kind === 'assetCheck') && (
         <ItemDefect
           {...props}
-          // Only a new failure interrupts, and never a number, which may be half typed.
-          prompts={kind === 'assetCheck' && !failedBefore && field.type !== 'number'}
+          // Only a new failure interrupts, and never a number that may be half typed.
+          prompts={kind === 'assetCheck' && !failedBefore && settled}
         />
       )}
       {parts.AfterField && <parts.AfterField {...props} />}

@@ -58,8 +58,8 @@ export function RecordForm({ draft, template, ...props }: RecordFormProps) {
   const fields = useWordedFields(kind, props.fields);
   const standing = useStanding(editor, fields);
   const parts = partsOfKind[kind];
-  const lastQuestion = useLastQuestion(editor, parts);
-  const kindName = t(`common.kind.${kind}`);
+  const lastQuestion = useLastQuestion(editor, parts, standing);
+  const kindName = t(`terms.kind.${kind}`);
   // A briefing's topic is its first heading.
   const title = (kind !== 'briefing' && template?.title) || kindName;
   const context = kind === 'diary' ? formatDay(date) : cache.projectOf(projectId)?.name;

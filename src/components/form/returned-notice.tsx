@@ -24,7 +24,7 @@ export function ReturnedNotice({ subject: { id, projectId } }: { subject: Subjec
   return (
     <Notice
       {...statusLooks.returned}
-      title={t('forms.returnedBy', { name: review.actorName })}
+      title={t('terms.history.returned', { name: review.actorName })}
       message={review.comment ?? undefined}
     />
   );

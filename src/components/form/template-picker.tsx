@@ -61,7 +61,7 @@ export function TemplatePicker({ purpose }: { purpose: keyof typeof kindsOfPurpo
       kind === 'briefing'
         ? t('forms.picker.readingTime', { minutes: minutesToRead(template) })
         : joinDetails(
-            t(`common.kind.${kind}`),
+            t(`terms.kind.${kind}`),
             t('forms.picker.questions', { count: fields.length }),
           );
     return (
@@ -106,7 +106,7 @@ export function TemplatePicker({ purpose }: { purpose: keyof typeof kindsOfPurpo
         />
       </View>
       <List
-        data={templates.filter(({ title, kind }) => matches(title, t(`common.kind.${kind}`)))}
+        data={templates.filter(({ title, kind }) => matches(title, t(`terms.kind.${kind}`)))}
         keyExtractor={({ id }) => id}
         renderItem={renderTemplate}
         ListEmptyComponent={NoMatch}

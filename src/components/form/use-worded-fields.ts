@@ -15,11 +15,11 @@ export function useWordedFields(
   const { t } = useTranslation();
   return useMemo(() => {
     if (!isBuiltIn(kind)) return fields;
-    const labels: Record<string, string> = t(`${kind}.fields`, { returnObjects: true });
+    const labels: Record<string, string> = t('terms.builtIn', { returnObjects: true });
     return fields.map((field) => ({
       ...field,
       label: labels[field.key] ?? field.label,
-      ...(field.key === 'weather' && { optionNames: t('diary.weather', { returnObjects: true }) }),
+      ...(field.key === 'weather' && { optionNames: t('terms.weather', { returnObjects: true }) }),
     }));
   }, [t, kind, fields]);
 }

@@ -21,7 +21,7 @@ export function ProfileCard() {
       </View>
       <Text selectable>{email}</Text>
       <View className="flex-row flex-wrap gap-1.5">
-        <Pill icon="hard-hat" tone="primary" label={t(`common.role.${role}`)} />
+        <Pill icon="hard-hat" tone="primary" label={t(`terms.role.${role}`)} />
         {role === 'supervisor' &&
           grants.map((grant) => (
             <Pill key={grant} icon="check" tone="neutral" label={t(`me.grant.${grant}`)} />

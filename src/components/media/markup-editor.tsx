@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { Segmented } from '../ui/choice';
 import { ActionBar } from '../ui/screen';
 import { Text } from '../ui/text';
@@ -118,7 +118,7 @@ export function MarkupEditor({ projectId, photo, onMark, onDone }: MarkupEditorP
 
   return (
     <>
-      <View className="flex-1 bg-foreground">
+      <View className="flex-1 bg-ink">
         <MediaImage
           projectId={projectId}
           media={marked(marksAfter(useStore(finger)))}
@@ -140,16 +140,17 @@ export function MarkupEditor({ projectId, photo, onMark, onDone }: MarkupEditorP
           value={tool}
           onChange={setTool}
         />
-        <View className="flex-row gap-3">
+        <ButtonRow>
           <Button
             variant="secondary"
             icon="undo"
             label={t('forms.markup.undo')}
             disabled={!sheet || past.length === 0}
+            className={widths.lesser}
             onPress={undo}
           />
-          <Button label={t('forms.done')} className="shrink grow" onPress={onDone} />
-        </View>
+          <Button label={t('forms.done')} className={widths.greater} onPress={onDone} />
+        </ButtonRow>
       </ActionBar>
     </>
   );

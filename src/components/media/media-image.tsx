@@ -63,7 +63,11 @@ function Picture({ projectId, media, label, fit = 'contain', className, onLoad }
   const { uri, absence, onError } = useMediaUri(projectId, media);
   return (
     <View
-      className={cn('items-center justify-center overflow-hidden', className, !uri && 'bg-muted')}
+      className={cn(
+        'items-center justify-center overflow-hidden',
+        className,
+        !uri ? 'bg-muted' : media.kind === 'signature' && 'bg-paper',
+      )}
     >
       {uri && (
         <Image
@@ -82,7 +86,7 @@ function Picture({ projectId, media, label, fit = 'contain', className, onLoad }
       {absence && (
         <>
           <Icon name={absenceIcons[absence]} tone="neutral" />
-          <Text variant="detail" className="px-1 text-center leading-4">
+          <Text variant="detail" size={13} maxScale={1} className="px-1 text-center">
             {t(`forms.media.${absence}`)}
           </Text>
         </>

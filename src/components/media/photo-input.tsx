@@ -6,7 +6,7 @@ import { failureCodeOf, type FailureCode } from '~/api/failure';
 import { wordsForCode } from '~/lib/failure-words';
 import type { PhotoRequest } from '~/services/media/photos';
 import type { Editing } from '../drafts/editing';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { PermissionNotice } from './permission-notice';
 import { PhotoGrid } from './photo-grid';
@@ -67,14 +67,14 @@ export function PhotoInput({
         onRemove={onRemove}
       />
       {room > 0 ? (
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <Button
             variant="outline"
             size={size}
             icon="camera-outline"
             label={t('forms.media.takePhoto')}
             busy={busy === 'camera'}
-            className="grow"
+            className={widths.lesser}
             onPress={() => add('camera')}
           />
           <Button
@@ -83,10 +83,10 @@ export function PhotoInput({
             icon="image-outline"
             label={t('forms.media.gallery')}
             busy={busy === 'gallery'}
-            className="grow"
+            className={widths.lesser}
             onPress={() => add('gallery')}
           />
-        </View>
+        </ButtonRow>
       ) : (
         <Notice tone="neutral" message={t('forms.media.full', { limit: max })} />
       )}

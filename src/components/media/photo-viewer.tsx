@@ -1,8 +1,7 @@
 import type { Media } from '@toeboard/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { Segmented } from '../ui/choice';
 import { FullScreen } from './full-screen';
 import { MarkupEditor } from './markup-editor';
@@ -33,7 +32,7 @@ export function PhotoViewer({ projectId, photos, index, onShow, onMark }: PhotoV
       variant="secondary"
       label={label}
       disabled={!photos[to]}
-      className="flex-1"
+      className={widths.half}
       onPress={() => onShow(to)}
     />
   );
@@ -61,10 +60,10 @@ export function PhotoViewer({ projectId, photos, index, onShow, onMark }: PhotoV
         />
       )}
       {photos.length > 1 && (
-        <View className="flex-row gap-3">
+        <ButtonRow>
           {step(t('forms.media.previous'), index - 1)}
           {step(t('forms.media.next'), index + 1)}
-        </View>
+        </ButtonRow>
       )}
       {onMark && (
         <Button icon="draw" label={t('forms.markup.open')} onPress={() => setDrawing(true)} />

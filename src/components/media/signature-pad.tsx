@@ -9,7 +9,7 @@ import { wordsForError } from '~/lib/failure-words';
 import { useAction } from '~/lib/hooks/use-action';
 import { useDevice } from '~/providers/device';
 import { useWorkspace } from '~/providers/workspace';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { FieldError } from '../ui/field';
 import { Ink } from '../ui/ink';
 import { ActionBar } from '../ui/screen';
@@ -41,7 +41,7 @@ function Paper({ strokes, onDraw, children }: PaperProps) {
     );
 
   return (
-    <View className="flex-1 overflow-hidden rounded-2xl border border-input">
+    <View className="flex-1 overflow-hidden rounded-2xl border border-input bg-paper">
       <View className="absolute inset-x-5 top-2/3 border-t border-input pt-2">{children}</View>
       <GestureDetector gesture={pen}>
         <View
@@ -53,7 +53,7 @@ function Paper({ strokes, onDraw, children }: PaperProps) {
           onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         >
           <Svg width={size.width} height={size.height}>
-            <Ink className="text-foreground">
+            <Ink className="text-ink">
               <Path
                 d={strokesToPath(strokes)}
                 fill="none"
@@ -114,23 +114,28 @@ export function SignaturePad({ heading, statement, doneLabel, onSigned }: Signat
         </View>
         <Paper strokes={strokes} onDraw={draw}>
           {error ? (
-            <FieldError message={error} />
+            <View className="rounded-xl bg-destructive-tint p-2">
+              <FieldError message={error} />
+            </View>
           ) : (
-            <Text variant="detail">{t('forms.signature.here')}</Text>
+            <Text variant="detail" className="text-ink/75">
+              {t('forms.signature.here')}
+            </Text>
           )}
         </Paper>
       </View>
       <ActionBar>
-        <View className="flex-row gap-3">
+        <ButtonRow>
           <Button
             variant="secondary"
             icon="eraser"
             label={t('forms.signature.clear')}
             disabled={strokes.length === 0}
+            className={widths.lesser}
             onPress={() => draw(() => [])}
           />
-          <Button label={doneLabel} busy={keep.busy} className="shrink grow" onPress={finish} />
-        </View>
+          <Button label={doneLabel} busy={keep.busy} className={widths.greater} onPress={finish} />
+        </ButtonRow>
       </ActionBar>
     </>
   );

@@ -50,7 +50,7 @@ export function Zoomable({ children }: { children: ReactNode }) {
   });
 
   return (
-    <View className="flex-1 overflow-hidden bg-foreground">
+    <View className="flex-1 overflow-hidden bg-ink">
       <GestureDetector gesture={gestures}>
         <View
           collapsable={false}

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { cn } from '~/lib/cn';
 import { Icon, type IconName } from '../ui/icon';
 import { Text } from '../ui/text';
+import { BAR_SCALE } from '../ui/text-size';
 
 const icons: Record<string, { on: IconName; off: IconName }> = {
   capture: { on: 'plus-circle', off: 'plus-circle-outline' },
@@ -15,7 +16,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-background px-2"
+      className="flex-row border-t border-border bg-background px-1"
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => {
@@ -34,7 +35,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             aria-label={title}
             aria-selected={selected}
             onPress={open}
-            className="min-h-16 flex-1 items-center justify-center gap-0.5 py-1.5 active:opacity-60"
+            className="min-h-16 min-w-[22%] grow items-center justify-center py-1.5 active:opacity-60"
           >
             <View
               className={cn(
@@ -46,9 +47,10 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             </View>
             <Text
               tone={tone}
+              size={13}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              className={cn('text-[13px] leading-4', selected ? 'font-bold' : 'font-medium')}
+              maxScale={BAR_SCALE}
+              className="font-semibold"
             >
               {title}
             </Text>

@@ -34,7 +34,7 @@ export function AssetFacts({ asset, linked }: { asset: Plant; linked: boolean })
             dueness
               ? joinDetails(
                   formatNearDay(dueness.state === 'overdue' ? today : dueness.dueOn, today),
-                  t('readiness.every', { count: dueness.validDays }),
+                  t('terms.every', { count: dueness.validDays }),
                 )
               : t('readiness.fact.noSchedule')
           }

@@ -34,10 +34,7 @@ export function DueScreen() {
         card
         icon={kindIcons[template.kind]}
         title={template.title}
-        detail={joinDetails(
-          dueness && t('readiness.every', { count: dueness.validDays }),
-          lastDone,
-        )}
+        detail={joinDetails(dueness && t('terms.every', { count: dueness.validDays }), lastDone)}
         onPress={() => start({ from: template })}
       >
         {dueness && <DuePill dueness={dueness} />}

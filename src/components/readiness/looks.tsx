@@ -18,13 +18,15 @@ const dueLooks: Record<DueState, PillLook> = {
 
 export function ReadinessPill({ status }: { status: AssetStatus }) {
   const { t } = useTranslation();
-  return <Pill {...readinessLooks[status]} label={t(`readiness.status.${status}`)} />;
+  return <Pill {...readinessLooks[status]} label={t(`terms.assetStatus.${status}`)} />;
 }
 
 export function DuePill({ dueness: { state, daysLate, dueOn } }: { dueness: Dueness }) {
   const { t } = useTranslation();
   const day = formatNearDay(dueOn, useToday());
-  return (
-    <Pill {...dueLooks[state]} label={t(`readiness.dueness.${state}`, { count: daysLate, day })} />
-  );
+  const label =
+    state === 'overdue'
+      ? t('terms.daysOverdue', { count: daysLate })
+      : t(`readiness.dueness.${state}`, { day });
+  return <Pill {...dueLooks[state]} label={label} />;
 }

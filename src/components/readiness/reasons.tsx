@@ -43,7 +43,7 @@ function ReasonRow({ reason, linked }: { reason: Reason; linked: boolean }) {
   const today = useToday();
   const path = useSourcePath(reason);
   const { code, label, byName, day, held } = reason;
-  const name = t(`readiness.reason.${code}`);
+  const name = t(`terms.reason.${code}`);
   const dated =
     code === 'overdue' || code === 'certificateExpired' || code === 'certificateExpiring';
   const status = statusOfReason[code];

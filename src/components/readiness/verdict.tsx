@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { cn } from '~/lib/cn';
 import { Icon } from '../ui/icon';
-import { Text } from '../ui/text';
+import { Excerpt, Text } from '../ui/text';
 import { tones } from '../ui/tones';
 import { readinessLooks } from './looks';
 import { useKnowledge } from './use-knowledge';
@@ -33,7 +33,7 @@ export function Verdict({ asset }: { asset: Plant }) {
     >
       <Icon name={icon} size={64} className={ink} />
       <Text variant="display" className={cn('text-center', ink)}>
-        {t(`readiness.status.${status}`)}
+        {t(`terms.assetStatus.${status}`)}
       </Text>
       <Text className={cn('text-center', ink)}>{t(`readiness.advice.${status}`)}</Text>
       <Text variant="detail" className={cn('mt-2 text-center font-semibold', ink)}>
@@ -49,7 +49,7 @@ export function VerdictBanner({ asset }: { asset: Plant }) {
   const { status, reasons } = asset.readiness;
   const { icon, ground, ink } = paintOf(status);
   const [first, ...others] = reasons.map(({ code, label }) => {
-    const reason = t(`readiness.reason.${code}`);
+    const reason = t(`terms.reason.${code}`);
     return label && reasons.length === 1 ? t('readiness.about', { reason, label }) : reason;
   });
   const summary = others.length > 0 ? t('readiness.more', { first, count: others.length }) : first;
@@ -63,17 +63,15 @@ export function VerdictBanner({ asset }: { asset: Plant }) {
       <Icon name={icon} size={36} className={ink} />
       <View className="flex-1">
         <View className="flex-row items-center justify-between">
-          <Text variant="strong" className={cn('text-xl font-bold', ink)}>
-            {t(`readiness.status.${status}`)}
+          <Text variant="strong" size={20} className={cn('shrink font-bold', ink)}>
+            {t(`terms.assetStatus.${status}`)}
           </Text>
           <Icon name="chevron-right" className={ink} />
         </View>
-        <Text numberOfLines={1} className={cn('font-medium', ink)}>
-          {summary ?? t('readiness.noFaults')}
-        </Text>
-        <Text variant="detail" numberOfLines={1} className={ink}>
+        <Excerpt className={cn('font-medium', ink)}>{summary ?? t('readiness.noFaults')}</Excerpt>
+        <Excerpt variant="detail" className={ink}>
           {useKnowledge(asset).words}
-        </Text>
+        </Excerpt>
       </View>
     </Pressable>
   );

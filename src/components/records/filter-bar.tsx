@@ -1,9 +1,8 @@
 import { mayView } from '@toeboard/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAccess } from '~/providers/workspace';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { Chip, ChipRow } from '../ui/chip';
 import { Sheet } from '../ui/sheet';
 import { DateChoices, StatusChoices, TypeChoices, type ChoicesProps } from './filter-choices';
@@ -62,19 +61,20 @@ export function FilterBar({ resultCount, ...choices }: ChoicesProps & { resultCo
           title={t(`records.filter.${menu.name}`)}
           onClose={close}
           footer={
-            <View className="flex-row gap-3">
+            <ButtonRow>
               <Button
                 variant="secondary"
                 label={t('records.filter.reset')}
                 disabled={!menu.on}
+                className={widths.lesser}
                 onPress={() => onChange(menu.reset)}
               />
               <Button
                 label={t('records.filter.show', { count: resultCount })}
-                className="flex-1"
+                className={widths.greater}
                 onPress={close}
               />
-            </View>
+            </ButtonRow>
           }
         >
           <menu.Choices {...choices} />

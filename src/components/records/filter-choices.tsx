@@ -33,7 +33,7 @@ export function TypeChoices({ filter: { kinds = [] }, onChange }: ChoicesProps) 
         .map((kind) => (
           <CheckboxRow
             key={kind}
-            label={t(`common.kind.${kind}`)}
+            label={t(`terms.kind.${kind}`)}
             checked={kinds.includes(kind)}
             onChange={() => onChange({ kinds: toggled(kinds, kind) })}
           />
@@ -60,7 +60,7 @@ export function StatusChoices({ filter: { statuses = [] }, onChange }: ChoicesPr
         {options.map((status) => (
           <CheckboxRow
             key={status}
-            label={t(`common.status.${status}`)}
+            label={t(`terms.status.${status}`)}
             checked={statuses.includes(status)}
             onChange={() => onChange({ statuses: toggled(statuses, status) })}
           />

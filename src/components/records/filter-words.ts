@@ -27,8 +27,8 @@ function describeDates({ from, to }: RecordFilter, today: string): string | unde
 export const describeFilter = (filter: RecordFilter, today: string, asset: Asset | undefined) =>
   joinDetails(
     filter.assetId && (asset?.tag ?? i18n.t('records.detail.asset')),
-    filter.kinds?.map((kind) => i18n.t(`common.kind.${kind}`)).join(', '),
-    filter.statuses?.map((status) => i18n.t(`common.status.${status}`)).join(', '),
+    filter.kinds?.map((kind) => i18n.t(`terms.kind.${kind}`)).join(', '),
+    filter.statuses?.map((status) => i18n.t(`terms.status.${status}`)).join(', '),
     describeDates(filter, today),
     ...switches.map((name) => filter[name] && i18n.t(`records.filter.${name}`)),
   );

@@ -25,7 +25,7 @@ export function RecordHistory({ record }: { record: RecordView }) {
             key={index}
             {...statusLooks[action]}
             title={t(
-              `records.history.${action === 'submitted' && index > 0 ? 'resubmitted' : action}`,
+              `terms.history.${action === 'submitted' && index > 0 ? 'resubmitted' : action}`,
               { name: actorName },
             )}
             at={at}

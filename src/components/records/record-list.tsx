@@ -19,6 +19,7 @@ import { ScreenBody } from '../ui/screen';
 import { SearchField } from '../ui/search-field';
 import { ListSkeleton } from '../ui/skeleton';
 import { Text } from '../ui/text';
+import { BAR_SCALE } from '../ui/text-size';
 import { FilterBar } from './filter-bar';
 import { describeFilter } from './filter-words';
 import { SummaryCard } from './summary-card';
@@ -115,9 +116,10 @@ export function RecordList() {
               aria-live="polite"
               variant="detail"
               numberOfLines={2}
+              maxScale={BAR_SCALE}
               className="flex-1"
             >
-              <Text className="text-sm font-semibold">
+              <Text size={14} maxScale={BAR_SCALE} className="font-semibold">
                 {t('records.list.results', { count: rows.length })}
               </Text>
               {description && ` · ${description}`}

@@ -109,7 +109,7 @@ export function RecordScreen({ record: latest }: { record: RecordView }) {
       {record.status === 'returned' && (
         <Notice
           {...statusLooks.returned}
-          title={t('records.history.returned', { name: record.history.at(-1)?.actorName })}
+          title={t('terms.history.returned', { name: record.history.at(-1)?.actorName })}
           message={record.reviewComment ?? undefined}
         />
       )}

@@ -1,13 +1,12 @@
 import { isExplained, limits, type ReviewWrite } from '@toeboard/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAction } from '~/lib/hooks/use-action';
 import { useAccess, useWorkspace } from '~/providers/workspace';
 import type { RecordView } from '~/services/records/view';
 import { statusLooks } from '../pills';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { ConfirmDialog } from '../ui/dialog';
 import { TextField } from '../ui/field';
 import { toast } from '../ui/toast';
@@ -61,18 +60,18 @@ export function ReviewActions({ record }: { record: RecordView }) {
   });
 
   return (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       <Button
         variant="outline"
         icon={statusLooks.returned.icon}
         label={t('records.review.return')}
-        className="flex-1"
+        className={widths.half}
         onPress={() => setAsking('returned')}
       />
       <Button
         icon="check"
         label={t('records.review.approve')}
-        className="flex-1"
+        className={widths.half}
         onPress={() => setAsking('approved')}
       />
       <ConfirmDialog
@@ -97,6 +96,6 @@ export function ReviewActions({ record }: { record: RecordView }) {
       >
         <CommentField recordId={record.id} tried={tried} />
       </ConfirmDialog>
-    </View>
+    </ButtonRow>
   );
 }

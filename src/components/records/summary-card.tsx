@@ -11,7 +11,8 @@ import { useAsset } from '../assets/use-assets';
 import { kindIcons } from '../kind-icons';
 import { Card } from '../ui/card';
 import { IconBadge } from '../ui/icon';
-import { Text } from '../ui/text';
+import { Excerpt, Text } from '../ui/text';
+import { useCramped } from '../ui/text-size';
 import { SummaryPills } from './summary-pills';
 import { formatNearTime, headingOf, referenceOf } from './words';
 
@@ -27,6 +28,7 @@ export const SummaryCard = memo(function SummaryCard({
   const { outbox } = useWorkspace();
   const { id: projectId, timeZone } = useProject();
   const asset = useAsset(projectId, row.assetId);
+  const cramped = useCramped();
   const when =
     dayInZone(row.at, timeZone) === row.date
       ? formatNearTime(row.at, timeZone, today)
@@ -40,10 +42,15 @@ export const SummaryCard = memo(function SummaryCard({
   return (
     <Card testID="summary-card" className="gap-2.5" onPress={open}>
       <View className="flex-row gap-3">
-        <IconBadge name={kindIcons[row.kind]} tone={row.kind === 'defect' ? 'accent' : 'primary'} />
+        {!cramped && (
+          <IconBadge
+            name={kindIcons[row.kind]}
+            tone={row.kind === 'defect' ? 'accent' : 'primary'}
+          />
+        )}
         <View className="-mt-0.5 flex-1">
-          <View className="flex-row gap-2">
-            <Text variant="detail" tone="primary" numberOfLines={1} className="flex-1 font-medium">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text variant="detail" tone="primary" className="shrink font-medium">
               {joinDetails(referenceOf(row), asset?.tag)}
             </Text>
             {row.score !== undefined && row.status !== 'draft' && (
@@ -52,14 +59,10 @@ export const SummaryCard = memo(function SummaryCard({
               </Text>
             )}
           </View>
-          <Text variant="label" numberOfLines={2}>
+          <Excerpt variant="label" numberOfLines={2}>
             {headingOf(row)}
-          </Text>
-          {row.excerpt ? (
-            <Text numberOfLines={1} className="text-sm">
-              {row.excerpt}
-            </Text>
-          ) : null}
+          </Excerpt>
+          {row.excerpt ? <Excerpt size={14}>{row.excerpt}</Excerpt> : null}
           <Text variant="detail">{joinDetails(row.authorName, when)}</Text>
           {needsFixing(row.status) && (
             <Text variant="detail">

@@ -6,7 +6,7 @@ import type { Summary } from '~/models/cache';
 import { ScorePill } from '../form/pills';
 import { SeverityPill, statusLooks, StatusPill } from '../pills';
 import { Pill } from '../ui/pill';
-import { Text } from '../ui/text';
+import { Excerpt } from '../ui/text';
 import { DeliveryNotices, DeliveryPills } from './delivery';
 import { headingOf } from './words';
 
@@ -48,13 +48,9 @@ export function SummaryHeading({ row, today }: SummaryProps) {
   return (
     <>
       <View className="gap-2">
-        <Text
-          variant="heading"
-          numberOfLines={row.kind === 'daywork' ? 3 : undefined}
-          className="text-2xl"
-        >
+        <Excerpt variant="heading" size={24} numberOfLines={row.kind === 'daywork' ? 3 : undefined}>
           {headingOf(row)}
-        </Text>
+        </Excerpt>
         <SummaryPills row={row} today={today}>
           {row.score !== undefined && <ScorePill percent={row.score} />}
         </SummaryPills>

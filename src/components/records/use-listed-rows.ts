@@ -28,7 +28,7 @@ export function useListedRows(filter: RecordFilter, today: string) {
     const names = new Map(
       listedKinds
         .filter((kind) => mayView(access, kind))
-        .map((kind) => [kind, t(`common.kind.${kind}`)]),
+        .map((kind) => [kind, t(`terms.kind.${kind}`)]),
     );
     const kindName = (kind: Summary['kind']) => names.get(kind) ?? '';
     // Work that only this phone holds stays within reach, even once its module is off.

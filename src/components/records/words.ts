@@ -5,7 +5,7 @@ import type { Summary } from '~/models/cache';
 
 /** "Inspection #12", or "Inspection" until the server has numbered it. */
 export function referenceOf({ kind, reference }: Pick<Summary, 'kind' | 'reference'>) {
-  const name = i18n.t(`common.kind.${kind}`);
+  const name = i18n.t(`terms.kind.${kind}`);
   return reference === null ? name : i18n.t('records.reference', { kind: name, reference });
 }
 

@@ -6,7 +6,7 @@ import { useAction } from '~/lib/hooks/use-action';
 import { useProject, useWorkspace } from '~/providers/workspace';
 import { matcherFor } from '~/services/records/filters';
 import { Avatar } from '../ui/avatar';
-import { Button } from '../ui/button';
+import { Button, widths } from '../ui/button';
 import { RowGroup } from '../ui/card';
 import { Segmented } from '../ui/choice';
 import { Field, TextField } from '../ui/field';
@@ -45,7 +45,7 @@ export function AddPerson({ call }: { call: RollCall }) {
         variant="outline"
         icon="account-plus-outline"
         label={t('rollCall.add.open')}
-        className="grow"
+        className={widths.lesser}
         onPress={() => setOpen(true)}
       />
       <Sheet

@@ -56,7 +56,7 @@ export function PersonRow({
         tone={here ? 'success' : finished ? 'destructive' : 'neutral'}
       />
       <View className="flex-1">
-        <Text variant="strong" className="text-xl">
+        <Text variant="strong" size={20}>
           {name}
         </Text>
         <Text variant="detail">{detail}</Text>

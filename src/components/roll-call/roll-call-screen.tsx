@@ -1,13 +1,12 @@
 import { crewClockRefusal, missingFrom, type RollCall } from '@toeboard/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { wordsForCode } from '~/lib/failure-words';
 import { formatDateTime } from '~/lib/format';
 import { useAction } from '~/lib/hooks/use-action';
 import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { ConfirmDialog } from '../ui/dialog';
 import { EmptyState } from '../ui/empty-state';
 import { Header } from '../ui/header';
@@ -34,11 +33,11 @@ function RunningActions({ call }: { call: RollCall }) {
   }, [rollCalls, id, syncedAt, call.asOf]);
 
   return (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       <AddPerson call={call} />
       <Button
         label={t('rollCall.finish')}
-        className="grow"
+        className={widths.lesser}
         onPress={() => (missing.length > 0 ? setAsking(true) : finish.run())}
       />
       <ConfirmDialog
@@ -55,7 +54,7 @@ function RunningActions({ call }: { call: RollCall }) {
         onConfirm={finish.run}
         onCancel={() => setAsking(false)}
       />
-    </View>
+    </ButtonRow>
   );
 }
 

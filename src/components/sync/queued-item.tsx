@@ -11,7 +11,7 @@ import { useOpenSite, useWorkspace } from '~/providers/workspace';
 import { isUnseenConflict, refusalOf, syncStateOf } from '~/services/outbox/delivery';
 import { setbackOf } from '~/services/sync/setbacks';
 import { syncLooks } from '../pills';
-import { Button } from '../ui/button';
+import { Button, ButtonRow, widths } from '../ui/button';
 import { Text } from '../ui/text';
 import { OutboxCard } from './outbox-card';
 
@@ -39,7 +39,7 @@ export function QueuedItem({ item }: { item: OutboxItem }) {
       'aria-label': t('sync.log.actionOn', { action: label, title: titleOf(item) }),
       variant: 'secondary',
       size: 'small',
-      className: 'flex-1',
+      className: widths.half,
     }) as const;
 
   return (
@@ -50,7 +50,7 @@ export function QueuedItem({ item }: { item: OutboxItem }) {
         </Text>
         {state === 'refused' && <Text variant="detail">{t('sync.log.kept')}</Text>}
       </View>
-      <View className="flex-row gap-3">
+      <ButtonRow>
         {kind !== 'clock' && !aboutPlant && item.projectId === site?.project.id && (
           <Button
             {...action(t('sync.log.view'))}
@@ -71,7 +71,7 @@ export function QueuedItem({ item }: { item: OutboxItem }) {
             onPress={() => retry.run()}
           />
         )}
-      </View>
+      </ButtonRow>
     </OutboxCard>
   );
 }

@@ -12,6 +12,7 @@ import { Icon } from '../ui/icon';
 import type { PillLook } from '../ui/pill';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
+import { BAR_SCALE } from '../ui/text-size';
 import { tones } from '../ui/tones';
 import { isOffline, syncCondition, type SyncCondition } from './sync-condition';
 import { useLastSynced } from './use-last-synced';
@@ -89,15 +90,15 @@ export function SyncBanner({ opensLog = true }: SyncBannerProps) {
         <Icon
           name={icon}
           size={20}
-          className={tone === 'accent' ? 'text-foreground' : 'text-primary-foreground'}
+          className={tone === 'accent' ? 'text-ink' : 'text-primary-foreground'}
         />
       </View>
       <View className="flex-1">
-        <Text variant="strong" tone={tone} aria-live="polite">
+        <Text variant="strong" tone={tone} maxScale={BAR_SCALE} aria-live="polite">
           {title}
         </Text>
         {lines.map((line) => (
-          <Text key={line} variant="detail" tone={tone}>
+          <Text key={line} variant="detail" tone={tone} maxScale={BAR_SCALE}>
             {line}
           </Text>
         ))}

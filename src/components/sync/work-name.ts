@@ -6,5 +6,5 @@ import type { Subject } from '~/models/outbox';
 export function workName({ kind, title }: Subject, type: WriteType | undefined) {
   if (type && type !== 'record' && type !== 'defect' && type !== 'clockEvent')
     return i18n.t(`sync.write.${type}`);
-  return title ? i18n.t(`common.kind.${kind}`) : null;
+  return title ? i18n.t(`terms.kind.${kind}`) : null;
 }

@@ -21,8 +21,9 @@ export function Avatar({ name, large }: { name: string; large?: boolean }) {
     >
       <Text
         variant="strong"
-        allowFontScaling={false}
-        className={cn('text-primary-foreground', large && 'text-xl')}
+        size={large ? 20 : 16}
+        maxScale={1}
+        className="text-primary-foreground"
       >
         {initialsOf(name)}
       </Text>

@@ -1,12 +1,12 @@
 import { cva } from 'class-variance-authority';
-import type { ComponentPropsWithRef } from 'react';
-import { Pressable } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 import { cn } from '~/lib/cn';
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
 import { Text } from './text';
 
-const buttonStyle = cva('flex-row items-center justify-center gap-2 active:opacity-70', {
+const buttonStyle = cva('max-w-full flex-row items-center justify-center gap-2 active:opacity-70', {
   variants: {
     variant: {
       primary: 'bg-primary',
@@ -81,3 +81,11 @@ export function Button({
 export function IconButton(props: Omit<ButtonProps, 'size'> & { icon: IconName }) {
   return <Button variant="secondary" size="round" {...props} />;
 }
+
+/** Buttons side by side or, where their labels don't fit, one above the other. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+}
+
+/** Widths within a ButtonRow. Each fills a line that it has to itself. */
+export const widths = { half: 'min-w-[45%] grow', lesser: 'grow', greater: 'grow-[100]' };

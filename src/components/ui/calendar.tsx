@@ -1,17 +1,21 @@
-import { dayOfLocalDate, daysIn, localDateOfDay, shiftDay, weekOf } from '@toeboard/domain';
+import { dayOfLocalDate, localDateOfDay, shiftDay } from '@toeboard/domain';
 import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { cn } from '~/lib/cn';
+import { dateStyle } from '~/lib/date-styles';
 import { formatDay } from '~/lib/format';
 import { IconButton } from './button';
 import { Text } from './text';
+import { useCramped } from './text-size';
 
 // Every month gets the most that one can span, so that the arrows stay under the thumb.
 const WEEKS = 6;
+// A day has a seventh of the screen, however large the text.
+const CELL_SCALE = 1.5;
 
 const turns = {
   previousYear: { icon: 'chevron-double-left', months: -12 },
@@ -32,7 +36,10 @@ export function Calendar({ value, today, allows, onChange }: CalendarProps) {
   const { t } = useTranslation();
   const [month, setMonth] = useState(() => startOfMonth(localDateOfDay(value || today)));
   const first = dayOfLocalDate(month);
-  const daysOfWeek = (week: number) => daysIn(weekOf(shiftDay(first, week * 7)));
+  const corner = dayOfLocalDate(startOfWeek(month, { locale: dateStyle().locale }));
+  const daysOfWeek = (week: number) =>
+    Array.from({ length: 7 }, (_, day) => shiftDay(corner, week * 7 + day));
+  const cramped = useCramped(340);
 
   const arrow = (turn: keyof typeof turns) => (
     <IconButton
@@ -60,37 +67,42 @@ export function Calendar({ value, today, allows, onChange }: CalendarProps) {
         )}
       >
         <Text
+          size={17}
+          maxScale={CELL_SCALE}
           className={cn(
-            'text-[17px]',
             day === today && 'font-bold text-primary',
             day === value && 'font-bold text-primary-foreground',
           )}
         >
-          {format(localDateOfDay(day), 'd')}
+          {Number(day.slice(8))}
         </Text>
       </Pressable>
     );
   }
 
+  const title = (
+    <Text variant="title" aria-live="polite" className="text-center">
+      {formatDay(first, cramped ? 'month' : 'shortMonth')}
+    </Text>
+  );
   return (
     <View>
+      {cramped && title}
       <View className="mb-2 flex-row items-center gap-1 px-1">
         {arrow('previousYear')}
         {arrow('previousMonth')}
-        <Text variant="title" aria-live="polite" className="flex-1 text-center">
-          {format(month, 'MMM yyyy')}
-        </Text>
+        <View className="flex-1">{!cramped && title}</View>
         {arrow('nextMonth')}
         {arrow('nextYear')}
       </View>
       <View aria-hidden className="flex-row pb-1">
         {daysOfWeek(0).map((day) => (
-          <Text key={day} variant="detail" className="flex-1 text-center">
-            {format(localDateOfDay(day), 'EEEEEE')}
+          <Text key={day} variant="detail" maxScale={CELL_SCALE} className="flex-1 text-center">
+            {formatDay(day, 'weekday')}
           </Text>
         ))}
       </View>
-      <View role="radiogroup" aria-label={format(month, 'MMMM yyyy')}>
+      <View role="radiogroup" aria-label={formatDay(first, 'month')}>
         {Array.from({ length: WEEKS }, (_, week) => (
           <View key={week} className="min-h-12 flex-row">
             {daysOfWeek(week).map(renderDay)}

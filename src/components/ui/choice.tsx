@@ -3,6 +3,7 @@ import { cn } from '~/lib/cn';
 import { Icon, type IconName } from './icon';
 import { controlStyle } from './input';
 import { Text } from './text';
+import { useCramped } from './text-size';
 import { tones, type Tone } from './tones';
 
 const marks = {
@@ -104,8 +105,9 @@ export function Segmented<Value extends string>({
   onChange,
 }: ChoiceProps<Value, { icon?: IconName; tone?: Tone }>) {
   const crowded = options.length > 3;
+  const wraps = useCramped(crowded ? 350 : undefined);
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map(({ tone = 'primary', ...option }) => {
         const checked = option.value === value;
         const ink = checked ? 'text-primary-foreground' : 'text-foreground';
@@ -118,13 +120,20 @@ export function Segmented<Value extends string>({
             onPress={() => onChange(option.value)}
             className={cn(
               controlStyle(invalid),
-              'flex-1 items-center justify-center px-1 py-2 active:opacity-70',
+              'items-center justify-center px-1 py-2 active:opacity-70',
+              wraps
+                ? ['grow px-2', options.length === 3 ? 'min-w-[30%]' : 'min-w-[45%]']
+                : 'flex-1',
               !crowded && 'flex-row gap-1.5',
               checked && ['border-transparent', tones[tone].solid],
             )}
           >
             {option.icon && <Icon name={option.icon} size={20} className={ink} />}
-            <Text variant="label" className={cn('shrink text-center', crowded && 'text-sm', ink)}>
+            <Text
+              variant="label"
+              size={crowded ? 14 : 17}
+              className={cn('shrink text-center', ink)}
+            >
               {option.label}
             </Text>
           </Pressable>

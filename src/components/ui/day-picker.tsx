@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { cn } from '~/lib/cn';
 import { formatDay } from '~/lib/format';
-import { Button } from './button';
+import { Button, ButtonRow, widths } from './button';
 import { Calendar } from './calendar';
 import { Icon } from './icon';
 import { controlStyle } from './input';
@@ -45,12 +45,12 @@ export function DaySheet({
     onClear?.();
   };
   const shortcuts = (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       {onClear && value ? (
         <Button
           variant="outline"
           label={t('common.clearDate')}
-          className="flex-1"
+          className={widths.half}
           onPress={clear}
         />
       ) : null}
@@ -58,10 +58,10 @@ export function DaySheet({
         variant="secondary"
         label={t('common.today')}
         disabled={!allows(today)}
-        className="flex-1"
+        className={widths.half}
         onPress={() => choose(today)}
       />
-    </View>
+    </ButtonRow>
   );
   return (
     <Sheet open={open} title={label} onClose={onClose} footer={shortcuts} className="px-2.5 pb-2">

@@ -1,7 +1,7 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { Button } from './button';
 import { IconBadge, type IconName } from './icon';
 import { Text } from './text';
@@ -34,17 +34,24 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { t } = useTranslation();
+  useLayoutEffect(() => {
+    // KeyboardAvoidingView knows nothing of a keyboard that was up before it.
+    if (open && Platform.OS !== 'web') Keyboard.dismiss();
+  }, [open]);
   if (!open) return null;
   return (
     <AlertDialog.Root open onOpenChange={() => onCancel()} className="absolute">
       <AlertDialog.Portal>
-        <AlertDialog.Overlay className="absolute inset-0 bg-foreground/60 web:fixed">
+        <AlertDialog.Overlay
+          accessibilityViewIsModal
+          className="absolute inset-0 bg-scrim/60 web:fixed"
+        >
           <KeyboardAvoidingView behavior="padding" className="flex-1">
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="grow items-center justify-center px-5 py-14"
             >
-              <AlertDialog.Content className="w-full max-w-sm gap-3 rounded-2xl bg-card p-5">
+              <AlertDialog.Content className="w-full max-w-sm gap-3 rounded-2xl border border-border bg-card p-5">
                 <View className="mb-2 gap-2">
                   <IconBadge
                     name={icon}

@@ -5,6 +5,7 @@ import { cn } from '~/lib/cn';
 import { Icon } from './icon';
 import { Input, type InputProps } from './input';
 import { Text } from './text';
+import { useCramped } from './text-size';
 
 export interface Labelled {
   label: string;
@@ -40,10 +41,11 @@ export function Field(props: FieldProps) {
   const { label, hint, error, badge, action, ref, className, children } = props;
   const { t } = useTranslation();
   const required = props.required && (
-    <Text variant="detail" className="leading-6">
+    <Text variant="detail" className="py-0.5">
       {t('common.required')}
     </Text>
   );
+  const requiredBelow = useCramped() || Boolean(action);
   return (
     <View ref={ref} collapsable={false} className={cn('gap-2', className)}>
       <View>
@@ -52,10 +54,10 @@ export function Field(props: FieldProps) {
             <Text variant="label">{label}</Text>
             <View className="flex-row flex-wrap items-center gap-x-2">
               {badge}
-              {action ? required : null}
+              {requiredBelow && required}
             </View>
           </View>
-          {action ?? required}
+          {requiredBelow ? action : required}
         </View>
         {hint ? <Text variant="detail">{hint}</Text> : null}
       </View>

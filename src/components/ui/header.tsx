@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { goBack } from '~/lib/navigation';
 import { IconButton } from './button';
-import { Text } from './text';
+import { Excerpt, Text } from './text';
+import { useCramped } from './text-size';
 
 interface HeaderProps {
   title: string;
@@ -16,8 +17,10 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, onBack = goBack, left, right }: HeaderProps) {
   const { t } = useTranslation();
+  const cramped = useCramped();
+  // Between two buttons there is no room to grow, and a phone's own title bars don't either.
   return (
-    <View className="min-h-16 flex-row items-center gap-3 px-5 py-2">
+    <View className="min-h-16 flex-row items-center gap-2 px-5 py-2">
       <View className="min-w-12">
         {left === undefined ? (
           <IconButton icon="arrow-left" label={t('common.back')} onPress={() => onBack()} />
@@ -29,16 +32,17 @@ export function Header({ title, subtitle, onBack = goBack, left, right }: Header
         {/* A drawing's name ends in its revision. Android can cut the middle of one line only. */}
         <Text
           variant="title"
-          numberOfLines={subtitle ? 1 : 2}
-          ellipsizeMode={subtitle ? 'middle' : 'tail'}
+          numberOfLines={cramped ? 3 : subtitle ? 1 : 2}
+          ellipsizeMode={subtitle && !cramped ? 'middle' : 'tail'}
+          maxScale={1}
           className="text-center"
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" numberOfLines={1} className="text-center">
+          <Excerpt variant="detail" maxScale={1} className="text-center">
             {subtitle}
-          </Text>
+          </Excerpt>
         ) : null}
       </View>
       <View className="min-w-12 flex-row justify-end gap-2">{right}</View>

@@ -2,6 +2,7 @@ import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { cn } from '~/lib/cn';
 import { Icon, type IconName } from './icon';
+import { useTextSize } from './text-size';
 
 export interface InputProps extends ComponentPropsWithRef<typeof TextInput> {
   invalid?: boolean;
@@ -17,15 +18,20 @@ export const controlStyle = (invalid?: boolean) =>
   );
 
 export function Input({ invalid, icon, trailing, multiline, className, ...props }: InputProps) {
+  // A line height would push the text off centre on iOS.
+  const { fontSize } = useTextSize(17).style;
   return (
     <View className="justify-center">
       <TextInput
         aria-invalid={invalid}
         multiline={multiline}
+        // iOS lifts a multiline field above the keyboard only if it can't scroll itself.
+        scrollEnabled={multiline ? false : undefined}
+        style={{ fontSize }}
         textAlignVertical={multiline ? 'top' : 'center'}
         className={cn(
           controlStyle(invalid),
-          'text-[17px] text-foreground placeholder:text-muted-foreground focus:border-primary web:outline-primary web:placeholder-shown:text-foreground',
+          'text-foreground placeholder:text-muted-foreground focus:border-primary web:outline-primary web:placeholder-shown:text-foreground',
           multiline && 'min-h-28 py-3.5',
           icon && 'pl-12',
           Boolean(trailing) && 'pr-14',

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 import { cn } from '~/lib/cn';
 import { Icon, IconBadge, type IconName } from './icon';
-import { Text } from './text';
+import { Excerpt, Text } from './text';
+import { useCramped } from './text-size';
 import type { Tone } from './tones';
 
 export interface ListRowProps extends ViewProps {
@@ -16,7 +17,7 @@ export interface ListRowProps extends ViewProps {
   trailing?: ReactNode;
   /** Draws its own card, for a row outside a RowGroup. */
   card?: boolean;
-  /** Cuts the title and the detail to one line each. */
+  /** Cuts the detail to one line. */
   compact?: boolean;
   onPress?: () => void;
 }
@@ -43,21 +44,27 @@ export function ListRow({
     onPress && 'active:bg-muted',
     className,
   );
+  // With large text the words get the whole width: the icon goes, and what trails moves under them.
+  const cramped = useCramped();
+  const Detail = compact ? Excerpt : Text;
   const content = (
     <>
-      {leading ?? (icon && <IconBadge name={icon} tone={tone} size={compact ? 36 : 44} />)}
+      {leading ??
+        (icon && !cramped && <IconBadge name={icon} tone={tone} size={compact ? 36 : 44} />)}
       <View className="flex-1">
-        <Text variant="label" numberOfLines={compact ? 1 : undefined}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="detail" numberOfLines={compact ? 1 : undefined}>
-            {detail}
-          </Text>
+        <Text variant="label">{title}</Text>
+        {detail ? <Detail variant="detail">{detail}</Detail> : null}
+        {children || (cramped && trailing) ? (
+          <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+            {children}
+            {cramped && trailing}
+          </View>
         ) : null}
-        {children ? <View className="mt-1.5 flex-row flex-wrap gap-1.5">{children}</View> : null}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" tone="neutral" className="-mr-1" />)}
+      {!cramped && trailing}
+      {onPress && trailing === undefined && !(cramped && leading) && (
+        <Icon name="chevron-right" tone="neutral" className="-mr-1" />
+      )}
     </>
   );
   return onPress ? (

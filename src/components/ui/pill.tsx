@@ -21,7 +21,7 @@ export function Pill({ label, icon, tone }: PillLook & { label: string }) {
         )}
       >
         <Icon name={icon} size={16} tone={tone} />
-        <Text tone={tone} className="shrink text-[13px] font-semibold leading-5">
+        <Text tone={tone} size={13} className="shrink font-semibold">
           {label}
         </Text>
       </View>

@@ -1,36 +1,44 @@
-import { cva, type VariantProps } from 'class-variance-authority';
 import type { ComponentPropsWithRef } from 'react';
 import { Text as NativeText } from 'react-native';
 import { cn } from '~/lib/cn';
+import { useTextSize, type TextSize } from './text-size';
 import { tones, type Tone } from './tones';
 
-const textStyle = cva('text-foreground', {
-  variants: {
-    variant: {
-      display: 'text-[28px] font-bold leading-9',
-      heading: 'text-xl font-bold',
-      title: 'text-lg font-semibold leading-6 text-primary',
-      label: 'text-[17px] font-semibold leading-6',
-      strong: 'text-base font-semibold',
-      body: 'text-base',
-      detail: 'text-sm text-muted-foreground',
-    },
-  },
-  defaultVariants: { variant: 'body' },
-});
+const variants = {
+  display: { size: 28, look: 'font-bold' },
+  heading: { size: 20, look: 'font-bold' },
+  title: { size: 18, look: 'font-semibold text-primary' },
+  label: { size: 17, look: 'font-semibold' },
+  strong: { size: 16, look: 'font-semibold' },
+  body: { size: 16, look: '' },
+  detail: { size: 14, look: 'text-muted-foreground' },
+} as const;
 
-interface TextProps
-  extends ComponentPropsWithRef<typeof NativeText>, VariantProps<typeof textStyle> {
+interface TextProps extends Omit<
+  ComponentPropsWithRef<typeof NativeText>,
+  'style' | 'allowFontScaling' | 'maxFontSizeMultiplier'
+> {
+  variant?: keyof typeof variants;
+  /** Takes the place of the variant's. */
+  size?: TextSize;
+  /** The most that the app's and the system's text sizes together may enlarge it. */
+  maxScale?: number;
   tone?: Tone;
 }
 
-export function Text({ variant, tone, className, ...props }: TextProps) {
+export function Text({ variant = 'body', size, maxScale, tone, className, ...props }: TextProps) {
   const isHeading = variant === 'display' || variant === 'heading' || variant === 'title';
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      className={cn(textStyle({ variant }), tone && tones[tone].text, className)}
+      className={cn('text-foreground', variants[variant].look, tone && tones[tone].text, className)}
+      {...useTextSize(size ?? variants[variant].size, maxScale)}
       {...props}
     />
   );
+}
+
+/** The start of something that can be read in full one tap away. No other text is cut short. */
+export function Excerpt(props: TextProps) {
+  return <Text testID="excerpt" numberOfLines={1} {...props} />;
 }

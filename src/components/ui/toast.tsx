@@ -22,7 +22,7 @@ const config: ToastConfig = {
       <View
         role="status"
         style={styles.untouchable}
-        className="mx-5 max-w-md flex-row items-center gap-2.5 rounded-[28px] border border-border bg-card py-3.5 pl-4 pr-5 shadow-lg shadow-foreground/25"
+        className="mx-5 max-w-md flex-row items-center gap-2.5 rounded-[28px] border border-border bg-card py-3.5 pl-4 pr-5 shadow-lg shadow-scrim/25"
       >
         <Icon name={toneIcons[tone]} tone={tone} />
         <Text variant="strong" className="shrink">

@@ -15,19 +15,22 @@ export async function signInOn(app: Page | FrameLocator, who: Login) {
   await app.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
-export async function expectAccessible(page: Page) {
+/** What axe finds against WCAG 2.2 AA or, given some of its rules, against those alone. */
+export async function accessFaults(page: Page, rules?: string[]) {
   // react-native-web gives a sheet its role only once it has finished opening.
   await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(WCAG_AA)
+  const axe = new AxeBuilder({ page })
+    // Every frame is on one origin, so it needs no second page to gather its results in.
+    .setLegacyMode()
     // The document viewer's page is only pictures, and admits no other script.
-    .exclude('iframe[sandbox]')
-    .analyze();
-  const faults = violations.flatMap(({ id, nodes }) =>
+    .exclude('iframe[sandbox]');
+  const { violations } = await (rules ? axe.withRules(rules) : axe.withTags(WCAG_AA)).analyze();
+  return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
   );
-  expect(faults).toEqual([]);
 }
+
+export const expectAccessible = async (page: Page) => expect(await accessFaults(page)).toEqual([]);
 
 export type Phone = ReturnType<typeof phoneOn>;
 
@@ -45,6 +48,7 @@ export function phoneOn(page: Page) {
       await page.goto('/');
     },
 
+    change,
     setAirplaneMode: (airplaneMode: boolean) => change({ airplaneMode }),
     setPosition: (position: Conditions['position']) => change({ position }),
     deny: (permission: 'camera' | 'location') => change({ [`${permission}Denied`]: true }),

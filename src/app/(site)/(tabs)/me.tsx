@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SignOutButton } from '~/components/auth/sign-out-button';
 import { ProfileCard } from '~/components/me/profile-card';
+import { PreferenceRows } from '~/components/preferences/preference-rows';
 import { SyncNowButton } from '~/components/sync/sync-now-button';
 import { RowGroup } from '~/components/ui/card';
 import { ListRow } from '~/components/ui/list-row';
@@ -17,7 +19,7 @@ export default function Me() {
       <RowGroup>
         <ListRow
           icon="office-building-outline"
-          title={t('me.switchProject')}
+          title={t('projects.change')}
           detail={project.name}
           onPress={() => router.navigate('/projects')}
         />
@@ -29,6 +31,9 @@ export default function Me() {
         />
       </RowGroup>
       <SyncNowButton />
+      <View className="py-2">
+        <PreferenceRows />
+      </View>
       <SignOutButton />
     </ScreenBody>
   );

@@ -23,7 +23,7 @@ function DraftForm({ id }: { id: string }) {
   const fields = draft && fieldsOf(draft.value.kind, template);
   if (fields) return <RecordForm draft={draft} fields={fields} template={template} />;
   return (
-    <Screen header={<Header title={draft?.subject.title ?? t('common.status.draft')} />}>
+    <Screen header={<Header title={draft?.subject.title ?? t('terms.status.draft')} />}>
       {draft ? (
         <NothingYet
           status={status}

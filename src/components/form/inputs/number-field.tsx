@@ -1,6 +1,12 @@
-import { numberAsTyped, readNumber, type Field as TemplateField } from '@toeboard/domain';
+import {
+  decimalMarkOf,
+  numberAsTyped,
+  readNumber,
+  type Field as TemplateField,
+} from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type KeyboardTypeOptions } from 'react-native';
+import { formatRange } from '~/lib/format';
 import { useDraftField } from '../../drafts/use-draft-field';
 import { Button } from '../../ui/button';
 import { TextField, type Labelled } from '../../ui/field';
@@ -19,26 +25,25 @@ interface NumberFieldProps extends Labelled, Pick<TemplateField, 'min' | 'max'> 
   name: `answers.${string}` | `lines.${number}.qty`;
   /** Words for the pass range. They replace the valid range, since two ranges would confuse. */
   passes?: string;
+  onBlur?: () => void;
 }
 
 /** Keeps the number as it was typed, and asks about one that could be read in two ways. */
 export function NumberField(props: NumberFieldProps) {
   const { editor, name, min, max, passes, hint, ...labelled } = props;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { value, onChange, error, anchor } = useDraftField(editor, name);
   const typed = textIn(value);
   const read = readNumber(typed);
-
-  function rangeHint() {
-    if (min != null && max != null) return t('forms.number.between', { min, max });
-    if (min) return t('forms.number.atLeast', { min });
-    return max == null ? undefined : t('forms.number.atMost', { max });
-  }
+  // "0 or more" goes without saying.
+  const range = formatRange('range', max == null ? min || null : min, max);
+  const asTyped = (reading: number) =>
+    numberAsTyped(reading).replace('.', decimalMarkOf(i18n.language));
 
   return (
     <View ref={anchor} collapsable={false} className="gap-2">
       <TextField
-        hint={[hint, passes ?? rangeHint()].filter(Boolean).join('\n')}
+        hint={[hint, passes ?? range].filter(Boolean).join('\n')}
         {...labelled}
         error={error}
         keyboardType={min != null && min >= 0 ? 'decimal-pad' : SIGNED_KEYPAD}
@@ -53,7 +58,7 @@ export function NumberField(props: NumberFieldProps) {
           message={t('forms.number.which', { typed })}
         >
           <View className="flex-row gap-2">
-            {read.readings.map(numberAsTyped).map((reading) => (
+            {read.readings.map(asTyped).map((reading) => (
               <Button
                 key={reading}
                 variant="outline"

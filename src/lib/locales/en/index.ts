@@ -1,3 +1,4 @@
+import { errorWords, terms } from '@toeboard/domain/words';
 import assets from './assets.json';
 import auth from './auth.json';
 import briefing from './briefing.json';
@@ -11,6 +12,7 @@ import documents from './documents.json';
 import errors from './errors.json';
 import forms from './forms.json';
 import me from './me.json';
+import preferences from './preferences.json';
 import projects from './projects.json';
 import readiness from './readiness.json';
 import records from './records.json';
@@ -28,12 +30,14 @@ export const en = {
   defects,
   diary,
   documents,
-  errors,
+  errors: { ...errorWords.en, ...errors },
   forms,
   me,
+  preferences,
   projects,
   readiness,
   records,
   rollCall,
   sync,
+  terms: terms.en,
 };
