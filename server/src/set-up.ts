@@ -4,6 +4,7 @@ export { decideHandover } from './handover/operations';
 export { setLogo } from './organisations/logo';
 export { createOrganisation, setModules } from './organisations/operations';
 export { addPerson, disablePerson, updatePerson } from './people/operations';
+export { anonymisePerson } from './privacy/anonymise';
 export { createProject, removeMember, setMember, updateProject } from './projects/operations';
 export { scheduleAssetType, scheduleTemplate } from './readiness/schedules';
 export { publishTemplate, withdrawTemplate } from './templates/operations';

@@ -1,4 +1,4 @@
-import { mdiCancel, mdiCheckCircleOutline, mdiPauseCircleOutline, mdiPlus } from '@mdi/js';
+import { mdiCancel, mdiCheckCircleOutline, mdiPlus } from '@mdi/js';
 import type { ApiKey } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
@@ -19,7 +19,6 @@ import { NewKeyDialog, RevokeKeyDialog } from './key-dialogs';
 
 const looks = {
   active: { icon: mdiCheckCircleOutline, tone: 'success' },
-  suspended: { icon: mdiPauseCircleOutline, tone: 'warning' },
   revoked: { icon: mdiCancel, tone: 'neutral' },
 } as const;
 
@@ -48,7 +47,6 @@ function KeyRow({ id, name, ending, status, createdByName, createdAt, lastUsedAt
       </Cell>
       <Cell>
         <Pill {...looks[status]}>{t(`keys.status.${status}`)}</Pill>
-        {status === 'suspended' && <Detail>{t('keys.suspension')}</Detail>}
       </Cell>
       <ActionsCell>
         {status !== 'revoked' && (

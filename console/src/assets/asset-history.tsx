@@ -11,8 +11,15 @@ import { Listing } from '../ui/listing';
 import { FailedPill, kindIcons, SeverityPill, StatusPill } from '../ui/looks';
 import { Pills } from '../ui/pill';
 import { Moment, Timeline } from '../ui/timeline';
+import { retirementIcons } from './retirement';
 
-const icons = { added: mdiPlus, edited: mdiPencilOutline, moved: mdiTruckOutline };
+const icons = {
+  added: mdiPlus,
+  edited: mdiPencilOutline,
+  moved: mdiTruckOutline,
+  retired: retirementIcons.retire,
+  restored: retirementIcons.restore,
+};
 
 function AssetMoment({ event }: { event: AssetEvent }) {
   const { t } = useTranslation();

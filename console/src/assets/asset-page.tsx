@@ -6,7 +6,7 @@ import { useRead } from '../api/queries';
 import { useSite } from '../auth/use-session';
 import { formatDay } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
-import { ReadinessPill, validityWords } from '../readiness/looks';
+import { validityWords } from '../readiness/looks';
 import { StatusCard } from '../readiness/status-card';
 import { Ago } from '../ui/ago';
 import { Button, ButtonLink, TextLink } from '../ui/button';
@@ -18,6 +18,7 @@ import { actionsFor } from './asset-actions';
 import { AssetHistory } from './asset-history';
 import { OpenDefectsPill } from './asset-row';
 import { Label } from './label';
+import { AssetStatusPill } from './retirement';
 import { useAssetType } from './use-asset-types';
 
 function AssetView({ asset }: { asset: RegisteredAsset }) {
@@ -30,7 +31,7 @@ function AssetView({ asset }: { asset: RegisteredAsset }) {
       title={asset.name}
       pills={
         <>
-          <ReadinessPill status={asset.readiness.status} />
+          <AssetStatusPill asset={asset} />
           <OpenDefectsPill count={asset.openDefects} />
         </>
       }
@@ -43,7 +44,7 @@ function AssetView({ asset }: { asset: RegisteredAsset }) {
           </Button>
         ))}
     >
-      {type?.hasCheck === false && (
+      {type?.hasCheck === false && !asset.retiredAt && (
         <Notice
           tone="warning"
           action={<ButtonLink to="/templates?kind=assetCheck">{t('assets.seeChecks')}</ButtonLink>}

@@ -1,7 +1,7 @@
 import type { RegisteredAsset } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useSite } from '../auth/use-session';
-import { DuePill, ReadinessPill } from '../readiness/looks';
+import { DuePill } from '../readiness/looks';
 import { Ago } from '../ui/ago';
 import { Tick } from '../ui/inputs';
 import { statusLooks } from '../ui/looks';
@@ -9,6 +9,7 @@ import { ActionsMenu } from '../ui/menu';
 import { Pill, Pills } from '../ui/pill';
 import { ActionsCell, Cell, Row, Subject } from '../ui/table';
 import { actionsFor } from './asset-actions';
+import { AssetStatusPill } from './retirement';
 
 export function OpenDefectsPill({ count }: { count: number }) {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ interface AssetRowProps {
 export function AssetRow({ asset, selected, selectable, onSelect }: AssetRowProps) {
   const { t } = useTranslation();
   const site = useSite(asset.projectId);
-  const { status, dueness } = asset.readiness;
+  const { dueness } = asset.readiness;
   return (
     <Row>
       <Cell className="w-0 !p-0">
@@ -45,7 +46,7 @@ export function AssetRow({ asset, selected, selectable, onSelect }: AssetRowProp
       <Cell>{site.name}</Cell>
       <Cell>
         <Pills>
-          <ReadinessPill status={status} />
+          <AssetStatusPill asset={asset} />
           {dueness?.state === 'overdue' && <DuePill dueness={dueness} />}
         </Pills>
       </Cell>

@@ -12,7 +12,7 @@ import { NeedsProject } from '../projects/needs-project';
 import { ProjectFilter } from '../projects/project-choices';
 import { Button, ButtonLink } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
-import { FilterBar, OneFilter, SearchFilter } from '../ui/filters';
+import { FilterBar, FlagFilter, OneFilter, SearchFilter } from '../ui/filters';
 import { EmptySection, Listing } from '../ui/listing';
 import { Page } from '../ui/page';
 import { Table } from '../ui/table';
@@ -68,6 +68,11 @@ export default function AssetsPage() {
           value={values.type}
           options={types.map((value) => ({ value, label: value }))}
           onChange={(type) => set({ type })}
+        />
+        <FlagFilter
+          label={t('assets.retired')}
+          value={values.retired}
+          onChange={(retired) => set({ retired })}
         />
       </FilterBar>
       <Listing

@@ -6,6 +6,7 @@ import { useSite } from '../auth/use-session';
 import { PdfButton } from '../exports/pdf-button';
 import { formatDay, formatInstant, formatReference } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
+import { AnonymisedPill } from '../privacy/anonymised-pill';
 import { Whereabouts } from '../records/answers';
 import { AssetFact } from '../records/asset-fact';
 import { MissingMedia, Photos } from '../records/media';
@@ -72,7 +73,12 @@ function DefectView({ defect, asset, source, missingMedia }: DefectDetail) {
       parent={{ to: '/defects', label: t('defects.title') }}
       title={defect.title}
       description={joinDetails(formatReference('defect', defect.reference), site.name)}
-      pills={<DefectStanding defect={defect} />}
+      pills={
+        <>
+          <DefectStanding defect={defect} />
+          {defect.anonymisedFrom && <AnonymisedPill />}
+        </>
+      }
       actions={
         <>
           <PdfButton item={{ ...defect, kind: 'defect' }} />

@@ -1,6 +1,6 @@
 import { mdiInboxArrowDownOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { HandoverDecision } from '@toeboard/domain';
-import type { Device } from '@toeboard/domain/admin';
+import type { Device, ShownWrite } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
 import { ConfirmDialog } from '../ui/confirm-dialog';
@@ -14,22 +14,22 @@ export const decisionLooks: Record<HandoverDecision, Look> = {
 interface HandoverDialogProps {
   device: Device;
   decision: HandoverDecision;
-  hashes: string[];
+  writes: ShownWrite[];
 }
 
 export function HandoverDialog({
   device: { id, userId, userName },
   decision,
-  hashes,
+  writes,
 }: HandoverDialogProps) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
       {...decisionLooks[decision]}
-      title={t(`devices.${decision}.title`, { count: hashes.length })}
+      title={t(`devices.${decision}.title`, { count: writes.length })}
       description={t(`devices.${decision}.message`, { name: userName })}
       confirmLabel={t(`devices.${decision}.confirm`)}
-      action={() => call('decideHandover', { params: { userId, id }, body: { decision, hashes } })}
+      action={() => call('decideHandover', { params: { userId, id }, body: { decision, writes } })}
       done={t(`devices.${decision}.done`)}
     />
   );

@@ -1,6 +1,6 @@
 import { mdiAlertCircleOutline, mdiCloudUploadOutline } from '@mdi/js';
 import { joinDetails, outcomeOf, statusOf } from '@toeboard/domain';
-import type { DeviceDetail, HeldItem } from '@toeboard/domain/admin';
+import { asShown, type DeviceDetail, type HeldItem } from '@toeboard/domain/admin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Failure, wordsForError } from '../api/failure';
@@ -110,7 +110,7 @@ export function HeldWork({ device }: { device: DeviceDetail }) {
                     <HandoverDialog
                       device={device}
                       decision={decision}
-                      hashes={itemsTo[decision].map(({ hash }) => hash)}
+                      writes={itemsTo[decision].map(asShown)}
                     />,
                   )
                 }

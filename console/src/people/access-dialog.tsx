@@ -3,10 +3,11 @@ import type { Person } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
 import { ConfirmDialog } from '../ui/confirm-dialog';
+import { Notice } from '../ui/notice';
 
 /** `active` is what the account becomes. */
 export function AccessDialog({
-  person: { id, name },
+  person: { id, name, admin },
   active,
 }: {
   person: Person;
@@ -23,6 +24,8 @@ export function AccessDialog({
       confirmLabel={t(`${words}.confirm`)}
       action={() => call('updatePerson', { params: { id }, body: { active } })}
       done={t(`${words}.done`, { name })}
-    />
+    >
+      {admin && !active && <Notice tone="warning">{t('people.keysEnd')}</Notice>}
+    </ConfirmDialog>
   );
 }

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
 import { FormDialog } from '../ui/form-dialog';
+import { Notice } from '../ui/notice';
 import { announceLink } from './link-dialog';
 import { DeliveryField } from './person-fields';
 
@@ -13,7 +14,7 @@ const looks = {
 } as const;
 
 export function NewLinkDialog({
-  person: { id, name },
+  person: { id, name, admin, status },
   action,
 }: {
   person: Person;
@@ -32,6 +33,7 @@ export function NewLinkDialog({
       action={(body) => call(action, { params: { id }, body })}
       onDone={announceLink}
     >
+      {admin && status !== 'invited' && <Notice tone="warning">{t('people.keysEnd')}</Notice>}
       <DeliveryField />
     </FormDialog>
   );

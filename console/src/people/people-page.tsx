@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePages } from '../api/queries';
 import { wordedOptions } from '../lib/i18n';
 import { useFilters } from '../lib/use-filters';
+import { AnonymiseVisitorButton } from '../privacy/visitor-dialogs';
 import { ProjectFilter } from '../projects/project-choices';
 import { Button, ButtonLink } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
@@ -26,6 +27,7 @@ export default function PeoplePage() {
       description={t('people.lead')}
       actions={
         <>
+          <AnonymiseVisitorButton />
           <ButtonLink to="import" icon={mdiTableArrowUp}>
             {t('imports.open')}
           </ButtonLink>

@@ -5,7 +5,7 @@ import {
   mdiLockReset,
   mdiPencilOutline,
 } from '@mdi/js';
-import type { Person } from '@toeboard/domain/admin';
+import { isAnonymous, type Person } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { openDialog } from '../ui/dialog-host';
 import { ActionsMenu } from '../ui/menu';
@@ -15,6 +15,7 @@ import { NewLinkDialog } from './new-link-dialog';
 
 export function PersonMenu({ person }: { person: Person }) {
   const { t } = useTranslation();
+  if (isAnonymous(person)) return null;
   const disabled = person.status === 'disabled';
   return (
     <ActionsMenu

@@ -1,11 +1,12 @@
 import { joinDetails } from '@toeboard/domain';
 import { mdiHistory, mdiPencilOutline, mdiPlus } from '@mdi/js';
-import type { Person } from '@toeboard/domain/admin';
+import { isAnonymous, type Person } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { usePages, useRead } from '../api/queries';
 import { useSession } from '../auth/use-session';
 import { DevicesTable } from '../devices/devices-table';
 import { useIdParam } from '../lib/use-id-param';
+import { PersonalData } from '../privacy/personal-data';
 import { MemberRow, MembersTable } from '../projects/members-table';
 import { useProjectOptions } from '../projects/project-choices';
 import { sectionIcons } from '../shell/sections';
@@ -32,7 +33,8 @@ function Projects({ person }: { person: Person }) {
       flush
       title={t('projects.title')}
       action={
-        others.length > 0 && (
+        others.length > 0 &&
+        !isAnonymous(person) && (
           <Button
             icon={mdiPlus}
             onClick={() => openDialog(<JoinProjectsDialog person={person} projects={others} />)}
@@ -77,19 +79,21 @@ export default function PersonPage() {
           description={joinDetails(
             t(`terms.role.${person.role}`),
             person.admin && t('terms.role.admin'),
-            person.email,
+            !isAnonymous(person) && person.email,
           )}
           actions={
             <>
               <ButtonLink to={`/audit?actorId=${id}`} icon={mdiHistory}>
                 {t('people.activity')}
               </ButtonLink>
-              <Button
-                icon={mdiPencilOutline}
-                onClick={() => openDialog(<EditPersonDialog person={person} />)}
-              >
-                {t('common.edit')}
-              </Button>
+              {!isAnonymous(person) && (
+                <Button
+                  icon={mdiPencilOutline}
+                  onClick={() => openDialog(<EditPersonDialog person={person} />)}
+                >
+                  {t('common.edit')}
+                </Button>
+              )}
               <PersonMenu person={person} />
             </>
           }
@@ -100,6 +104,7 @@ export default function PersonPage() {
               {(items) => <DevicesTable flush devices={items} />}
             </Listing>
           </Card>
+          <PersonalData person={person} devices={devices.data?.items} />
         </Page>
       )}
     </Loaded>

@@ -1,5 +1,5 @@
-import { mdiCancel, mdiCheck, mdiEmailOutline, mdiLockReset } from '@mdi/js';
-import type { Person, PersonStatus } from '@toeboard/domain/admin';
+import { mdiCancel, mdiCheck, mdiEmailOutline, mdiIncognito, mdiLockReset } from '@mdi/js';
+import { isAnonymous, type Person, type PersonStatus } from '@toeboard/domain/admin';
 import { useTranslation } from 'react-i18next';
 import { useLiveProjects } from '../auth/use-session';
 import { Ago } from '../ui/ago';
@@ -14,6 +14,8 @@ const looks: Record<PersonStatus, Look> = {
   invited: { icon: mdiEmailOutline, tone: 'accent' },
   reset: { icon: mdiLockReset, tone: 'warning' },
   disabled: { icon: mdiCancel, tone: 'neutral' },
+  anonymising: { icon: mdiIncognito, tone: 'accent' },
+  anonymised: { icon: mdiIncognito, tone: 'neutral' },
 };
 
 export function PersonStatusPill({ person: { status } }: { person: Person }) {
@@ -33,7 +35,7 @@ export function PersonRow({ person }: { person: Person }) {
           to={`/people/${person.id}`}
           picture={<Avatar name={person.name} />}
           title={person.name}
-          detail={<span className="line-clamp-1">{person.email}</span>}
+          detail={!isAnonymous(person) && <span className="line-clamp-1">{person.email}</span>}
         />
       </Cell>
       <Cell>

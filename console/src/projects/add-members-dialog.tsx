@@ -1,7 +1,7 @@
 import { joinDetails } from '@toeboard/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiAccountMultiplePlusOutline } from '@mdi/js';
-import type { ManagedProject } from '@toeboard/domain/admin';
+import { isAnonymous, type ManagedProject } from '@toeboard/domain/admin';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
@@ -20,7 +20,9 @@ export function AddMembersDialog({
 }) {
   const { t } = useTranslation();
   const query = useEveryone({ notOnProjectId: projectId });
-  const candidates = (query.data ?? []).filter(({ status }) => status !== 'disabled');
+  const candidates = (query.data ?? []).filter(
+    (person) => person.status !== 'disabled' && !isAnonymous(person),
+  );
   const form = useForm({
     resolver: zodResolver(joiningSchema),
     defaultValues: { ids: [], grants: [] },

@@ -10,6 +10,7 @@ import {
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { readOf } from '../api/queries';
+import { AssetStatusPill } from '../assets/retirement';
 import { useSite } from '../auth/use-session';
 import { download } from '../exports/downloads';
 import { formatDays } from '../lib/format';
@@ -22,7 +23,7 @@ import { NothingHere } from '../ui/listing';
 import { Loaded } from '../ui/loaded';
 import { Page } from '../ui/page';
 import { CoverCalendar } from './cover-calendar';
-import { DuePill, ReadinessPill, validityWords } from './looks';
+import { DuePill, validityWords } from './looks';
 import { RegisterEntries } from './register-entries';
 import { StatusCard } from './status-card';
 
@@ -39,7 +40,7 @@ function Register({
 }: RegisterProps) {
   const { t } = useTranslation();
   const site = useSite(asset.projectId);
-  const { status, dueness } = asset.readiness;
+  const { dueness } = asset.readiness;
   const title = t('readiness.register.title');
   const count = days.filter(({ cover }) => cover === 'uncovered').length;
   const pdfUrl = `/assets/${asset.id}/register.pdf?${queryString({ from, to })}`;
@@ -50,7 +51,7 @@ function Register({
       description={joinDetails(title, asset.tag, site.name)}
       pills={
         <>
-          <ReadinessPill status={status} />
+          <AssetStatusPill asset={asset} />
           {dueness && <DuePill dueness={dueness} />}
         </>
       }

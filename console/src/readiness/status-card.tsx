@@ -8,8 +8,9 @@ import {
 import type { JudgedAsset } from '@toeboard/domain/admin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { retirementIcons } from '../assets/retirement';
 import { useSite } from '../auth/use-session';
-import { formatDay } from '../lib/format';
+import { formatDay, formatInstant } from '../lib/format';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { openDialog } from '../ui/dialog-host';
@@ -46,10 +47,19 @@ export function StatusCard({ asset, action }: { asset: JudgedAsset; action?: Rea
   return (
     <Card flush title={t('readiness.now.title')} action={action}>
       <ul className="divide-y">
+        {asset.retiredAt && (
+          <li className="px-5 py-2.5">
+            <Subject
+              picture={<IconBadge icon={retirementIcons.retire} tone="neutral" />}
+              title={t('assets.retiredOn', { when: formatInstant(asset.retiredAt) })}
+              detail={t('assets.retiredHint')}
+            />
+          </li>
+        )}
         {reasons.map((reason) => (
           <ReasonRow key={reason.key} reason={reason} />
         ))}
-        {reasons.length === 0 && (
+        {reasons.length === 0 && !asset.retiredAt && (
           <li className="px-5 py-2.5">
             <Subject
               picture={<IconBadge {...readinessLooks.ready} />}

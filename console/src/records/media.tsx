@@ -13,6 +13,9 @@ import { Tick } from '../ui/inputs';
 /** The files that a phone has named and not yet uploaded. */
 export const MissingMedia = createContext<string[]>([]);
 
+/** The signatures of people who were anonymised. */
+export const ErasedMedia = createContext<string[]>([]);
+
 type Photo = Pick<Media, 'id' | 'markup'>;
 
 interface MediaImageProps extends Photo {
@@ -26,7 +29,9 @@ function MediaImage({ id, markup, label, fit = 'contain', className }: MediaImag
   const online = useOnline();
   const [failedWhileOnline, setFailedWhileOnline] = useState<boolean>();
   const missing = use(MissingMedia).includes(id);
-  if (missing || failedWhileOnline === online) {
+  const erased = use(ErasedMedia).includes(id);
+  const fault = missing ? 'notUploaded' : 'notLoaded';
+  if (erased || missing || failedWhileOnline === online) {
     return (
       <span
         className={cn(
@@ -34,7 +39,7 @@ function MediaImage({ id, markup, label, fit = 'contain', className }: MediaImag
           'grid min-h-[5em] place-items-center bg-muted p-2 text-center text-detail font-normal text-muted-foreground',
         )}
       >
-        {t(missing ? 'records.media.notUploaded' : 'records.media.notLoaded')}
+        {t(erased ? 'privacy.signatureRemoved' : `records.media.${fault}`)}
       </span>
     );
   }

@@ -15,7 +15,7 @@ import { Topic } from '../templates/topic';
 import { Card } from '../ui/card';
 import { Cell, Row, Subject, Table } from '../ui/table';
 import { AnswerList } from './answers';
-import { Signature } from './media';
+import { ErasedMedia, Signature } from './media';
 
 function Attendees({ attendees, timeZone }: { attendees: Attendee[]; timeZone?: string }) {
   const { t } = useTranslation();
@@ -98,8 +98,9 @@ export function RecordContent({
   const fields = fieldsOf(content.kind, template) ?? [];
   const attendees = content.attendees ?? [];
   const lines = content.lines ?? [];
+  const erased = (content.media ?? []).filter((file) => file.erased).map(({ id }) => id);
   return (
-    <>
+    <ErasedMedia value={erased}>
       {template?.content && (
         <Card title={t('records.topic')}>
           <Topic content={template.content} />
@@ -112,6 +113,6 @@ export function RecordContent({
       ))}
       {attendees.length > 0 && <Attendees attendees={attendees} timeZone={timeZone} />}
       {lines.length > 0 && <Lines lines={lines} />}
-    </>
+    </ErasedMedia>
   );
 }

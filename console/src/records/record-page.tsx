@@ -7,6 +7,7 @@ import { useSite } from '../auth/use-session';
 import { PdfButton } from '../exports/pdf-button';
 import { formatDay, formatInstant, formatReference } from '../lib/format';
 import { useIdParam } from '../lib/use-id-param';
+import { AnonymisedPill } from '../privacy/anonymised-pill';
 import { Button } from '../ui/button';
 import { Card, Fact, Facts } from '../ui/card';
 import { openDialog } from '../ui/dialog-host';
@@ -81,6 +82,7 @@ function RecordView(detail: RecordDetail) {
           <FailedPill count={failedItems} />
           <ScorePill percent={score} />
           {record.takenIn && <TakenInPill />}
+          {record.anonymisedFrom && <AnonymisedPill />}
         </>
       }
       actions={

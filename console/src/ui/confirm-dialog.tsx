@@ -9,6 +9,8 @@ import { toast } from './toast';
 
 interface ConfirmDialogProps extends DialogHeading {
   confirmLabel: string;
+  /** Something in the dialog must be ticked first. */
+  unready?: boolean;
   action: () => Promise<unknown>;
   /** What the toast says afterwards. */
   done: string;
@@ -18,6 +20,7 @@ interface ConfirmDialogProps extends DialogHeading {
 /** Its description states the consequences. It cannot be closed while the server is answering. */
 export function ConfirmDialog({
   confirmLabel,
+  unready,
   action,
   done,
   children,
@@ -34,7 +37,7 @@ export function ConfirmDialog({
       {...heading}
       role="alertdialog"
       onDismiss={isPending ? undefined : close}
-      onSubmit={mutate}
+      onSubmit={unready ? undefined : mutate}
       buttons={
         <>
           <Button disabled={isPending} onClick={close}>
@@ -43,6 +46,7 @@ export function ConfirmDialog({
           <Button
             type="submit"
             busy={isPending}
+            disabled={unready}
             variant={heading.tone === 'destructive' ? 'destructive' : 'primary'}
           >
             {confirmLabel}

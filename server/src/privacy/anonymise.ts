@@ -4,7 +4,7 @@ import { loginThrottle, resetMailThrottle } from '../auth/throttles';
 import { bulkInsert, statement, type Db } from '../database/statements';
 import { devicesOfPerson } from '../devices/inventory';
 import { changeSetUp, type Actor } from '../journal/set-up-change';
-import type { Words } from '../locales/words';
+import { wordsIn, type Words } from '../locales/words';
 import { found, Refusal } from '../refusal';
 import type { Backend } from '../services';
 import { ANONYMISE_JOB } from './job';
@@ -50,8 +50,8 @@ const blankAccount = statement(`
 export async function anonymisePerson(
   backend: Backend,
   by: Actor,
-  { id, abandonPhones }: { id: string; abandonPhones: boolean },
-  words: Words,
+  { id, abandonPhones }: { id: string; abandonPhones?: boolean },
+  words = wordsIn(),
 ) {
   if (id === by.id) throw new Refusal('own_account');
   const devices = await devicesOfPerson(backend, by.orgId, id);

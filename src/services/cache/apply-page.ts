@@ -50,6 +50,8 @@ async function applyProject(cache: Cache, page: PullPage, { id, timeZone }: Proj
   await project.clockEvents.put(own(page.clockEvents));
   await project.corrections.put(own(page.shiftCorrections));
   await project.records.put(records);
+  const erased = records.flatMap(({ media }) => media?.filter((file) => file.erased) ?? []);
+  await cache.removeFetched(id, erased);
   await project.defects.put(defects);
   // Last, so that the list never names something that cannot be opened.
   await project.summaries.put([

@@ -1,9 +1,15 @@
-import { accessOf, type ClockEvent, type Correction, type Template } from '@toeboard/domain';
+import {
+  accessOf,
+  type ClockEvent,
+  type Correction,
+  type Media,
+  type Template,
+} from '@toeboard/domain';
 import { createStore } from 'zustand/vanilla';
 import { Failure } from '~/api/failure';
 import type { Files } from '~/device/types';
 import type { PullPosition, Setup } from '~/models/cache';
-import { folders, keys } from '~/models/keys';
+import { folders, keys, mediaFileName } from '~/models/keys';
 import { nullIfDamaged, type Store } from '../storage/store';
 import { openCollection } from './collection';
 import { monthOfCorrection, openProjectCache, utcDayOf, type ProjectCache } from './project-cache';
@@ -69,6 +75,11 @@ export async function openCache(files: Files, store: Store, scope: string) {
     }
   }
 
+  async function removeFetched(projectId: string, media: Media[]) {
+    const folder = folders.fetchedMedia(scope, projectId);
+    for (const file of media) await files.remove(`${folder}/${mediaFileName(file)}`);
+  }
+
   const projectOf = (projectId: string) =>
     setup.getState().projects?.find(({ id }) => id === projectId);
 
@@ -102,6 +113,7 @@ export async function openCache(files: Files, store: Store, scope: string) {
     accessTo: (projectId: string) => accessOf(setup.getState().user, projectOf(projectId)),
     heldProjectIds,
     clearProjects,
+    removeFetched,
     saveSetup,
     savePosition,
     clearCursor,

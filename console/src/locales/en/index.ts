@@ -20,6 +20,7 @@ export { default as organisation } from './organisation.json';
 export { default as pack } from './pack.json';
 export { default as people } from './people.json';
 export { default as preferences } from './preferences.json';
+export { default as privacy } from './privacy.json';
 export { default as projects } from './projects.json';
 export { default as readiness } from './readiness.json';
 export { default as records } from './records.json';
