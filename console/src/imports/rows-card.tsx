@@ -1,3 +1,4 @@
+import { roleSchema } from '@toeboard/domain';
 import {
   importFields,
   type ImportOutcome,
@@ -7,6 +8,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
+import { i18n } from '../lib/i18n';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { chipStyle } from '../ui/filters';
@@ -15,7 +17,13 @@ import { Cell, Row, Table } from '../ui/table';
 
 /** First and last names are stored as one. */
 export const storedFieldsOf = (subject: ImportSubject) =>
-  importFields[subject].filter((field) => field !== 'firstName' && field !== 'lastName');
+  importFields[subject].filter((field) => !field.endsWith('Name'));
+
+/** One that is not a role stays as it was typed. */
+function roleName(typed?: string) {
+  const role = roleSchema.safeParse(typed).data;
+  return role ? i18n.t(`terms.role.${role}`) : typed;
+}
 
 interface RowsCardProps {
   subject: ImportSubject;
@@ -72,11 +80,11 @@ export function RowsCard({ subject, report: { counts, rows }, outcomes }: RowsCa
                   problems.some((problem) => problem.field === field) && 'bg-destructive-tint',
                 )}
               >
-                {values[field]}
+                {field === 'role' ? roleName(values.role) : values[field]}
               </Cell>
             ))}
             {outcome === 'wrong' && (
-              <Cell className="font-medium text-destructive">
+              <Cell className="min-w-48 font-medium text-destructive">
                 {problems.map(({ code, field, otherRow }, index) => (
                   <p key={index}>
                     {t(`imports.problem.${code}`, {

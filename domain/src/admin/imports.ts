@@ -9,7 +9,7 @@ export type ImportSubject = z.infer<typeof importSubjectSchema>;
 
 /** What a column can hold. A project is named by its code or its name. */
 export const importFields = {
-  people: ['name', 'firstName', 'lastName', 'email', 'role', 'project'],
+  people: ['name', 'firstName', 'lastName', 'secondLastName', 'email', 'role', 'project'],
   assets: ['tag', 'name', 'type', 'project'],
 } as const;
 

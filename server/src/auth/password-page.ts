@@ -26,12 +26,13 @@ export const formPage =
     const { t } = words;
     const occasion = invited ? 'first' : 'again';
     const title = t(`pages.password.${occasion}.title`);
-    // With no action, the form posts to the link itself, token included.
+    // With no action, the form posts to the link itself, token included. The hidden field tells a
+    // password manager whose password this is.
     const main = `<main>
       <h1>${escapeHtml(title)}</h1><p>${escapeHtml(t(`pages.password.${occasion}.lead`))}</p>
       <form method="post">
-        <label for="email">${escapeHtml(t('pages.password.email'))}</label>
-        <input id="email" type="email" autocomplete="username" readonly value="${escapeHtml(email)}">
+        <p class="account">${escapeHtml(email)}</p>
+        <input hidden autocomplete="username" value="${escapeHtml(email)}">
         ${passwordField(words, 'password', atFault, t('pages.password.hint', LENGTH))}
         ${passwordField(words, 'repeat', atFault)}
         <button>${escapeHtml(t('pages.password.save'))}</button>

@@ -30,7 +30,6 @@ p { color: var(--muted-foreground); }
 label { display: block; margin: 20px 0 6px; font-size: 17px; font-weight: 600; }
 input, button { width: 100%; min-height: 56px; border-radius: 12px; font: inherit; }
 input { padding: 0 16px; border: 1px solid var(--input); background: none; color: inherit; }
-input[readonly] { border-color: var(--muted); background: var(--muted); text-overflow: ellipsis; }
 input[aria-invalid='true'] { border: 2px solid var(--destructive); }
 input + p { margin-top: 6px; font-size: 14px; }
 [role='alert'] { color: var(--destructive); font-weight: 600; }
@@ -40,6 +39,9 @@ button {
 }
 button:active { opacity: 0.85; }
 :focus-visible { outline: 3px solid var(--primary); outline-offset: 2px; }
+.account {
+  margin-top: 16px; padding: 12px 16px; border-radius: 12px; background: var(--muted); color: inherit;
+}
 .choice {
   display: flex; align-items: center; gap: 14px; margin: 12px 0 0; padding: 12px 16px;
   border: 1px solid var(--border); border-radius: 12px; cursor: pointer;

@@ -3,7 +3,7 @@ import type { ImportField, ImportProblem, ImportRow, VisibleProject } from '@toe
 import type { z } from 'zod';
 
 // What a spreadsheet leaves of a failed formula, or of a long number such as a barcode.
-export const SPOILT = /^(#N\/A|#[A-Z/0]+[!?]|#{3,}|\d([.,]\d+)?E\+\d+)$/i;
+export const SPOILT = /^(#N\/[AD]|#[¡¿]?[A-Z/0]+[!?]|#{3,}|\d([.,]\d+)?E\+\d+)$/i;
 
 export type ProjectFinder = (text: string) => VisibleProject[];
 

@@ -1,42 +1,27 @@
 import { emailSchema, searchable } from '@toeboard/domain';
-import type { ColumnUse, importFields, ImportField, ImportSubject } from '@toeboard/domain/admin';
+import { importFields, type ColumnUse, type ImportSubject } from '@toeboard/domain/admin';
 import { bestOf, HEADING_LINES, type Likeness, type Line } from './table';
+import { headersFor } from './vocabulary';
 
-const PROJECT = `project code, project number, project, project name, job code, job number,
-  contract number, site code, site, site name`;
+const NUMBER = /(?<=\p{L}\s)(no|nr)\b|\b(num|numero|nro)\b|\bn\.? ?[º°]|\bno(?=\. ?\p{L}| de )|#/gu;
+const LINKING_WORDS = /\s(de la|del?)\s/g;
 
-/** The headers that suggest each field, likeliest first. */
-const HEADERS: { [S in ImportSubject]: Record<(typeof importFields)[S][number], string> } = {
-  people: {
-    name: 'full name, name, employee name, display name, operative name, operative, employee, person',
-    firstName: 'first name, first names, forename, forenames, given name, first',
-    lastName: 'last name, surname, family name, last',
-    email: 'work email, email, email address, work email address, mail',
-    role: 'toeboard role, role, access level',
-    project: PROJECT,
-  },
-  assets: {
-    tag: `asset tag, tag, tag number, asset number, asset id, asset code, plant number, plant id,
-      fleet number, equipment number, equipment id, unit number, barcode, serial number, id`,
-    name: 'asset name, name, equipment name, item name, description, asset, equipment, item, model',
-    type: 'asset type, type, plant type, equipment type, asset category, category, class',
-    project: PROJECT,
-  },
-};
-
+/** "Nº de equipo" and "Número equipo" are one header, as are "Plant No." and "plant_number". */
 export const headerKey = (header: string) =>
   searchable(header)
     .replace(/\([^()]*\)/g, '')
-    .replace(/[\s_](no|nr|num)\b|#/g, 'number')
+    .replaceAll('_', ' ')
+    .replace(NUMBER, 'number')
+    .replace(LINKING_WORDS, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
 
-const keysOf = (headers: Partial<Record<ImportField, string>>) =>
-  Object.entries(headers).map(([field, list]) => ({
-    field: field as ImportField,
-    keys: list.split(',').map(headerKey),
+const keysOf = (subject: ImportSubject) =>
+  importFields[subject].map((field) => ({
+    field,
+    keys: headersFor(subject, field).map(headerKey),
   }));
 
-const KEYS = { people: keysOf(HEADERS.people), assets: keysOf(HEADERS.assets) };
+const KEYS = { people: keysOf('people'), assets: keysOf('assets') };
 
 export function suggestUses(subject: ImportSubject, headers: readonly string[]): ColumnUse[] {
   const given = headers.map(headerKey);
@@ -45,9 +30,9 @@ export function suggestUses(subject: ImportSubject, headers: readonly string[]):
     const key = keys.find((each) => given.includes(each));
     if (key) uses[given.indexOf(key)] = field;
   }
-  // Beside "Surname" alone, "Name" is the first name.
-  if (uses.includes('lastName') && !uses.includes('firstName') && given.includes('name')) {
-    uses[given.indexOf('name')] = 'firstName';
+  // "Name" is the first name only beside a surname.
+  if (!uses.includes('lastName') && !uses.includes('name') && uses.includes('firstName')) {
+    uses[uses.indexOf('firstName')] = 'name';
   }
   return uses;
 }

@@ -49,6 +49,16 @@ export function columnsOf(headers: readonly string[], data: readonly Line[]) {
   }));
 }
 
+/** A longer row has slipped: only in a CSV file can a stray delimiter push values along. */
+export const soundWidth = (
+  sheet: string | null,
+  headers: readonly string[],
+  columns: readonly { use: string }[],
+) =>
+  sheet === null && headers.length > 0
+    ? Math.max(headers.length, columns.findLastIndex(({ use }) => use !== 'skip') + 1)
+    : columns.length;
+
 function placesOf(subject: ImportSubject, uses: readonly string[]) {
   const places = importFields[subject]
     .map((field): [ImportField, number] => [field, uses.indexOf(field)])
@@ -81,15 +91,13 @@ export async function readEntries(subject: ImportSubject, file: Buffer, options:
     columns.map(({ use }) => use),
   );
 
-  // Only in a CSV file can a stray delimiter push values into the next column.
-  const canSlip = sheet === null && headers.length > 0;
-  const expected = Math.max(headers.length, ...places.map(([, column]) => column + 1));
+  const width = soundWidth(sheet, headers, columns);
   const entries = data.map(({ row, cells }): Entry => ({
     row,
     values: Object.fromEntries(
       places.map(([field, column]) => [field, oneLine(cells[column] ?? '')]),
     ),
-    slipped: canSlip && cells.length > expected,
+    slipped: cells.length > width,
   }));
   return { layout: { sheets, sheet, headerRow, columns }, entries };
 }

@@ -12,6 +12,7 @@ import { lookup, type Db } from '../database/statements';
 import type { Actor, SetUpScope } from '../journal/set-up-change';
 import { enrol, type Recruit } from '../people/invitations';
 import type { RowCheck } from './cells';
+import { roleNamed } from './vocabulary';
 
 /** What differs between importing people and importing assets. */
 export interface Register<Item> {
@@ -34,16 +35,16 @@ interface Owned {
 
 const ownersBy = (select: string) => lookup<Owned, Owned>('key text, org_id uuid', select);
 
-const plainWord = (text = '') => text.normalize('NFKC').toLowerCase().replace(/\.$/, '');
-
 export const peopleRegister: Register<Recruit> = {
   key: 'email',
   needs: [['name', 'firstName', 'lastName'], ['email']],
 
   read(values, check, options) {
     const { shape } = personDetailsSchema;
-    const parts = [values.firstName, values.lastName].filter(Boolean);
-    const roleText = plainWord(values.role) || (options.role ?? 'worker');
+    const parts = [values.firstName, values.lastName, values.secondLastName].filter(Boolean);
+    const roleText = values.role
+      ? (roleNamed(values.role) ?? values.role)
+      : (options.role ?? 'worker');
     const name = check.required('name', values.name || parts.join(' '), shape.name);
     const email = check.required('email', values.email, shape.email, 'bad_email');
     const role = check.required('role', roleText, shape.role, 'unknown_role');

@@ -1,4 +1,11 @@
-import { dayInZone, pickLocale, timeInZone, type Locale } from '@toeboard/domain';
+import {
+  dayInZone,
+  decimalMarkOf,
+  numberAsShown,
+  pickLocale,
+  timeInZone,
+  type Locale,
+} from '@toeboard/domain';
 import { errorWords, terms } from '@toeboard/domain/words';
 import { createInstance } from 'i18next';
 import { LRUCache } from 'lru-cache';
@@ -20,7 +27,7 @@ declare module 'i18next' {
 
 function createWords({ language, tag }: Locale) {
   const counts = new Intl.NumberFormat(tag);
-  const readings = new Intl.NumberFormat(tag, { useGrouping: false, maximumSignificantDigits: 17 });
+  const decimalMark = decimalMarkOf(tag);
   const dates = (style: Intl.DateTimeFormatOptions) => {
     const format = new Intl.DateTimeFormat(tag, { ...style, timeZone: 'UTC' });
     return (day: string, time = '00:00') => format.format(new Date(`${day}T${time}Z`));
@@ -41,8 +48,8 @@ function createWords({ language, tag }: Locale) {
     /** The texts that take no values, for spreadsheets: `t` costs too much for each of a million cells. */
     plain,
     count: (value: number) => counts.format(value),
-    /** What someone measured or typed: every digit, and no separator that could pass for a decimal. */
-    reading: (value: number) => readings.format(value),
+    /** What someone measured or typed. */
+    reading: (value: number) => numberAsShown(value, decimalMark),
     day: dates({ dateStyle: 'medium' }),
     fullDay: dates({ dateStyle: 'full' }),
     dayAndTime,

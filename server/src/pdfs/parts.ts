@@ -1,4 +1,5 @@
 import {
+  joinDetails as joinPlainly,
   positionOf,
   type DefectStatus,
   type MaybePositioned,
@@ -18,7 +19,7 @@ const RIGHT_TO_LEFT = /\p{sc=Arabic}/u;
 export const isolated = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
 
 export const joinDetails = (...details: Optional[]) =>
-  details.flatMap((text) => (text ? isolated(text) : [])).join(' · ');
+  joinPlainly(...details.map((text) => text && isolated(text)));
 
 /** For spreading into a cell: nothing when there is no text. */
 export const say = (text: Optional, style?: Passage['style']): Cell =>

@@ -107,7 +107,7 @@ function linesSection({ t, reading }: Words, lines: DayworkLine[]) {
     { text: t('columns.quantity'), align: 'right' as const },
     t('columns.unit'),
   ];
-  return section(t('pdf.daywork.lines'), [14, 58, 16, 12], [...rows, ...totals], titles);
+  return section(t('pdf.daywork.lines'), [18, 54, 16, 12], [...rows, ...totals], titles);
 }
 
 /** The signatures come straight after the lines that they vouch for, and the photos after them. */

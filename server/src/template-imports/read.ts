@@ -2,6 +2,7 @@ import type { TemplateImport, TemplateImportOptions } from '@toeboard/domain/adm
 import { readTable } from '../imports/layout';
 import { decode } from '../imports/read-csv';
 import type { Likeness, Table } from '../imports/table';
+import type { Words } from '../locales/words';
 import { Refusal } from '../refusal';
 import { checklistLikeness } from './checklist/columns';
 import { readChecklist } from './checklist/read-checklist';
@@ -21,6 +22,7 @@ const isSurvey = ({ sheet, lines }: Table) =>
 export async function readTemplateFile(
   file: Buffer,
   options: TemplateImportOptions,
+  words: Words,
 ): Promise<TemplateImport> {
   if (options.pasted) {
     const text = [...decode(file, options.encoding ?? 'utf-8')].join('');
@@ -35,7 +37,12 @@ export async function readTemplateFile(
 
   const survey = (!options.sheet && (await tableOf('survey'))) || table;
   if (isSurvey(survey)) {
-    return readXlsForm(survey.lines, async (name) => (await tableOf(name))?.lines ?? [], options);
+    return readXlsForm(
+      survey.lines,
+      async (name) => (await tableOf(name))?.lines ?? [],
+      options,
+      words,
+    );
   }
   if (table.lines.length === 0) throw new Refusal('import_empty');
   return readChecklist(table, options);

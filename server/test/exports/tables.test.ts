@@ -3,6 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { recordsExport } from '../../src/exports/records';
 import { writeXlsx } from '../../src/exports/xlsx';
+import { wordsIn } from '../../src/locales/words';
 import { office, pluck } from '../admin/support';
 import { company, inspectionFields, serverForFile, times } from '../support';
 import { readCsv, readXlsx } from './reading';
@@ -259,7 +260,8 @@ test('a workbook past its limits is refused, by its count or as its rows arrive'
   const refusalOf = async (value: string, rest) =>
     writeXlsx(
       'big',
-      { columns: [{ title: 'A', value: () => value }], ...rest },
+      { columns: [{ title: 'notes', value: () => value }], ...rest },
+      wordsIn(),
       new AbortController().signal,
     );
   const refusal = { code: 'workbook_too_large' };

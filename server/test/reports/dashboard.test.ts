@@ -167,6 +167,22 @@ test('cross-checks name their evidence, and clear once the paperwork agrees', as
   ]);
 });
 
+test.each([
+  [{ title: 'Acogida', induction: true }, []],
+  [{ title: 'Induction heaters' }, ['missedBriefing']],
+])('a briefing’s template says whether the crew should sign it: %j', async (topic, checks) => {
+  const { sam, desk, params, by, work, inspection } = await siteOffice(server);
+  const date = '2027-11-09';
+  const briefing = { kind: 'briefing', content: 'Welcome', fields: [], ...topic };
+  const templateId = (await server.setUp.publishTemplate(by, briefing)).id;
+  const { id, media } = signature();
+  const attendees = [{ name: 'A newcomer', signatureMediaId: id, signedAt: `${date}T08:00:00Z` }];
+  await work(`${date}T07:00:00Z`, `${date}T12:00:00Z`);
+  const record = { kind: 'briefing', templateId, date, answers: {}, media: [media], attendees };
+  expect(await sam.write('record', inspection({}, record))).toMatchObject({ status: 200 });
+  expect(pluck((await desk.call('listFindings', { params })).findings, 'check')).toEqual(checks);
+});
+
 test('unchecked plant is found under an alias, and an edit of an older check does not cover it', async () => {
   const site = await siteOffice(server);
   const { sam, wendy, desk, params, projectId } = site;

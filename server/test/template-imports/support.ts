@@ -1,10 +1,13 @@
 import { templateImportSchema, templateProblems } from '@toeboard/domain/admin';
 import { expect } from 'vitest';
+import { wordsIn } from '../../src/locales/words';
 import { readTemplateFile } from '../../src/template-imports/read';
 
 /** Whatever the file, its questions must be ready to publish. */
-export async function read(file: string | Buffer, options = {}) {
-  const report = templateImportSchema.parse(await readTemplateFile(Buffer.from(file), options));
+export async function read(file: string | Buffer, options = {}, language = 'en') {
+  const report = templateImportSchema.parse(
+    await readTemplateFile(Buffer.from(file), options, wordsIn(language)),
+  );
   const problems = templateProblems(report.kind, report.draft);
   expect(problems.filter(({ path }) => path.startsWith('fields.'))).toEqual([]);
   return {

@@ -1,31 +1,32 @@
 import { limits } from '@toeboard/domain';
-import { isYesNoList, wordKey, wordSet } from '../options';
+import { isYesNoList } from '../options';
 import { shorten, type Answering, type Lose } from '../outline';
+import { phrasesOf, wordedAs, wordKey, type Vocabulary, type Wording } from '../vocabulary';
 
-const TEXT: Answering = { type: 'text' };
-const YES_NO: Answering = { type: 'yesNoNa' };
-const MOMENT: Answering = { type: 'date', withTime: true };
+type TypeName = keyof Vocabulary['types'];
 
-const TICK_BOX = wordSet('checkbox, tick box');
+const TYPES: Record<TypeName, Answering> = {
+  yesNo: { type: 'yesNoNa' },
+  // With options, it is a choice of several.
+  tickBox: { type: 'yesNoNa', multiple: true },
+  text: { type: 'text' },
+  number: { type: 'number' },
+  choice: { type: 'choice' },
+  choices: { type: 'choice', multiple: true },
+  date: { type: 'date' },
+  moment: { type: 'date', withTime: true },
+  photo: { type: 'photo' },
+  signature: { type: 'signature' },
+  location: { type: 'location' },
+};
 
-const NAMES: [Set<string>, Answering][] = [
-  [wordSet('yes/no, yes or no, y/n, yes/no/na, y/n/na, boolean, check, tick'), YES_NO],
-  [TICK_BOX, { ...YES_NO, multiple: true }],
-  [wordSet('text, free text, short text, long text, short answer, paragraph, comment'), TEXT],
-  [wordSet('number, numeric, integer, decimal, reading, quantity'), { type: 'number' }],
-  [wordSet('choice, single choice, select, select one, dropdown, list, radio'), { type: 'choice' }],
-  [
-    wordSet('multiple choice, multi choice, multi select, select multiple, checkboxes'),
-    { type: 'choice', multiple: true },
-  ],
-  [wordSet('date'), { type: 'date' }],
-  [wordSet('date and time, date time'), MOMENT],
-  [wordSet('photo, photos, image, picture'), { type: 'photo' }],
-  [wordSet('signature, sign'), { type: 'signature' }],
-  [wordSet('location, gps, position'), { type: 'location' }],
-];
+const BY_NAME = new Map(
+  (Object.keys(TYPES) as TypeName[]).flatMap((type) =>
+    phrasesOf(({ types }) => types[type]).map((name) => [wordKey(name), TYPES[type]] as const),
+  ),
+);
 
-const typeNamed = (name: string) => NAMES.find(([names]) => names.has(wordKey(name)))?.[1];
+const typeNamed = (name: string) => BY_NAME.get(wordKey(name));
 
 // The first that the text holds is the one that parts it. The last leaves "N/A" whole.
 const SEPARATORS = [/\n/, /\|/, /;/, / \/ /, /,/, /(?<!\bn)\/|\/(?!a\b)/i];
@@ -38,25 +39,27 @@ export function splitOptions(text = '') {
 export const describesAnswer = (text: string) =>
   typeNamed(text) !== undefined || splitOptions(text).length > 1;
 
-// Each is narrow, since "Photo ID checked" and "Date tag fitted" are items to tick.
-const WORDINGS: [RegExp, Answering][] = [
-  [/^(is|are|was|were|has|have|do|does|did|can|will)\b/i, YES_NO],
-  [/^(how (many|much|deep|high)\b|(number|no\.) of [^?]*$)/i, { type: 'number' }],
-  [/^(please )?(what|which|where|when|who|why|how|describe|explain|specify|give)\b/i, TEXT],
-  [/\?$/, YES_NO],
-  [/^(\S+ ){0,2}signature$|^signature of |^signed( by)?$/i, { type: 'signature' }],
-  [/^date ?(and|&|\/) ?time\b/i, MOMENT],
-  [/^((?!in )\S+ ){0,2}date$|^date of( \S+){1,2}$/i, { type: 'date' }],
-  [/^(photo|photograph|picture)s?($| of )|^(take|add|attach) (a )?photo/i, { type: 'photo' }],
-  [/^(gps( location| position)?|coordinates)$/i, { type: 'location' }],
-  [/\b(reading|hour meter|mileage|quantity)$|\((m|mm|kg|%|ppm|°C|bar|psi)\)$/i, { type: 'number' }],
-  [/^(\S+ ){0,2}(name|comments?|notes|remarks|details|address|number|no\.)$|^name of /i, TEXT],
-  [/^(location|description|time|actions?( taken| required)?|\S+ed by)$/i, TEXT],
-];
+/** The first that fits decides. */
+const ASKS_FOR = {
+  closed: 'yesNo',
+  amount: 'number',
+  open: 'text',
+  question: 'yesNo',
+  signature: 'signature',
+  moment: 'moment',
+  date: 'date',
+  photo: 'photo',
+  location: 'location',
+  reading: 'number',
+  name: 'text',
+  detail: 'text',
+} satisfies Partial<Record<Wording, TypeName>>;
 
 /** What the words of a question ask for, where they say. */
-export const typeOfWording = (label: string) =>
-  WORDINGS.find(([wording]) => wording.test(label))?.[1];
+export function typeOfWording(label: string) {
+  const wording = wordedAs(label, ...(Object.keys(ASKS_FOR) as (keyof typeof ASKS_FOR)[]));
+  return wording && TYPES[ASKS_FOR[wording]];
+}
 
 /** `type` is a type's name, or the options themselves. Gives nothing where neither says anything. */
 export function statedAnswer(type: string, listed: string, lose: Lose): Answering | undefined {
@@ -68,13 +71,15 @@ export function statedAnswer(type: string, listed: string, lose: Lose): Answerin
   }
   const given = splitOptions(listed || (!named && describesAnswer(type) ? type : ''));
   const options = [...new Set(given.map((one) => shorten(one, limits.nameCharacters, lose)))];
-  if (isYesNoList(options)) return YES_NO;
+  if (isYesNoList(options) || (options.length > 1 && typeNamed(listed) === TYPES.yesNo)) {
+    return TYPES.yesNo;
+  }
   if (listed.length > limits.noteCharacters) {
     lose('too_many_options');
-    return TEXT;
+    return TYPES.text;
   }
   if (options.length > 0) return { ...named, type: 'choice', options };
   if (named?.type !== 'choice') return named;
   lose('no_options');
-  return TEXT;
+  return TYPES.text;
 }

@@ -1,44 +1,34 @@
-import type { ChecklistUse } from '@toeboard/domain/admin';
+import { languageSchema } from '@toeboard/domain';
+import { checklistUseSchema, type ChecklistUse } from '@toeboard/domain/admin';
 import { headerKey } from '../../imports/columns';
 import { bestOf, HEADING_LINES, type Likeness, type Line } from '../../imports/table';
+import { phrasesOf } from '../vocabulary';
 
-const keysOf = (list: string) => list.split(/,\s+/).map(headerKey);
+const keysOf = (use: ChecklistUse) => phrasesOf(({ headers }) => headers[use]).map(headerKey);
 
-const QUESTION = keysOf(`question, questions, question text, checklist item, inspection item,
-  check item, item to check, items to check, item to be checked, items to be checked, check point,
-  item description, label, check, checks, requirement, criteria, item, items, task, description`);
+const QUESTION = keysOf('question');
+const NUMBER = keysOf('number');
+const HEADERS = checklistUseSchema
+  .exclude(['skip', 'question', 'number'])
+  .options.map((use) => ({ use, keys: keysOf(use) }));
 
-const NUMBER = keysOf('no, number, item, item number, ref, reference, id');
-
-/** The headers that suggest each other use, likeliest first. */
-const HEADERS = Object.entries({
-  section: 'section, section name, heading, category, group, topic, area',
-  type: 'type, answer type, response type, question type, field type, input type',
-  options: 'options, choices, answer options, response options, answers, responses, values',
-  required: 'required, mandatory, compulsory',
-  guidance: 'guidance, hint, help, help text, instructions, what to look for, description',
-  failOn: 'fails on, fail on, fails if, fail if, failing answer, failing answers',
-  critical: 'critical, safety critical',
-  min: 'min, minimum, lowest',
-  max: 'max, maximum, highest',
-  passMin: 'pass min, pass minimum, pass from, lowest pass',
-  passMax: 'pass max, pass maximum, pass to, highest pass',
-  weight: 'weight, weighting, points',
-  condition: 'show if, only if, ask if, applies if, relevant, depends on, logic, condition',
-} satisfies Partial<Record<ChecklistUse, string>>).map(([use, list]) => ({
-  use: use as ChecklistUse,
-  keys: keysOf(list),
-}));
+/** The names of the months and the days of the week, since a year's months start on all seven. */
+function calendarNames(language: string) {
+  const firsts = Array.from({ length: 12 }, (_, month) => new Date(2001, month));
+  return (['long', 'short'] as const)
+    .flatMap((width) => [{ month: width }, { weekday: width }])
+    .flatMap((style) => firsts.map(new Intl.DateTimeFormat(language, style).format));
+}
 
 /** Columns that a paper checklist leaves for whoever fills it in. */
-const ANSWERS = new Set(
-  keysOf(`yes, no, y, n, n/a, yes/no, y/n, yes/no/na, ok, not ok, pass, fail, pass/fail, result,
-    comment, comments, remarks, action, initials, mon, tue, wed, thu, fri, sat, sun`),
-);
+const ANSWERS = new Set([
+  ...keysOf('skip'),
+  ...languageSchema.options.flatMap(calendarNames).map(headerKey),
+]);
 
 const KNOWN = new Set([...QUESTION, ...HEADERS.flatMap(({ keys }) => keys), ...ANSWERS]);
 const LONGEST_HEADER = 60;
-const ITEM_NUMBER = /^(\p{Lu}{0,3}[ .-]?\d[\d.,]*[a-z]?|\p{L})[.)]?$/u;
+const ITEM_NUMBER = /^(\p{Lu}{0,3}[ .-]?\d[\d.,]*[a-z]?|\p{L})(?:[.)]-?)?$/u;
 
 const keysIn = (cells: readonly string[]) =>
   cells.map((cell) => (cell.length > LONGEST_HEADER ? '' : headerKey(cell)));

@@ -1,10 +1,8 @@
-import { wordKey, wordSet } from '../options';
+import { listedAs, wordedAs } from '../vocabulary';
 import { typeOfWording } from './answer-types';
 import { HEADING, type Item } from './items';
 
-/** With a colon after them, these ask for something and head nothing. */
-const PARTICULARS = wordSet(`project, site, job, contract, client, company, contractor, inspector,
-  supervisor, operator, position, weather, make, model, reference`);
+const isParticular = listedAs('particulars');
 
 const LONGEST_ACRONYM = 5;
 
@@ -12,7 +10,7 @@ const isShouted = ({ label }: Item) => /\p{Lu}{3}/u.test(label) && !/\p{Ll}/u.te
 
 /** 2.1 is under 2 and under 2.0, and B1 is under B. */
 function isNumberedUnder({ mark }: Item, { mark: above }: Item) {
-  const stem = above.replace(/[.)]$/, '').replace(/[.,]0$/, '');
+  const stem = above.replace(/[.)]-?$/, '').replace(/[.,]0$/, '');
   const rest = stem && mark.startsWith(stem) ? mark.slice(stem.length) : '';
   return /^[.,]\d/.test(rest) || (/^[A-Z]$/.test(stem) && /^\d/.test(rest));
 }
@@ -21,14 +19,14 @@ const asksSomething = ({ label, ending, settings }: Item) =>
   ending === 'line' ||
   Object.keys(settings).length > 0 ||
   typeOfWording(label) !== undefined ||
-  /^if /i.test(label) ||
-  (ending === 'colon' && PARTICULARS.has(wordKey(label)));
+  wordedAs(label, 'proviso') !== undefined ||
+  (ending === 'colon' && isParticular(label));
 
 function seemsHeading(item: Item, next: Item | undefined, shoutsHeadings: boolean) {
   if (!next) return false;
   if (isNumberedUnder(next, item)) return !item.label.endsWith('?') && !item.settings.type;
   if (asksSomething(item)) return false;
-  if (/^(section|part) (\d+|[a-z])\b/i.test(item.label)) return true;
+  if (wordedAs(item.label, 'heading')) return true;
   if (item.mark) return /\d/.test(item.mark) && /^\D+$/.test(next.mark) && next.mark !== HEADING;
   return (
     (next.mark !== '' && next.mark !== HEADING) ||

@@ -1,6 +1,7 @@
 import type { ChecklistUse } from '@toeboard/domain/admin';
 import { oneLine } from '../../imports/table';
 import type { Place } from '../outline';
+import { patternFor } from '../vocabulary';
 import { describesAnswer } from './answer-types';
 
 export type Cells = Partial<Record<ChecklistUse, string>>;
@@ -21,10 +22,9 @@ export const HEADING = '#';
 const TICK_BOX = /[☐□☑☒❏]|\[[ x]?\]/gi;
 // Word's bullets are pasted as characters from the private use area.
 const MARK =
-  /^(?:[•◦▪■●○·✓✔➢\ue000-\uf8ff] ?|(?:#{1,6}|[-–—*+o]|\(?(?:\d{1,4}|[a-zA-Z])[.)]|[A-Z]?\d{1,3}(?:\.\d{1,3})+\.?(?= \p{Lu})) )/u;
+  /^(?:[•◦▪■●○·✓✔➢\ue000-\uf8ff] ?|(?:#{1,6}|[-–—*+o]|\(?(?:\d{1,4}|[a-zA-Z])[.)]-?|[A-Z]?\d{1,3}(?:\.\d{1,3})+(?:\.-?)?(?= [¿\p{Lu}])) )/u;
 const WRITING_LINE = /(?<![_.…])(?:[_.…]{3,}|…+)$/;
 const BRACKETED = /\[([^[\]]+)\]$/;
-const ANSWERS_TO_RING = /\(?\b(y|yes|pass)[ /,]{1,3}(n|no|fail)(?:[ /,]{1,3}(n\/?a))?\)?$/i;
 
 export function itemOf(row: number, text: string, { number, ...settings }: Cells = {}): Item {
   let rest = oneLine(text)
@@ -41,7 +41,7 @@ export function itemOf(row: number, text: string, { number, ...settings }: Cells
   const line = take(WRITING_LINE);
   const starredLast = take(/\*$/);
   const bracketed = describesAnswer(BRACKETED.exec(rest)?.[1] ?? '');
-  const type = take(bracketed ? BRACKETED : ANSWERS_TO_RING)
+  const type = take(bracketed ? BRACKETED : patternFor('answersToRing', rest))
     ?.slice(1)
     .filter(Boolean)
     .join(' / ');

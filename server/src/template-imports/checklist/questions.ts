@@ -1,28 +1,29 @@
 import { optionsOf, type Condition, type Field } from '@toeboard/domain';
 import { SPOILT } from '../../imports/cells';
-import { flagIn, usualFailures, wordKey } from '../options';
+import { flagIn, usualFailures, yesNoOf } from '../options';
 import type { Answering, Lose, Outline } from '../outline';
+import { patternFor, wordedAs, wordKey } from '../vocabulary';
 import { statedAnswer, typeOfWording } from './answer-types';
 import { findHeadings } from './headings';
 import type { Item } from './items';
 import { hasBounds, withSettings } from './settings';
 
-// "If no, why?" but not "If no guardrail is fitted, …" or "If no to any of these, …".
-const FOLLOW_UP =
-  /^if ["“‘']?(\p{L}+)["”’']?(?: ?[,:–-] ?| (?=please|give|describe|explain|specify|why))(.+)/iu;
+const followUpIn = (label: string) => patternFor('followUp', label).exec(label);
 
 function answeringOf({ label, ending, settings }: Item, lose: Lose): Answering {
   const stated = statedAnswer(settings.type ?? '', settings.options ?? '', lose);
   if (stated) return stated;
   if (hasBounds(settings)) return { type: 'number' };
-  const asked = FOLLOW_UP.exec(label)?.[2] ?? label.replace(/^if [^,]*, /i, '');
+  const asked =
+    followUpIn(label)?.[2] ?? (wordedAs(label, 'proviso') ? label.replace(/^[^,]*, /, '') : label);
   return typeOfWording(asked) ?? { type: ending ? 'text' : 'yesNoNa' };
 }
 
 function conditionOf(label: string, above: Field | undefined): Condition | undefined {
-  const answer = FOLLOW_UP.exec(label)?.[1];
+  const answer = followUpIn(label)?.[1];
   if (!answer || !above) return undefined;
-  const option = optionsOf(above).find((each) => wordKey(each) === wordKey(answer));
+  const meaningOf = (text: string) => yesNoOf(text) ?? wordKey(text);
+  const option = optionsOf(above).find((each) => meaningOf(each) === meaningOf(answer));
   return option ? { key: above.key, test: 'oneOf', options: [option] } : undefined;
 }
 
@@ -42,7 +43,7 @@ function addQuestion(outline: Outline, item: Item, { section, above, marksRequir
   const showIf = settings.condition ? undefined : conditionOf(label, above);
   if (showIf) lose('condition_guessed', above?.label);
   // Where a yes/no question does not apply, it can be answered N/A.
-  const hasProviso = !showIf && /^if /i.test(label) && answering.type !== 'yesNoNa';
+  const hasProviso = !showIf && wordedAs(label, 'proviso') && answering.type !== 'yesNoNa';
   const lostCondition = settings.condition ?? (hasProviso ? label.split(',')[0] : undefined);
   if (lostCondition) lose('condition_dropped', lostCondition);
 

@@ -1,6 +1,6 @@
 import { hasRepeats } from '@toeboard/domain';
 import type { ChecklistUse, TemplateImport, TemplateImportOptions } from '@toeboard/domain/admin';
-import { columnsOf, rowsUnder } from '../../imports/layout';
+import { columnsOf, rowsUnder, soundWidth } from '../../imports/layout';
 import type { Line, Table } from '../../imports/table';
 import { Refusal } from '../../refusal';
 import { Outline, refuseManyRows } from '../outline';
@@ -94,9 +94,7 @@ export function readChecklist(
   for (const line of lines.filter(({ row }) => row < headerRow)) keep(readPreamble(outline, line));
   if (subheaders.size > 0) keep([sectionAt({ row: headerRow, cells: headers })]);
 
-  // Only in a CSV file can a stray delimiter push values into the next column.
-  const expected = Math.max(headers.length, uses.findLastIndex((use) => use !== 'skip') + 1);
-  const width = sheet === null && headers.length > 0 ? expected : columns.length;
+  const width = soundWidth(sheet, headers, columns);
   for (const line of data) {
     if (line.cells.length > width) outline.at(placeOf(line))('extra_cells');
     else keep(subheaders.has(line) ? [sectionAt(line)] : readRow(outline, line, uses));

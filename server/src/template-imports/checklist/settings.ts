@@ -1,27 +1,33 @@
-import { canFail, fieldSchema, optionsOf, readNumber, type Field } from '@toeboard/domain';
-import { flagIn, wordKey, wordSet, yesNoOf } from '../options';
+import {
+  canFail,
+  fieldSchema,
+  optionsOf,
+  readNumber,
+  searchable,
+  type Field,
+} from '@toeboard/domain';
+import { flagIn, yesNoOf } from '../options';
 import type { Lose } from '../outline';
+import { listedAs, wordKey } from '../vocabulary';
 import { splitOptions } from './answer-types';
 import type { Cells } from './items';
 
 const BOUNDS = ['min', 'max', 'passMin', 'passMax'] as const;
-const NOTHING = wordSet(', none, never, nothing, n/a');
-
-// On a phone's keypad 1.500 is plain, but a spreadsheet from much of Europe means 1500 by it.
-const COULD_BE_THOUSANDS = /^\D?[1-9]\d{0,2}\.\d{3}$/;
+const saysNone = listedAs('nothing', 'na');
+const isNothing = (cell: string) => !wordKey(cell) || saysNone(cell);
 
 function numberIn(cell: string | undefined, lose: Lose) {
-  if (!cell || NOTHING.has(wordKey(cell))) return undefined;
+  if (!cell || isNothing(cell)) return undefined;
   const text = cell.normalize('NFKC').replace(/(?<=\d) (?=\d{3}\b)/g, '');
   const read = readNumber(text);
-  if (read.kind === 'number' && !COULD_BE_THOUSANDS.test(text)) return read.value;
+  if (read.kind === 'number') return read.value;
   lose('bad_number', cell);
   return undefined;
 }
 
 function failuresIn(cell: string, field: Field, lose: Lose) {
-  if (NOTHING.has(wordKey(cell))) return [];
-  const keyOf = (option: string) => yesNoOf(option) ?? option.toLowerCase();
+  if (isNothing(cell)) return [];
+  const keyOf = (option: string) => yesNoOf(option) ?? searchable(option);
   const offered = optionsOf(field).filter((option) => field.type === 'choice' || option !== 'na');
   const byKey = new Map(offered.map((option) => [keyOf(option), option]));
   const named = byKey.has(keyOf(cell)) ? [cell] : splitOptions(cell);

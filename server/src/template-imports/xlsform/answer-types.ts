@@ -1,4 +1,5 @@
 import { limits } from '@toeboard/domain';
+import type { Words } from '../../locales/words';
 import { isYesNoList, yesNoOf } from '../options';
 import type { Answering, Lose } from '../outline';
 import type { Choice, ListFinder } from './choices';
@@ -71,6 +72,7 @@ function yesNoFrom(listed: readonly Choice[], lose: Lose): Asking {
 function selectOf(
   parts: Partial<Record<string, string>>,
   findList: ListFinder,
+  words: Words,
   lose: Lose,
 ): Asking {
   const { amount = '', outside, list = '', orOther } = parts;
@@ -81,8 +83,9 @@ function selectOf(
     return TEXT;
   }
   if (orOther) {
-    const given = listed.find(({ name, option }) => name === 'other' || option === 'Other');
-    const other = given ?? { name: 'other', option: 'Other' };
+    const added = { name: 'other', option: words.t('imports.otherOption') };
+    const given = listed.find(({ name, option }) => name === added.name || option === added.option);
+    const other = given ?? added;
     return { ...choiceOf(given ? listed : [...listed, other], multiple), other: other.option };
   }
   const isYesNo = !multiple && isYesNoList(listed.map(({ option }) => option));
@@ -93,11 +96,12 @@ function selectOf(
 export function askingOf(
   { cells }: SheetRow,
   findList: ListFinder,
+  words: Words,
   lose: Lose,
 ): Asking | undefined {
   const type = cells.get('type') ?? '';
   const select = SELECT.exec(type)?.groups;
-  if (select) return selectOf(select, findList, lose);
+  if (select) return selectOf(select, findList, words, lose);
 
   const name = type
     .toLowerCase()

@@ -48,8 +48,10 @@ function narrowed(outer: Scope, { cells }: SheetRow): Scope {
 }
 
 // Guessing where a group ends would put its condition on the wrong questions.
-const brokenAt = (row: number, fault: string) =>
-  new Refusal('import_unreadable', `Row ${row} of the survey sheet ${fault}.`);
+const brokenAt = (row: number, fault: 'neverBegun' | 'neverEnds' | 'tooDeep') =>
+  new Refusal('import_unreadable', ({ t }) =>
+    t(`imports.group.${fault}`, { row, depth: MOST_DEPTH }),
+  );
 
 export function* scopedRows(rows: readonly SheetRow[], titleOf: (row: SheetRow) => string) {
   const open: ScopedRow[] = [];
@@ -61,7 +63,7 @@ export function* scopedRows(rows: readonly SheetRow[], titleOf: (row: SheetRow) 
       scope: narrowed(open.at(-1)?.scope ?? OUTERMOST, row),
     };
     if (side === 'end') {
-      if (!open.pop()) throw brokenAt(row.row, 'ends a group that was never begun');
+      if (!open.pop()) throw brokenAt(row.row, 'neverBegun');
       scoped.edge = 'end';
     } else if (side === 'begin') {
       const { titles, repeated } = scoped.scope;
@@ -72,11 +74,11 @@ export function* scopedRows(rows: readonly SheetRow[], titleOf: (row: SheetRow) 
         repeated: repeated || scoped.edge === 'repeat',
       };
       if (open.push(scoped) > MOST_DEPTH) {
-        throw brokenAt(row.row, `is more than ${MOST_DEPTH} groups deep`);
+        throw brokenAt(row.row, 'tooDeep');
       }
     }
     yield scoped;
   }
   const unended = open.pop();
-  if (unended) throw brokenAt(unended.row, 'begins a group that never ends');
+  if (unended) throw brokenAt(unended.row, 'neverEnds');
 }

@@ -4,6 +4,7 @@ import {
   type TemplateImportOptions,
 } from '@toeboard/domain/admin';
 import type { Line } from '../../imports/table';
+import type { Words } from '../../locales/words';
 import { Refusal } from '../../refusal';
 import { Outline, refuseManyRows } from '../outline';
 import { listFinder } from './choices';
@@ -29,7 +30,7 @@ function translationOf(
   const labels = filledColumnsIn(survey).filter(({ name }) => name === 'label');
   const languages = [...new Set(labels.map(({ language }) => language))];
   if (wanted && !languages.includes(wanted)) {
-    throw new Refusal('import_unreadable', 'The form has no labels in this language.');
+    throw new Refusal('import_unreadable', ({ t }) => t('imports.noLabels'));
   }
   const preferred = [wanted, usual, UNNAMED_LANGUAGE].find(
     (each) => each && languages.includes(each),
@@ -42,6 +43,7 @@ export async function readXlsForm(
   survey: readonly Line[],
   linesOf: (sheet: string) => Promise<Line[]>,
   options: TemplateImportOptions,
+  words: Words,
 ): Promise<TemplateImport> {
   refuseManyRows(survey.length);
   const [settings] = rowsIn((await linesOf('settings')).slice(0, 2));
@@ -62,7 +64,7 @@ export async function readXlsForm(
     );
   }
   const choices = rowsIn(await linesOf('choices'), translation.language);
-  await new Survey(outline, listFinder(choices, outline)).read(
+  await new Survey(outline, listFinder(choices, outline), words).read(
     rowsIn(survey, translation.language),
   );
   return { format: 'xlsform', translation, ...outline.finish() };

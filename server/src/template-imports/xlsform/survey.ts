@@ -1,5 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { limits, type Field } from '@toeboard/domain';
+import type { Words } from '../../locales/words';
 import { usualFailures } from '../options';
 import { cut, type Lose, type Outline } from '../outline';
 import { ACKNOWLEDGE, askingOf, type Asking } from './answer-types';
@@ -25,9 +26,6 @@ export const DROPPED = [
   'audio',
   'video',
 ];
-
-/** A section runs until the next one, so questions after a group need a heading of their own. */
-const AFTER_A_GROUP = 'More questions';
 
 interface Note {
   label: string;
@@ -56,6 +54,7 @@ export class Survey {
   constructor(
     private readonly outline: Outline,
     private readonly findList: ListFinder,
+    private readonly words: Words,
   ) {}
 
   async read(rows: readonly SheetRow[]) {
@@ -91,7 +90,7 @@ export class Survey {
     }
 
     const isNote = edge !== null || type === 'note' || truthIn(cells.get('read_only'));
-    const asking = isNote ? undefined : askingOf(row, this.findList, lose);
+    const asking = isNote ? undefined : askingOf(row, this.findList, this.words, lose);
     if (!isNote && !asking) return;
     if (edge === 'repeat') lose('repeat_once');
     if (row.untranslated) lose('untranslated');
@@ -117,7 +116,8 @@ export class Survey {
     return {
       ...carried,
       exact: carried.whole && (carried.source?.exact ?? true),
-      section: title || (this.outline.inSection ? AFTER_A_GROUP : null),
+      // A section runs until the next one, so questions after a group need a heading of their own.
+      section: title || (this.outline.inSection ? this.words.t('imports.afterGroup') : null),
     };
   }
 
