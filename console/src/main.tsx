@@ -6,6 +6,7 @@ import { createRoot } from 'react-dom/client';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { queryClient } from './api/query-client';
+import { formatCount } from './lib/format';
 import { i18n } from './lib/i18n';
 import { configureValidation } from './lib/validation';
 import { restorePreferences } from './preferences/preferences';
@@ -13,6 +14,8 @@ import { routes } from './routes';
 import { ToastHost } from './ui/toast';
 
 void i18n.init();
+// i18next's own keeps a formatter for every set of values that it is ever given.
+i18n.services.formatter?.add('number', formatCount);
 configureValidation();
 
 const router = createBrowserRouter(routes, { basename: CONSOLE_PATH });

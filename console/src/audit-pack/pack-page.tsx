@@ -10,6 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSession } from '../auth/use-session';
+import { cn } from '../lib/cn';
 import { formatCount, formatDays, formatSize } from '../lib/format';
 import { useFilters } from '../lib/use-filters';
 import { ReportPage } from '../reports/report-page';
@@ -66,7 +67,7 @@ function Claims() {
       <ul className="space-y-3">
         {t(`pack.${side}.points`, { returnObjects: true }).map((point) => (
           <li key={point} className="flex gap-2.5">
-            <Icon icon={icon} className={colour} />
+            <Icon icon={icon} className={cn('h-[1lh]', colour)} />
             {point}
           </li>
         ))}

@@ -9,15 +9,18 @@ import { Button, TextLink } from '../ui/button';
 import { Form } from '../ui/field';
 import { TextField } from '../ui/form-fields';
 import { FailureNotice, Notice } from '../ui/notice';
+import { useRewordedErrors } from './use-reworded-errors';
 import { Welcome } from './welcome';
 
 export default function ForgotPasswordPage() {
   const { t } = useTranslation();
   const email = String(useLocation().state ?? '');
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(forgotSchema),
     defaultValues: { email },
   });
+  const { control, handleSubmit } = form;
+  useRewordedErrors(form);
   const ask = useMutation({ mutationFn: askForResetLink });
   return (
     <Welcome title={t('auth.forgot.title')} message={t('auth.forgot.lead')}>
@@ -43,7 +46,7 @@ export default function ForgotPasswordPage() {
           </Form>
         )}
       </div>
-      <TextLink to="/" className="self-center p-3">
+      <TextLink to="/" className="self-center p-3.5 text-center">
         {t('auth.forgot.back')}
       </TextLink>
     </Welcome>

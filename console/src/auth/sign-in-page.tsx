@@ -34,7 +34,7 @@ export default function SignInPage() {
           {t('auth.signIn')}
         </Button>
       </Form>
-      <TextLink to="/forgot-password" state={email} className="self-center p-3">
+      <TextLink to="/forgot-password" state={email} className="self-center p-3.5 text-center">
         {t('auth.forgot.link')}
       </TextLink>
     </Welcome>

@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../api/queries';
 import { useSession, useSite } from '../auth/use-session';
-import { formatDayAs } from '../lib/format';
+import { capitalised, formatDayAs } from '../lib/format';
 import { useFilters } from '../lib/use-filters';
 import { listsOf } from '../reports/list-links';
 import { ReportPage } from '../reports/report-page';
@@ -61,7 +61,7 @@ function Findings({ project: { id }, to }: { project: VisibleProject; to?: strin
         <>
           {findings.length === 0 && <EmptySection section="checks" />}
           {[...new Set(findings.map(({ day }) => day))].map((day) => (
-            <Card key={day} flush title={formatDayAs('long', day)}>
+            <Card key={day} flush title={capitalised(formatDayAs('long', day))}>
               <ul className="divide-y">
                 {findings
                   .filter((finding) => finding.day === day)

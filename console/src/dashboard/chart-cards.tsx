@@ -121,32 +121,29 @@ const ACTIVITIES = ['records', 'defects'] as const;
 export function ActivityCard({ dashboard: { activity, defects }, list }: PartProps) {
   const { t } = useTranslation();
   const shown = ACTIVITIES.filter((section) => defects || section === 'records');
-  const groups = activity.map((week) => {
-    const label = formatDayAs('short', week.monday);
-    const bars = shown.map((section) => ({
-      count: week[section],
-      figure: formatCount(week[section]),
-      name: t(`dashboard.activity.${section}`, { count: week[section], week: label }),
-      to: list(section, { ...weekOf(week.monday) }),
-    }));
-    return { label, bars };
-  });
-  const series = shown.map((section) => ({
-    label: t(`${section}.title`),
-    fill: activityFills[section],
-  }));
+  const weeksOf = (section: (typeof ACTIVITIES)[number]) =>
+    activity.map((week) => {
+      const [label, count] = [formatDayAs('short', week.monday), week[section]];
+      const name = t(`dashboard.activity.${section}`, { count, week: label });
+      const to = list(section, { ...weekOf(week.monday) });
+      return { label, bars: [{ count, figure: formatCount(count), name, to }] };
+    });
   return (
     <Card
       title={t('dashboard.activity.title')}
       description={t('dashboard.activity.lead', { weeks: ACTIVITY_WEEKS })}
     >
       {activity.some((week) => week.records + week.defects > 0) ? (
-        <ColumnChart
-          title={t('dashboard.activity.title')}
-          series={series}
-          groups={groups}
-          height={170}
-        />
+        shown.map((section) => (
+          <ColumnChart
+            key={section}
+            fromEnd
+            title={t(`${section}.title`)}
+            series={[{ label: t(`${section}.title`), fill: activityFills[section] }]}
+            groups={weeksOf(section)}
+            height={120}
+          />
+        ))
       ) : (
         <NothingHere>{t('dashboard.activity.empty')}</NothingHere>
       )}

@@ -20,43 +20,47 @@ interface ColumnChartProps {
   /** Each has a bar for each series. */
   groups: { label: string; bars: Datum[] }[];
   height: number;
+  /** Where it must scroll, it opens on its last groups. */
+  fromEnd?: boolean;
 }
 
 const percent = (share: number) => `${share * 100}%`;
 
-export function ColumnChart({ title, series, groups, height }: ColumnChartProps) {
+export function ColumnChart({ title, series, groups, height, fromEnd }: ColumnChartProps) {
   const most = Math.max(2, ...groups.flatMap(({ bars }) => bars.map(({ count }) => count)));
   return (
     <>
-      <Scroller label={title} className="flex pt-1">
-        {groups.map(({ label, bars }) => (
-          <div key={label} className="flex-1">
-            <div className="flex border-b border-border px-1" style={{ height }}>
-              {bars.map(({ count, figure, name, to }, index) => (
-                <div key={to} className="min-w-control flex-1">
-                  {count > 0 && (
-                    <Link
-                      to={to}
-                      aria-label={name}
-                      title={name}
-                      className="flex h-full items-end rounded-md !-outline-offset-2 px-1 pt-6 hover:bg-primary-tint"
-                    >
-                      <span
-                        className={cn('relative min-h-0.5 grow rounded-t', series[index]?.fill)}
-                        style={{ height: percent(count / most) }}
+      <Scroller label={title} className={cn('flex pt-1', fromEnd && 'flex-row-reverse')}>
+        <div className="flex grow">
+          {groups.map(({ label, bars }) => (
+            <div key={label} className="flex-1">
+              <div className="flex border-b px-1" style={{ height }}>
+                {bars.map(({ count, figure, name, to }, index) => (
+                  <div key={to} className="min-w-control flex-1">
+                    {count > 0 && (
+                      <Link
+                        to={to}
+                        aria-label={name}
+                        title={name}
+                        className="flex h-full items-end rounded-md !-outline-offset-2 px-1 pt-6 hover:bg-primary-tint"
                       >
-                        <span className="absolute inset-x-0 bottom-full flex justify-center pb-1 text-xs font-semibold">
-                          {figure}
+                        <span
+                          className={cn('relative min-h-0.5 grow rounded-t', series[index]?.fill)}
+                          style={{ height: percent(count / most) }}
+                        >
+                          <span className="absolute inset-x-0 bottom-full flex justify-center pb-1 text-xs font-semibold">
+                            {figure}
+                          </span>
                         </span>
-                      </span>
-                    </Link>
-                  )}
-                </div>
-              ))}
+                      </Link>
+                    )}
+                  </div>
+                ))}
+              </div>
+              <p className="px-1 pt-1.5 text-center text-xs text-muted-foreground">{label}</p>
             </div>
-            <p className="px-1 pt-1.5 text-center text-xs text-muted-foreground">{label}</p>
-          </div>
-        ))}
+          ))}
+        </div>
       </Scroller>
       <ul className="!mt-2 flex flex-wrap justify-center gap-x-5 gap-y-1 text-xs text-muted-foreground">
         {series.map(({ label, fill }) => (

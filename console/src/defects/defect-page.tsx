@@ -109,7 +109,7 @@ function DefectView({ defect, asset, source, missingMedia }: DefectDetail) {
                 {defect.assigneeName ?? t('defects.unassigned')}
               </Fact>
               <Fact label={t('defects.dueDate')}>
-                {defect.dueDate ? formatDay(defect.dueDate) : t('common.none')}
+                {defect.dueDate ? formatDay(defect.dueDate) : t('defects.noDueDate')}
               </Fact>
               <Fact label={t('defects.where')}>{defect.locationNote}</Fact>
               <Fact label={t('records.location')}>

@@ -44,7 +44,7 @@ export function UploadRow({
           <IconButton
             icon={mdiClose}
             label={t('documents.upload.remove', { name: file.name })}
-            className="-mr-2"
+            className="-mr-1"
             onClick={onRemove}
           />
         )}

@@ -33,14 +33,14 @@ export function ColumnMatcher<Use extends string>({
       description={t('imports.columns.lead', { count: uses.length })}
     >
       <Scroller label={t('imports.columns.title')}>
-        <ul className="flex divide-x">
+        <ul className="flex w-max min-w-full divide-x">
           {columns.map(({ header, samples }, index) => {
             const name = header || t('imports.columns.unnamed', { number: index + 1 });
             return (
               <li
                 key={index}
                 className={cn(
-                  'w-[14em] shrink-0 grow px-5 py-4',
+                  'w-[12em] grow p-4 sm:w-[13em] sm:px-5',
                   uses[index] === 'skip' && 'bg-muted/50 text-muted-foreground',
                 )}
               >

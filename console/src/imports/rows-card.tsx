@@ -17,7 +17,9 @@ import { Cell, Row, Table } from '../ui/table';
 
 /** First and last names are stored as one. */
 export const storedFieldsOf = (subject: ImportSubject) =>
-  importFields[subject].filter((field) => !field.endsWith('Name'));
+  importFields[subject].filter(
+    (field) => field !== 'firstName' && field !== 'lastName' && field !== 'secondLastName',
+  );
 
 /** One that is not a role stays as it was typed. */
 function roleName(typed?: string) {

@@ -54,6 +54,8 @@ const dayStyles = {
   long: { weekday: 'long', day: 'numeric', month: 'long' },
 } as const;
 
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 export const formatDayAs = (style: keyof typeof dayStyles, day: string) =>
   localDateOfDay(day).toLocaleDateString(i18n.language, dayStyles[style]);
 

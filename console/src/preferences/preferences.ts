@@ -1,6 +1,7 @@
 import type { Language } from '@toeboard/domain';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { Failure } from '../api/failure';
 import { speak } from '../lib/i18n';
 
 export const themes = ['system', 'light', 'dark'] as const;
@@ -22,7 +23,9 @@ export function chooseAppearance(changes: Partial<Appearance>) {
 }
 
 export async function chooseLanguage(language: Language) {
-  await speak(language);
+  await speak(language).catch(() => {
+    throw new Failure('unreachable');
+  });
   usePreferences.setState({ language });
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
 import { cn } from '../lib/cn';
-import { formatDay, formatDayAs, formatDays } from '../lib/format';
+import { capitalised, formatDay, formatDayAs, formatDays } from '../lib/format';
 import { Icon } from '../ui/icon';
 import { Pill, Pills } from '../ui/pill';
 import { tones } from '../ui/tones';
@@ -32,7 +32,7 @@ function Month({ first, days }: { first: string; days: RegisterDay[] }) {
   const { t } = useTranslation();
   return (
     <div className="break-inside-avoid">
-      <h3 className="mb-1 font-semibold first-letter:uppercase">{formatDayAs('month', first)}</h3>
+      <h3 className="mb-1 font-semibold">{capitalised(formatDayAs('month', first))}</h3>
       <div className="grid grid-cols-7 gap-1 text-center text-xs">
         {daysIn(weekOf(first)).map((day) => (
           <span key={day} aria-hidden className="text-muted-foreground">

@@ -101,17 +101,17 @@ export function RecordContent({
   const erased = (content.media ?? []).filter((file) => file.erased).map(({ id }) => id);
   return (
     <ErasedMedia value={erased}>
-      {template?.content && (
-        <Card title={t('records.topic')}>
-          <Topic content={template.content} />
-        </Card>
-      )}
       {shownSections(fields, content.answers).map((section) => (
         <Card flush key={section.key} title={section.title ?? t('records.answers')}>
           <AnswerList fields={section.fields} content={content} />
         </Card>
       ))}
       {attendees.length > 0 && <Attendees attendees={attendees} timeZone={timeZone} />}
+      {template?.content && (
+        <Card title={t('records.topic')}>
+          <Topic content={template.content} />
+        </Card>
+      )}
       {lines.length > 0 && <Lines lines={lines} />}
     </ErasedMedia>
   );

@@ -20,7 +20,7 @@ function SectionsDrawer() {
       onOpenChange={(open) => setOpenedAt(open ? location : undefined)}
     >
       <Dialog.Trigger asChild>
-        <IconButton icon={mdiMenu} label={t('shell.menu')} className="text-paper [&>svg]:size-6" />
+        <IconButton icon={mdiMenu} label={t('shell.menu')} className="text-paper [&>svg]:size-7" />
       </Dialog.Trigger>
       <Dialog.Portal>
         <div data-backdrop className="pointer-events-auto fixed inset-0 z-30 bg-scrim/60">

@@ -82,11 +82,11 @@ export function LossesCard({ report: { losses, counts } }: { report: TemplateImp
                     <Cell className="w-20 whitespace-nowrap font-semibold tabular-nums">
                       {loss.row} <Detail>{loss.sheet}</Detail>
                     </Cell>
-                    <Cell className="w-1/3 [overflow-wrap:anywhere]">{loss.text}</Cell>
+                    <Cell className="w-1/3 min-w-40 [overflow-wrap:anywhere]">{loss.text}</Cell>
                     <Cell className="w-28">
                       <Pill {...looks[effect]}>{t(`templateImports.effect.${effect}`)}</Pill>
                     </Cell>
-                    <Cell className="[overflow-wrap:anywhere]">{reasonFor(loss)}</Cell>
+                    <Cell className="min-w-56 [overflow-wrap:anywhere]">{reasonFor(loss)}</Cell>
                   </Row>
                 )
               );

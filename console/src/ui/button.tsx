@@ -55,7 +55,7 @@ export function IconButton({ label, className, ...props }: ButtonProps & { label
       variant="ghost"
       aria-label={label}
       title={label}
-      className={cn('w-control px-0 text-muted-foreground', className)}
+      className={cn('w-control px-0 text-muted-foreground [&>svg]:size-[1.3em]', className)}
       {...props}
     />
   );

@@ -23,7 +23,7 @@ export function FieldError({ message }: { message?: string }) {
   if (!message) return null;
   return (
     <p role="alert" className="mt-1.5 flex gap-1.5 font-medium text-destructive">
-      <Icon icon={mdiAlertCircle} className="mt-0.5 size-4" />
+      <Icon icon={mdiAlertCircle} className="h-[1lh] w-4" />
       {message}
     </p>
   );

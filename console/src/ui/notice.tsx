@@ -25,7 +25,7 @@ export function Notice({ tone = 'primary', title, action, children }: NoticeProp
       className={cn('flex flex-wrap items-center gap-3 rounded-xl border px-4 py-3', tones[tone])}
     >
       <div className="flex min-w-0 flex-1 basis-56 gap-2.5">
-        <Icon icon={icons[tone] ?? mdiAlertCircleOutline} />
+        <Icon icon={icons[tone] ?? mdiAlertCircleOutline} className="h-[1lh]" />
         <div className="min-w-0 space-y-1">
           {title && <p className="font-semibold">{title}</p>}
           {children && <div>{children}</div>}

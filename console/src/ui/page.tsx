@@ -33,7 +33,7 @@ export function Page({ title, description, parent, pills, actions, children }: P
           {parent && (
             <Link
               to={withLastFilters(parent.to)}
-              className="-ml-1.5 -mt-3 flex min-h-control w-fit items-center rounded-lg pr-2 font-medium text-muted-foreground hover:text-primary print:hidden"
+              className="-ml-1 -mt-3 flex min-h-control w-fit items-center rounded-lg pr-2 font-medium text-muted-foreground hover:text-primary print:hidden"
             >
               <Icon icon={mdiChevronLeft} />
               {parent.label}

@@ -20,6 +20,10 @@ export function Scroller({ label, className, children }: ScrollerProps) {
   return (
     <div
       ref={watch}
+      // A browser leaves a control that is partly in view where it is.
+      onFocus={({ currentTarget }) =>
+        currentTarget.querySelector(':focus-visible')?.scrollIntoView({ block: 'nearest' })
+      }
       className={cn(
         'relative overflow-x-auto !-outline-offset-2 print:overflow-visible',
         className,

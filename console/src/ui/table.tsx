@@ -71,7 +71,7 @@ interface SubjectProps {
 /** What a row is about. */
 export function Subject({ picture, title, detail, to }: SubjectProps) {
   return (
-    <div className="flex min-w-0 items-center gap-3 [td_&]:min-w-40">
+    <div className="flex min-w-0 items-center gap-3 [td_&]:min-w-32 lg:[td_&]:min-w-44">
       {picture && <span className="hidden sm:block [td_&]:hidden lg:[td_&]:block">{picture}</span>}
       <div className="min-w-0 [overflow-wrap:anywhere]">
         {to ? (

@@ -1,4 +1,3 @@
-import logins from '../../../dev/logins.json' with { type: 'json' };
 import {
   button,
   confirm,
@@ -11,33 +10,13 @@ import {
   test,
   tick,
 } from './support';
+import { holdWorkOnPhone } from './support/arrivals';
 
 test('work from someone taken off a project is taken in or cleared, item by item', async ({
   desk,
   server,
-  request,
 }) => {
-  const [{ id: projectId }] = await server.rows(`select id from projects where code = 'HL-214'`);
-  const login = await request.post(`${server.url}/auth/login`, {
-    data: { ...logins.worker, device: { id: crypto.randomUUID(), name: 'Pixel 8' } },
-  });
-  const headers = { authorization: `Bearer ${(await login.json()).accessToken}` };
-  const writes = [
-    ['record', 'inspection'],
-    ['defect', 'defect'],
-  ].map(([type, kind], index) => ({
-    type,
-    kind,
-    projectId,
-    id: crypto.randomUUID(),
-    hash: String(index).repeat(64),
-    queuedAt: new Date().toISOString(),
-    files: index,
-    refusal: type === 'defect' ? 'invalid' : null,
-  }));
-  const report = () =>
-    request.post(`${server.url}/sync/held`, { headers, data: { drafts: 1, writes } });
-  await report();
+  const { projectId, writes, report } = await holdWorkOnPhone(server);
 
   const page = await desk('admin', `projects/${projectId}`);
   await button(page, 'Take Tomasz Nowak off Calico Wharf').click();
@@ -67,5 +46,5 @@ test('work from someone taken off a project is taken in or cleared, item by item
 
   await button(page, 'Sign phone out').click();
   await confirm(page, 'Sign phone out');
-  expect((await report()).status()).toBe(401);
+  expect((await report()).status).toBe(401);
 });

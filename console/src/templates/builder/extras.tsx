@@ -71,7 +71,7 @@ export function Extras(props: QuestionProps) {
           />
         </div>
       ))}
-      <div className="-ml-2 flex flex-wrap empty:hidden">
+      <div className="-ml-1 flex flex-wrap empty:hidden">
         {offered.map((extra) => (
           <span key={extra} data-extra={extra}>
             <Button

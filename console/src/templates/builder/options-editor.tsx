@@ -53,7 +53,7 @@ export function OptionsEditor({ options, error, onChange }: OptionsEditorProps) 
             key={option.id}
             role="group"
             aria-label={t('builder.options.option', { number })}
-            className="-mr-2 flex flex-wrap items-center gap-x-3 sm:flex-nowrap"
+            className=" flex flex-wrap items-center gap-x-3 sm:flex-nowrap"
           >
             <Input
               aria-label={t('builder.options.option', { number })}
@@ -93,7 +93,7 @@ export function OptionsEditor({ options, error, onChange }: OptionsEditorProps) 
         <Button
           variant="ghost"
           icon={mdiPlus}
-          className="-ml-2 px-2"
+          className="-ml-1 px-2"
           onClick={() => insert(options.length, 0, [''])}
         >
           {t('builder.options.add')}

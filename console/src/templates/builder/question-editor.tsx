@@ -61,7 +61,7 @@ export function QuestionEditor(props: QuestionProps) {
       <AnswerSettings {...props} />
       {canFail(props.field) && <FailureSettings {...props} />}
       <Extras {...props} />
-      <div className="-mr-2 flex flex-wrap items-center">
+      <div className="-mr-1 flex flex-wrap items-center">
         <Tick
           label={t('common.required')}
           className="mr-auto w-full sm:w-auto"

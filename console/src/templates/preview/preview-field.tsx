@@ -17,7 +17,8 @@ import { CriticalPill, FailedPill } from '../../ui/looks';
 import { fieldIcons } from '../field-summary';
 import { choicesOf, nameOf, passRangeOf, rangeOf } from '../field-words';
 
-const BOX = 'flex min-h-11 items-center gap-2 rounded-xl border border-input bg-background px-3';
+const BOX =
+  'flex min-h-control items-center gap-2 rounded-xl border border-input bg-background px-3';
 const CHOSEN = 'border-primary bg-primary-tint text-primary';
 
 interface ControlProps {
