@@ -35,20 +35,22 @@ export default function ServerAddress() {
     <Screen
       header={current !== '' && <Header title={t('auth.server.change')} />}
       footer={<Button label={t('auth.server.submit')} busy={busy} onPress={submit} />}
-      className="w-full max-w-md justify-center gap-4 self-center"
+      className="w-full max-w-md self-center"
     >
-      <Welcome title={t('auth.server.title')} intro={t('auth.server.intro')} />
-      <ExactField
-        control={control}
-        name="address"
-        label={t('auth.server.address')}
-        placeholder={t('auth.server.example')}
-        error={t('errors.bad_address')}
-        inputMode="url"
-        onSubmitEditing={submit}
-      />
-      {refusal ? <Notice tone="destructive" message={refusal} /> : null}
       <LanguageButton />
+      <View className="grow justify-center gap-4">
+        <Welcome title={t('auth.server.title')} intro={t('auth.server.intro')} />
+        <ExactField
+          control={control}
+          name="address"
+          label={t('auth.server.address')}
+          placeholder={t('auth.server.example')}
+          error={t('errors.bad_address')}
+          inputMode="url"
+          onSubmitEditing={submit}
+        />
+        {refusal ? <Notice tone="destructive" message={refusal} /> : null}
+      </View>
     </Screen>
   );
 }

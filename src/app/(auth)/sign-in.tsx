@@ -26,34 +26,36 @@ export default function SignIn() {
     router.navigate({ pathname: '/forgot-password', params: { email: getValues('email') } });
 
   return (
-    <Screen className="w-full max-w-md justify-center gap-4 self-center pt-6">
-      <Welcome title={t('auth.signIn.title')} intro={t('auth.signIn.intro')} />
-      <EmailField
-        control={control}
-        name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <PasswordField control={control} name="password" onSubmitEditing={submit} />
-      {refusal ? <Notice tone="destructive" message={refusal} /> : null}
-      <View className="gap-2 pt-1">
-        <Button label={t('auth.signIn.submit')} busy={busy} onPress={submit} />
-        <Button variant="ghost" size="small" label={t('auth.signIn.forgot')} onPress={forgot} />
-        <Text variant="detail" className="text-center">
-          {t('auth.signIn.noAccount')}
-        </Text>
-      </View>
-      {session.canChangeServer && (
-        <ListRow
-          card
-          icon="server-outline"
-          title={t('auth.server.change')}
-          detail={serverUrl}
-          onPress={() => router.navigate('/server')}
-        />
-      )}
+    <Screen className="w-full max-w-md self-center">
       <LanguageButton />
+      <View className="grow justify-center gap-4">
+        <Welcome title={t('auth.signIn.title')} intro={t('auth.signIn.intro')} />
+        <EmailField
+          control={control}
+          name="email"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <PasswordField control={control} name="password" onSubmitEditing={submit} />
+        {refusal ? <Notice tone="destructive" message={refusal} /> : null}
+        <View className="gap-2 pt-1">
+          <Button label={t('auth.signIn.submit')} busy={busy} onPress={submit} />
+          <Button variant="ghost" size="small" label={t('auth.signIn.forgot')} onPress={forgot} />
+          <Text variant="detail" className="text-center">
+            {t('auth.signIn.noAccount')}
+          </Text>
+        </View>
+        {session.canChangeServer && (
+          <ListRow
+            card
+            icon="server-outline"
+            title={t('auth.server.change')}
+            detail={serverUrl}
+            onPress={() => router.navigate('/server')}
+          />
+        )}
+      </View>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Batches } from '../form/batches';
 import { MediaImage } from '../media/media-image';
 import { Card, Section } from '../ui/card';
 import { Text } from '../ui/text';
+import { useCramped } from '../ui/text-size';
 
 interface AttendeeListProps {
   projectId: string;
@@ -20,6 +21,7 @@ interface AttendeeListProps {
 export function AttendeeList({ projectId, attendees, media, renderActions }: AttendeeListProps) {
   const { t } = useTranslation();
   const timeZone = useWorkspace().cache.projectOf(projectId)?.timeZone ?? 'UTC';
+  const cramped = useCramped();
   const signatures = new Map(media.map((file) => [file.id, file]));
 
   function renderAttendee(attendee: DraftAttendee, index: number) {
@@ -31,11 +33,11 @@ export function AttendeeList({ projectId, attendees, media, renderActions }: Att
         role="group"
         aria-label={name}
         className={cn(
-          'min-h-16 flex-row items-center gap-2 border-border py-2.5 pl-4 pr-2',
+          'min-h-16 flex-row flex-wrap items-center justify-between gap-2 border-border py-2.5 pl-4 pr-2',
           index > 0 && 'border-t',
         )}
       >
-        <View className="flex-1">
+        <View className={cramped ? 'w-full' : 'flex-1'}>
           <Text variant="label">{name}</Text>
           {!userId && <Text variant="detail">{joinDetails(t('briefing.visitor'), company)}</Text>}
           <Text variant="detail" tone={signedAt ? 'success' : undefined}>

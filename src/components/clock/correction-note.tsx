@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatNearDay, formatTime } from '~/lib/format';
 import { useToday } from '~/lib/hooks/use-today';
 import { i18n } from '~/lib/i18n';
-import { Icon } from '../ui/icon';
+import { LineIcon } from '../ui/icon';
 import { Text } from '../ui/text';
 import type { OwnWorkedShift } from './weeks';
 
@@ -34,7 +34,7 @@ export function CorrectionNote({ shift, timeZone }: { shift: OwnWorkedShift; tim
 
   return (
     <View testID="correction" className="flex-row gap-2 rounded-xl bg-primary-tint p-3">
-      <Icon name="pencil-outline" tone="primary" />
+      <LineIcon name="pencil-outline" tone="primary" />
       <View className="flex-1 gap-1">
         <Text variant="strong" tone="primary">
           {deedOf(latest)}

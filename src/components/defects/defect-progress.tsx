@@ -44,6 +44,7 @@ export function DefectProgress({ defect }: { defect: DefectView }) {
             />
             <Text
               variant="detail"
+              maxScale={1}
               className={cn('text-center', index === reached && 'font-bold text-primary')}
             >
               {t(`terms.status.${stage}`)}

@@ -11,6 +11,7 @@ import { List } from '../ui/list';
 import { ScreenBody } from '../ui/screen';
 import { SearchField } from '../ui/search-field';
 import { Text } from '../ui/text';
+import { BAR_SCALE, MaxScale } from '../ui/text-size';
 import { DocumentRow, FolderRow } from './rows';
 import { useDocuments } from './use-documents';
 
@@ -62,10 +63,12 @@ export function DocumentList() {
 
   return (
     <ScreenBody scroll={false}>
-      <View className="gap-2.5 border-b border-border px-5 pb-2.5 pt-1">
-        <SearchField label={t('documents.search')} value={query} onChangeText={setQuery} />
-        {path !== '' && !searching && <FolderHeading path={path} onOpen={setPath} />}
-      </View>
+      <MaxScale value={BAR_SCALE}>
+        <View className="gap-2.5 border-b border-border px-5 pb-2.5 pt-1">
+          <SearchField label={t('documents.search')} value={query} onChangeText={setQuery} />
+          {path !== '' && !searching && <FolderHeading path={path} onOpen={setPath} />}
+        </View>
+      </MaxScale>
       {status === 'ready' && rows.length > 0 ? (
         <List
           key={searching ? 'search' : `/${path}`}

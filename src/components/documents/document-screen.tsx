@@ -14,6 +14,7 @@ import { EmptyState, ErrorState } from '../ui/empty-state';
 import { Header } from '../ui/header';
 import { Notice } from '../ui/notice';
 import { Screen, ScreenBody } from '../ui/screen';
+import { BAR_SCALE, MaxScale } from '../ui/text-size';
 import { DownloadProgress, OfflineButton, offlineLooks } from './offline';
 import { OtherAppPrompt, Reader } from './reader';
 import { useHolding } from './use-documents';
@@ -115,6 +116,7 @@ export function DocumentScreen({ document }: DocumentProps) {
 
   const header = (
     <Header
+      keepsEnd
       title={name}
       subtitle={joinDetails(t('documents.revision', { revision }), formatSize(bytes))}
       right={
@@ -125,7 +127,7 @@ export function DocumentScreen({ document }: DocumentProps) {
 
   return (
     <Screen scroll={false} header={header}>
-      {outOfDate && <OutOfDate document={document} />}
+      <MaxScale value={BAR_SCALE}>{outOfDate && <OutOfDate document={document} />}</MaxScale>
       {!copy ? (
         <ScreenBody>
           <Arrival document={document} />

@@ -9,6 +9,7 @@ import { useWorkspace } from '~/providers/workspace';
 import { Button, ButtonRow, widths } from '../ui/button';
 import { Header } from '../ui/header';
 import { Screen } from '../ui/screen';
+import { MaxScale } from '../ui/text-size';
 import { toast } from '../ui/toast';
 import type { Editing } from './editing';
 import { LeaveGuard } from './leave-guard';
@@ -83,12 +84,15 @@ export function DraftScreen(props: DraftScreenProps) {
               )
             }
           />
-          <View className="flex-row items-center justify-center gap-3 px-5 pb-2.5">
-            {progress}
-            <View className={progress ? 'min-w-20 items-end' : undefined}>
-              <SaveStatus editor={editor} />
+          <MaxScale value={1}>
+            <View className="flex-row items-center justify-center px-5 pb-3">
+              {progress}
+              {/* Its width is kept, so that a save never moves the form under a thumb. */}
+              <View className={progress ? 'min-w-[104px] items-end' : undefined}>
+                <SaveStatus editor={editor} />
+              </View>
             </View>
-          </View>
+          </MaxScale>
           <LeaveGuard editor={editor} />
         </View>
       }

@@ -14,7 +14,7 @@ import { AttendeesView } from '../briefing/attendees-view';
 import { LinesView } from '../daywork/lines-view';
 import { MediaImage } from '../media/media-image';
 import { PhotoGrid } from '../media/photo-grid';
-import { Icon } from '../ui/icon';
+import { LineIcon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { filesIn, filesOf, formatAccuracy, formatAnswer, positionIn } from './answers';
 import { Batches } from './batches';
@@ -76,7 +76,7 @@ function RemarkView({ record, field }: { record: Content; field: Field }) {
     <View className="gap-2 pt-1.5">
       {remark.note ? (
         <View className="flex-row gap-2">
-          <Icon name="comment-text-outline" size={20} tone="neutral" className="mt-0.5" />
+          <LineIcon name="comment-text-outline" size={20} tone="neutral" />
           <Text selectable className="flex-1">
             {remark.note}
           </Text>

@@ -1,3 +1,4 @@
+import { joinDetails } from '@toeboard/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -22,21 +23,19 @@ export function FormProgress({ editor, standing, steps }: FormProgressProps) {
   const answered = done?.filter(Boolean).length ?? questions.answered.size;
   return (
     <>
-      <Text variant="detail" className="font-medium">
-        {t('forms.progress', { answered, total })}
+      <Text variant="detail" className="flex-1 font-medium">
+        {joinDetails(
+          t('forms.progress', { answered, total }),
+          score !== undefined && t('forms.score', { percent: score }),
+        )}
       </Text>
       <Progress
         label={t('forms.progressLabel')}
         value={answered}
         max={total}
         tone={answered === total ? 'success' : 'primary'}
-        className="flex-1"
+        className="absolute inset-x-0 -bottom-px h-1.5 rounded-none"
       />
-      {score !== undefined && (
-        <Text variant="detail" className="font-medium">
-          {t('forms.score', { percent: score })}
-        </Text>
-      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { isSignature, strokesToPath, type Media, type Stroke } from '@toeboard/domain';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -14,6 +14,7 @@ import { FieldError } from '../ui/field';
 import { Ink } from '../ui/ink';
 import { ActionBar } from '../ui/screen';
 import { Text } from '../ui/text';
+import { BAR_SCALE, MaxScale } from '../ui/text-size';
 
 // Submit lies under the pad's main button, so the pad stays long enough to take a second tap.
 const DOUBLE_TAP_MS = 400;
@@ -21,11 +22,10 @@ const DOUBLE_TAP_MS = 400;
 interface PaperProps {
   strokes: Stroke[];
   onDraw: (extend: (strokes: Stroke[]) => Stroke[]) => void;
-  /** Shown under the line. */
-  children: ReactNode;
+  error: string | null;
 }
 
-function Paper({ strokes, onDraw, children }: PaperProps) {
+function Paper({ strokes, onDraw, error }: PaperProps) {
   const { t } = useTranslation();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const pointOf = ({ x, y }: { x: number; y: number }) =>
@@ -42,7 +42,16 @@ function Paper({ strokes, onDraw, children }: PaperProps) {
 
   return (
     <View className="flex-1 overflow-hidden rounded-2xl border border-input bg-paper">
-      <View className="absolute inset-x-5 top-2/3 border-t border-input pt-2">{children}</View>
+      <View className="absolute inset-x-5 top-2/3 border-t border-input pt-2">
+        <Text variant="detail" className="text-ink/75">
+          {t('forms.signature.here')}
+        </Text>
+      </View>
+      {error ? (
+        <View className="absolute inset-x-3 top-3 rounded-xl bg-destructive-tint p-3">
+          <FieldError message={error} />
+        </View>
+      ) : null}
       <GestureDetector gesture={pen}>
         <View
           accessible
@@ -105,25 +114,17 @@ export function SignaturePad({ heading, statement, doneLabel, onSigned }: Signat
 
   return (
     <>
-      <View className="flex-1 gap-3 px-5 pb-4 pt-1">
-        <View>
-          <Text variant={statement ? 'display' : 'heading'} numberOfLines={4}>
-            {heading}
-          </Text>
-          {statement ? <Text tone="neutral">{statement}</Text> : null}
-        </View>
-        <Paper strokes={strokes} onDraw={draw}>
-          {error ? (
-            <View className="rounded-xl bg-destructive-tint p-2">
-              <FieldError message={error} />
-            </View>
-          ) : (
-            <Text variant="detail" className="text-ink/75">
-              {t('forms.signature.here')}
+      <MaxScale value={BAR_SCALE}>
+        <View className="flex-1 gap-3 px-5 pb-4 pt-1">
+          <View>
+            <Text variant={statement ? 'display' : 'heading'} numberOfLines={4}>
+              {heading}
             </Text>
-          )}
-        </Paper>
-      </View>
+            {statement ? <Text tone="neutral">{statement}</Text> : null}
+          </View>
+          <Paper strokes={strokes} error={error} onDraw={draw} />
+        </View>
+      </MaxScale>
       <ActionBar>
         <ButtonRow>
           <Button

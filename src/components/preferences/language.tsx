@@ -46,7 +46,7 @@ export function LanguageButton() {
         icon="translate"
         label={language}
         aria-label={t('preferences.language.current', { language })}
-        className="self-center rounded-full"
+        className="self-end rounded-full"
         onPress={() => setOpen(true)}
       />
       {open && <LanguageSheet onClose={() => setOpen(false)} />}

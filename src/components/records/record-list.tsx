@@ -19,7 +19,7 @@ import { ScreenBody } from '../ui/screen';
 import { SearchField } from '../ui/search-field';
 import { ListSkeleton } from '../ui/skeleton';
 import { Text } from '../ui/text';
-import { BAR_SCALE } from '../ui/text-size';
+import { BAR_SCALE, MaxScale } from '../ui/text-size';
 import { FilterBar } from './filter-bar';
 import { describeFilter } from './filter-words';
 import { SummaryCard } from './summary-card';
@@ -95,52 +95,55 @@ export function RecordList() {
 
   return (
     <ScreenBody scroll={false}>
-      <View className="gap-2 border-b border-border pb-2.5 pt-1">
-        <View className="px-5">
-          <SearchField
-            label={t('records.list.search')}
-            value={filter.search ?? ''}
-            onChangeText={(search) => setFilter({ ...filter, search })}
-          />
-        </View>
-        <FilterBar
-          filter={filter}
-          today={today}
-          resultCount={rows.length}
-          onChange={(changed) => setFilter({ ...filter, ...changed })}
-        />
-        {narrowed && (
-          <View className="-mb-2.5 -mt-1.5 flex-row items-center gap-2 pl-5 pr-1">
-            <Text
-              testID="filter-summary"
-              aria-live="polite"
-              variant="detail"
-              numberOfLines={2}
-              maxScale={BAR_SCALE}
-              className="flex-1"
-            >
-              <Text size={14} maxScale={BAR_SCALE} className="font-semibold">
-                {t('records.list.results', { count: rows.length })}
-              </Text>
-              {description && ` · ${description}`}
-            </Text>
-            <Button
-              variant="ghost"
-              size="small"
-              label={t('records.list.clear')}
-              aria-label={t('records.list.clearAll')}
-              onPress={() => setFilter({})}
+      <MaxScale value={BAR_SCALE}>
+        <View className="gap-2 border-b border-border pb-2.5 pt-1">
+          <View className="px-5">
+            <SearchField
+              label={t('records.list.search')}
+              value={filter.search ?? ''}
+              onChangeText={(search) => setFilter({ ...filter, search })}
             />
           </View>
-        )}
-      </View>
+          <FilterBar
+            filter={filter}
+            today={today}
+            resultCount={rows.length}
+            onChange={(changed) => setFilter({ ...filter, ...changed })}
+          />
+          {narrowed && (
+            <View className="-mb-2.5 -mt-1.5 flex-row items-center gap-2 pl-5 pr-1">
+              <Text
+                testID="filter-summary"
+                aria-live="polite"
+                variant="detail"
+                numberOfLines={2}
+                className="flex-1"
+              >
+                <Text size={14} className="font-semibold">
+                  {t('records.list.results', { count: rows.length })}
+                </Text>
+                {description && ` · ${description}`}
+              </Text>
+              <Button
+                variant="ghost"
+                size="small"
+                label={t('records.list.clear')}
+                aria-label={t('records.list.clearAll')}
+                onPress={() => setFilter({})}
+              />
+            </View>
+          )}
+        </View>
+      </MaxScale>
       {(!pulled || (status === 'partial' && narrowed)) && (
-        <Notice
-          tone="neutral"
-          icon="history"
-          message={t(loading ? 'records.list.loadingHistory' : 'records.list.historyPaused')}
-          className="mx-5 mt-3 px-3 py-2"
-        />
+        <MaxScale value={BAR_SCALE}>
+          <Notice
+            tone="neutral"
+            icon="history"
+            message={t(loading ? 'records.list.loadingHistory' : 'records.list.historyPaused')}
+            className="mx-5 mt-3 px-3 py-2"
+          />
+        </MaxScale>
       )}
       {rows.length > 0 && status !== 'failed' ? (
         <Cards rows={rows} filter={applied} today={today} />

@@ -7,6 +7,7 @@ import { useNow } from '~/lib/hooks/use-now';
 import { useProject } from '~/providers/workspace';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
+import { BAR_SCALE, MaxScale } from '../ui/text-size';
 import { tones } from '../ui/tones';
 
 export function Tally({ call }: { call: RollCall }) {
@@ -20,26 +21,28 @@ export function Tally({ call }: { call: RollCall }) {
   ];
   const tally = t('rollCall.tally', { here: total - count, total });
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      className={cn('mx-5 mt-1 gap-2 rounded-2xl border p-4', tones[tone].tint, tones[tone].edge)}
-    >
-      <View>
-        <Text variant="display" tone={tone}>
-          {t(`rollCall.${standing}`, { count })}
+    <MaxScale value={BAR_SCALE}>
+      <View
+        role="status"
+        aria-live="polite"
+        className={cn('mx-5 mt-1 gap-2 rounded-2xl border p-4', tones[tone].tint, tones[tone].edge)}
+      >
+        <View>
+          <Text variant="display" tone={tone}>
+            {t(`rollCall.${standing}`, { count })}
+          </Text>
+          <Text className="font-medium">{total > 0 ? tally : t('rollCall.nobodyMessage')}</Text>
+        </View>
+        {total > 0 && <Progress label={tally} value={total - count} max={total} tone="success" />}
+        <Text variant="detail">
+          {call.asOf
+            ? t('rollCall.asOf', {
+                time: formatTime(call.asOf, timeZone),
+                ago: formatAgo(call.asOf, now),
+              })
+            : t('rollCall.neverSynced')}
         </Text>
-        <Text className="font-medium">{total > 0 ? tally : t('rollCall.nobodyMessage')}</Text>
       </View>
-      {total > 0 && <Progress label={tally} value={total - count} max={total} tone="success" />}
-      <Text variant="detail">
-        {call.asOf
-          ? t('rollCall.asOf', {
-              time: formatTime(call.asOf, timeZone),
-              ago: formatAgo(call.asOf, now),
-            })
-          : t('rollCall.neverSynced')}
-      </Text>
-    </View>
+    </MaxScale>
   );
 }

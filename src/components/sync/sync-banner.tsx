@@ -12,7 +12,7 @@ import { Icon } from '../ui/icon';
 import type { PillLook } from '../ui/pill';
 import { Progress } from '../ui/progress';
 import { Text } from '../ui/text';
-import { BAR_SCALE } from '../ui/text-size';
+import { BAR_SCALE, useCramped } from '../ui/text-size';
 import { tones } from '../ui/tones';
 import { isOffline, syncCondition, type SyncCondition } from './sync-condition';
 import { useLastSynced } from './use-last-synced';
@@ -72,6 +72,7 @@ export function SyncBanner({ opensLog = true }: SyncBannerProps) {
   const { condition, title, lines, progress } = useBannerWords();
   const [askingPassword, setAskingPassword] = useState(false);
 
+  const cramped = useCramped();
   const { icon, tone } = looks[condition];
   const pressable = opensLog || condition === 'password';
   const card = cn(
@@ -110,7 +111,7 @@ export function SyncBanner({ opensLog = true }: SyncBannerProps) {
           className="absolute inset-x-0 bottom-0 h-1 rounded-none"
         />
       )}
-      {pressable && <Icon name="chevron-right" tone={tone} className="-mr-1" />}
+      {pressable && !cramped && <Icon name="chevron-right" tone={tone} className="-mr-1" />}
     </>
   );
 

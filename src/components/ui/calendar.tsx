@@ -86,9 +86,9 @@ export function Calendar({ value, today, allows, onChange }: CalendarProps) {
     </Text>
   );
   return (
-    <View>
+    <View className="w-full max-w-[364px] self-center">
       {cramped && title}
-      <View className="mb-2 flex-row items-center gap-1 px-1">
+      <View className="mb-2 flex-row items-center gap-1 px-2">
         {arrow('previousYear')}
         {arrow('previousMonth')}
         <View className="flex-1">{!cramped && title}</View>

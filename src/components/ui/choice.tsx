@@ -121,9 +121,7 @@ export function Segmented<Value extends string>({
             className={cn(
               controlStyle(invalid),
               'items-center justify-center px-1 py-2 active:opacity-70',
-              wraps
-                ? ['grow px-2', options.length === 3 ? 'min-w-[30%]' : 'min-w-[45%]']
-                : 'flex-1',
+              wraps ? ['grow px-2', crowded ? 'basis-2/5' : 'min-w-[30%]'] : 'flex-1',
               !crowded && 'flex-row gap-1.5',
               checked && ['border-transparent', tones[tone].solid],
             )}

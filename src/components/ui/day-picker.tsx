@@ -64,7 +64,7 @@ export function DaySheet({
     </ButtonRow>
   );
   return (
-    <Sheet open={open} title={label} onClose={onClose} footer={shortcuts} className="px-2.5 pb-2">
+    <Sheet open={open} title={label} onClose={onClose} footer={shortcuts} className="px-0 pb-2">
       <Calendar value={value} today={today} allows={allows} onChange={choose} />
     </Sheet>
   );

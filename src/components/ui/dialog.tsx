@@ -5,6 +5,7 @@ import { Keyboard, KeyboardAvoidingView, Platform, ScrollView, View } from 'reac
 import { Button } from './button';
 import { IconBadge, type IconName } from './icon';
 import { Text } from './text';
+import { MaxScale, useCramped } from './text-size';
 import type { Tone } from './tones';
 
 interface DialogProps {
@@ -34,52 +35,57 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   useLayoutEffect(() => {
     // KeyboardAvoidingView knows nothing of a keyboard that was up before it.
     if (open && Platform.OS !== 'web') Keyboard.dismiss();
   }, [open]);
   if (!open) return null;
   return (
-    <AlertDialog.Root open onOpenChange={() => onCancel()} className="absolute">
-      <AlertDialog.Portal>
-        <AlertDialog.Overlay
-          accessibilityViewIsModal
-          className="absolute inset-0 bg-scrim/60 web:fixed"
-        >
-          <KeyboardAvoidingView behavior="padding" className="flex-1">
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow items-center justify-center px-5 py-14"
-            >
-              <AlertDialog.Content className="w-full max-w-sm gap-3 rounded-2xl border border-border bg-card p-5">
-                <View className="mb-2 gap-2">
-                  <IconBadge
-                    name={icon}
-                    tone={tone}
-                    size={64}
-                    className="my-1 self-center rounded-full"
-                  />
-                  <AlertDialog.Title asChild>
-                    <Text variant="heading" className="text-center">
-                      {title}
-                    </Text>
-                  </AlertDialog.Title>
-                  <AlertDialog.Description asChild>
-                    <Text tone="neutral" className="text-center">
-                      {message}
-                    </Text>
-                  </AlertDialog.Description>
-                </View>
-                {children}
-                <AlertDialog.Cancel asChild>
-                  <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} />
-                </AlertDialog.Cancel>
-              </AlertDialog.Content>
-            </ScrollView>
-          </KeyboardAvoidingView>
-        </AlertDialog.Overlay>
-      </AlertDialog.Portal>
-    </AlertDialog.Root>
+    <MaxScale value={undefined}>
+      <AlertDialog.Root open onOpenChange={() => onCancel()} className="absolute">
+        <AlertDialog.Portal>
+          <AlertDialog.Overlay
+            accessibilityViewIsModal
+            className="absolute inset-0 bg-scrim/60 web:fixed"
+          >
+            <KeyboardAvoidingView behavior="padding" className="flex-1">
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="grow items-center justify-center px-5 py-14"
+              >
+                <AlertDialog.Content className="w-full max-w-sm gap-3 rounded-2xl border border-border bg-card p-5">
+                  <View className="mb-2 gap-2">
+                    {!cramped && (
+                      <IconBadge
+                        name={icon}
+                        tone={tone}
+                        size={64}
+                        className="my-1 self-center rounded-full"
+                      />
+                    )}
+                    <AlertDialog.Title asChild>
+                      <Text variant="heading" className="text-center">
+                        {title}
+                      </Text>
+                    </AlertDialog.Title>
+                    <AlertDialog.Description asChild>
+                      <Text tone="neutral" className="text-center">
+                        {message}
+                      </Text>
+                    </AlertDialog.Description>
+                  </View>
+                  {children}
+                  <AlertDialog.Cancel asChild>
+                    <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} />
+                  </AlertDialog.Cancel>
+                </AlertDialog.Content>
+              </ScrollView>
+            </KeyboardAvoidingView>
+          </AlertDialog.Overlay>
+        </AlertDialog.Portal>
+      </AlertDialog.Root>
+    </MaxScale>
   );
 }
 

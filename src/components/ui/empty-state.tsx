@@ -15,9 +15,9 @@ interface EmptyStateProps {
 
 export function EmptyState({ drawing, title, message, children }: EmptyStateProps) {
   return (
-    <View className="grow items-center justify-center gap-4 px-5 py-6">
+    <View className="grow items-center justify-center gap-4 py-6">
       <Drawing name={drawing} />
-      <View className="w-full max-w-sm gap-1">
+      <View className="w-full max-w-xs gap-1">
         <Text variant="heading" className="text-center">
           {title}
         </Text>

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn } from '~/lib/cn';
-import { Icon } from './icon';
+import { LineIcon } from './icon';
 import { Input, type InputProps } from './input';
 import { Text } from './text';
 import { useCramped } from './text-size';
@@ -22,7 +22,7 @@ export function FieldError({ message }: { message?: string | null }) {
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" className="flex-row gap-1.5">
-      <Icon name="alert-circle" size={20} tone="destructive" className="mt-0.5" />
+      <LineIcon name="alert-circle" size={20} tone="destructive" />
       <Text tone="destructive" className="flex-1 font-medium">
         {message}
       </Text>

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { goBack } from '~/lib/navigation';
 import { IconButton } from './button';
 import { Excerpt, Text } from './text';
-import { useCramped } from './text-size';
+import { MaxScale } from './text-size';
 
 interface HeaderProps {
   title: string;
+  /** A drawing's name ends in its revision. Android can cut the middle of one line only. */
+  keepsEnd?: boolean;
   subtitle?: string;
   onBack?: () => void;
   /** Takes the place of the back button. Null leaves that place empty. */
@@ -15,37 +17,37 @@ interface HeaderProps {
   right?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack = goBack, left, right }: HeaderProps) {
+export function Header({ title, keepsEnd, subtitle, onBack = goBack, left, right }: HeaderProps) {
   const { t } = useTranslation();
-  const cramped = useCramped();
+  const Title = keepsEnd ? Excerpt : Text;
   // Between two buttons there is no room to grow, and a phone's own title bars don't either.
   return (
-    <View className="min-h-16 flex-row items-center gap-2 px-5 py-2">
-      <View className="min-w-12">
-        {left === undefined ? (
-          <IconButton icon="arrow-left" label={t('common.back')} onPress={() => onBack()} />
-        ) : (
-          left
-        )}
+    <MaxScale value={1}>
+      <View className="min-h-16 flex-row items-center gap-2 px-5 py-2">
+        <View className="min-w-12">
+          {left === undefined ? (
+            <IconButton icon="arrow-left" label={t('common.back')} onPress={() => onBack()} />
+          ) : (
+            left
+          )}
+        </View>
+        <View className="flex-1">
+          <Title
+            variant="title"
+            numberOfLines={keepsEnd ? 1 : 3}
+            ellipsizeMode={keepsEnd ? 'middle' : 'tail'}
+            className="text-center"
+          >
+            {title}
+          </Title>
+          {subtitle ? (
+            <Excerpt variant="detail" numberOfLines={2} className="text-center">
+              {subtitle}
+            </Excerpt>
+          ) : null}
+        </View>
+        <View className="min-w-12 flex-row justify-end gap-2">{right}</View>
       </View>
-      <View className="flex-1">
-        {/* A drawing's name ends in its revision. Android can cut the middle of one line only. */}
-        <Text
-          variant="title"
-          numberOfLines={cramped ? 3 : subtitle ? 1 : 2}
-          ellipsizeMode={subtitle && !cramped ? 'middle' : 'tail'}
-          maxScale={1}
-          className="text-center"
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Excerpt variant="detail" maxScale={1} className="text-center">
-            {subtitle}
-          </Excerpt>
-        ) : null}
-      </View>
-      <View className="min-w-12 flex-row justify-end gap-2">{right}</View>
-    </View>
+    </MaxScale>
   );
 }

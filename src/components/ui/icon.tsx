@@ -1,7 +1,8 @@
 import Glyph from '@expo/vector-icons/MaterialCommunityIcons';
 import { cssInterop } from 'nativewind';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { cn } from '~/lib/cn';
+import { useTextSize } from './text-size';
 import { tones, type Tone } from './tones';
 
 cssInterop(Glyph, { className: 'style' });
@@ -30,6 +31,18 @@ export function IconBadge({ name, size = 44, tone = 'primary', className }: Icon
       style={{ width: size, height: size }}
     >
       <Icon name={name} tone={tone} size={Math.round(size * 0.55)} />
+    </View>
+  );
+}
+
+/** Stays level with the first line of the body text beside it, at any text size. */
+export function LineIcon(icon: IconProps) {
+  const { style, maxFontSizeMultiplier = Infinity } = useTextSize(16);
+  const height =
+    style.lineHeight * Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier);
+  return (
+    <View className="justify-center" style={{ height }}>
+      <Icon {...icon} />
     </View>
   );
 }

@@ -18,8 +18,7 @@ export const controlStyle = (invalid?: boolean) =>
   );
 
 export function Input({ invalid, icon, trailing, multiline, className, ...props }: InputProps) {
-  // A line height would push the text off centre on iOS.
-  const { fontSize } = useTextSize(17).style;
+  const { style, maxFontSizeMultiplier } = useTextSize(17);
   return (
     <View className="justify-center">
       <TextInput
@@ -27,12 +26,14 @@ export function Input({ invalid, icon, trailing, multiline, className, ...props 
         multiline={multiline}
         // iOS lifts a multiline field above the keyboard only if it can't scroll itself.
         scrollEnabled={multiline ? false : undefined}
-        style={{ fontSize }}
+        // A line height would push the text off centre on iOS.
+        style={{ fontSize: style.fontSize }}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         textAlignVertical={multiline ? 'top' : 'center'}
         className={cn(
           controlStyle(invalid),
           'text-foreground placeholder:text-muted-foreground focus:border-primary web:outline-primary web:placeholder-shown:text-foreground',
-          multiline && 'min-h-28 py-3.5',
+          multiline && 'min-h-28 py-3.5 web:[field-sizing:content]',
           icon && 'pl-12',
           Boolean(trailing) && 'pr-14',
           className,

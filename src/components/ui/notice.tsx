@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from '~/lib/cn';
-import { Icon, type IconName } from './icon';
+import { LineIcon, type IconName } from './icon';
 import { Text } from './text';
 import { tones, type Tone } from './tones';
 
@@ -39,7 +39,7 @@ export function Notice({
       className={cn('gap-3 rounded-2xl border p-4', tones[tone].tint, tones[tone].edge, className)}
     >
       <View className="flex-row gap-3">
-        <Icon name={icon ?? toneIcons[tone]} tone={tone} />
+        <LineIcon name={icon ?? toneIcons[tone]} tone={tone} />
         <View className="flex-1">
           {title ? (
             <Text variant="strong" tone={tone}>

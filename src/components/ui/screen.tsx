@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '~/lib/cn';
+import { BAR_SCALE, MaxScale } from './text-size';
 
 interface ScreenBodyProps {
   /** False when the body holds its own list. It then has no padding either. */
@@ -43,7 +44,11 @@ export function ScreenBody({
 
 export function ActionBar({ children }: { children: ReactNode }) {
   if (!children) return null;
-  return <View className="gap-3 border-t border-border px-5 py-3">{children}</View>;
+  return (
+    <View className="gap-3 border-t border-border px-5 py-3">
+      <MaxScale value={BAR_SCALE}>{children}</MaxScale>
+    </View>
+  );
 }
 
 interface ScreenProps extends ScreenBodyProps {

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { preferences } from '~/lib/preferences';
@@ -19,16 +20,21 @@ export type TextSize = keyof typeof lineHeights;
 // Larger type gains no more points than this size does, so that a heading's words still fit.
 const LARGEST_IN_PROPORTION = 17;
 
+/** The most that the app's and the system's text sizes together may enlarge the text inside. */
+export const MaxScale = createContext<number | undefined>(undefined);
+
 /** For bars that never scroll away, which would otherwise leave no room between them. */
 export const BAR_SCALE = 1.2;
 
 const useTextScale = () => useStore(preferences, ({ textPercent }) => textPercent / 100);
 
 /**
- * Props for a Text or a TextInput. The system multiplies them by its own setting, and `maxScale`
- * limits the two together. Classes can't do this: on a phone their sizes are fixed when it is built.
+ * Props for a Text or a TextInput, which the system multiplies by its own setting. Classes can't do
+ * this, since a phone's build fixes their sizes.
  */
-export function useTextSize(size: TextSize, maxScale?: number) {
+export function useTextSize(size: TextSize, ownMaxScale?: number) {
+  const inherited = use(MaxScale);
+  const maxScale = ownMaxScale ?? inherited;
   const scale = Math.min(useTextScale(), maxScale ?? Infinity);
   const fontSize = size + Math.min(size, LARGEST_IN_PROPORTION) * (scale - 1);
   return {

@@ -21,7 +21,7 @@ interface TextProps extends Omit<
   variant?: keyof typeof variants;
   /** Takes the place of the variant's. */
   size?: TextSize;
-  /** The most that the app's and the system's text sizes together may enlarge it. */
+  /** Takes the place of any MaxScale around it. */
   maxScale?: number;
   tone?: Tone;
 }

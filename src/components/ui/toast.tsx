@@ -9,6 +9,7 @@ import { wordsForError } from '~/lib/failure-words';
 import { Icon } from './icon';
 import { toneIcons } from './notice';
 import { Text } from './text';
+import { BAR_SCALE } from './text-size';
 import type { Tone } from './tones';
 
 const CLEAR_OF_HEADER = 68;
@@ -25,7 +26,7 @@ const config: ToastConfig = {
         className="mx-5 max-w-md flex-row items-center gap-2.5 rounded-[28px] border border-border bg-card py-3.5 pl-4 pr-5 shadow-lg shadow-scrim/25"
       >
         <Icon name={toneIcons[tone]} tone={tone} />
-        <Text variant="strong" className="shrink">
+        <Text variant="strong" maxScale={BAR_SCALE} className="shrink">
           {text1}
         </Text>
       </View>

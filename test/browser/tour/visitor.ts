@@ -61,7 +61,7 @@ export function visitorWith(phone: Phone, server: TestServer, language: Language
     ...{ server, tap, open, type, search, see, signIn },
     scrollTo: (words: string) =>
       text(words).evaluate((element) => {
-        element.style.scrollMarginTop = '20px';
+        element.style.scrollMarginTop = '28px';
         element.scrollIntoView();
       }),
     answer: (question: string, option: string) =>

@@ -8,16 +8,13 @@ async function strikeOutLastShift(server: TestServer) {
   const { by, userId, projectId } = await membershipOf(server, 'worker');
   const supervisor = await membershipOf(server, 'supervisor');
   const [{ id: shiftId }] = await server.rows(
-    'select id from clock_events order by received_at desc limit 1',
+    'select id from clock_events where project_id = $1 order by position desc limit 1',
+    [projectId],
   );
-  await setUp.correctShift(
-    server.services,
-    { ...by, id: supervisor.userId },
-    {
-      ...{ id: randomUUID(), projectId, userId, shiftId, followsId: null, times: null },
-      reason: 'Clocked in by mistake on a day off.',
-    },
-  );
+  await setUp.correctShift(server.services, by, supervisor.userId, {
+    ...{ id: randomUUID(), projectId, userId, shiftId, followsId: null, times: null },
+    reason: 'Clocked in by mistake on a day off.',
+  });
 }
 
 export const clock: Stop[] = [

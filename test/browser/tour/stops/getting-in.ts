@@ -49,8 +49,8 @@ export const gettingIn: Stop[] = [
     },
   ],
   [
-    'server address',
-    'auth.server.title',
+    'sign-in with a server to change',
+    'auth.server.change',
     async ({ restart, change, tap, see }) => {
       await tap('common.close', 'me.signOut.action');
       await see('auth.signIn.title');
@@ -58,12 +58,12 @@ export const gettingIn: Stop[] = [
       await restart();
     },
   ],
-  ['server address refused', 'errors.bad_address', ({ tap }) => tap('auth.server.submit')],
+  ['server address', 'auth.server.title', ({ open }) => open('auth.server.change')],
   [
-    'sign-in with a server to change',
-    'auth.server.change',
-    async ({ server, tap, type }) => {
-      await type('auth.server.address', `${server.appUrl}/api`);
+    'server address refused',
+    'errors.bad_address',
+    async ({ tap, type }) => {
+      await type('auth.server.address', '');
       await tap('auth.server.submit');
     },
   ],

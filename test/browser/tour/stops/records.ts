@@ -52,12 +52,12 @@ export const records: Stop[] = [
     async ({ tap, find, scrollTo }) => {
       await tap('common.cancel', 'common.back');
       await find('SI-021 substation');
-      await scrollTo('daywork.material.heading');
+      await scrollTo('terms.builtIn.instructionRef');
     },
   ],
   [
     'briefing record',
-    'briefing.signatureOf',
+    'briefing.signedAt',
     async ({ page, scrollTo }) => {
       await page.goto('/records?type=briefing&status=returned');
       await cards(page).click();
