@@ -68,7 +68,7 @@ export function StatusCard({ asset, action }: { asset: JudgedAsset; action?: Rea
           </li>
         )}
       </ul>
-      {next && (
+      {next && !asset.retiredAt && (
         <div className="flex flex-wrap items-center justify-between gap-3 border-t bg-muted/50 px-5 py-3 print:hidden">
           <p className="text-muted-foreground">{t(`readiness.next.${next}`)}</p>
           {mayReturn && (

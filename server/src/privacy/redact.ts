@@ -83,7 +83,8 @@ const eraseSignatures = bulk(
   `, erased as (
      insert into media select * from given on conflict (id) do update set erased_by = excluded.erased_by
      where media.record_id = excluded.record_id returning remote_key)
-   insert into unwanted_files select remote_key from erased where remote_key is not null`,
+   insert into unwanted_files select remote_key from erased where remote_key is not null
+   on conflict do nothing`,
 );
 
 const selectErasable = statement<{ id: string; sha256: string }>(`
