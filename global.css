@@ -27,6 +27,9 @@
     --paper: 0 0% 100%;
     --ink: 222.2 47.4% 11.2%;
     --scrim: 228.6 84% 4.9%;
+    /* So are the ground of the mark, and the red of a prohibition sign. */
+    --brand: 223.5 100% 24.3%;
+    --stop: 0 73.7% 41.8%;
   }
 }
 

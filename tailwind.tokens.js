@@ -21,6 +21,8 @@ module.exports = {
       paper: token('paper'),
       ink: token('ink'),
       scrim: token('scrim'),
+      brand: token('brand'),
+      stop: token('stop'),
       muted: family('muted', 'foreground'),
       primary: family('primary', 'foreground', 'tint'),
       accent: family('accent', 'strong', 'tint'),

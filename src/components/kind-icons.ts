@@ -11,3 +11,5 @@ export const kindIcons: Record<CaptureKind, IconName> = {
   defect: 'alert-outline',
   clock: 'clock-outline',
 };
+
+export const kindTone = (kind: CaptureKind) => (kind === 'defect' ? 'accent' : 'primary');

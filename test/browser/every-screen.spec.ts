@@ -21,12 +21,14 @@ for (const [name, stops] of Object.entries(tours)) {
     }
 
     await walk(visitor, stops, async (stop) => {
-      expect.soft(await accessFaults(page), `${stop}, light`).toEqual([]);
-      // A list lays its rows out over several frames.
-      await expect.soft.poll(() => page.evaluate(layoutFaults), stop).toEqual([]);
+      // Polled, since a list lays its rows out, and a toast fades in, over several frames.
+      const expectNone = (faults: () => Promise<string[]>) =>
+        expect.soft.poll(faults, stop).toEqual([]);
+      await expectNone(() => accessFaults(page));
+      await expectNone(() => page.evaluate(layoutFaults));
       await setSystemTheme('dark');
       // Only the colours differ.
-      expect.soft(await accessFaults(page, ['color-contrast']), `${stop}, dark`).toEqual([]);
+      await expectNone(() => accessFaults(page, ['color-contrast']));
       await setSystemTheme('light');
     });
   });

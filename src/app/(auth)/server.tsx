@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { ExactField } from '~/components/auth/form-field';
 import { useAuthForm } from '~/components/auth/use-auth-form';

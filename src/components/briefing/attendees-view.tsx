@@ -51,7 +51,7 @@ export function AttendeeList({ projectId, attendees, media, renderActions }: Att
             projectId={projectId}
             media={signature}
             label={t('briefing.signatureOf', { name })}
-            className={cn('rounded-xl', renderActions ? 'h-12 w-20' : 'h-16 w-32')}
+            className={cn('rounded-xl', renderActions ? 'min-h-12 w-24' : 'h-16 w-32')}
           />
         )}
         {renderActions?.(attendee, index)}

@@ -1,5 +1,6 @@
 import { topicLines, type TopicLine } from '@toeboard/domain';
 import { View } from 'react-native';
+import { cn } from '~/lib/cn';
 import type { PartProps } from '../form/kind-parts';
 import { Text } from '../ui/text';
 
@@ -28,10 +29,10 @@ function Line({ line }: { line: TopicLine }) {
 }
 
 /** Large enough to read aloud at arm's length. */
-export function Topic({ template }: Pick<PartProps, 'template'>) {
+export function Topic({ template, alone }: Pick<PartProps, 'template'> & { alone?: boolean }) {
   const lines = topicLines(template?.content ?? '');
   return (
-    <View className="gap-3 border-b border-border pb-6">
+    <View className={cn('gap-3', !alone && 'border-b border-border pb-6')}>
       <Text variant="display" tone="primary">
         {template?.title}
       </Text>

@@ -2,7 +2,8 @@ import { mayCapture } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '~/providers/workspace';
-import { kindIcons } from '../kind-icons';
+import { kindIcons, kindTone } from '../kind-icons';
+import { RollCallTile } from '../roll-call/roll-call-tile';
 import { Section } from '../ui/card';
 import { Tile } from '../ui/tile';
 import { ClockTile } from './clock-tile';
@@ -29,12 +30,13 @@ export function CaptureTiles() {
           <Tile
             key={kind}
             icon={kindIcons[kind]}
-            tone={kind === 'defect' ? 'accent' : 'primary'}
+            tone={kindTone(kind)}
             title={t(kind === 'form' ? 'capture.tile.form' : `terms.kind.${kind}`)}
             detail={t(`capture.tile.${kind}Hint`)}
             onPress={() => router.navigate(path)}
           />
         ))}
+      <RollCallTile />
     </Section>
   );
 }

@@ -15,6 +15,7 @@ const absenceIcons = {
   notUploaded: 'cloud-clock-outline',
   offline: 'cloud-off-outline',
   failed: 'image-broken-variant',
+  erased: 'eraser',
 } satisfies Record<string, IconName>;
 type Absence = keyof typeof absenceIcons;
 
@@ -26,9 +27,12 @@ const absences: Partial<Record<FailureCode, Absence>> = {
 
 function useMediaUri(projectId: string, media: Media) {
   const workspace = useWorkspace();
-  const [{ uri, absence }, setFound] = useState<{ uri?: string; absence?: Absence }>({});
+  const [{ uri, absence }, setFound] = useState<{ uri?: string; absence?: Absence }>(
+    media.erased ? { absence: 'erased' } : {},
+  );
 
   const look = useEffectEvent(() => {
+    if (media.erased) return;
     void workspace.media.uri(projectId, media).then(
       (address) => setFound({ uri: address }),
       (error) => setFound({ absence: absences[failureCodeOf(error)] ?? 'failed' }),
@@ -98,5 +102,5 @@ function Picture({ projectId, media, label, fit = 'contain', className, onLoad }
 
 /** A photo or signature, downloaded if need be. One that cannot be had is tried again after each sync. */
 export function MediaImage(props: MediaImageProps) {
-  return <Picture key={props.media.id} {...props} />;
+  return <Picture key={props.media.erased ? 'erased' : props.media.id} {...props} />;
 }

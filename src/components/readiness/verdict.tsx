@@ -13,9 +13,9 @@ import type { Plant } from './use-plant';
 /** Do not use is the one status on a solid ground, as a prohibition sign is. */
 function paintOf(status: AssetStatus) {
   const { icon, tone } = readinessLooks[status];
-  const { text, tint, solid, edge } = tones[tone];
+  const { text, tint, edge } = tones[tone];
   return status === 'doNotUse'
-    ? { icon, ground: cn(solid, 'border-transparent'), ink: 'text-primary-foreground' }
+    ? { icon, ground: 'border-transparent bg-stop', ink: 'text-paper' }
     : { icon, ground: cn(tint, edge), ink: text };
 }
 

@@ -78,7 +78,7 @@ export function RecordContent({ record, copy }: { record: RecordView; copy?: Rec
         </Text>
       )}
       <Sheet open={topicOpen} title={t('records.detail.topic')} onClose={() => setTopicOpen(false)}>
-        <Topic template={template} />
+        <Topic alone template={template} />
       </Sheet>
     </>
   );

@@ -8,7 +8,7 @@ import { detailPath, draftPath } from '~/lib/navigation';
 import type { Summary } from '~/models/cache';
 import { useProject, useWorkspace } from '~/providers/workspace';
 import { useAsset } from '../assets/use-assets';
-import { kindIcons } from '../kind-icons';
+import { kindIcons, kindTone } from '../kind-icons';
 import { Card } from '../ui/card';
 import { IconBadge } from '../ui/icon';
 import { Excerpt, Text } from '../ui/text';
@@ -42,12 +42,7 @@ export const SummaryCard = memo(function SummaryCard({
   return (
     <Card testID="summary-card" className="gap-2.5" onPress={open}>
       <View className="flex-row gap-3">
-        {!cramped && (
-          <IconBadge
-            name={kindIcons[row.kind]}
-            tone={row.kind === 'defect' ? 'accent' : 'primary'}
-          />
-        )}
+        {!cramped && <IconBadge name={kindIcons[row.kind]} tone={kindTone(row.kind)} />}
         <View className="-mt-0.5 flex-1">
           <View className="flex-row flex-wrap justify-between gap-x-2">
             <Text variant="detail" tone="primary" className="shrink font-medium">

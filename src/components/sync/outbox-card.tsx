@@ -6,7 +6,7 @@ import { useNow } from '~/lib/hooks/use-now';
 import type { OutboxItem } from '~/models/outbox';
 import { useWorkspace } from '~/providers/workspace';
 import { fileProgress, syncStateOf } from '~/services/outbox/delivery';
-import { kindIcons } from '../kind-icons';
+import { kindIcons, kindTone } from '../kind-icons';
 import { StatusPill, SyncPill } from '../pills';
 import { Card } from '../ui/card';
 import { ListRow } from '../ui/list-row';
@@ -39,6 +39,7 @@ export function OutboxCard({ item, children }: { item: OutboxItem; children?: Re
     <Card>
       <ListRow
         icon={kindIcons[item.kind]}
+        tone={kindTone(item.kind)}
         title={title}
         detail={joinDetails(
           workName(item, write?.type),

@@ -5,10 +5,10 @@ import { Ink } from './ink';
 export function Mark({ size = 64 }: { size?: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
-      <Ink className="text-primary">
+      <Ink className="text-brand">
         <Rect width={96} height={96} rx={22} fill="currentColor" />
       </Ink>
-      <Ink className="text-primary-foreground">
+      <Ink className="text-paper">
         <Path
           d="M30 21v54M66 21v54M21 31h54M21 46h54"
           stroke="currentColor"

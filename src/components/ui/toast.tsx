@@ -21,9 +21,10 @@ const config: ToastConfig = {
   capsule: ({ text1, isVisible, props: { tone } }: ToastConfigParams<{ tone: Tone }>) =>
     isVisible && (
       <View
+        testID="toast"
         role="status"
         style={styles.untouchable}
-        className="mx-5 max-w-md flex-row items-center gap-2.5 rounded-[28px] border border-border bg-card py-3.5 pl-4 pr-5 shadow-lg shadow-scrim/25"
+        className="mx-5 max-w-md flex-row items-center gap-2.5 rounded-[28px] border border-input bg-card py-3.5 pl-4 pr-5 shadow-lg shadow-scrim/25"
       >
         <Icon name={toneIcons[tone]} tone={tone} />
         <Text variant="strong" maxScale={BAR_SCALE} className="shrink">

@@ -124,10 +124,10 @@ export function visitorWith(phone: Phone, server: TestServer, language: Language
   };
 }
 
-export const SIGNATURE = Array.from(
-  { length: 24 },
-  (_, step) => [0.2 + step / 40 + Math.cos(step) / 14, 0.55 - Math.sin(step) / (9 + step)] as const,
-);
+export const SIGNATURE = Array.from({ length: 40 }, (_, step) => {
+  const turn = step / 2;
+  return [0.2 + step / 70 + Math.cos(turn) / 12, 0.55 - Math.sin(turn) / (9 + turn)] as const;
+});
 
 export async function walk(
   visitor: Visitor,

@@ -64,4 +64,13 @@ export const clock: Stop[] = [
       await tap('clock.in');
     },
   ],
+  [
+    'wrong clock',
+    'clock.wrongClock',
+    async ({ page, restart, open }) => {
+      await page.clock.setSystemTime(Date.now() + 3_600_000);
+      await restart();
+      await open('terms.kind.clock');
+    },
+  ],
 ];

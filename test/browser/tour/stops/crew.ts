@@ -45,7 +45,16 @@ export const crew: Stop[] = [
       await scrollTo('briefing.attendees');
     },
   ],
-  ['unsigned attendees', 'briefing.unsigned.title', ({ tap }) => tap('forms.submit')],
+  [
+    'remove attendee',
+    'forms.remove.attendee.title',
+    ({ page }) => page.getByRole('button', { name: 'Helen Marsh' }).click(),
+  ],
+  [
+    'unsigned attendees',
+    'briefing.unsigned.title',
+    ({ tap }) => tap('common.cancel', 'forms.submit'),
+  ],
   [
     'roll call not begun',
     'rollCall.intro',
@@ -65,9 +74,10 @@ export const crew: Stop[] = [
   [
     'roll call',
     'rollCall.tally',
-    async ({ tap, type }) => {
+    async ({ tap, open, type }) => {
       await type('rollCall.add.name', 'Skip lorry driver');
-      await tap('rollCall.add.confirm');
+      await tap('rollCall.notHere', 'rollCall.add.confirm');
+      await open('Sarah Okafor');
     },
   ],
   ['finish early', 'rollCall.finishEarly.title', ({ tap }) => tap('rollCall.finish')],

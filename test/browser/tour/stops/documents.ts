@@ -1,3 +1,6 @@
+import { setUp } from '@toeboard/server';
+import { photoOf } from '../../../../dev/demo/scenes';
+import { membershipOf } from '../../support/shell';
 import type { Stop } from '../visitor';
 
 export const documents: Stop[] = [
@@ -51,6 +54,25 @@ export const documents: Stop[] = [
       await tap('common.back');
       await search('Site rules');
       await open('Site rules.pdf');
+    },
+  ],
+  [
+    'out of date',
+    'documents.viewer.supersededMessage',
+    async ({ server, tap, open, search }) => {
+      const { by, projectId } = await membershipOf(server, 'worker');
+      const name = 'Drainage method statement.pdf';
+      const [{ id }] = await server.rows(
+        'select id from documents where name = $1 and project_id = $2',
+        [name, projectId],
+      );
+      await setUp.reviseDocument(server.services, by, id, {
+        mime: 'image/jpeg',
+        content: [await photoOf('trench')],
+      });
+      await tap('documents.download.cancel', 'common.tab.me', 'sync.now', 'common.tab.documents');
+      await search(name);
+      await open(name);
     },
   ],
 ];

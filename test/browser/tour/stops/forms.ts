@@ -80,7 +80,16 @@ export const forms: Stop[] = [
       await scrollTo('forms.signature.again');
     },
   ],
-  ['delete draft', 'forms.remove.draft.title', ({ tap }) => tap('forms.remove.draft.confirm')],
+  [
+    'remove signature',
+    'forms.remove.signature.title',
+    ({ tap }) => tap('forms.remove.signature.confirm'),
+  ],
+  [
+    'delete draft',
+    'forms.remove.draft.title',
+    ({ tap }) => tap('common.cancel', 'forms.remove.draft.confirm'),
+  ],
   [
     'photo lost',
     'capture.photo.lost',

@@ -58,4 +58,9 @@ export const paperwork: Stop[] = [
     'daywork.countersignatureHint',
     ({ scrollTo }) => scrollTo('daywork.countersignatureHint'),
   ],
+  [
+    'remove line',
+    'forms.remove.line.title',
+    ({ page }) => page.getByRole('group', { name: / 1$/ }).getByRole('button').first().click(),
+  ],
 ];

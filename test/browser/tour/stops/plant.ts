@@ -1,10 +1,16 @@
+import { setUp } from '@toeboard/server';
+import { templatePlans } from '../../../../dev/demo/templates';
+import { membershipOf } from '../../support/shell';
 import type { Stop } from '../visitor';
 
 export const plant: Stop[] = [
   [
     'due work',
     'readiness.due.title',
-    async ({ page, arrive, see }) => {
+    async ({ page, server, arrive, see }) => {
+      const { by } = await membershipOf(server, 'supervisor');
+      const weekly = { ...templatePlans.Excavator, title: 'Excavator weekly check' };
+      await setUp.publishTemplate(server.services, by, weekly);
       await arrive('supervisor');
       await page.goto('/due');
       await see('terms.assetStatus.doNotUse');
@@ -57,4 +63,21 @@ export const plant: Stop[] = [
   ],
   ['critical item', 'readiness.criticalItem.title', ({ tap }) => tap('assets.failed.later')],
   ['defect from a check', 'defects.form.description', ({ tap }) => tap('assets.failed.raise')],
+  [
+    'scanner denied',
+    'forms.denied.scanning.message',
+    async ({ restart, deny, open }) => {
+      await deny('camera');
+      await restart();
+      await open('terms.kind.assetCheck');
+    },
+  ],
+  [
+    'which check',
+    'assets.whichCheck',
+    async ({ tap, open }) => {
+      await open('13-tonne tracked excavator');
+      await tap('readiness.check');
+    },
+  ],
 ];
