@@ -27,10 +27,8 @@ create trigger append_only before update or delete or truncate on shift_correcti
   execute function refuse_change();
 
 -- What the dashboard counts, so that it reads nothing that is finished or old.
-create index on listings (project_id, kind) where status = 'submitted';
 create index on listings (project_id, severity, date) where status in ('open', 'inProgress');
 create index on listings (project_id, due_date) where status in ('open', 'inProgress');
-create index on listings (project_id) where status = 'resolved';
 create index on listings (project_id, date) where kind in ('daywork', 'briefing');
 
 -- With no row, a person gets every kind.

@@ -17,8 +17,16 @@ function fieldOf(cell: Cell) {
 
 export async function* writeCsv<Row>(table: Table<Row>, words: Words) {
   const { columns } = table;
-  const lineOf = (row: Row) =>
-    `${columns.map((column) => fieldOf(column.value(row, words))).join()}\r\n`;
+  // Most cells repeat the one above, and so keep its field.
+  const above: Cell[] = columns.map(() => null);
+  const fields = above.map(fieldOf);
+  function lineOf(row: Row) {
+    columns.forEach((column, index) => {
+      const cell = column.value(row, words);
+      if (cell !== above[index]) fields[index] = fieldOf((above[index] = cell));
+    });
+    return `${fields.join()}\r\n`;
+  }
   const titles = headingsOf(table, words).map(({ title }) => fieldOf(title));
   yield Buffer.from(`${BYTE_ORDER_MARK}${titles.join()}\r\n`);
   for await (const rows of inTurns(table)) yield Buffer.from(rows.map(lineOf).join(''));

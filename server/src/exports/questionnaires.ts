@@ -1,5 +1,6 @@
 import {
   builtInFields,
+  failedFields,
   hasRemark,
   shownFields,
   type Field,
@@ -11,7 +12,7 @@ import type { Words } from '../locales/words';
 import type { ExportedRecord } from './record-rows';
 import type { Share } from './selection';
 import type { Column } from './table';
-import { answerWords, labelWords } from './words';
+import { answerWords, labelWords, photoWords } from './words';
 
 /** A template's version, or the fixed questions of a diary or a daywork, whose id is their kind. */
 type Version = Pick<Template, 'id' | 'title' | 'fields'> & {
@@ -46,6 +47,7 @@ export type Answered = ExportedRecord & {
   asked: Version | undefined;
   /** The questions that its answers led to, unless they led to all. */
   shown: Set<Field> | null;
+  failed: Field[];
 };
 
 export function asAnswered(record: ExportedRecord, asked: Version | undefined): Answered {
@@ -54,6 +56,7 @@ export function asAnswered(record: ExportedRecord, asked: Version | undefined): 
   return Object.assign(record, {
     asked,
     shown: shown.length < fields.length ? new Set(shown) : null,
+    failed: failedFields(fields, record.content.answers),
   });
 }
 
@@ -103,13 +106,13 @@ function cellTypeOf({ type, withTime }: Field) {
 }
 
 /** Few items have one, so they share a column, a line each. */
-export function remarkLines({ asked, content: { remarks } }: Answered, { t }: Words) {
-  if (!remarks) return null;
+export function remarkLines({ asked, content: { remarks } }: Answered, words: Words) {
+  if (!remarks || !Object.values(remarks).some(hasRemark)) return null;
   const lines = (asked?.fields ?? []).flatMap(({ key, label }) => {
     const remark = remarks[key];
     if (!hasRemark(remark)) return [];
     const count = remark.photos?.length;
-    const photos = count && `(${t('cells.photos', { count })})`;
+    const photos = count && `(${photoWords(words, count)})`;
     return [`[${label}]`, remark.note, photos].filter(Boolean).join(' ');
   });
   return lines.join('\n');

@@ -63,7 +63,7 @@ export const dayworkLinesExport: TableExport<typeof recordsQuerySchema> = {
   },
 };
 
-type Attendance = Omit<Answered, 'shown'> & { attendee: Attendee };
+type Attendance = ExportedRecord & Pick<Answered, 'asked'> & { attendee: Attendee };
 
 const attendanceColumns: Column<Attendance>[] = [
   ...referenceColumns,

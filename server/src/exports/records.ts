@@ -1,4 +1,4 @@
-import { failedFields, recordTitle, scoreOf } from '@toeboard/domain';
+import { recordTitle, scoreOf } from '@toeboard/domain';
 import { recordsQuerySchema } from '@toeboard/domain/admin';
 import {
   asAnswered,
@@ -21,15 +21,8 @@ const leading: Column<Answered>[] = [
   { title: 'submittedAt', type: 'time', value: (row) => row.project.onSite(row.submitted_ms) },
   { title: 'reviewedBy', value: ({ reviewer }) => reviewer },
   { title: 'reviewComment', value: (row) => row.review_comment },
-  {
-    title: 'failedItems',
-    value: ({ asked, content }) => failedFields(asked?.fields ?? [], content.answers).length,
-  },
-  {
-    title: 'criticalFailures',
-    value: ({ asked, content }) =>
-      failedFields(asked?.fields ?? [], content.answers).filter(({ critical }) => critical).length,
-  },
+  { title: 'failedItems', value: ({ failed }) => failed.length },
+  { title: 'criticalFailures', value: (row) => row.failed.filter((item) => item.critical).length },
   {
     title: 'score',
     value: ({ asked, content }) => scoreOf(asked?.fields ?? [], content.answers)?.percent,

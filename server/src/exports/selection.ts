@@ -1,14 +1,13 @@
 import type { DefectsQuery, RecordsQuery } from '@toeboard/domain/admin';
 import type { QueryResultRow } from 'pg';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Caller } from '../auth/callers';
-import { allOf } from '../database/lists';
 import { statement, type Db } from '../database/statements';
 import { uncompiled } from '../database/transactions';
 import { defectFilters, recordFilters } from '../listings/lists';
-import { searchFilters } from '../listings/search';
+import { foundBy, type Filters } from '../listings/search';
 import type { Backend } from '../services';
-import type { Column } from './table';
+import { readingAhead, type Column } from './table';
 import { wallClock } from './wall-clock';
 
 /** One project's share of a filtered list. */
@@ -27,25 +26,24 @@ export interface Share {
  * Fixes what a list holds now, as references alone. Its rows can then be read at the pace of a slow
  * download with no connection held, and none is missed or repeated when it changes meanwhile.
  */
-async function select({ pool }: Backend, filters: Sql, search?: string): Promise<Share[]> {
-  const { byReference, byWords } = searchFilters(search);
+async function select({ pool }: Backend, filters: Filters): Promise<Share[]> {
   const query = sql`
     select p.id, p.code, p.name, p.time_zone as "timeZone", listed.*
     from projects p join (
       select l.project_id, json_agg(l.reference order by l.reference) as references,
         array_agg(distinct l.kind) as kinds,
         array_remove(array_agg(distinct l.template_id), null) as "templateIds"
-      from listings l where ${allOf(filters, byReference, byWords)} group by l.project_id
+      from listings l where ${foundBy(filters)} group by l.project_id
     ) listed on listed.project_id = p.id order by p.code`;
   const { rows } = await uncompiled(pool, (db) => db.query<Omit<Share, 'onSite'>>(query));
   return rows.map((share) => ({ ...share, onSite: wallClock(share.timeZone) }));
 }
 
 export const selectRecords = async (backend: Backend, caller: Caller, query: RecordsQuery) =>
-  select(backend, await recordFilters(backend, caller, query), query.search);
+  select(backend, await recordFilters(backend, caller, query));
 
 export const selectDefects = async (backend: Backend, caller: Caller, query: DefectsQuery) =>
-  select(backend, await defectFilters(backend, caller, query), query.search);
+  select(backend, await defectFilters(backend, caller, query));
 
 export const countOf = (shares: Share[]) =>
   shares.reduce((count, { references }) => count + references.length, 0);
@@ -71,7 +69,7 @@ export function pageReader<Row extends QueryResultRow>(
         select * from ${table} where project_id = $1 and reference = wanted.reference offset 0) one
     ) e where e.bytes_before < ${PAGE_BYTES}`);
 
-  return async function* (db: Db, shares: Share[]) {
+  async function* pagesOf(db: Db, shares: Share[]) {
     for (const project of shares) {
       for (let start = 0; start < project.references.length;) {
         const wanted = project.references.slice(start, start + PAGE_ROWS);
@@ -85,7 +83,8 @@ export function pageReader<Row extends QueryResultRow>(
         yield rows;
       }
     }
-  };
+  }
+  return (db: Db, shares: Share[]) => readingAhead(pagesOf(db, shares));
 }
 
 export const referenceColumns: Column<Selected>[] = [

@@ -52,6 +52,17 @@ export async function* mapPages<From, To>(
   for await (const page of pages) yield page.flatMap(rowsOf);
 }
 
+/** The database reads each page while the one before is being written. */
+export async function* readingAhead<Page>(pages: AsyncIterator<Page>) {
+  for (let page = await pages.next(); !page.done;) {
+    const next = pages.next();
+    // A reader who has left will never await it.
+    next.catch(() => undefined);
+    yield page.value;
+    page = await next;
+  }
+}
+
 const CELLS_PER_TURN = 10_000;
 
 /** However wide or long a page is, phones' requests get their turn every few milliseconds. */

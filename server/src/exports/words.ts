@@ -23,13 +23,22 @@ const degrees = (value: number, [positive, negative]: string) =>
 export const positionWords = ({ lat, lng }: Position) =>
   `${degrees(lat, 'NS')}, ${degrees(lng, 'EW')}`;
 
+const photoCounts = new WeakMap<Words, string[]>();
+
+export function photoWords(words: Words, count: number) {
+  const known = photoCounts.get(words) ?? [];
+  photoCounts.set(words, known);
+  return (known[count] ??= words.t('cells.photos', { count }));
+}
+
 /** A number stays a number, and a date is written as a workbook reads it. Null where it was left blank. */
-export function answerWords({ t, plain }: Words, field: Field, answer: Answer | undefined) {
+export function answerWords(words: Words, field: Field, answer: Answer | undefined) {
+  const { plain } = words;
   const { type } = field;
   if (!isAnswered(answer)) return null;
   if (typeof answer === 'number') return answer;
   if (Array.isArray(answer)) {
-    return type === 'photo' ? t('cells.photos', { count: answer.length }) : answer.join('; ');
+    return type === 'photo' ? photoWords(words, answer.length) : answer.join('; ');
   }
   if (typeof answer === 'object') return positionWords(answer);
   if (type === 'signature') return plain.cells.signed;

@@ -10,54 +10,51 @@ import {
   type RecordWrite,
 } from '@toeboard/domain';
 import { bulk, lookup, type Db } from '../database/statements';
-import { nameSql } from '../people/sql';
 import type { TemplateFinder, TemplateOf } from '../templates/cache';
-import type { ListingType } from './sql';
+import { hashSql, namesSql, type ListingType } from './sql';
 import { kindNames, toVector } from './words';
 
 /** A listing's own columns come along under their names. */
 interface Source<Content> {
   org_id: string;
-  at: Date;
+  reference: number;
+  at: string;
   content: Content;
   /** What a search should find that the content does not hold. */
   names: string;
 }
 
-const sources = <Row extends object>(table: string, columns: string) =>
+const sources = <Row extends object>(table: string, columns: string, assigneeId?: string) =>
   lookup<{ id: string }, Row>(
     'id uuid',
     `select e.id, e.org_id, e.project_id, e.reference, e.status, e.author_id, e.asset_id,
-       e.taken_in, e.content::json, ${columns},
-       concat_ws(' ', e.reference, ${nameSql('e.author_id')},
-         (select tag || ' ' || name from assets where id = e.asset_id)) as names
-     from ${table} e where e.id = wanted.id`,
+       e.taken_in, e.content::json, ${columns}, names, ${hashSql('names')} as names_hash
+     from ${table} e, lateral (select ${namesSql('e', assigneeId)} as names offset 0) named
+     where e.id = wanted.id`,
   );
 
 const selectRecords = sources<Source<RecordWrite>>(
   'records',
-  'e.kind, e.template_id, to_json(e.date) as date, e.submitted_at as at',
+  'e.kind, e.template_id, to_json(e.date) as date, iso_instant(e.submitted_at) as at',
 );
 
-type DefectSource = Source<DefectWrite> & { time_zone: string; assignee_name: string | null };
+type DefectSource = Source<DefectWrite> & { time_zone: string };
 
 const selectDefects = sources<DefectSource>(
   'defects',
-  `e.severity, e.assignee_id, ${nameSql('e.assignee_id')} as assignee_name,
-   to_json(e.due_date) as due_date,
+  `e.severity, e.assignee_id, to_json(e.due_date) as due_date,
    (select time_zone from projects where id = e.project_id),
-   (select acted_at from writes where owner_id = e.id and type = 'defect') as at`,
+   (select iso_instant(acted_at) from writes where owner_id = e.id and type = 'defect') as at`,
+  'e.assignee_id',
 );
 
-const CHANGEABLE =
-  'status date at asset_id taken_in title excerpt words failed_items failed_keys score assignee_id due_date';
+const CHANGEABLE = `status date at asset_id taken_in title excerpt words names_hash failed_items
+  failed_keys score assignee_id due_date`.split(/\s+/);
 
 const upsertListings = bulk(
   'listings',
   `insert into listings select * from given on conflict (id, type) do update
-   set ${CHANGEABLE.split(' ')
-     .map((name) => `${name} = excluded.${name}`)
-     .join()}`,
+   set ${CHANGEABLE.map((name) => `${name} = excluded.${name}`).join()}`,
 );
 
 const isWorded = ({ type }: Field) => type === 'text' || type === 'choice';
@@ -72,6 +69,7 @@ function recordListing(
   const fields = fieldsOf(kind, template) ?? [];
   const failed_keys = failedFields(fields, answers).map(({ key }) => key);
   const words = toVector([
+    columns.reference,
     names,
     ...kindNames(kind),
     title,
@@ -92,7 +90,7 @@ function recordListing(
   };
 }
 
-const defectListing = ({ content, names, time_zone, assignee_name, ...columns }: DefectSource) => ({
+const defectListing = ({ content, names, time_zone, ...columns }: DefectSource) => ({
   ...columns,
   type: 'defect',
   kind: 'defect',
@@ -100,7 +98,13 @@ const defectListing = ({ content, names, time_zone, assignee_name, ...columns }:
   title: content.title,
   excerpt: excerptOf([content.locationNote]),
   source_record_id: content.sourceRecordId,
-  words: toVector([names, assignee_name, content.title, content.locationNote, content.description]),
+  words: toVector([
+    columns.reference,
+    names,
+    content.title,
+    content.locationNote,
+    content.description,
+  ]),
 });
 
 async function build(db: Db, type: ListingType, keys: { id: string }[], templates: TemplateFinder) {

@@ -1,67 +1,87 @@
+import type { JournalAction } from '@toeboard/domain/admin';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Pool } from 'pg';
-import { statement, type Db } from '../database/statements';
+import { statement } from '../database/statements';
 import { transaction } from '../database/transactions';
-import { createTemplateFinder, type TemplateFinder } from '../templates/cache';
+import { createTemplateFinder } from '../templates/cache';
 import { relist } from './build';
-import type { ListingType } from './sql';
+import { hashSql, namesSql, type ListingType } from './sql';
 
 const ENTRIES_PER_COMMIT = 2_000;
 
-interface Head {
-  id: string;
-  org_id: string;
-  position: number;
+/** The entries of a journal that come after one position, up to another. */
+interface Stretch {
+  journal_id: string;
+  after: number;
+  through: number;
 }
 
-const UNREAD = `from journals j
-  where j.position > coalesce((select position from listing_marks where journal_id = j.id), 0)`;
+const UNREAD = `from journals j left join listing_marks m on m.journal_id = j.id
+  where j.position > coalesce(m.position, 0)`;
 
-const selectUnread = statement<Head>(`select id, org_id, position ${UNREAD} and j.org_id = $1`);
+const selectUnread = statement<Stretch>(`
+  select j.id as journal_id, coalesce(m.position, 0) as after, j.position as through
+  ${UNREAD} and j.org_id = $1`);
 const selectBehind = statement<{ org_id: string }>(`select distinct org_id ${UNREAD}`);
 
-const lockListings = statement('select pg_advisory_xact_lock(hashtextextended($1, 0))');
+// A commit that a crash loses takes its marks with it, so it need not wait for the disk.
+const lockListings = statement(`
+  select pg_advisory_xact_lock(hashtextextended($1, 0)), set_config('synchronous_commit', 'off', true)`);
 
-const selectMark = statement<{ position: number }>(
-  'select position from listing_marks where journal_id = $1',
-);
+const renamedSql = (action: JournalAction, named: string) => `
+  select type, id from listings l
+  where e.action = '${action}' and (${named}) and names_hash <> ${hashSql(namesSql('l', 'l.assignee_id'))}`;
 
-const moveMark = statement(`
-  insert into listing_marks values ($1, $2) on conflict (journal_id) do update set position = $2`);
-
-// A search finds work by the present names of its people and its asset.
-const selectTouched = statement<{ type: ListingType; ids: string[] }>(`
-  select touched.type, array_agg(distinct touched.id) as ids
-  from journal_entries e, lateral (
-    select 'record' as type, e.subject_id as id where e.action ~ '^(record|review)[.]'
-    union all select 'defect', e.subject_id where e.action ~ '^(defect|defectEvent)[.]'
-    union all select type, id from listings where e.action = 'asset.updated' and asset_id = e.subject_id
-    union all select type, id from listings
-      where e.action = 'person.updated' and (author_id = e.subject_id or assignee_id = e.subject_id)
+// Another process may have taken in some of these meanwhile.
+const takeStretches = statement<{ type: ListingType; ids: string[] }>(`
+  with stretches as (
+    select journal_id, coalesce(m.position, 0) as after, through
+    from json_to_recordset($1) as given (journal_id uuid, through integer)
+    left join listing_marks m using (journal_id)),
+  marked as (
+    insert into listing_marks select journal_id, through from stretches where through > after
+    on conflict (journal_id) do update set position = excluded.position)
+  select touched.type, json_agg(distinct touched.id) as ids
+  from stretches s, lateral (
+    select action, subject_id from journal_entries
+    where journal_id = s.journal_id and position > s.after and position <= s.through offset 0) e,
+  lateral (
+    select 'record' as type, e.subject_id as id where split_part(e.action, '.', 1) in ('record', 'review')
+    union all select 'defect', e.subject_id where split_part(e.action, '.', 1) in ('defect', 'defectEvent')
+    union all ${renamedSql('asset.updated', 'asset_id = e.subject_id')}
+    union all ${renamedSql('person.updated', 'author_id = e.subject_id or assignee_id = e.subject_id')}
     offset 0) touched
-  where e.journal_id = $1 and e.position > $2 and e.position <= $3
   group by touched.type`);
 
-/** Takes in the next stretch of a journal, and says whether it has reached the head. */
-async function advance(db: Db, head: Head, templates: TemplateFinder) {
-  await lockListings(db, head.org_id);
-  const after = (await selectMark(db, head.id))[0]?.position ?? 0;
-  const through = Math.min(after + ENTRIES_PER_COMMIT, head.position);
-  if (through <= after) return true;
-  for (const { type, ids } of await selectTouched(db, head.id, after, through)) {
-    await relist(db, type, ids, templates);
+/** Short stretches share a commit, and a long one takes several. */
+function* inCommits(unread: Stretch[]) {
+  let [commit, room]: [Stretch[], number] = [[], ENTRIES_PER_COMMIT];
+  for (const stretch of unread) {
+    for (let { after } = stretch; after < stretch.through;) {
+      const through = Math.min(stretch.through, after + room);
+      commit.push({ ...stretch, after, through });
+      room -= through - after;
+      after = through;
+      if (room > 0) continue;
+      yield commit;
+      [commit, room] = [[], ENTRIES_PER_COMMIT];
+    }
   }
-  await moveMark(db, head.id, through);
-  return through === head.position;
+  if (commit.length > 0) yield commit;
 }
 
+const templates = createTemplateFinder();
+
 async function catchUp(pool: Pool, orgId: string, stop?: AbortSignal) {
-  const templates = createTemplateFinder();
-  for (const head of await selectUnread(pool, orgId)) {
-    let reached = false;
-    while (!reached && !stop?.aborted) {
-      reached = await transaction(pool, (db) => advance(db, head, templates));
-    }
+  for (const stretches of inCommits(await selectUnread(pool, orgId))) {
+    if (stop?.aborted) return;
+    await transaction(pool, async (db) => {
+      const [, touched] = await Promise.all([
+        lockListings(db, orgId),
+        takeStretches(db, JSON.stringify(stretches)),
+      ]);
+      for (const { type, ids } of touched) await relist(db, type, ids, templates);
+    });
   }
 }
 

@@ -8,62 +8,58 @@ import {
 import type { DefectRow, DefectsQuery, RecordRow, RecordsQuery } from '@toeboard/domain/admin';
 import sql, { raw } from 'sql-template-tag';
 import type { Caller } from '../auth/callers';
-import { allOf } from '../database/lists';
+import { allOf, type Condition } from '../database/lists';
 import { checkViewAccess } from '../projects/view-access';
 import { projectsSeenBy } from '../projects/visible';
 import { refuseIf } from '../refusal';
 import type { Backend } from '../services';
 import { updateListings } from './follow';
-import { searchListings } from './search';
-import { NEEDS_FIXING, type ListingType } from './sql';
-
-/** One value is compared plainly, since only then can an index give the rows in order. */
-function is(column: string, wanted: string | readonly string[] | undefined) {
-  if (wanted === undefined) return null;
-  const values = [wanted].flat();
-  return sql`l.${raw(column)} = ${values.length === 1 ? values[0] : sql`any (${values})`}`;
-}
+import { searchListings, type Filters } from './search';
+import { is, NEEDS_FIXING, type ListingType } from './sql';
 
 // Grants decide what a member may do, never what they see.
 const asMember = ({ user }: Caller) => accessOf(user, { grants: [] });
 
-/** Brings the listings up to date, and gives the filters that records and defects share. */
+/** Brings the listings up to date, and adds the filters that records and defects share. */
 async function openList(
   { pool }: Backend,
   caller: Caller,
   type: ListingType,
   query: RecordsQuery | DefectsQuery,
-) {
+  ...conditions: Condition[]
+): Promise<Filters> {
   const { user, oversees } = caller;
   if (query.projectId) await checkViewAccess(pool, caller, query.projectId);
-  const [projects] = await Promise.all([
-    projectsSeenBy(pool, caller),
+  const idsSeen = async () => (await projectsSeenBy(pool, caller)).map(({ id }) => id);
+  const [projectIds] = await Promise.all([
+    query.projectId ? [query.projectId] : oversees ? undefined : idsSeen(),
     updateListings(pool, user.orgId),
   ]);
-  const shared = allOf(
-    is('org_id', user.orgId),
+  const where = allOf(
     is('type', type),
-    is('project_id', query.projectId ?? (oversees ? undefined : projects.map(({ id }) => id))),
     is('author_id', query.authorId),
     is('asset_id', query.assetId),
     is('status', query.status),
     query.from && sql`l.date >= ${query.from}`,
     query.to && sql`l.date <= ${query.to}`,
+    ...conditions,
   );
-  return { projects, shared };
+  return { orgId: user.orgId, projectIds, where, search: query.search };
 }
 
-export async function recordFilters(backend: Backend, caller: Caller, query: RecordsQuery) {
-  const { shared } = await openList(backend, caller, 'record', query);
+export function recordFilters(backend: Backend, caller: Caller, query: RecordsQuery) {
   const visible = visibleRecordKinds(asMember(caller));
   const seesEveryKind = caller.oversees || visible.length === recordKindSchema.options.length;
-  return allOf(
-    shared,
+  return openList(
+    backend,
+    caller,
+    'record',
+    query,
     !seesEveryKind && is('kind', visible),
     is('kind', query.kind),
     is('template_id', query.templateId),
     (query.failed || query.question) && sql`l.failed_items > 0`,
-    query.question && sql`${query.question} = any (l.failed_keys)`,
+    query.question && sql`l.failed_keys @> ${[query.question]}`,
   );
 }
 
@@ -72,17 +68,19 @@ export const listRecords = async (backend: Backend, caller: Caller, query: Recor
 
 export async function defectFilters(backend: Backend, caller: Caller, query: DefectsQuery) {
   if (!caller.oversees) refuseIf(viewRefusal(asMember(caller), 'defect'));
-  const { shared, projects } = await openList(backend, caller, 'defect', query);
-  const todayAt = () =>
-    Object.fromEntries(
-      projects.map(({ id, timeZone }) => [id, dayInZone(backend.time.now(), timeZone)]),
-    );
-  return allOf(
-    shared,
+  const projects = query.overdue ? await projectsSeenBy(backend.pool, caller) : [];
+  const todayAt = Object.fromEntries(
+    projects.map(({ id, timeZone }) => [id, dayInZone(backend.time.now(), timeZone)]),
+  );
+  return openList(
+    backend,
+    caller,
+    'defect',
+    query,
     is('severity', query.severity),
     is('assignee_id', query.assigneeId),
     query.overdue &&
-      sql`${raw(NEEDS_FIXING)} and l.due_date < (${todayAt()}::jsonb ->> l.project_id::text)::date`,
+      sql`${raw(NEEDS_FIXING)} and l.due_date < (${todayAt}::jsonb ->> l.project_id::text)::date`,
   );
 }
 

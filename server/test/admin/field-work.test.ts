@@ -1,5 +1,5 @@
 import { dayInZone } from '@toeboard/domain';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { updateAllListings } from '../../src/listings/follow';
 import { photo, serverForFile, times } from '../support';
 import { office, openConsole, pluck } from './support';
@@ -71,6 +71,65 @@ test('paging through a long history, while more arrives, repeats and misses noth
   expect(pluck([...first.items, ...rest.items], 'id')).toEqual(whole.slice(1, 1_051));
   const odd = await ada.list('listRecords', { search: 'odd', limit: 500 });
   expect([odd.length, new Set(pluck(odd, 'id')).size]).toEqual([1_100, 1_100]);
+});
+
+test('a search pages through every match in order, however rare or old, and on any projects', async () => {
+  const { ada, wendy, sam, projectId, addProject, join, inspection } = await office(server);
+  const [second, third] = [(await addProject()).id, (await addProject()).id];
+  await join(sam, second);
+  const { id } = await wendy.write('record', inspection());
+  await ada.call('listRecords');
+  const { rows } = await server.pool.query(
+    `insert into listings select copy.* from listings l, generate_series(1, 6500) n,
+       jsonb_populate_record(l, jsonb_build_object(
+         'id', gen_random_uuid(), 'project_id', ($2::uuid[])[n % 3 + 1], 'reference', n + 1,
+         'date', l.date - greatest(n / 100, n - 6000), 'at', l.at - n * interval '1 minute',
+         'words', concat_ws(' ', case when n % 50 = 0 then 'often' end,
+           case when n % 100 = 0 and n > 4800 then 'seldom' end))) copy
+     where l.id = $1 order by n returning id, reference, project_id, words`,
+    [id, [projectId, second, third]],
+  );
+  onTestFinished(() =>
+    server.pool.query('delete from listings where id = any ($1)', [pluck(rows, 'id')]),
+  );
+  const views = [
+    [ada, {}, [projectId, second, third]],
+    [ada, { projectId: third }, [third]],
+    [await openConsole(server, sam), {}, [projectId, second]],
+  ];
+  for (const [browser, filter, seen] of views) {
+    for (const search of ['often', 'seldom']) {
+      const matching = rows.filter(
+        (row) => seen.includes(row.project_id) && row.words.includes(search),
+      );
+      expect(matching.length).toBeGreaterThan(4);
+      expect(
+        await referencesIn(
+          browser,
+          'listRecords',
+        )({ ...filter, search, limit: search === 'often' ? 30 : 4 }),
+      ).toBe(pluck(matching, 'reference').join());
+    }
+  }
+});
+
+test('a change that leaves a name alone rewrites no listing', async () => {
+  const { ada, wendy, sam, projectId, inspection, defect, addAsset } = await office(server);
+  const asset = await addAsset();
+  await wendy.write('record', inspection({}, { assetId: asset.id }));
+  await sam.write('defect', defect({ assigneeId: wendy.id }));
+  async function rowVersions() {
+    await ada.call('listRecords');
+    const select = 'select xmin from listings where project_id = $1 order by type';
+    return pluck((await server.pool.query(select, [projectId])).rows, 'xmin');
+  }
+  const before = await rowVersions();
+  await ada.call('updatePerson', { params: wendy, body: { role: 'supervisor' } });
+  await ada.call('updateAsset', { params: asset, body: { ...asset, type: 'Dumper' } });
+  expect([before.length, await rowVersions()]).toEqual([2, before]);
+
+  await ada.call('updatePerson', { params: wendy, body: { name: 'Gwen' } });
+  expect(await referencesIn(ada, 'listDefects')({ search: 'gwen' })).toBe('2');
 });
 
 test('a supervisor lists their own projects and the modules that are on; an admin lists everything', async () => {
