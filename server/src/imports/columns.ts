@@ -22,6 +22,7 @@ const keysOf = (subject: ImportSubject) =>
   }));
 
 const KEYS = { people: keysOf('people'), assets: keysOf('assets') };
+const WHOLE_NAMES = new Set<string | undefined>(headersFor('people', 'name').map(headerKey));
 
 export function suggestUses(subject: ImportSubject, headers: readonly string[]): ColumnUse[] {
   const given = headers.map(headerKey);
@@ -31,9 +32,8 @@ export function suggestUses(subject: ImportSubject, headers: readonly string[]):
     if (key) uses[given.indexOf(key)] = field;
   }
   // "Name" is the first name only beside a surname.
-  if (!uses.includes('lastName') && !uses.includes('name') && uses.includes('firstName')) {
-    uses[uses.indexOf('firstName')] = 'name';
-  }
+  const first = uses.indexOf('firstName');
+  if (!uses.includes('lastName') && WHOLE_NAMES.has(given[first])) uses[first] = 'name';
   return uses;
 }
 

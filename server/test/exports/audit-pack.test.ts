@@ -101,7 +101,7 @@ test('a supervisor’s pack leaves out the modules that are off, and says so', a
   ]);
   const { files } = readPack(await download(sam, auditPackUrl(projectId, {})));
   expect(Object.keys(files).join()).not.toMatch(/defects|timesheets/);
-  expect(files['README.txt'].toString()).toContain('defects, clock (turned off)');
+  expect(files['README.txt'].toString()).toContain('Defects, Clock (turned off)');
 });
 
 test('a download that is cancelled, or whose server has gone quiet, shows as stopped', async () => {

@@ -28,6 +28,14 @@ describe('people and assets', () => {
     ]);
   });
 
+  test.each([
+    ['Nombre', 'name'],
+    ['Nombre de pila', 'firstName'],
+  ])('with no surname that is known, “%s” is the %s', async (header, use) => {
+    const upload = { params: { subject: 'people' }, body: `${header},Correo\nAna,a@b.es` };
+    expect(pluck((await ada.call('previewImport', upload)).columns, 'use')).toEqual([use, 'email']);
+  });
+
   test('a trade is no role, and a Spanish Excel’s error is no name', async () => {
     const rows = await rowsOf(
       'people',
