@@ -1,15 +1,32 @@
 import { tzOffset } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 type Instant = string | number | Date;
 
+const DAY_MS = 86_400_000;
+const MOST_DAYS_KEPT = 5_000;
+
+// Asking a zone is slow, so each zone keeps its offsets at the starts of UTC days.
+const offsetsByZone = new Map<string, Map<number, number>>();
+
+function offsetAtStartOf(day: number, timeZone: string) {
+  let offsets = offsetsByZone.get(timeZone);
+  if (!offsets || offsets.size > MOST_DAYS_KEPT)
+    offsetsByZone.set(timeZone, (offsets = new Map<number, number>()));
+  let offset = offsets.get(day);
+  if (offset === undefined) offsets.set(day, (offset = tzOffset(timeZone, new Date(day * DAY_MS))));
+  return offset;
+}
+
 /** An old phone lacks newer zones, such as Europe/Kyiv. It is on site, so its own zone stands in. */
 export function utcOffsetMinutes(instant: Instant, timeZone: string): number {
   const date = new Date(instant);
-  const offset = tzOffset(timeZone, date);
+  const day = Math.floor(date.getTime() / DAY_MS);
+  const atStart = offsetAtStartOf(day, timeZone);
+  const clocksChange = atStart !== offsetAtStartOf(day + 1, timeZone);
+  const offset = clocksChange ? tzOffset(timeZone, date) : atStart;
   return Number.isNaN(offset) ? -date.getTimezoneOffset() : offset;
 }
 
@@ -26,8 +43,6 @@ export const dayInZone = (instant: Instant, timeZone: string) =>
 export const timeInZone = (instant: Instant, timeZone: string) =>
   onTheWall(instant, timeZone).slice(11, 16);
 
-const DAY_MS = 86_400_000;
-
 /** When a site's clocks first show this HH:MM on this day. Null in the hour that they skip. */
 export function instantInZone(day: string, time: string, timeZone: string): string | null {
   const wallMs = Date.parse(`${day}T${time}:00Z`);
@@ -42,7 +57,7 @@ export const localDateOfDay = (day: string): Date => parseISO(day);
 export const dayOfLocalDate = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
 
 export const shiftDay = (day: string, days: number) =>
-  dayOfLocalDate(addDays(localDateOfDay(day), days));
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, -'T00:00:00.000Z'.length);
 
 export const daysBetween = (from: string, to: string) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
@@ -60,8 +75,5 @@ export const weekOf = (day: string): DaySpan => ({
   to: shiftDay(mondayOf(day), 6),
 });
 
-export function daysIn({ from, to }: DaySpan): string[] {
-  const days = [];
-  for (let day = from; day <= to; day = shiftDay(day, 1)) days.push(day);
-  return days;
-}
+export const daysIn = ({ from, to }: DaySpan): string[] =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => shiftDay(from, days));

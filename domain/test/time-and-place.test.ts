@@ -1,3 +1,4 @@
+import { tzOffset } from '@date-fns/tz';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import {
   arrivalOf,
@@ -14,6 +15,7 @@ import {
   readFence,
   shiftDay,
   trustedTime,
+  utcOffsetMinutes,
   workedShifts,
 } from '../src';
 import { NOW } from './fixtures';
@@ -55,6 +57,19 @@ test.each([
 ])('%s in %s is on %s', (instant, zone, day) => {
   expect(dayInZone(instant, zone)).toBe(day);
 });
+
+// Chișinău's clocks change at midnight UTC, and Lord Howe's by half an hour.
+test.each([LONDON, 'Europe/Chisinau', 'Australia/Lord_Howe', 'America/Santiago'])(
+  'the offsets that are remembered for %s are right on both sides of a change',
+  (zone) => {
+    const start = Date.parse('2021-03-27');
+    const halfHours = Array.from({ length: 480 }, (_, index) => start + (index * HOUR) / 2);
+    const instants = halfHours.flatMap((ms) => [ms - 1, ms]);
+    const offsets = instants.map((ms) => utcOffsetMinutes(ms, zone));
+    expect(offsets).toEqual(instants.map((ms) => tzOffset(zone, new Date(ms))));
+    expect(new Set(offsets).size).toBe(2);
+  },
+);
 
 describe('shifts', () => {
   const punch = (type, at, more = {}) => ({
@@ -106,7 +121,7 @@ describe('shifts', () => {
     const events = [
       punch('in', '2027-03-01T07:00Z'),
       punch('in', '2027-03-01T08:00Z', { outsideFence: true }),
-      punch('out', '2027-03-01T09:00Z', { lat: null }),
+      punch('out', '2027-03-01T09:00Z', { lat: null, distanceM: null }),
       punch('out', '2027-03-01T10:00Z'),
     ];
     expect(summary(events)).toEqual([
