@@ -22,11 +22,14 @@ create table redactions (
   project_id uuid not null,
   position integer not null,
   original integer not null check (original < position),
+  -- The original's: that of a write, or 'correction'.
+  type text not null,
   anonymisation_id uuid not null references anonymisations,
   primary key (project_id, position),
   unique (project_id, original, anonymisation_id),
   foreign key (project_id, position) references journal_entries deferrable initially deferred
 );
+create index on redactions (project_id, type, position);
 create index on redactions (anonymisation_id);
 create trigger append_only before update or delete or truncate on redactions
   execute function refuse_change();

@@ -119,13 +119,15 @@ function rewrite(person: Anonymisation, work: Work) {
 /** The entry has phones pull it again, even where only a name that is looked up has changed. */
 async function redactOne(scope: Redacting, work: Work, action: JournalAction, vouched: string) {
   const { db, log, person, projectId: project_id } = scope;
-  const { owner_id, position: original } = work;
+  const { type, owner_id, position: original } = work;
   const { body, json = work.json } = rewrite(person, work) ?? {};
   // Anonymising must not make good a body that was tampered with.
   const position = log(action, owner_id, sha256(work.json) === vouched ? sha256(json) : vouched);
   const moved = [owner_id, position, Math.max(0, json.length - work.json.length)];
 
-  await insertRedactions(db, [{ project_id, position, original, anonymisation_id: person.id }]);
+  await insertRedactions(db, [
+    { project_id, position, original, type, anonymisation_id: person.id },
+  ]);
   if (body) await updateBody(db, project_id, original, json);
   switch (work.type) {
     case 'record': {

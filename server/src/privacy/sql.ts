@@ -1,14 +1,18 @@
 import type { Feed } from '../pull/feeds';
+import type { Work } from './work';
 
 /** For rows that cannot move on in the journal: sends one again to the phones that have passed it. */
-export function onceAnonymised({ list, table, visible, bytes, json }: Feed): Feed {
+export function onceAnonymised(
+  { list, table, visible, bytes, json }: Feed,
+  type: Work['type'],
+): Feed {
   const ofOriginal = (value: string) => `(
     select ${value}
     from (select * from ${table} where project_id = e.project_id and position = e.original) e)`;
   return {
     list,
     table: 'redactions',
-    visible: `e.original <= span.after and ${ofOriginal(visible)}`,
+    visible: `e.type = '${type}' and e.original <= span.after and ${ofOriginal(visible)}`,
     bytes: ofOriginal(bytes),
     json: ofOriginal(json),
   };

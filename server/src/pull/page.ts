@@ -40,7 +40,10 @@ const stages = [
     read: stage(
       recordFeed,
       defectFeed,
-      ...[clockEventFeed, correctionFeed].flatMap((feed) => [feed, onceAnonymised(feed)]),
+      clockEventFeed,
+      correctionFeed,
+      onceAnonymised(clockEventFeed, 'clockEvent'),
+      onceAnonymised(correctionFeed, 'correction'),
     ),
   },
 ] as const;
