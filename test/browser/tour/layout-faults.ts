@@ -1,16 +1,23 @@
 /** Runs in the page, so it can use nothing from outside itself. */
-export function layoutFaults() {
+export function layoutFaults({ within = 'body', excerpts = '[data-testid=excerpt]' } = {}) {
   const TARGET = 48;
   const SLACK = 1;
-  const CONTROLS = 'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox]';
+  const CONTROLS = 'input, textarea, select, button, a, [role^=menuitem], [role=button], [role=tab], [role=radio], [role=checkbox]';
   const faults = new Set<string>();
   const report = (fault: string, element: Element) =>
     faults.add(`${fault}: ${element.ariaLabel ?? element.textContent}`);
   const isShown = (element: Element) =>
-    element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
+    element.checkVisibility({ visibilityProperty: true, opacityProperty: true }) && !element.closest('.sr-only');
 
   function checkTarget(control: Element) {
-    const { width, height } = control.getBoundingClientRect();
+    // A label takes a press for its box, and so does what a control stretches over its row.
+    const stretched = getComputedStyle(control, '::after');
+    const { width, height } =
+      stretched.position === 'absolute'
+        ? { width: parseFloat(stretched.width), height: parseFloat(stretched.height) }
+        : (control.closest('label') ?? control).getBoundingClientRect();
+    const isInSentence = stretched.position !== 'absolute' && getComputedStyle(control).display === 'inline';
+    if (isInSentence) return;
     // Seven days of 48 points are wider than the narrowest phone.
     const isDay = control.role === 'radio' && /^\d+$/.test(control.textContent);
     const least = isDay ? Math.min(TARGET, innerWidth / 7) : TARGET;
@@ -47,7 +54,7 @@ export function layoutFaults() {
   }
 
   function checkText(node: Text, element: Element) {
-    if (element.closest('[data-testid=excerpt]'))
+    if (element.closest(excerpts))
       return checkInside(element.getBoundingClientRect(), element);
     const range = document.createRange();
     // An address or a file's name may break anywhere, but a word may not.
@@ -60,7 +67,7 @@ export function layoutFaults() {
     }
   }
 
-  for (const element of [...document.body.querySelectorAll('*')].filter(isShown)) {
+  for (const element of [...document.querySelectorAll(`:is(${within}) *`)].filter(isShown)) {
     if (element.matches(CONTROLS)) {
       checkTarget(element);
       checkInside(element.getBoundingClientRect(), element);
