@@ -15,8 +15,8 @@ function Tile({ icon, tone, label, figure, detail, to }: TileProps) {
       to={to}
       className="flex min-w-0 flex-1 basis-full sm:basis-2/5 lg:basis-44 items-start justify-between gap-3 rounded-2xl border bg-card px-5 py-4 hover:border-primary/40 hover:bg-primary-tint/60"
     >
-      <div className="min-w-0">
-        <p className="font-semibold">{label}</p>
+      <div className="flex min-w-0 flex-col self-stretch">
+        <p className="grow font-semibold">{label}</p>
         <p className="text-3xl font-bold leading-10 tracking-tight text-primary">{figure}</p>
         <p className="text-detail text-muted-foreground">{detail}</p>
       </div>

@@ -51,7 +51,7 @@ export function FileOptions({ options, layout, onChange, children }: FileOptions
     }),
   );
   return (
-    <div className="grid grid-cols-1 gap-4 sm:grid-cols-2 lg:auto-cols-fr lg:grid-flow-col lg:grid-cols-none">
+    <div className="grid grid-cols-1 items-end gap-4 sm:grid-cols-2 lg:auto-cols-fr lg:grid-flow-col lg:grid-cols-none">
       {sheets.length > 0 ? (
         <Choice
           label={t('imports.sheet')}

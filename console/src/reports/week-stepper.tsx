@@ -25,7 +25,7 @@ export function WeekStepper({ span: { from, to }, today, onChange }: WeekStepper
           label={t('timesheets.earlier')}
           onClick={() => step(-7)}
         />
-        <span aria-live="polite" className="text-center sm:min-w-48 font-semibold">
+        <span aria-live="polite" className="px-1 text-center sm:min-w-48 font-semibold">
           {formatDays({ from, to })}
         </span>
         <IconButton

@@ -16,6 +16,7 @@ test('by keyboard alone, an admin signs in, invites someone and signs out', asyn
   await keyboard.type(logins.admin.email);
   await tabTo(textbox(page, 'Password'));
   await keyboard.type(`${logins.admin.password}\n`);
+  await link(page, 'Hired high-tip skip loader').waitFor();
   await tabTo(card(page, 'Activity by week').getByRole('link').last());
 
   await openSection(page, 'People');
