@@ -62,3 +62,14 @@ export interface Summary {
   /** This phone holds an unfinished edit of it, or note on it. */
   hasDraft?: boolean;
 }
+
+/** What Capture needs from one bucket of the list, so that a launch reads none of the list itself. */
+export interface Digest {
+  /** The bucket's name. */
+  id: string;
+  /** The rows that wait on the user. Of those to review, it has only the newest few. */
+  waiting: Summary[];
+  moreToReview: Summary['reference'][];
+  /** The last day on which each template was done, by its id. */
+  lastDays: Record<string, string | null>;
+}

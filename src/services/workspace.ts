@@ -24,6 +24,9 @@ export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 // Each of these chores runs again later, so failing now must not keep anyone from their work.
 const untilNextTime = () => undefined;
 
+// It reads a month of kept copies, which must not hold up the first screens.
+const SWEEP_AFTER_MS = 10_000;
+
 /** Everything that one signed-in user has and can do on this phone. */
 export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, account: Account) {
   const { device, store, scope } = base;
@@ -43,7 +46,10 @@ export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, acc
 
   await photos.recover().catch(untilNextTime);
   await clock.finishLastTap().catch(untilNextTime);
-  void media.sweep().catch(untilNextTime);
+  const cancelSweep = device.time.after(
+    SWEEP_AFTER_MS,
+    () => void media.sweep().catch(untilNextTime),
+  );
 
   return {
     cache,
@@ -61,12 +67,13 @@ export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, acc
     defects: createDefects(context, drafts),
     plant: createPlant(context, drafts),
     rollCalls: await openRollCalls(context, () => clock.unsentPunches(outbox.items())),
-    listOf: createLists(context),
+    ...createLists(context),
     currentProject: await openCurrentProject(context),
     locate: () => locate(device),
 
     async close() {
       sync.stop();
+      cancelSweep();
       documents.cancelAll();
       await outbox.flush();
       store.close();

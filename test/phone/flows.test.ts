@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { forYou } from '~/services/records/filters';
+import { forYou } from '~/services/records/digests';
 import { onBothServers } from '../support/both-servers';
 import {
   answered,
@@ -34,11 +34,9 @@ onBothServers((newSite) => {
   });
 
   async function waitingOn(phone) {
-    await phone.rows(site.projectId);
-    return forYou(
-      phone.app.listOf(site.projectId).getState(),
-      phone.app.cache.accessTo(site.projectId),
-    );
+    const overview = phone.app.overviewOf(site.projectId);
+    await phone.settle();
+    return forYou(overview.getState(), phone.app.cache.accessTo(site.projectId));
   }
 
   async function returnedInspection() {
@@ -66,7 +64,7 @@ onBothServers((newSite) => {
 
     await worker.setOnline(true);
     await supervisor.sync();
-    expect((await waitingOn(supervisor)).toReview).toMatchObject([{ id, reference: 1 }]);
+    expect((await waitingOn(supervisor)).toReview.rows).toMatchObject([{ id, reference: 1 }]);
     for (const media of draft.value.media) {
       expect(await bytesOn(supervisor, media)).toEqual(await bytesOn(worker, media));
     }
@@ -74,7 +72,7 @@ onBothServers((newSite) => {
     await review(supervisor, id, 'returned', 'Which bay?');
     await syncInTurn(supervisor, worker);
 
-    expect((await waitingOn(worker)).returned).toMatchObject([{ id }]);
+    expect((await waitingOn(worker)).returned.rows).toMatchObject([{ id }]);
     const edit = answered(await worker.app.records.amend(await recordOn(worker, id)), {
       notes: 'Bay 4',
     });
@@ -216,7 +214,7 @@ onBothServers((newSite) => {
       dueDate: '2027-03-14',
     });
     await syncInTurn(supervisor, worker);
-    expect((await waitingOn(worker)).myDefects).toMatchObject([{ id, dueDate: '2027-03-14' }]);
+    expect((await waitingOn(worker)).myDefects.rows).toMatchObject([{ id, dueDate: '2027-03-14' }]);
     await stepDefect(worker, id, 'start');
     const fix = worker.app.defects.beginStep(await defectOn(worker, id), 'resolve');
     await submit(worker, await withPhotos(worker, edited(fix, { note: 'Refixed' }), 1));

@@ -12,7 +12,7 @@ import {
 } from '../support/capture';
 import { atEachWrite } from '../support/each-write';
 import { addHistory } from '../support/history';
-import { HOUR } from '../support/manual-clock';
+import { HOUR, MINUTE } from '../support/manual-clock';
 import { createPhone } from '../support/phone';
 import { openSite } from '../support/site';
 import { platforms } from '../support/storage';
@@ -128,6 +128,7 @@ describe.each(platforms)('killed at each write on %s', (platform) => {
       await submit(phone, phone.app.drafts.find('record', draft.subject.id));
       await phone.settle();
       expect(phone.counts.unsynced).toBe(0);
+      await site.clock.advance(MINUTE);
       const kept = [...phone.disk.files.keys()].filter((name) => name.includes('/own/'));
       expect(kept).toHaveLength(site.tables.media.size);
       return killed;

@@ -62,8 +62,9 @@ test('an expired access token is renewed once, however many calls find out toget
   const site = await openSite();
   const phone = await site.phoneOf(site.worker);
   phone.link.tell({ answer: 401 }, { on: 'upload', times: 3 });
+  phone.link.tell({ delayMs: SECOND }, { on: 'refresh' });
   await inspect(phone, { photos: 3 });
-  await phone.settle();
+  await site.clock.advance(SECOND);
   expect([phone.counts.unsynced, phone.link.callsTo('refresh').length]).toEqual([0, 1]);
 });
 

@@ -2,21 +2,19 @@ import { isOverdue } from '@toeboard/domain';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { titleOf } from '~/lib/format';
+import { useStoreInView } from '~/lib/hooks/use-store-in-view';
 import { useToday } from '~/lib/hooks/use-today';
 import { detailPath, draftPath } from '~/lib/navigation';
 import type { Summary } from '~/models/cache';
 import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
-import { forYou } from '~/services/records/filters';
+import { forYou, NAMED_ROWS } from '~/services/records/digests';
 import { statusLooks } from '../pills';
 import { DueRow, OverduePill } from '../readiness/due-row';
 import { useDueWork } from '../readiness/use-due-work';
 import { RowGroup, Section } from '../ui/card';
 import { ListRow } from '../ui/list-row';
 import type { PillLook } from '../ui/pill';
-
-const NAMED_TITLES = 3;
 
 interface Group extends PillLook {
   name: keyof ReturnType<typeof forYou>;
@@ -36,7 +34,7 @@ const groups: Group[] = [
   { name: 'toReview', query: 'status=submitted', icon: 'eye-check-outline', tone: 'primary' },
 ];
 
-function GroupRow({ group, rows }: { group: Group; rows: Summary[] }) {
+function GroupRow({ group, rows, count }: { group: Group; rows: Summary[]; count: number }) {
   const { t } = useTranslation();
   const { outbox } = useWorkspace();
   const today = useToday();
@@ -44,8 +42,8 @@ function GroupRow({ group, rows }: { group: Group; rows: Summary[] }) {
     group.name === 'myDefects' ? rows.filter((row) => isOverdue(row, today)).length : 0;
 
   function open() {
-    const [only, another] = rows;
-    if (!only || another) return router.navigate(`/records?${group.query}`);
+    const [only] = rows;
+    if (!only || count > 1) return router.navigate(`/records?${group.query}`);
     const draft = outbox.items().get(only.id)?.draft;
     router.navigate(draft ? draftPath(draft) : detailPath(only));
   }
@@ -55,8 +53,8 @@ function GroupRow({ group, rows }: { group: Group; rows: Summary[] }) {
       compact
       icon={group.icon}
       tone={group.tone}
-      title={t(`capture.forYou.${group.name}`, { count: rows.length })}
-      detail={[...new Set(rows.slice(0, NAMED_TITLES).map(titleOf))].join(', ')}
+      title={t(`capture.forYou.${group.name}`, { count })}
+      detail={[...new Set(rows.slice(0, NAMED_ROWS).map(titleOf))].join(', ')}
       trailing={overdue > 0 ? <OverduePill count={overdue} /> : undefined}
       onPress={open}
     />
@@ -66,12 +64,14 @@ function GroupRow({ group, rows }: { group: Group; rows: Summary[] }) {
 export function ForYou() {
   const { t } = useTranslation();
   const access = useAccess();
-  const list = useStore(useWorkspace().listOf(useProject().id));
-  const waiting = useMemo(() => forYou(list, access), [list, access]);
-  const shown = groups.filter(({ name }) => waiting[name].length > 0);
+  const overview = useStoreInView(useWorkspace().overviewOf(useProject().id));
+  const waiting = useMemo(() => forYou(overview, access), [overview, access]);
+  const shown = groups.filter(({ name }) => waiting[name].count > 0);
   const due = useDueWork();
   const dueRows = (['stopped', 'owed'] as const).filter((name) => due[name].length > 0);
-  if (shown.length + dueRows.length === 0) return null;
+  // It arrives at one stroke, since each change moves the tiles below.
+  const arriving = due.status === 'loading' || due.status === 'partial';
+  if (arriving || shown.length + dueRows.length === 0) return null;
 
   return (
     <Section title={t('capture.forYou.title')}>
@@ -80,7 +80,7 @@ export function ForYou() {
           <DueRow key={name} name={name} work={due[name]} />
         ))}
         {shown.map((group) => (
-          <GroupRow key={group.name} group={group} rows={waiting[group.name]} />
+          <GroupRow key={group.name} group={group} {...waiting[group.name]} />
         ))}
       </RowGroup>
     </Section>

@@ -1,7 +1,8 @@
-import { readinessOf, type Asset, type Outlook, type Readiness } from '@toeboard/domain';
+import { readinessOf, type Asset, type Project, type Readiness } from '@toeboard/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useOutboxItems } from '~/lib/hooks/use-outbox';
+import { useStoreInView } from '~/lib/hooks/use-store-in-view';
 import { useToday } from '~/lib/hooks/use-today';
 import { useProject, useUser, useWorkspace } from '~/providers/workspace';
 import { withOwnWork } from '~/services/plant/view';
@@ -9,43 +10,41 @@ import { useAssets } from '../assets/use-assets';
 
 export type Plant = Asset & { readiness: Readiness };
 
-/** An autosave changes one asset at most, so no other is judged again. */
-function judgeFor(outlook: Outlook) {
-  const judged = new WeakMap<Asset, Plant>();
-  return (asset: Asset) => {
-    const plant = judged.get(asset) ?? { ...asset, readiness: readinessOf(asset, outlook) };
-    judged.set(asset, plant);
-    return plant;
-  };
+// Each screen shares what the others have judged, and an autosave changes one asset at most.
+const judged = new WeakMap<Asset, { project: Project; today: string; plant: Plant }>();
+
+function judge(asset: Asset, project: Project, today: string) {
+  const earlier = judged.get(asset);
+  if (earlier?.project === project && earlier.today === today) return earlier.plant;
+  const { schedules, timeZone } = project;
+  const plant = { ...asset, readiness: readinessOf(asset, { schedules, timeZone, today }) };
+  judged.set(asset, { project, today, plant });
+  return plant;
 }
 
 /** The open project's assets, judged on all that this phone knows. It is empty until that is read. */
 export function usePlant() {
-  const { cache, listOf } = useWorkspace();
+  const { cache, overviewOf } = useWorkspace();
   const project = useProject();
   const { name: userName } = useUser();
   const today = useToday();
   const items = useOutboxItems();
   const assets = useAssets(project.id);
   const { items: templates, status: templatesStatus } = useStore(cache.templates.watch());
-  const { local: rows, status: rowsStatus } = useStore(listOf(project.id));
-  // This phone's unsent defects are among its own rows, which are whole before the history is.
-  const statuses = [
-    assets.status,
-    templatesStatus,
-    rowsStatus === 'partial' ? 'ready' : rowsStatus,
-  ] as const;
+  const { local: rows, overviewStatus } = useStoreInView(overviewOf(project.id));
+  const statuses = [assets.status, templatesStatus, overviewStatus];
   const status = statuses.find((each) => each !== 'ready') ?? ('ready' as const);
 
-  const judge = useMemo(() => judgeFor({ ...project, today }), [project, today]);
   const plant = useMemo(() => {
+    if (status !== 'ready') return [];
     const work = { projectId: project.id, items, rows, templates, userName };
-    return status === 'ready' ? withOwnWork(assets.items, work).map(judge) : [];
-  }, [status, assets.items, project.id, items, rows, templates, userName, judge]);
+    return withOwnWork(assets.items, work).map((asset) => judge(asset, project, today));
+  }, [status, assets.items, project, today, items, rows, templates, userName]);
 
   function reload() {
     cache.project(project.id).assets.reload();
     cache.project(project.id).summaries.reload();
+    cache.project(project.id).digests.reload();
     cache.templates.reload();
   }
   return { plant, templates, status, reload };

@@ -1,29 +1,18 @@
 import { mayView } from '@toeboard/domain';
-import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { useStoreInView } from '~/lib/hooks/use-store-in-view';
 import type { Summary } from '~/models/cache';
 import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
 import { filterRows, listedKinds, type RecordFilter } from '~/services/records/filters';
 import { useAssets } from '../assets/use-assets';
-
-/** The tab stays mounted under a form, whose autosaves must not each search the whole history. */
-function useListWhileFocused(projectId: string) {
-  const store = useWorkspace().listOf(projectId);
-  const focused = useIsFocused();
-  const live = useStore(store, (list) => (focused ? list : null));
-  const [shown, setShown] = useState(store.getState);
-  if (live && live !== shown) setShown(live);
-  return live ?? shown;
-}
 
 export function useListedRows(filter: RecordFilter, today: string) {
   const { t } = useTranslation();
   const access = useAccess();
   const projectId = useProject().id;
   const assets = useAssets(projectId).items;
-  const list = useListWhileFocused(projectId);
+  const list = useStoreInView(useWorkspace().listOf(projectId));
   const rows = useMemo(() => {
     const names = new Map(
       listedKinds

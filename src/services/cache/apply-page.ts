@@ -1,4 +1,5 @@
 import { freeze, type Project, type PullPage } from '@toeboard/domain';
+import { digestOf } from '../records/digests';
 import type { Cache } from './cache';
 import { summariseDefect, summariseRecord } from './summaries';
 
@@ -54,7 +55,7 @@ async function applyProject(cache: Cache, page: PullPage, { id, timeZone }: Proj
   await cache.removeFetched(id, erased);
   await project.defects.put(defects);
   // Last, so that the list never names something that cannot be opened.
-  await project.summaries.put([
+  const rewritten = await project.summaries.put([
     ...records.map((record) =>
       summariseRecord(
         { ...record, syncState: record.conflicts?.length ? 'conflict' : 'synced' },
@@ -63,6 +64,9 @@ async function applyProject(cache: Cache, page: PullPage, { id, timeZone }: Proj
     ),
     ...defects.map((defect) => summariseDefect({ ...defect, syncState: 'synced' }, timeZone)),
   ]);
+  await project.digests.put(
+    rewritten.map(({ bucket, items }) => digestOf(bucket, items, cache.accessTo(id), timeZone)),
+  );
 }
 
 /** A project that starts from nothing sends its corrections again, less any that a restore lost. */

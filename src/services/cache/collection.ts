@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { failureCodeOf } from '~/api/failure';
 import { nullIfDamaged, type Store } from '../storage/store';
+import { mergeInto } from './merge';
 import { placeByArrival } from './placement';
 
 export interface Loaded<T> {
@@ -21,7 +22,10 @@ export interface CollectionRules<T> {
 
 export type Collection<T extends { id: string }> = ReturnType<typeof openCollection<T>>;
 
-const BUCKETS_PER_READ = 2;
+const FIRST_BUCKETS = 2;
+const BUCKETS_PER_READ = 4;
+
+const asTheyCame = () => 0;
 
 /** Many items in few keys. Nothing is read until something asks for it. */
 export function openCollection<T extends { id: string }>(
@@ -37,13 +41,24 @@ export function openCollection<T extends { id: string }>(
   const shrinking = new Set<string>();
   // A write that failed may have landed, or only seem to have, so the next one repeats it.
   const unsettled = new Set<string>();
+  let listed: readonly T[] = [];
   let loading: Promise<void> | null = null;
   let place: ((id: string) => string) | null = null;
 
-  function publish(status = state.getState().status) {
-    const items = [...inMemory.values()].flat();
-    state.setState({ items: rules.compare ? items.sort(rules.compare) : items, status });
+  /** It sorts only what has changed, since one new row must not cost as much as all of them. */
+  function remember(buckets: Iterable<[string, T[]]>) {
+    const gone = new Set<T>();
+    const added: T[] = [];
+    for (const [key, items] of buckets) {
+      for (const item of inMemory.get(key) ?? []) gone.add(item);
+      for (const item of items) if (!gone.delete(item)) added.push(item);
+      inMemory.set(key, items);
+    }
+    const staying = gone.size > 0 ? listed.filter((item) => !gone.has(item)) : listed;
+    listed = mergeInto(staying, added, rules.compare ?? asTheyCame);
   }
+
+  const publish = (status = state.getState().status) => state.setState({ items: listed, status });
 
   async function readKeys(keys: string[]) {
     try {
@@ -56,14 +71,17 @@ export function openCollection<T extends { id: string }>(
   }
 
   async function readAll() {
-    const newestFirst = store.keys(prefix).reverse();
-    for (let from = 0; from < newestFirst.length; from += BUCKETS_PER_READ) {
-      if (from === BUCKETS_PER_READ) publish('partial');
-      const buckets = await readKeys(newestFirst.slice(from, from + BUCKETS_PER_READ));
-      for (const [key, items] of buckets) inMemory.set(key, items);
-    }
+    const unread = store.keys(prefix);
+    remember(await readKeys(unread.splice(-FIRST_BUCKETS)));
+    if (unread.length > 0) publish('partial');
+    while (unread.length > 0) remember(await readKeys(unread.splice(-BUCKETS_PER_READ)));
     publish('ready');
   }
+
+  const bucketsAt = async (keys: string[]) =>
+    state.getState().status === 'ready'
+      ? new Map(keys.map((key) => [key, inMemory.get(key) ?? []]))
+      : readKeys(keys);
 
   const load = () =>
     (loading ??= readAll().catch((error: unknown) => {
@@ -89,14 +107,14 @@ export function openCollection<T extends { id: string }>(
 
   function show(buckets: Iterable<[string, T[]]>) {
     if (!loading) return;
-    for (const [key, items] of buckets) inMemory.set(key, items);
+    remember(buckets);
     publish();
   }
 
   async function rewrite(buckets: string[], edit: (items: Map<string, T>, key: string) => void) {
     const keys = [...new Set([...buckets.map((bucket) => prefix + bucket), ...unsettled])];
-    if (keys.length === 0) return;
-    const edited = [...(await readKeys(keys))].map(([key, items]) => {
+    if (keys.length === 0) return [];
+    const edited = [...(await bucketsAt(keys))].map(([key, items]) => {
       const byId = new Map(items.map((item) => [idOf(item), item]));
       edit(byId, key.slice(prefix.length));
       return [key, [...byId.values()]] as [string, T[]];
@@ -108,20 +126,21 @@ export function openCollection<T extends { id: string }>(
     });
     unsettled.clear();
     show(edited);
+    return edited.map(([key, items]) => ({ bucket: key.slice(prefix.length), items }));
   }
 
   async function drop(keys: string[]) {
     place = null;
     await store.remove(keys);
-    for (const key of keys) {
-      inMemory.delete(key);
-      unsettled.delete(key);
-    }
+    for (const key of keys) unsettled.delete(key);
+    remember(keys.map((key) => [key, []]));
     publish();
     if (state.getState().status === 'failed') reload();
   }
 
   return {
+    /** It stays empty until something calls `watch`. */
+    state,
     /** The live list. Asking for it starts reading it. */
     watch(): StoreApi<Loaded<T>> {
       if (state.getState().status === 'loading') reload();
@@ -139,10 +158,11 @@ export function openCollection<T extends { id: string }>(
     async readLast(buckets: number) {
       return [...(await readKeys(store.keys(prefix).slice(-buckets))).values()].flat();
     },
+    /** Resolves with the buckets that it rewrote. */
     async put(items: readonly T[]) {
-      if (items.length === 0) return;
+      if (items.length === 0) return [];
       const buckets = await bucketsOf(items);
-      await rewrite(buckets, (byId, bucket) =>
+      return rewrite(buckets, (byId, bucket) =>
         items.forEach((item, index) => buckets[index] === bucket && byId.set(idOf(item), item)),
       );
     },

@@ -7,7 +7,7 @@ import {
   type SiteDocument,
   type SiteRecord,
 } from '@toeboard/domain';
-import type { Summary } from '~/models/cache';
+import type { Digest, Summary } from '~/models/cache';
 import { keys } from '~/models/keys';
 import type { Store } from '../storage/store';
 import { openCollection, type CollectionRules } from './collection';
@@ -16,6 +16,7 @@ import { newestFirst } from './summaries';
 
 const WHOLE_ITEMS_PER_BUCKET = 64;
 const ROWS_PER_BUCKET = 400;
+const DIGESTS_PER_BUCKET = 32;
 
 // References are dense and never change, so they place an item with no index and no splitting.
 const referenceBucket = (reference: number, size: number) =>
@@ -23,6 +24,8 @@ const referenceBucket = (reference: number, size: number) =>
 
 export const bucketOfReference = ({ reference }: { reference: number | null }) =>
   referenceBucket(reference ?? 0, WHOLE_ITEMS_PER_BUCKET);
+export const bucketOfRow = ({ reference }: { reference?: number | null }) =>
+  referenceBucket(reference ?? 0, ROWS_PER_BUCKET);
 export const utcDayOf = ({ at }: { at: string | number }) =>
   new Date(at).toISOString().slice(0, 10);
 export const monthOfCorrection = ({ madeAt }: Correction) => madeAt.slice(0, 7);
@@ -39,8 +42,11 @@ export function openProjectCache(store: Store, projectId: string, onDamage: () =
     records: open<SiteRecord>('records', { buckets: bucketOfReference }),
     defects: open<Defect>('defects', { buckets: bucketOfReference }),
     summaries: open<Summary>('list', {
-      buckets: ({ reference }) => referenceBucket(reference ?? 0, ROWS_PER_BUCKET),
+      buckets: bucketOfRow,
       compare: newestFirst,
+    }),
+    digests: open<Digest>('digests', {
+      buckets: ({ id }) => referenceBucket(Number(id), DIGESTS_PER_BUCKET),
     }),
     assets: open<Asset>('assets', {
       buckets: ROWS_PER_BUCKET,

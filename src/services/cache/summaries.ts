@@ -16,7 +16,7 @@ import type { Summary } from '~/models/cache';
 const descending = (a: string, b: string) => (a === b ? 0 : a < b ? 1 : -1);
 
 export const newestFirst = (a: Summary, b: Summary) =>
-  descending(a.date, b.date) || descending(a.at, b.at);
+  descending(a.date, b.date) || descending(a.at, b.at) || (b.reference ?? 0) - (a.reference ?? 0);
 
 // Every row of a project is held in memory.
 const MOST_KEYWORDS = 80;

@@ -1,6 +1,7 @@
 import type { Media, Write } from '@toeboard/domain';
 import type { SyncState } from '~/models/cache';
 import type { Delivery, OutboxItem, QueuedWrite, Subject } from '~/models/outbox';
+import { oncePer } from '../once-per';
 
 export type OutboxItems = ReadonlyMap<string, OutboxItem>;
 
@@ -37,10 +38,11 @@ export const refusalOf = (write: Delivery) =>
 export const isUnseenConflict = (write: Delivery) => write.state === 'conflict' && !write.dismissed;
 
 /** Every queued write, in the order in which it was captured. */
-export const queueOf = (items: OutboxItems): QueueEntry[] =>
+export const queueOf = oncePer((items: OutboxItems): readonly QueueEntry[] =>
   [...items.values()]
     .flatMap((item) => item.writes.map((write) => ({ item, write })))
-    .sort((a, b) => a.write.order - b.write.order);
+    .sort((a, b) => a.write.order - b.write.order),
+);
 
 export function syncStateOf(writes: readonly Delivery[]): SyncState {
   if (writes.some(refusalOf)) return 'refused';
@@ -53,7 +55,7 @@ export const isUnsynced = ({ draft, writes }: OutboxItem) =>
   draft !== null || !writes.every(isDelivered);
 
 /** Counts subjects, not writes. */
-export function countOutbox(items: OutboxItems) {
+export const countOutbox = oncePer((items: OutboxItems) => {
   const counts = { drafts: 0, pending: 0, refused: 0, conflict: 0, unsynced: 0 };
   for (const item of items.values()) {
     const state = syncStateOf(item.writes);
@@ -62,7 +64,7 @@ export function countOutbox(items: OutboxItems) {
     if (isUnsynced(item)) counts.unsynced++;
   }
   return counts;
-}
+});
 
 /** For "1 of 3 photos". With no kind, it counts photos and signatures together. */
 export function fileProgress(writes: readonly QueuedWrite[], kind?: Media['kind']) {

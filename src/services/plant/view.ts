@@ -18,14 +18,15 @@ import {
 } from '@toeboard/domain';
 import type { Summary } from '~/models/cache';
 import type { QueuedWrite } from '~/models/outbox';
+import { oncePer } from '../once-per';
 import { isStored, queueOf, type OutboxItems } from '../outbox/delivery';
 
+const allAddedPlant = oncePer((items: OutboxItems) =>
+  queueOf(items).flatMap(({ write }) => (write.type === 'siteAsset' ? write.body : [])),
+);
+
 export const addedPlant = (items: OutboxItems, projectId: string): SiteAssetWrite[] =>
-  [...items.values()].flatMap(({ writes }) =>
-    writes.flatMap(({ type, body }) =>
-      type === 'siteAsset' && body.projectId === projectId ? body : [],
-    ),
-  );
+  allAddedPlant(items).filter((body) => body.projectId === projectId);
 
 /** The project's assets, with those added on this phone merged by tag as the server will merge them. */
 export function withAddedPlant(cached: readonly Asset[], added: readonly SiteAssetWrite[]) {

@@ -2,15 +2,12 @@ import {
   findAsset,
   idsOfAsset,
   isOverdue,
-  mayReviewRecord,
-  mayView,
-  needsFixing,
   searchable,
   recordKindSchema,
-  type Access,
   type Asset,
 } from '@toeboard/domain';
 import type { Summary } from '~/models/cache';
+import { oncePer } from '../once-per';
 import type { RecordList } from './list';
 
 export const listedKinds = [...recordKindSchema.options, 'defect'] as const;
@@ -39,7 +36,7 @@ export interface Viewpoint {
 
 /** The rows that pass a test: this phone's unfinished work first, then the rest, newest first. */
 export function selectRows(
-  { local, cached }: Omit<RecordList, 'status'>,
+  { local, cached }: Pick<RecordList, 'local' | 'cached'>,
   passes: (row: Summary) => boolean,
 ): Summary[] {
   const replaced = new Set(local.map(({ id }) => id));
@@ -58,19 +55,12 @@ export function matcherFor(query: string): (...texts: (string | null | undefined
 }
 
 // Folding the text of every row again at each key is what would make a long list slow.
-const rowTexts = new WeakMap<Summary, string>();
-
-function textOf(row: Summary) {
-  let text = rowTexts.get(row);
-  if (text === undefined) {
-    const reference = row.reference === null ? '' : `#${row.reference}`;
-    text = searchable(
-      [reference, row.title, row.excerpt, row.keywords, row.authorName, row.assigneeName].join(' '),
-    );
-    rowTexts.set(row, text);
-  }
-  return text;
-}
+const textOf = oncePer((row: Summary) => {
+  const reference = row.reference === null ? '' : `#${row.reference}`;
+  return searchable(
+    [reference, row.title, row.excerpt, row.keywords, row.authorName, row.assigneeName].join(' '),
+  );
+});
 
 function rowMatcherFor(query: string, { assets, kindName }: Viewpoint) {
   const tests = wordsOf(query).map((word) => {
@@ -112,26 +102,4 @@ export function filterRows(
       (!filter.overdue || isOverdue(row, viewpoint.today)) &&
       found(row),
   );
-}
-
-const unfinishedRows = new WeakMap<readonly Summary[], Summary[]>();
-
-/** What waits on this person. */
-export function forYou({ local, cached }: RecordList, access: Access) {
-  const unfinished =
-    unfinishedRows.get(cached) ??
-    cached.filter(({ status }) => status !== 'approved' && status !== 'closed');
-  unfinishedRows.set(cached, unfinished);
-  const rows = (passes: (row: Summary) => boolean) =>
-    selectRows({ local, cached: unfinished }, (row) => passes(row) && mayView(access, row.kind));
-
-  return {
-    drafts: local.filter((row) => row.hasDraft && row.status !== 'returned'),
-    returned: rows((row) => row.status === 'returned' && row.authorId === access.userId),
-    myDefects: rows((row) => row.assigneeId === access.userId && needsFixing(row.status)),
-    toReview: rows(
-      ({ kind, status }) =>
-        status === 'submitted' && kind !== 'defect' && mayReviewRecord(access, { kind, status }),
-    ),
-  };
 }

@@ -2,25 +2,22 @@ import type { Summary } from '~/models/cache';
 import { bucketOfReference, type ProjectCache } from '../cache/project-cache';
 import type { Context } from '../context';
 import { viewDefect, type DefectView } from '../defects/view';
+import { oncePer } from '../once-per';
 import { viewRecord, type RecordView } from './view';
 
-const indexes = new WeakMap<readonly Summary[], Map<string, Summary>>();
-
 /** Summaries by id, and by the ids of diaries that were folded into them. */
-export function indexOf(summaries: readonly Summary[]): ReadonlyMap<string, Summary> {
-  let index = indexes.get(summaries);
-  if (!index) {
-    index = new Map();
-    for (const summary of summaries) {
-      index.set(summary.id, summary);
-      for (const alias of summary.aliases ?? []) index.set(alias, summary);
-    }
-    indexes.set(summaries, index);
+export const indexOf = oncePer((summaries: readonly Summary[]): ReadonlyMap<string, Summary> => {
+  const index = new Map<string, Summary>();
+  for (const summary of summaries) {
+    index.set(summary.id, summary);
+    for (const alias of summary.aliases ?? []) index.set(alias, summary);
   }
   return index;
-}
+});
 
 export interface Views {
+  /** The server's row, without this phone's work. */
+  summaryOf(id: string): Summary | undefined;
   record(id: string): RecordView | null;
   defect(id: string): DefectView | null;
 }
@@ -48,6 +45,7 @@ export async function readViews(
       .sort((a, b) => a.order - b.order);
 
   return {
+    summaryOf,
     record(id) {
       const { id: recordId, aliases = [] } = summaryOf(id) ?? { id };
       return viewRecord(records.get(recordId), writesOf(recordId, ...aliases), cache.user());

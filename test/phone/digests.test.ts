@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { mergeInto } from '~/services/cache/merge';
+import { forYou, lastDayFinder } from '~/services/records/digests';
+import { inspect, review, syncInTurn } from '../support/capture';
+import { atEachWrite } from '../support/each-write';
+import { addHistory } from '../support/history';
+import { openSite } from '../support/site';
+
+async function overviewOn(phone, { projectId }) {
+  const overview = phone.app.overviewOf(projectId);
+  await phone.settle();
+  expect(overview.getState().overviewStatus).toBe('ready');
+  return {
+    ...forYou(overview.getState(), phone.app.cache.accessTo(projectId)),
+    lastDayOf: lastDayFinder(overview.getState(), 'Europe/London'),
+  };
+}
+
+test('a launch knows what waits and what is due, and reads none of the history', async () => {
+  const site = await openSite();
+  await addHistory(site, 2000);
+  const phone = await site.phoneOf(site.supervisor);
+  phone.disk.usage.bytesRead = 0;
+  await phone.launch();
+  const { toReview, lastDayOf } = await overviewOn(phone, site);
+
+  expect(toReview.count).toBe(2000);
+  expect(toReview.rows.slice(0, 3).map(({ reference }) => reference)).toEqual([2000, 1999, 1998]);
+  expect([lastDayOf(site.inspection.id), lastDayOf(site.projectId)]).toEqual(['2027-03-01', null]);
+  expect(phone.disk.usage.bytesRead).toBeLessThan(40_000);
+});
+
+test('reviews count once, whether unsent or synced, and however old the record', async () => {
+  const site = await openSite();
+  await addHistory(site, 1300);
+  const phone = await site.phoneOf(site.supervisor);
+  await phone.setOnline(false);
+  const rows = await phone.rows(site.projectId);
+  for (const { id } of [rows[0], rows[700], rows.at(-1)]) await review(phone, id, 'approved');
+  await phone.launch();
+  expect((await overviewOn(phone, site)).toReview.count).toBe(1297);
+  await phone.setOnline(true);
+  expect((await overviewOn(phone, site)).toReview.count).toBe(1297);
+});
+
+test('a Return shows after a launch, though the record still waits on a photo', async () => {
+  const site = await openSite();
+  const [worker, supervisor] = [
+    await site.phoneOf(site.worker),
+    await site.phoneOf(site.supervisor),
+  ];
+  worker.link.tell({ answer: 500 }, { on: 'upload' });
+  const id = await inspect(worker, { photos: 1 });
+  await syncInTurn(worker, supervisor);
+  expect((await overviewOn(worker, site)).returned.count).toBe(0);
+  await review(supervisor, id, 'returned', 'No photo');
+  await syncInTurn(supervisor, worker);
+  expect((await overviewOn(worker, site)).returned.rows).toMatchObject([{ id }]);
+  await worker.setOnline(false);
+  await worker.launch();
+  expect((await overviewOn(worker, site)).returned.rows).toMatchObject([{ id }]);
+});
+
+test('a kill at any write of a pull leaves no digest behind its list', () =>
+  atEachWrite(async (nth) => {
+    const site = await openSite();
+    const phone = await site.phoneOf(site.supervisor);
+    await addHistory(site, 5);
+    const killed = await phone.killDuring(nth, phone.sync);
+    await phone.launch();
+    expect((await overviewOn(phone, site)).toReview.count).toBe(5);
+    return killed;
+  }));
+
+test('merging into a sorted list gives what sorting all of it would', () => {
+  const numbers = fc.array(fc.nat(20));
+  const ascending = (a, b) => a - b;
+  fc.assert(
+    fc.property(numbers, numbers, (held, added) => {
+      const merged = mergeInto(held.toSorted(ascending), added, ascending);
+      expect(merged).toEqual([...held, ...added].sort(ascending));
+    }),
+    { seed: 8 },
+  );
+});
