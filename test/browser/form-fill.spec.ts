@@ -50,6 +50,28 @@ test('Submit scrolls to a missed field at the far end of a long form', async ({ 
   await expect(textbox(page, 'Question 140')).toBeInViewport({ ratio: 1 });
 });
 
+test('a long form grows as it is scrolled, and past questions that are hidden', async ({
+  onSite,
+  site,
+}) => {
+  const showIf = { key: 'q0', test: 'answered' as const };
+  const fields = Array.from({ length: 200 }, (_, index) =>
+    field(`q${index}`, `Question ${index}`, 'text', index > 0 && index < 70 ? { showIf } : {}),
+  );
+  const survey = await site.publish({ kind: 'form', title: 'Long survey', fields });
+  const { page } = await onSite('worker');
+  await startTemplate(page, survey);
+  await expect(textbox(page, 'Question 70')).toBeInViewport();
+  await expect(textbox(page, 'Question 99')).toBeAttached();
+  await expect(textbox(page, 'Question 199')).toBeHidden();
+
+  await textbox(page, 'Question 0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(textbox(page, 'Question 199')).toBeInViewport({ timeout: 200 });
+  }).toPass();
+});
+
 test('a note survives a kill with the cursor still in it, and an untouched form leaves nothing', async ({
   onSite,
 }) => {

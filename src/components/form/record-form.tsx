@@ -2,6 +2,7 @@ import { sectionsOf, type Field, type RecordKind } from '@toeboard/domain';
 import { Fragment, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { formatDay } from '~/lib/format';
 import type { Draft } from '~/models/outbox';
 import { useWorkspace } from '~/providers/workspace';
@@ -59,6 +60,7 @@ export function RecordForm({ draft, template, ...props }: RecordFormProps) {
   const standing = useStanding(editor, fields);
   const parts = partsOfKind[kind];
   const lastQuestion = useLastQuestion(editor, parts, standing);
+  const hasProblems = useStore(editor.problems, ({ size }) => size > 0);
   const kindName = t(`terms.kind.${kind}`);
   // A briefing's topic is its first heading.
   const title = (kind !== 'briefing' && template?.title) || kindName;
@@ -98,7 +100,7 @@ export function RecordForm({ draft, template, ...props }: RecordFormProps) {
       <RecordProblem editor={editor} path="answers" />
       <RecordProblem editor={editor} path="media" />
       {parts.Intro && <parts.Intro editor={editor} template={template} />}
-      <Batches items={fields} render={renderField} className="-mb-6">
+      <Batches items={fields} render={renderField} whole={hasProblems} className="-mb-6">
         {parts.Outro && <parts.Outro editor={editor} template={template} />}
       </Batches>
       {lastQuestion.dialog}

@@ -1,7 +1,9 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand';
 import { cn } from '~/lib/cn';
+import { ScrollOffset } from './scroll-offset';
 import { BAR_SCALE, MaxScale } from './text-size';
 
 interface ScreenBodyProps {
@@ -22,12 +24,15 @@ export function ScreenBody({
   className,
   children,
 }: ScreenBodyProps) {
+  const [offset] = useState(() => createStore(() => 0));
   if (!scroll) return <View className={cn('flex-1 bg-background', className)}>{children}</View>;
   return (
     <ScrollView
       ref={scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => offset.setState(nativeEvent.contentOffset.y)}
       className="flex-1 bg-background"
       contentContainerClassName="grow"
     >
@@ -36,7 +41,7 @@ export function ScreenBody({
         collapsable={false}
         className={cn('grow gap-3 px-5 pb-6 pt-3', className)}
       >
-        {children}
+        <ScrollOffset value={offset}>{children}</ScrollOffset>
       </View>
     </ScrollView>
   );
