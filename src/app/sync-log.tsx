@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { ActivityRow } from '~/components/sync/activity-row';
 import { logRows, type LogRow } from '~/components/sync/log-rows';
 import { QueuedItem } from '~/components/sync/queued-item';
+import { StrandedDraft } from '~/components/sync/stranded-draft';
 import { SyncBanner } from '~/components/sync/sync-banner';
 import { SyncNowButton } from '~/components/sync/sync-now-button';
 import { EmptyState } from '~/components/ui/empty-state';
@@ -19,6 +20,8 @@ function Row({ row }: { row: LogRow }) {
   const { t } = useTranslation();
   // The key stops a recycled row from carrying one item's busy button over to another.
   if (row.type === 'item') return <QueuedItem key={row.key} item={row.item} />;
+  if (row.type === 'draft')
+    return <StrandedDraft key={row.key} item={row.item} draft={row.draft} />;
   if (row.type === 'entry') return <ActivityRow entry={row.entry} />;
   return (
     <Text variant="heading" className="pt-1">
@@ -30,8 +33,10 @@ function Row({ row }: { row: LogRow }) {
 export default function SyncLog() {
   const { t } = useTranslation();
   const items = useOutboxItems();
-  const { entries } = useStore(useWorkspace().sync.log);
-  const rows = useMemo(() => logRows(items, entries), [items, entries]);
+  const { sync, cache } = useWorkspace();
+  const { entries } = useStore(sync.log);
+  const { projects } = useStore(cache.setup);
+  const rows = useMemo(() => logRows(items, entries, projects), [items, entries, projects]);
 
   return (
     <Screen

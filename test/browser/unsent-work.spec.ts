@@ -2,7 +2,7 @@ import { setUp } from '@toeboard/server';
 import logins from '../../dev/logins.json' with { type: 'json' };
 import { expect, makePhoto, test, type Phone, type TestServer } from './support';
 import { cards } from './support/browsing';
-import { button, returnRecord } from './support/filling';
+import { addLine, button, openTile, returnRecord, textbox } from './support/filling';
 import { arrive, banner, heading, membershipOf, openMe } from './support/shell';
 
 const TITLE = 'Loose toeboard on the third lift';
@@ -105,11 +105,49 @@ test('work refused after leaving a project shows its reason, and syncs on return
   await expect(text(worker, 'You are not assigned to this project').first()).toBeVisible();
   await worker.expectAccessible();
   expect(await raisedBy(server)).toEqual([]);
+  await button(worker.page, `View: ${TITLE}`).click();
+  await expect(heading(worker, TITLE)).toBeVisible();
+  await button(worker.page, 'Close').click();
 
   await setUp.setMember(server.services, by, member);
   await button(worker.page, 'Sync now').click();
   await expect(banner(worker)).toContainText('All synced');
   expect(await raisedBy(server)).toEqual([logins.worker.email]);
+});
+
+test('a draft on a project that its author has left can be read and deleted', async ({
+  phone,
+  server,
+}) => {
+  const supervisor = await arrive(await phone(), 'supervisor');
+  const { page } = supervisor;
+  await openTile(page, 'Daywork');
+  await textbox(page, 'Description of work').fill('Pump out the lift pit');
+  await supervisor.takePhoto(button(page, 'Take photo'));
+  await expect(page.getByRole('img', { name: /^Photo 1/ })).toBeVisible();
+  await addLine(page, 'Labour 1', { Trade: 'Ganger', 'Total hours': '1,500' });
+  await button(page, 'Save draft').click();
+  await expect(banner(supervisor)).toContainText('1 draft');
+  const { by, ...member } = await membershipOf(server, 'supervisor');
+  await setUp.removeMember(server.services, by, member);
+  await supervisor.restart();
+  await expect(heading(supervisor, 'Choose a project')).toBeVisible();
+  await supervisor.restart();
+
+  await banner(supervisor).click();
+  await expect(heading(supervisor, 'Drafts on projects you have left')).toBeVisible();
+  await button(page, /^View: /).click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('group', { name: 'Description of work' })).toContainText('lift pit');
+  await expect(sheet).toContainText('Ganger · 1,500');
+  await expect(sheet.getByRole('img', { name: /^Photo 1/ })).toBeVisible();
+  await supervisor.expectAccessible();
+  await button(page, 'Close').click();
+
+  await button(page, /^Delete draft: /).click();
+  await button(page, 'Delete draft').click();
+  await expect(heading(supervisor, 'Drafts on projects you have left')).toBeHidden();
+  await expect(banner(supervisor)).not.toContainText('draft');
 });
 
 test('a review that came too late needs attention until it is dismissed', async ({ phone }) => {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { wordsForCode } from '~/lib/failure-words';
-import { titleOf } from '~/lib/format';
 import { useAction } from '~/lib/hooks/use-action';
 import { detailPath } from '~/lib/navigation';
 import type { OutboxItem } from '~/models/outbox';
@@ -11,9 +10,11 @@ import { useOpenSite, useWorkspace } from '~/providers/workspace';
 import { isUnseenConflict, refusalOf, syncStateOf } from '~/services/outbox/delivery';
 import { setbackOf } from '~/services/sync/setbacks';
 import { syncLooks } from '../pills';
-import { Button, ButtonRow, widths } from '../ui/button';
+import { ButtonRow } from '../ui/button';
 import { Text } from '../ui/text';
+import { ItemButton } from './item-button';
 import { OutboxCard } from './outbox-card';
+import { ViewHeldWork } from './view-held-work';
 
 /** An item in the sync log, with why it is held up and what can be done about that. */
 export function QueuedItem({ item }: { item: OutboxItem }) {
@@ -33,14 +34,10 @@ export function QueuedItem({ item }: { item: OutboxItem }) {
   if (!reason) return <OutboxCard item={item} />;
 
   const aboutPlant = writes.some(({ type }) => type === 'siteAsset' || type === 'serviceReturn');
-  const action = (label: string) =>
-    ({
-      label,
-      'aria-label': t('sync.log.actionOn', { action: label, title: titleOf(item) }),
-      variant: 'secondary',
-      size: 'small',
-      className: widths.half,
-    }) as const;
+  const isOpen = item.projectId === site?.project.id;
+  const [work] = writes.flatMap(({ type, body }) =>
+    type === 'record' || type === 'defect' || type === 'defectEvent' ? body : [],
+  );
 
   return (
     <OutboxCard item={item}>
@@ -51,21 +48,25 @@ export function QueuedItem({ item }: { item: OutboxItem }) {
         {state === 'refused' && <Text variant="detail">{t('sync.log.kept')}</Text>}
       </View>
       <ButtonRow>
-        {kind !== 'clock' && !aboutPlant && item.projectId === site?.project.id && (
-          <Button
-            {...action(t('sync.log.view'))}
+        {kind !== 'clock' && !aboutPlant && isOpen && (
+          <ItemButton
+            item={item}
+            label={t('sync.log.view')}
             onPress={() => router.push(detailPath({ kind, id }))}
           />
         )}
+        {!isOpen && work && <ViewHeldWork item={item} work={work} />}
         {state === 'conflict' ? (
-          <Button
-            {...action(t('common.dismiss'))}
+          <ItemButton
+            item={item}
+            label={t('common.dismiss')}
             busy={dismiss.busy}
             onPress={() => dismiss.run()}
           />
         ) : (
-          <Button
-            {...action(t('sync.log.retry'))}
+          <ItemButton
+            item={item}
+            label={t('sync.log.retry')}
             icon="refresh"
             busy={retry.busy}
             onPress={() => retry.run()}
