@@ -13,7 +13,7 @@ import {
   type WriteBody,
   type WriteType,
 } from '@toeboard/domain';
-import { attachMedia, createWriters, receiveMedia, type FileBackend } from '@toeboard/server';
+import { createAttacher, createWriters, receiveMedia, type FileBackend } from '@toeboard/server';
 import { TIME_ZONE, type Person, type Site } from './found-company';
 import { signatureOf } from './handwriting';
 import { markupOf, photoOf, type Scene } from './scenes';
@@ -76,7 +76,7 @@ export function createFieldWork(backend: FileBackend) {
       (id) => kept.get(id) ?? [],
     )) {
       const file = await receiveMedia(backend.files, [content]);
-      await attachMedia(backend, { author, id: media.id, ownerId, file });
+      await createAttacher(backend)({ author, id: media.id, ownerId, file });
     }
     return result.revision;
   }

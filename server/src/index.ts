@@ -7,7 +7,7 @@ export type { FileStore } from './files/file-store';
 export type { Actor } from './journal/set-up-change';
 export { smtpMailer, type Mail, type Mailer } from './mail/mailer';
 export { receiveMedia } from './media/receive';
-export { attachMedia } from './media/attach';
+export { createAttacher } from './media/attach';
 export { systemTime, type FileBackend, type Services, type Settings, type Time } from './services';
 export * as setUp from './set-up';
 export { createWriters } from './writes/writers';

@@ -13,21 +13,24 @@ export interface RecordContent extends Pick<
   lines?: (Omit<DayworkLine, 'qty'> & { qty: number | string })[] | null;
 }
 
+const holdsFiles = (field: Field): field is Field & { type: Media['kind'] } =>
+  field.type === 'photo' || field.type === 'signature';
+
 /** Every file that the answers, remarks and attendees point at. */
 export function filesUsedBy(
   content: RecordContent,
   fields: readonly Field[],
 ): Pick<Media, 'id' | 'kind'>[] {
-  const answered = fields.flatMap((field) =>
-    mediaIdsOfAnswer(field, content.answers[field.key]).map((id) => ({
-      id,
-      kind: field.type === 'photo' ? ('photo' as const) : ('signature' as const),
-    })),
+  const { answers, remarks, attendees } = content;
+  const answered = fields
+    .filter(holdsFiles)
+    .flatMap((field) =>
+      mediaIdsOfAnswer(field, answers[field.key]).map((id) => ({ id, kind: field.type })),
+    );
+  const remarked = (remarks ? fields : []).flatMap(({ key }) =>
+    (remarks?.[key]?.photos ?? []).map((id) => ({ id, kind: 'photo' as const })),
   );
-  const remarked = fields.flatMap(({ key }) =>
-    (content.remarks?.[key]?.photos ?? []).map((id) => ({ id, kind: 'photo' as const })),
-  );
-  const signedIn = (content.attendees ?? []).map(({ signatureMediaId }) => ({
+  const signedIn = (attendees ?? []).map(({ signatureMediaId }) => ({
     id: signatureMediaId,
     kind: 'signature' as const,
   }));
@@ -40,7 +43,9 @@ export function withoutHidden<Content extends RecordContent>(
   fields: readonly Field[],
 ): Content {
   const { answers, remarks, media } = content;
-  const shown = new Set(shownFields(fields, answers));
+  const asked = shownFields(fields, answers);
+  if (asked.length === fields.length) return content;
+  const shown = new Set(asked);
   const hidden = fields.filter(
     (field) => !shown.has(field) && (field.key in answers || remarks?.[field.key]),
   );

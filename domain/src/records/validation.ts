@@ -50,6 +50,17 @@ const problemsOfKind: Partial<Record<RecordKind, (content: RecordContent) => Pro
     ),
 };
 
+function answerProblems(content: RecordContent, fields: readonly Field[]): Problem[] {
+  const problems: Problem[] = [];
+  for (const field of shownFields(fields, content.answers)) {
+    const problem =
+      answerProblem(field, content.answers[field.key]) ??
+      (isSignatureStale(content, fields, field) && { code: 'sign_again' as const });
+    if (problem) problems.push({ ...problem, path: `answers.${field.key}` });
+  }
+  return problems;
+}
+
 function fileProblems(content: RecordContent, fields: readonly Field[]): Problem[] {
   const used = filesUsedBy(content, fields);
   const photos = used.filter(({ kind }) => kind === 'photo').length;
@@ -81,13 +92,7 @@ function strayProblems(content: RecordContent, fields: readonly Field[]): Proble
 export function recordProblems(sent: RecordContent, fields: readonly Field[]): Problem[] {
   const content = withoutHidden(sent, fields);
   return [
-    ...shownFields(fields, content.answers).flatMap((field) =>
-      problemAt(
-        `answers.${field.key}`,
-        answerProblem(field, content.answers[field.key]) ??
-          (isSignatureStale(content, fields, field) && { code: 'sign_again' }),
-      ),
-    ),
+    ...answerProblems(content, fields),
     ...(problemsOfKind[content.kind]?.(content) ?? []),
     ...fileProblems(content, fields),
     ...strayProblems(content, fields),

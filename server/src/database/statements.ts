@@ -71,6 +71,32 @@ export const bulkInsert = <Row extends object>(table: string) =>
 export const bulkInsertNew = <Row extends object>(table: string) =>
   bulk<Row>(table, `insert into ${table} select * from given on conflict do nothing`);
 
+function lineOf(value: unknown) {
+  if (value instanceof Date) return value.toISOString();
+  return Array.isArray(value) ? `{${value.join()}}` : value;
+}
+
+/**
+ * For the tables that every write fills, where reading JSON would cost as much as storing it. Each
+ * column goes as lines of text, with an empty one for null, so none can hold free text but as JSON.
+ * A stray line break would make a row without a key, which the table refuses.
+ */
+export function insertByColumn<Row extends object>(
+  table: string,
+  types: Partial<Record<keyof Row & string, string>>,
+) {
+  const names = Object.keys(types) as (keyof Row & string)[];
+  const lines = names.map((_, index) => `string_to_table($${index + 1}, E'\\n', '')`);
+  const run = statement(`
+    insert into ${table} (${names.join()})
+    select ${names.map((name) => `given.${name}::${types[name]}`).join()}
+    from rows from (${lines.join()}) given (${names.join()})`);
+  return async (db: Db, rows: readonly Row[]) => {
+    if (rows.length === 0) return;
+    await run(db, ...names.map((name) => rows.map((row) => lineOf(row[name])).join('\n')));
+  };
+}
+
 export function bulkUpdate<Row extends { id: string }>(
   table: string,
   columns: readonly (keyof Row & string)[],

@@ -1,13 +1,23 @@
-import type { ClientBase, Pool } from 'pg';
+import type { ClientBase, Pool, PoolClient } from 'pg';
 import { ANSWER_IN_TIME } from './statements';
 
 export type Work<Result> = (db: ClientBase) => Promise<Result>;
+
+/** A packet for each statement would cost more than most of our statements do. */
+function inOnePacket<Started>({ connection: { stream } }: PoolClient, start: () => Started) {
+  stream.cork();
+  try {
+    return start();
+  } finally {
+    stream.uncork();
+  }
+}
 
 async function within<Result>(begin: string, pool: Pool, work: Work<Result>): Promise<Result> {
   const client = await pool.connect();
   const run = (text: string) => client.query({ text, ...ANSWER_IN_TIME });
   try {
-    const [, result] = await Promise.all([run(begin), work(client)]);
+    const [, result] = await inOnePacket(client, () => Promise.all([run(begin), work(client)]));
     // PostgreSQL answers the commit of a failed transaction with a rollback, and no error.
     const { command } = await run('commit');
     if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
@@ -34,8 +44,11 @@ const DURABLE = `select set_config('synchronous_commit', 'on', true)
 
 const BEGIN = `begin isolation level read committed; ${PLAN_ONCE}; ${NO_IDLING}; ${DURABLE}`;
 
-export const transaction = <Result>(pool: Pool, work: Work<Result>, lockTimeout = '15s') =>
-  within(`${BEGIN}; set local lock_timeout = '${lockTimeout}'`, pool, work);
+export const transaction = <Result>(
+  pool: Pool,
+  work: Work<Result>,
+  settings = `set local lock_timeout = '15s'`,
+) => within(`${BEGIN}; ${settings}`, pool, work);
 
 /** Every query in `work` sees the database as it was at one moment. */
 export const snapshot = <Result>(pool: Pool, work: Work<Result>) =>

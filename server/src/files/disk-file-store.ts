@@ -1,11 +1,11 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, unlink, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { keysMarkedBy, markOf, MARKS, newKey, type FileStore } from './file-store';
 
-// Large enough to take a photo in a few writes.
-const WRITE_BUFFER_BYTES = 512 * 1024;
+// Large enough to move a photo in a call or two.
+const BUFFER_BYTES = 512 * 1024;
 
 /** Makes the names in a folder durable. Windows cannot flush a folder, and NTFS journals them. */
 async function flushFolder(path: string) {
@@ -13,6 +13,12 @@ async function flushFolder(path: string) {
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());
 }
+
+// `rm` would look at the file twice first.
+const removeFile = (path: string) =>
+  unlink(path).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') throw error;
+  });
 
 export function diskFileStore(root: string): FileStore {
   const durableFolders = new Set<string>();
@@ -25,8 +31,8 @@ export function diskFileStore(root: string): FileStore {
   }
 
   const marks = join(root, MARKS);
-  const keep = (key: string) => rm(join(root, markOf(key)), { force: true });
-  const remove = (key: string) => rm(join(root, key), { force: true }).then(() => keep(key));
+  const keep = (key: string) => removeFile(join(root, markOf(key)));
+  const remove = (key: string) => removeFile(join(root, key)).then(() => keep(key));
 
   return {
     async put(content) {
@@ -36,7 +42,7 @@ export function diskFileStore(root: string): FileStore {
       await writeFile(join(root, markOf(key)), '', { flag: 'wx', mode: 0o600 });
       try {
         const fd = await open(path, 'wx', 0o600);
-        const options = { fd, flush: true, highWaterMark: WRITE_BUFFER_BYTES };
+        const options = { fd, flush: true, highWaterMark: BUFFER_BYTES };
         await pipeline(content, createWriteStream(path, options));
         await flushFolder(dirname(path));
         return key;
@@ -45,7 +51,8 @@ export function diskFileStore(root: string): FileStore {
         throw error;
       }
     },
-    read: async (key, range) => (await open(join(root, key))).createReadStream(range),
+    read: async (key, range) =>
+      (await open(join(root, key))).createReadStream({ ...range, highWaterMark: BUFFER_BYTES }),
     keep,
     remove,
     pendingKeys: () => prepare(marks).then(async () => keysMarkedBy(await readdir(marks))),

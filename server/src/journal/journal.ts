@@ -1,5 +1,5 @@
 import type { JournalAction } from '@toeboard/domain/admin';
-import { bulkInsert, bulkUpdate, statement, type Db } from '../database/statements';
+import { bulkUpdate, insertByColumn, statement, type Db } from '../database/statements';
 import { sha256 } from '../hashing';
 
 /** A point in one of an organisation's journals. */
@@ -111,7 +111,17 @@ export function lockedJournal(journals: Journals, id: string): Journal {
   return journal;
 }
 
-const insertEntries = bulkInsert<EntryRow>('journal_entries');
+const insertEntries = insertByColumn<EntryRow>('journal_entries', {
+  journal_id: 'uuid',
+  position: 'integer',
+  org_id: 'uuid',
+  actor_id: 'uuid',
+  action: 'text',
+  subject_id: 'uuid',
+  at: 'timestamptz',
+  content_hash: 'text',
+  hash: 'text',
+});
 const updateHeads = bulkUpdate<JournalRow>('journals', ['position', 'hash', 'last_reference']);
 
 export function saveJournals(db: Db, journals: Journals) {

@@ -4,80 +4,128 @@ import type { Db } from '../database/statements';
 import { newKey } from '../files/file-store';
 import { commitFile } from '../files/put-hashed';
 import { accountRefusal } from '../handover/admission';
-import { lockingTransaction } from '../journal/held-locks';
+import { tryLocking } from '../journal/held-locks';
 import { lockedJournal, lockJournals, saveJournals } from '../journal/journal';
-import { findStanding } from '../projects/sql';
+import { sharingCommits } from '../journal/shared-commits';
+import { findStandings } from '../projects/sql';
 import { Refusal } from '../refusal';
 import type { FileBackend } from '../services';
 import { predecessor } from '../writes/references';
+import { journalsOf, standingsNeeded } from '../writes/subject';
 import type { ReceivedMedia } from './receive';
-import { mediaChanges, selectMedia, selectOwner, selectTakenWrite } from './sql';
+import { findMedia, findOwners, insertMedia, mediaChanges, selectTakenWrite } from './sql';
 import { resendOwner, undeclaredFile } from './undeclared';
 
-interface Upload {
+export interface Upload {
   author: Author;
   id: string;
   ownerId: string;
   file: ReceivedMedia;
 }
 
-const findOwner = async (db: Db, { ownerId, id }: Upload) =>
-  predecessor((await selectOwner(db, ownerId, id))[0]);
+type Answer = UploadReply | { error: unknown };
 
-async function attachLocked(
-  db: Db,
-  upload: Upload,
-  projectId: string,
-  nowMs: number,
-): Promise<UploadReply> {
-  const { author, id, file } = upload;
-  const { user } = author;
-  const [journals, standing, owner, [named]] = await Promise.all([
-    lockJournals(db, [projectId], [user.orgId], nowMs),
-    findStanding(db, user.id, projectId),
-    findOwner(db, upload),
-    selectMedia(db, id),
-  ]);
-  // A named file completes a write that was allowed, so a later change of role does not strand it.
-  const rule = named ? viewRefusal : captureRefusal;
-  const refusal = accountRefusal(author, standing) ?? rule(standing?.access ?? null, owner.kind);
-  if (refusal && (await selectTakenWrite(db, user.id, owner.id, id)).length === 0) {
-    throw new Refusal(refusal);
-  }
+const UPLOADS_PER_COMMIT = 50;
 
-  const changes = mediaChanges();
-  const row = named ?? changes.add(await undeclaredFile(db, author, owner, id, file));
-  if (row[`${owner.type}_id`] !== owner.id) throw new Refusal('id_taken');
-  if (row.author_id !== user.id) throw new Refusal('not_author');
-  if (row.sha256 !== file.sha256) throw new Refusal('file_mismatch');
-  if (!file.mime) throw new Refusal('unsupported_file');
-  if (named?.remote_key && named.place) {
-    return { remoteKey: named.remote_key, receipt: receiptOf(named.place) };
-  }
-
-  const place = lockedJournal(journals, projectId).append({
-    actorId: user.id,
-    action: refusal ? 'media.takenIn' : 'media.uploaded',
-    subjectId: id,
-    contentHash: file.sha256,
-  });
-  // An erased signature gets a key that names nothing, so its bytes are not kept.
-  const remote_key = row.erased_by ? newKey() : file.remote_key;
-  changes.change(row, { ...file, remote_key, position: place.position });
-  await Promise.all([
-    saveJournals(db, journals),
-    changes.save(db),
-    named ? null : resendOwner[owner.type](db, owner.id, place.position),
-  ]);
-  return { remoteKey: remote_key, receipt: receiptOf(place) };
+function refused(error: unknown): Answer {
+  if (error instanceof Refusal) return { error };
+  throw error;
 }
 
-/** Ties a received file to the write that names it. One that is refused or repeated is removed. */
-export function attachMedia({ pool, time, files }: FileBackend, upload: Upload) {
-  const { file } = upload;
-  async function attach() {
-    const { project_id: id } = await findOwner(pool, upload);
-    return lockingTransaction(pool, [id], (db) => attachLocked(db, upload, id, time.now()));
+async function attachAll(
+  db: Db,
+  uploads: Upload[],
+  projectIds: (string | undefined)[],
+  nowMs: number,
+) {
+  const orgIds = uploads.map(({ author }) => author.user.orgId);
+  const ids = uploads.map(({ id }) => id);
+  // These run in order, so everything is read under the locks.
+  const [journals, standingOf, ownerOf, known] = await Promise.all([
+    lockJournals(db, journalsOf({ projectIds }), orgIds, nowMs),
+    findStandings(db, standingsNeeded(uploads, projectIds)),
+    findOwners(db, uploads),
+    findMedia(db, ids),
+  ]);
+  const changes = mediaChanges();
+
+  async function attach(upload: Upload, projectId: string | undefined): Promise<UploadReply> {
+    const { author, id, file } = upload;
+    const { user } = author;
+    const standing = standingOf(user.id, predecessor(projectId));
+    const owner = predecessor(ownerOf(upload));
+    if (owner.project_id !== projectId) throw new Refusal('predecessor_missing');
+    const named = known.get(id);
+    // A named file completes a write that was allowed, so a later change of role does not strand it.
+    const rule = named ? viewRefusal : captureRefusal;
+    const refusal = accountRefusal(author, standing) ?? rule(standing?.access ?? null, owner.kind);
+    if (refusal && (await selectTakenWrite(db, user.id, owner.id, id)).length === 0) {
+      throw new Refusal(refusal);
+    }
+
+    const row = named ?? (await undeclaredFile(db, upload, owner));
+    if (row[`${owner.type}_id`] !== owner.id) throw new Refusal('id_taken');
+    if (row.author_id !== user.id) throw new Refusal('not_author');
+    if (row.sha256 !== file.sha256) throw new Refusal('file_mismatch');
+    if (!file.mime) throw new Refusal('unsupported_file');
+    if (row.remote_key && row.place) {
+      return { remoteKey: row.remote_key, receipt: receiptOf(row.place) };
+    }
+
+    const place = lockedJournal(journals, projectId).append({
+      actorId: user.id,
+      action: refusal ? 'media.takenIn' : 'media.uploaded',
+      subjectId: id,
+      contentHash: file.sha256,
+    });
+    if (!named) {
+      // Stored at once, so that the next upload counts it against the owner's limit.
+      await Promise.all([
+        insertMedia(db, [row]),
+        resendOwner[owner.type](db, owner.id, place.position),
+      ]);
+      known.set(id, row);
+    }
+    // An erased signature gets a key that names nothing, so its bytes are not kept.
+    const remote_key = row.erased_by ? newKey() : file.remote_key;
+    changes.change(row, { ...file, remote_key, place, position: place.position });
+    return { remoteKey: remote_key, receipt: receiptOf(place) };
   }
-  return commitFile(files, file, attach, ({ remoteKey }) => remoteKey === file.remote_key);
+
+  const answers: Answer[] = [];
+  for (const [index, upload] of uploads.entries()) {
+    answers.push(await attach(upload, projectIds[index]).catch(refused));
+  }
+  await Promise.all([saveJournals(db, journals), changes.save(db)]);
+  return answers;
+}
+
+/** Ties received files to the writes that name them. One that is refused or repeated is removed. */
+export function createAttacher({ pool, time, files }: FileBackend) {
+  async function locate(uploads: Upload[]) {
+    const ownerOf = await findOwners(pool, uploads);
+    return { projectIds: uploads.map((upload) => ownerOf(upload)?.project_id) };
+  }
+
+  const commit = sharingCommits<Upload, Answer>(pool, {
+    journalIds: (uploads) => locate(uploads).then(journalsOf),
+    shareOf: (uploads) => uploads.length / UPLOADS_PER_COMMIT,
+    async commit(uploads) {
+      const located = await locate(uploads);
+      return tryLocking(pool, journalsOf(located), (db) =>
+        attachAll(db, uploads, located.projectIds, time.now()),
+      );
+    },
+    failed: (_upload, error) => ({ error }),
+  });
+
+  return (upload: Upload) => {
+    const { file } = upload;
+    async function attach() {
+      const [answer] = (await commit([upload])) as [Answer];
+      if ('error' in answer) throw answer.error;
+      return answer;
+    }
+    return commitFile(files, file, attach, ({ remoteKey }) => remoteKey === file.remote_key);
+  };
 }

@@ -27,7 +27,7 @@ export function photoMimeOf(start: Buffer) {
 const mimeOf = (start: Buffer): MediaMime | null =>
   photoMimeOf(start) ?? (isSignatureSvg(start.toString()) ? 'image/svg+xml' : null);
 
-/** Streams an upload into the store. It belongs to nothing until `attachMedia` takes it. */
+/** Streams an upload into the store. It belongs to nothing until it is attached. */
 export async function receiveMedia(files: FileStore, content: Content): Promise<ReceivedMedia> {
   // A photo is known by its first bytes, but a signature has to be read whole.
   const start: Uint8Array[] = [];

@@ -13,7 +13,7 @@ import { sendFile } from '../files/send-file';
 import { checkedByHandler, fileRouteSchema, replies, type Routes } from '../http/routes';
 import { checkViewAccess } from '../projects/view-access';
 import { found, parseOrRefuse, Refusal } from '../refusal';
-import { attachMedia } from './attach';
+import { createAttacher } from './attach';
 import { receiveMedia, type ReceivedMedia } from './receive';
 import { selectMedia } from './sql';
 
@@ -53,6 +53,7 @@ async function readForm(request: FastifyRequest, files: FileStore) {
 
 export const mediaRoutes: Routes = (app, services, guards) => {
   const { pool, files } = services;
+  const attach = createAttacher(services);
 
   void app.register(multipart, {
     isPartAFile: (name) => name === 'file',
@@ -72,8 +73,7 @@ export const mediaRoutes: Routes = (app, services, guards) => {
         response: replies(uploadReplySchema),
       },
     },
-    async (request) =>
-      attachMedia(services, { author: request.caller, ...(await readForm(request, files)) }),
+    async (request) => attach({ author: request.caller, ...(await readForm(request, files)) }),
   );
 
   app.get(

@@ -1,6 +1,13 @@
 import type { CaptureKind, Media, MediaMime } from '@toeboard/domain';
 import { rowChanges } from '../database/row-changes';
-import { bulkInsert, bulkUpdate, lookupById, statement } from '../database/statements';
+import {
+  bulkInsert,
+  bulkUpdate,
+  lookup,
+  lookupById,
+  statement,
+  type Db,
+} from '../database/statements';
 import { describeWriteSql } from '../handover/admission';
 import type { Place } from '../journal/journal';
 import { placeSql } from '../journal/places';
@@ -26,6 +33,8 @@ export interface MediaRow {
   mime?: MediaMime | null;
   bytes?: number | null;
   position?: number | null;
+  /** It comes from the journal. */
+  place?: Place | null;
 }
 
 export const ownerColumns = (type: OwnerType, id: string) => ({
@@ -36,9 +45,11 @@ export const ownerColumns = (type: OwnerType, id: string) => ({
 const COLUMNS = `id, org_id, project_id, record_id, defect_id, author_id, kind, sha256, declared,
   shared, erased_by, remote_key, mime, bytes, position`;
 
-export const findMedia = lookupById<MediaRow>(`select ${COLUMNS} from media where id = wanted.id`);
+export const findMedia = lookupById<MediaRow>(
+  `select ${COLUMNS}, ${placeSql('m')} as place from media m where id = wanted.id`,
+);
 
-const insertMedia = bulkInsert<MediaRow>('media');
+export const insertMedia = bulkInsert<MediaRow>('media');
 const updateMedia = bulkUpdate<MediaRow>('media', [
   'shared',
   'remote_key',
@@ -49,8 +60,8 @@ const updateMedia = bulkUpdate<MediaRow>('media', [
 
 export const mediaChanges = () => rowChanges(insertMedia, updateMedia);
 
-export const selectMedia = statement<MediaRow & { owner_kind: CaptureKind; place: Place | null }>(`
-  select ${COLUMNS}, ${placeSql('m')} as place,
+export const selectMedia = statement<MediaRow & { owner_kind: CaptureKind }>(`
+  select ${COLUMNS},
     coalesce((select kind from records where id = m.record_id), 'defect') as owner_kind
   from media m where m.id = $1`);
 
@@ -64,15 +75,31 @@ export interface Owner {
   approved: boolean;
 }
 
-/** Takes the owner's id and the file's, which decides it if a record and a defect share an id. */
-export const selectOwner = statement<Owner>(`
-  select 'record' as type, id, project_id, author_id, kind, lists_media,
-    status = 'approved' as approved
-  from records where id = ${recordIdSql('$1')}
-    and not exists (select from media where id = $2 and defect_id = $1)
-  union all
-  select 'defect', id, project_id, author_id, 'defect', lists_media, false
-  from defects where id = $1`);
+interface Naming {
+  id: string;
+  ownerId: string;
+}
+
+// The file's id decides it if a record and a defect share an id.
+const selectOwners = lookup<Naming, Naming & { owner: Owner }>(
+  'id uuid, "ownerId" uuid',
+  `select wanted.*, to_json(named) as owner from (
+     select 'record' as type, id, project_id, author_id, kind, lists_media,
+       status = 'approved' as approved
+     from records where id = ${recordIdSql('wanted."ownerId"')}
+       and (select defect_id from media where id = wanted.id) is distinct from wanted."ownerId"
+     union all
+     select 'defect', id, project_id, author_id, 'defect', lists_media, false
+     from defects where id = wanted."ownerId"
+     limit 1) named`,
+);
+
+export async function findOwners(db: Db, files: readonly Naming[]) {
+  const keys = files.map(({ id, ownerId }) => ({ id, ownerId }));
+  const keyOf = ({ id, ownerId }: Naming) => id + ownerId;
+  const owners = new Map((await selectOwners(db, keys)).map((row) => [keyOf(row), row.owner]));
+  return (file: Naming) => owners.get(keyOf(file));
+}
 
 /** Takes the author, the owner and the file. It finds a write that an admin took in with it. */
 export const selectTakenWrite = statement(`
@@ -86,8 +113,8 @@ export const selectTakenWrite = statement(`
 /** SQL for `e.content`, with the uploaded files as its `media` where the client sent no list. */
 export const contentWithMediaSql = (ownerColumn: 'record_id' | 'defect_id') => `
   case when e.lists_media then e.content else join_objects(e.content, (
-    select json_build_object('media', coalesce(json_agg(json_build_object(
+    select json_build_object('media', coalesce(json_agg(json_strip_nulls(json_build_object(
       'id', id, 'kind', kind, 'mime', mime, 'bytes', bytes, 'sha256', sha256, 'erased', erased_by > 0
-    ) order by position), '[]'))
+    )) order by position), '[]'))
     from media where ${ownerColumn} = e.id and not declared))
   end`;

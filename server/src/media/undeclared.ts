@@ -6,10 +6,9 @@ import {
   type RecordContent,
   type Template,
 } from '@toeboard/domain';
-import type { Author } from '../auth/callers';
 import { statement, type Db } from '../database/statements';
 import { Refusal } from '../refusal';
-import type { ReceivedMedia } from './receive';
+import type { Upload } from './attach';
 import { ownerColumns, type MediaRow, type Owner } from './sql';
 
 const selectAnswers = statement<{
@@ -50,10 +49,8 @@ function limitOf(owner: Owner, kind: Media['kind']) {
 /** A client that sends no list of its files may still upload them, until the record is approved. */
 export async function undeclaredFile(
   db: Db,
-  { user }: Author,
+  { author: { user }, id, file: { sha256 } }: Upload,
   owner: Owner,
-  id: string,
-  { sha256 }: ReceivedMedia,
 ): Promise<MediaRow> {
   const isAuthor = owner.author_id === user.id;
   if (!isAuthor && owner.type === 'record') throw new Refusal('not_author');

@@ -22,8 +22,9 @@ const DECIDED_BY_SERVER = {
   updatedAt: undefined,
 };
 
+// On Node 20, adding keys to a spread costs as much as writing the JSON.
 export const recordContentOf = (body: RecordWrite) =>
-  JSON.stringify({ ...body, ...DECIDED_BY_SERVER, media: body.media ?? undefined });
+  JSON.stringify(Object.assign({}, body, DECIDED_BY_SERVER, { media: body.media ?? undefined }));
 
 function currentColumns(item: Incoming, { date, content }: Reading) {
   const { body } = item;

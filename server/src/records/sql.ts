@@ -1,6 +1,6 @@
 import type { RecordKind, SiteRecord } from '@toeboard/domain';
 import { rowChanges } from '../database/row-changes';
-import { bulk, bulkInsert, lookup, lookupById } from '../database/statements';
+import { bulk, bulkInsert, insertByColumn, lookup, lookupById } from '../database/statements';
 import type { FirstColumns } from '../writes/subject';
 
 export interface RecordRow extends FirstColumns {
@@ -54,7 +54,30 @@ export const selectDiaries = lookup<DiaryDay, RecordRow>(
      and (r.project_id, r.date, r.author_id) = (wanted.project_id, wanted.date, wanted.author_id)`,
 );
 
-const insertRecords = bulkInsert<RecordRow>('records');
+// A review is a commit of its own, so no new record has one.
+const insertRecords = insertByColumn<RecordRow>('records', {
+  id: 'uuid',
+  org_id: 'uuid',
+  project_id: 'uuid',
+  reference: 'integer',
+  kind: 'text',
+  template_id: 'uuid',
+  template_version: 'integer',
+  author_id: 'uuid',
+  asset_id: 'uuid',
+  date: 'date',
+  status: 'text',
+  revision: 'text',
+  content: 'text',
+  lists_media: 'boolean',
+  submitted_at: 'timestamptz',
+  received_at: 'timestamptz',
+  updated_at: 'timestamptz',
+  losing_revisions: 'text[]',
+  taken_in: 'boolean',
+  bytes: 'integer',
+  position: 'integer',
+});
 
 const updateRecords = bulk<RecordRow>(
   'records',

@@ -14,6 +14,7 @@ import { refusedResult, storedResult } from './results';
 import { findPasts, identityOf, insertWrites, type Outcome, type WriteRow } from './sql';
 import {
   journalsOf,
+  standingsNeeded,
   type Admitted,
   type AnyBody,
   type Item,
@@ -40,19 +41,14 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
     db: Db,
     items: Item<Body>[],
     projectIds: (string | undefined)[],
-    alsoLock: string[],
+    journalIds: string[],
   ): Promise<WriteResult[]> {
-    const pairs = items.flatMap(({ author }, index) => {
-      const project_id = projectIds[index];
-      return project_id ? { user_id: author.user.id, project_id } : [];
-    });
-    const toLock = [...pairs.map((pair) => pair.project_id), ...alsoLock];
     const orgIds = items.map(({ author }) => author.user.orgId);
     const ids = items.map(({ body }) => body.id);
     // These run in order, so everything is read under the locks.
     const [journals, standingOf, pasts, usedIds, claims, batch] = await Promise.all([
-      lockJournals(db, toLock, orgIds, backend.time.now()),
-      findStandings(db, pairs),
+      lockJournals(db, journalIds, orgIds, backend.time.now()),
+      findStandings(db, standingsNeeded(items, projectIds)),
       findPasts(db, items),
       findUsedIds?.(db, ids).then((used) => new Set(used.keys())),
       openClaims(db, items),
@@ -96,8 +92,8 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
       return { conflict, reference, place, takenIn: item.takenIn, arrival: item.arrival };
     }
 
-    function settle(item: Item<Body>, projectId: string | undefined): WriteResult {
-      const { author, body } = item;
+    function settle(item: Item<Body>, projectId: string | undefined): () => WriteResult {
+      const { author, body, frozen, voucher } = item;
       const past = pasts.get(identityOf(item));
       const earlier = past?.outcome ?? null;
       const asShown =
@@ -112,12 +108,17 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
       const refusal = barred ?? batch.refusal(body, standing.access, (earlier ?? first) !== null);
       if (!taken) refuseIf(refusal);
       const journal = lockedJournal(journals, projectId);
-      if (earlier) return storedResult(journal, item, earlier, claims.missing(item));
+      const answer = (outcome: Outcome) => () =>
+        storedResult(journal, item, outcome, claims.missing(item));
+      if (earlier) return answer(earlier);
 
       const { arrival } = first ?? item;
       const deviceTime = subject.deviceTime(body);
       const outcome = store({
-        ...item,
+        author,
+        body,
+        frozen,
+        voucher,
         projectId,
         standing,
         journal,
@@ -129,17 +130,20 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
         takenIn: refusal !== null || Boolean(first?.takenIn),
       });
       pasts.set(identityOf(item), { outcome, taken });
-      return storedResult(journal, item, outcome, claims.missing(item));
+      return answer(outcome);
     }
 
-    const results = items.map((item, index) => {
+    const answers = items.map((item, index) => {
       try {
         return settle(item, projectIds[index]);
       } catch (error) {
-        return refusedResult(item.body.id, error);
+        const refused = refusedResult(item.body.id, error);
+        return () => refused;
       }
     });
-    await Promise.all([
+    const [results] = await Promise.all([
+      // Vouchers are signed once the statements have gone, while the database works.
+      Promise.resolve().then(() => answers.map((answer) => answer())),
       saveJournals(db, journals),
       insertWrites(db, writes),
       batch.save(db),
@@ -151,8 +155,8 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
 
   return async (items: Item<Body>[]): Promise<WriteResult[]> => {
     const bodies = items.map(({ body }) => body);
-    const { projectIds, alsoLock = [] } = await subject.locate(backend.pool, bodies);
-    const ids = journalsOf({ projectIds, alsoLock });
-    return tryLocking(backend.pool, ids, (db) => settleAll(db, items, projectIds, alsoLock));
+    const located = await subject.locate(backend.pool, bodies);
+    const ids = journalsOf(located);
+    return tryLocking(backend.pool, ids, (db) => settleAll(db, items, located.projectIds, ids));
   };
 }

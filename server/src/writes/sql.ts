@@ -1,5 +1,5 @@
 import type { WriteType } from '@toeboard/domain';
-import { bulkInsert, lookup, type Db } from '../database/statements';
+import { insertByColumn, lookup, type Db } from '../database/statements';
 import type { Place } from '../journal/journal';
 import { placeSql } from '../journal/places';
 import type { Item } from './subject';
@@ -28,7 +28,22 @@ export interface WriteRow extends Identity, Pick<Outcome, 'conflict' | 'referenc
   body: string;
 }
 
-export const insertWrites = bulkInsert<WriteRow>('writes');
+export const insertWrites = insertByColumn<WriteRow>('writes', {
+  project_id: 'uuid',
+  position: 'integer',
+  author_id: 'uuid',
+  id: 'uuid',
+  hash: 'text',
+  type: 'text',
+  owner_id: 'uuid',
+  reference: 'integer',
+  conflict: 'text',
+  taken_in: 'boolean',
+  acted_at: 'timestamptz',
+  received_at: 'timestamptz',
+  clock_error_ms: 'bigint',
+  body: 'text',
+});
 
 interface Past {
   outcome: Outcome | null;

@@ -78,6 +78,13 @@ interface Located {
 export const journalsOf = ({ projectIds, alsoLock = [] }: Located) =>
   [...new Set([...projectIds, ...alsoLock])].filter((id) => id !== undefined);
 
+/** Each sender, with the project that their work was found to belong to. */
+export const standingsNeeded = (sent: { author: Author }[], projectIds: Located['projectIds']) =>
+  sent.flatMap(({ author }, index) => {
+    const project_id = projectIds[index];
+    return project_id ? { user_id: author.user.id, project_id } : [];
+  });
+
 export const inNamedProject = (_db: Db, bodies: { projectId: string }[]): Located => ({
   projectIds: bodies.map(({ projectId }) => projectId),
 });
