@@ -68,6 +68,22 @@ export async function patiently<Result>(job: () => Promise<Result>): Promise<Res
   }
 }
 
+/** Gives each item with its PDF, while the next one is being made on the other thread. */
+export async function* withPdfs<Item, Pdf>(items: Item[], print: (item: Item) => Promise<Pdf>) {
+  function begin(item: Item) {
+    const pdf = patiently(() => print(item));
+    // A reader who has left will never await it.
+    pdf.catch(() => undefined);
+    return pdf;
+  }
+  let next: Promise<Pdf> | undefined;
+  for (const [index, item] of items.entries()) {
+    const own = next ?? begin(item);
+    [next] = items.slice(index + 1, index + 2).map(begin);
+    yield [item, await own] as const;
+  }
+}
+
 function unlessTurnedOff(error: unknown) {
   if (error instanceof Refusal && error.code === 'module_off') return null;
   throw error;
@@ -87,10 +103,11 @@ export function packEntries(
     missing: [] as Record<'folder' | 'id' | 'kind' | 'sha256' | 'reason', string>[],
   };
 
-  async function* folderOf(type: ListingType, id: string): AsyncGenerator<Entry> {
-    const { name, content } = await patiently(() =>
-      pdfOf[type](backend, caller, id, words, signal),
-    );
+  async function* folderOf(
+    type: ListingType,
+    id: string,
+    { name, content }: { name: string; content: Buffer },
+  ): AsyncGenerator<Entry> {
     const folder = `${type}s/${name}`;
     yield { path: `${folder}/${name}.pdf`, content };
     for (const { position, type: writeType, body } of await sources[type].selectWrites(pool, id)) {
@@ -119,8 +136,9 @@ export function packEntries(
       if (table) yield { path: `${list.name}.csv`, content: writeCsv(table, words) };
     }
     for (const type of ['record', 'defect'] as const) {
+      const print = ({ id }: Selected) => pdfOf[type](backend, caller, id, words, signal);
       for await (const page of sources[type].readPages(pool, selected[type])) {
-        for (const { id } of page) yield* folderOf(type, id);
+        for await (const [{ id }, pdf] of withPdfs(page, print)) yield* folderOf(type, id, pdf);
       }
     }
     yield {

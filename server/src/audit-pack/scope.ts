@@ -16,9 +16,10 @@ export async function openScope(
 ) {
   const access = await checkViewAccess(backend.pool, caller, filters.projectId, auditPackRefusal);
   const seesDefects = caller.oversees || mayView(access, 'defect');
-  const record = await selectRecords(backend, caller, filters);
-  const defect = seesDefects ? await selectDefects(backend, caller, filters) : [];
+  const tooMany = limits.auditPackItems + 1;
+  const record = await selectRecords(backend, caller, filters, tooMany);
+  const defect = seesDefects ? await selectDefects(backend, caller, filters, tooMany) : [];
   const count = countOf([...record, ...defect]);
-  if (count > limits.auditPackItems) throw new Refusal('pack_too_large');
+  if (count >= tooMany) throw new Refusal('pack_too_large');
   return { caller, filters, selected: { record, defect }, count };
 }

@@ -1,6 +1,6 @@
 import type { DefectsQuery, RecordsQuery } from '@toeboard/domain/admin';
 import type { QueryResultRow } from 'pg';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import type { Caller } from '../auth/callers';
 import { statement, type Db } from '../database/statements';
 import { uncompiled } from '../database/transactions';
@@ -25,25 +25,35 @@ export interface Share {
 /**
  * Fixes what a list holds now, as references alone. Its rows can then be read at the pace of a slow
  * download with no connection held, and none is missed or repeated when it changes meanwhile.
+ * A caller that would refuse `most` rows need not wait for more.
  */
-async function select({ pool }: Backend, filters: Filters): Promise<Share[]> {
+async function select({ pool }: Backend, filters: Filters, most?: number): Promise<Share[]> {
+  const cut = most ? sql`order by l.date limit ${most}` : empty;
   const query = sql`
     select p.id, p.code, p.name, p.time_zone as "timeZone", listed.*
     from projects p join (
       select l.project_id, json_agg(l.reference order by l.reference) as references,
         array_agg(distinct l.kind) as kinds,
         array_remove(array_agg(distinct l.template_id), null) as "templateIds"
-      from listings l where ${foundBy(filters)} group by l.project_id
+      from (select * from listings l where ${foundBy(filters)} ${cut}) l group by l.project_id
     ) listed on listed.project_id = p.id order by p.code`;
   const { rows } = await uncompiled(pool, (db) => db.query<Omit<Share, 'onSite'>>(query));
   return rows.map((share) => ({ ...share, onSite: wallClock(share.timeZone) }));
 }
 
-export const selectRecords = async (backend: Backend, caller: Caller, query: RecordsQuery) =>
-  select(backend, await recordFilters(backend, caller, query));
+export const selectRecords = async (
+  backend: Backend,
+  caller: Caller,
+  query: RecordsQuery,
+  most?: number,
+) => select(backend, await recordFilters(backend, caller, query), most);
 
-export const selectDefects = async (backend: Backend, caller: Caller, query: DefectsQuery) =>
-  select(backend, await defectFilters(backend, caller, query));
+export const selectDefects = async (
+  backend: Backend,
+  caller: Caller,
+  query: DefectsQuery,
+  most?: number,
+) => select(backend, await defectFilters(backend, caller, query), most);
 
 export const countOf = (shares: Share[]) =>
   shares.reduce((count, { references }) => count + references.length, 0);

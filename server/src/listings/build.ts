@@ -59,17 +59,15 @@ const upsertListings = bulk(
 
 const isWorded = ({ type }: Field) => type === 'text' || type === 'choice';
 
-function recordListing(
-  { content, names, ...columns }: Source<RecordWrite>,
-  templateOf: TemplateOf,
-) {
+function recordListing(source: Source<RecordWrite>, templateOf: TemplateOf) {
+  const { content, names } = source;
   const { kind, answers, attendees, lines } = content;
-  const template = templateOf(columns.org_id, content);
+  const template = templateOf(source.org_id, content);
   const { title, excerpt, failedItems, score } = gistOf(content, template);
   const fields = fieldsOf(kind, template) ?? [];
   const failed_keys = failedFields(fields, answers).map(({ key }) => key);
   const words = toVector([
-    columns.reference,
+    source.reference,
     names,
     ...kindNames(kind),
     title,
@@ -78,8 +76,9 @@ function recordListing(
     ...fields.filter(isWorded).flatMap(({ key }) => chosenIn(answers[key])),
     ...Object.values(content.remarks ?? {}).map(({ note }) => note),
   ]);
-  return {
-    ...columns,
+  // Copying each row would be slow.
+  return Object.assign<object, object>(source, {
+    content: undefined,
     type: 'record',
     title,
     excerpt,
@@ -87,7 +86,7 @@ function recordListing(
     failed_keys,
     score,
     words,
-  };
+  });
 }
 
 const defectListing = ({ content, names, time_zone, ...columns }: DefectSource) => ({

@@ -38,17 +38,26 @@ function runsOf(letters: Run[]) {
   return runs;
 }
 
+const ASCII = /^[ -~]*$/;
+
+const lettersOf = (word: string) =>
+  ASCII.test(word) ? [...word] : Array.from(segmenter.segment(word), ({ segment }) => segment);
+
 /** The stretches between the places where a line may break, as letters. */
 function* wordsOf(text: string, levels: Uint8Array, bold: boolean): Generator<Run[]> {
   for (const { position, substring } of new LineBreaker(text)) {
-    yield Array.from(segmenter.segment(substring), ({ segment, index }) => {
-      const level = levels[position - substring.length + index] ?? 0;
-      const letter = printable(
-        (level % 2 === 1 && bidi.getMirroredCharacter(segment)) || segment,
-        bold,
-      );
-      return { ...letter, level };
-    }).filter((letter) => letter.text);
+    let index = position - substring.length;
+    yield lettersOf(substring)
+      .map((letter) => {
+        const level = levels[index] ?? 0;
+        index += letter.length;
+        const { text, face } = printable(
+          (level % 2 === 1 && bidi.getMirroredCharacter(letter)) || letter,
+          bold,
+        );
+        return { text, face, level };
+      })
+      .filter((letter) => letter.text);
   }
 }
 
@@ -60,14 +69,16 @@ function fillLines(words: Iterable<Run[]>, width: number, measure: Measure) {
   const lines: Run[][] = [[]];
   let used = 0;
   function add(word: Run[]) {
-    const needed = widthOf(trimmed(word));
+    const whole = widthOf(word);
+    // Shaping is slow, and only a word at the end of a line is ever set without its space.
+    const needed = used + whole > width ? widthOf(trimmed(word)) : whole;
     if (needed > width && word.length > 1) return word.forEach((letter) => add([letter]));
     if (used > 0 && used + needed > width) {
       lines.push([]);
       used = 0;
     }
     lines.at(-1)?.push(...word);
-    used += widthOf(word);
+    used += whole;
   }
   for (const word of words) add(word);
   return lines.map(trimmed);
