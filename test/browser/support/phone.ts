@@ -19,7 +19,9 @@ export async function signInOn(app: Page | FrameLocator, who: Login) {
 export async function accessFaults(page: Page, rules?: string[]) {
   // react-native-web gives a sheet its role only once it has finished opening.
   await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
-  const axe = new AxeBuilder({ page })
+  // Loading axe into the page again would take as long as the check.
+  const loaded = page.frames().length === 1 && (await page.evaluate(() => 'axe' in window));
+  const axe = new AxeBuilder({ page, axeSource: loaded ? ';' : undefined })
     // Every frame is on one origin, so it needs no second page to gather its results in.
     .setLegacyMode()
     // The document viewer's page is only pictures, and admits no other script.

@@ -2,12 +2,14 @@
 export function layoutFaults({ within = 'body', excerpts = '[data-testid=excerpt]' } = {}) {
   const TARGET = 48;
   const SLACK = 1;
-  const CONTROLS = 'input, textarea, select, button, a, [role^=menuitem], [role=button], [role=tab], [role=radio], [role=checkbox]';
+  const CONTROLS =
+    'input, textarea, select, button, a, [role^=menuitem], [role=button], [role=tab], [role=radio], [role=checkbox]';
   const faults = new Set<string>();
   const report = (fault: string, element: Element) =>
     faults.add(`${fault}: ${element.ariaLabel ?? element.textContent}`);
   const isShown = (element: Element) =>
-    element.checkVisibility({ visibilityProperty: true, opacityProperty: true }) && !element.closest('.sr-only');
+    element.checkVisibility({ visibilityProperty: true, opacityProperty: true }) &&
+    !element.closest('.sr-only');
 
   function checkTarget(control: Element) {
     // A label takes a press for its box, and so does what a control stretches over its row.
@@ -16,7 +18,8 @@ export function layoutFaults({ within = 'body', excerpts = '[data-testid=excerpt
       stretched.position === 'absolute'
         ? { width: parseFloat(stretched.width), height: parseFloat(stretched.height) }
         : (control.closest('label') ?? control).getBoundingClientRect();
-    const isInSentence = stretched.position !== 'absolute' && getComputedStyle(control).display === 'inline';
+    const isInSentence =
+      stretched.position !== 'absolute' && getComputedStyle(control).display === 'inline';
     if (isInSentence) return;
     // Seven days of 48 points are wider than the narrowest phone.
     const isDay = control.role === 'radio' && /^\d+$/.test(control.textContent);
@@ -46,7 +49,8 @@ export function layoutFaults({ within = 'body', excerpts = '[data-testid=excerpt
       down &&= overflowY !== 'auto';
       if (across && (box.left < left - 4 * SLACK || box.right > right + 4 * SLACK))
         report('too wide', element);
-      const hasEdge = overflowY === 'hidden' || borderTopWidth !== '0px' || position === 'fixed';
+      const hasEdge =
+        /hidden|clip/.test(overflowY) || borderTopWidth !== '0px' || position === 'fixed';
       if (down && hasEdge && (box.top < top - SLACK || box.bottom > bottom + SLACK))
         report('too tall', element);
       if (position === 'fixed') return;
@@ -54,8 +58,7 @@ export function layoutFaults({ within = 'body', excerpts = '[data-testid=excerpt
   }
 
   function checkText(node: Text, element: Element) {
-    if (element.closest(excerpts))
-      return checkInside(element.getBoundingClientRect(), element);
+    if (element.closest(excerpts)) return checkInside(element.getBoundingClientRect(), element);
     const range = document.createRange();
     // An address or a file's name may break anywhere, but a word may not.
     for (const { 0: word, index } of node.data.matchAll(/\S+/g)) {

@@ -20,6 +20,9 @@ export const trouble: Stop[] = [
       await arrive('worker');
       await setAirplaneMode(true);
       await open('terms.kind.defect');
+      await type('defects.form.name', 'Cracked kerb at gate 2');
+      await tap('forms.saveDraft');
+      await open('terms.kind.defect');
       await type('defects.form.name', 'Loose toeboard on the third lift');
       await photograph('missingToeboard');
       await see('forms.media.photoOf');
@@ -65,11 +68,12 @@ export const trouble: Stop[] = [
       await open('sync.banner.attention');
     },
   ],
+  ['draft on a project left behind', 'common.close', ({ open }) => open('sync.log.view')],
   [
     'crash',
     'common.crash.message',
     async ({ page, tap, open }) => {
-      await tap('common.back');
+      await tap('common.close', 'common.back');
       await open('Moss Lane');
       await page.evaluate(failOnInitials);
       await tap('common.tab.me');
