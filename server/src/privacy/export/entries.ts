@@ -1,5 +1,5 @@
 import { fileNameOf, mediaExtensions, pdfNameOf, type MediaMime } from '@toeboard/domain';
-import { patiently } from '../../audit-pack/entries';
+import { withPdfs } from '../../audit-pack/entries';
 import type { Entry } from '../../audit-pack/zip';
 import type { Caller } from '../../auth/callers';
 import { statement } from '../../database/statements';
@@ -21,7 +21,7 @@ import { accountTables } from './account-tables';
 import { findHoldings, type Folder, type Holding } from './holdings';
 import { workTables } from './work-tables';
 
-export interface Order {
+interface Order {
   backend: FileBackend;
   caller: Caller;
   person: Sought & { name: string };
@@ -37,6 +37,7 @@ const selectOwnFiles = statement<StoredFile & { id: string; mime: MediaMime }>(`
   order by position`);
 
 async function printOwn({ backend, caller, words, signal }: Order, folder: Folder) {
+  if (!folder.authored) return null;
   if (folder.kind === 'defect') {
     return (await pdfOf.defect(backend, caller, folder.id, words, signal)).content;
   }
@@ -55,15 +56,18 @@ async function printOwn({ backend, caller, words, signal }: Order, folder: Folde
   return print(backend, site, printout, signal);
 }
 
-async function* folderEntries(order: Order, site: Holding, folder: Folder): AsyncGenerator<Entry> {
+async function* folderEntries(
+  order: Order,
+  site: Holding,
+  folder: Folder,
+  pdf: Buffer | null,
+): AsyncGenerator<Entry> {
   const { pool, files } = order.backend;
   const { id: personId, org_id } = order.person;
   const name = pdfNameOf(site.code, folder);
   // Two codes can give one file name.
   const path = `work/${fileNameOf(site.number, site.code)}/${name}`;
-  if (folder.authored) {
-    yield { path: `${path}/${name}.pdf`, content: await patiently(() => printOwn(order, folder)) };
-  }
+  if (pdf) yield { path: `${path}/${name}.pdf`, content: pdf };
   for (const positions of inPages(folder.positions)) {
     for (const { position, type, json } of await readWork(pool, org_id, site.id, positions)) {
       yield { path: `${path}/writes/${position}-${type}.json`, content: Buffer.from(json) };
@@ -112,6 +116,7 @@ export async function* personEntries(order: Order): AsyncGenerator<Entry> {
     yield csv(name, open(pool, person, holdings));
   }
   for (const site of holdings) {
-    for (const folder of site.folders.values()) yield* folderEntries(order, site, folder);
+    const printed = withPdfs([...site.folders.values()], (folder) => printOwn(order, folder));
+    for await (const [folder, pdf] of printed) yield* folderEntries(order, site, folder, pdf);
   }
 }
