@@ -37,8 +37,8 @@ export interface Summary {
   title: string;
   /** The start of its free text. */
   excerpt: string;
-  /** Words from the rest of its free text, only for the search. */
-  keywords?: string;
+  /** What a search looks in: its words, and some from the rest of its free text, as `searchable`. */
+  keywords: string;
   status: RecordStatus | DefectStatus;
   syncState: SyncState;
   date: string;
@@ -63,11 +63,13 @@ export interface Summary {
   hasDraft?: boolean;
 }
 
-/** What Capture needs from one bucket of the list, so that a launch reads none of the list itself. */
+/** What the daily screens need from one bucket of the list, so that a launch reads none of the list itself. */
 export interface Digest {
   /** The bucket's name. */
   id: string;
-  /** The rows that wait on the user. Of those to review, it has only the newest few. */
+  /** The latest date of its rows. */
+  lastDate: string;
+  /** Open defects on plant, and what waits on the user. Of records to review, only the newest. */
   waiting: Summary[];
   moreToReview: Summary['reference'][];
   /** The last day on which each template was done, by its id. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mergeInto } from '~/services/cache/merge';
 import { forYou, lastDayFinder } from '~/services/records/digests';
-import { inspect, review, syncInTurn } from '../support/capture';
+import { inspect, projectOf, recordOn, review, syncInTurn, writeDiary } from '../support/capture';
 import { atEachWrite } from '../support/each-write';
 import { addHistory } from '../support/history';
 import { openSite } from '../support/site';
@@ -60,6 +60,22 @@ test('a Return shows after a launch, though the record still waits on a photo', 
   await worker.setOnline(false);
   await worker.launch();
   expect((await overviewOn(worker, site)).returned.rows).toMatchObject([{ id }]);
+});
+
+test('a diary is found however old it is, and a new one reads no history', async () => {
+  const site = await openSite();
+  const phone = await site.phoneOf(site.supervisor);
+  const id = await writeDiary(phone, 'Poured the slab', '2027-02-20');
+  await phone.settle();
+  await addHistory(site, 1300);
+  await phone.launch();
+  await phone.launch();
+  const diaryOf = (day) => phone.app.records.openDiary(projectOf(phone), day);
+
+  phone.disk.usage.bytesRead = 0;
+  expect(await recordOn(phone, await diaryOf('2027-03-02'))).toBeNull();
+  expect(phone.disk.usage.bytesRead).toBeLessThan(40_000);
+  expect(await diaryOf('2027-02-20')).toBe(id);
 });
 
 test('a kill at any write of a pull leaves no digest behind its list', () =>

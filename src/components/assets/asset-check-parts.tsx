@@ -1,21 +1,20 @@
-import { findAsset, idsOfAsset, needsFixing } from '@toeboard/domain';
+import { findAsset, idsOfAsset } from '@toeboard/domain';
 import { useTranslation } from 'react-i18next';
-import type { Summary } from '~/models/cache';
+import { useStore } from 'zustand';
+import { useWorkspace } from '~/providers/workspace';
+import { openOnPlant } from '~/services/records/digests';
 import type { KindParts, PartProps } from '../form/kind-parts';
-import { useRows } from '../form/use-rows';
 import { statusLooks } from '../pills';
 import { usePlant } from '../readiness/use-plant';
 import { VerdictBanner } from '../readiness/verdict';
 import { Pill } from '../ui/pill';
 import { AssetRow } from './asset-row';
 
-const isOpenOnAsset = (row: Summary) => Boolean(row.assetId) && needsFixing(row.status);
-
 function CheckedAsset({ editor }: PartProps) {
   const { t } = useTranslation();
   const { projectId } = editor.subject;
   const asset = findAsset(usePlant().plant, editor.form.getValues('assetId'));
-  const { rows } = useRows(projectId, isOpenOnAsset);
+  const rows = openOnPlant(useStore(useWorkspace().overviewOf(projectId)));
   if (!asset) return null;
   const count = rows.filter(({ assetId = '' }) => idsOfAsset(asset).includes(assetId)).length;
   return (

@@ -1,14 +1,13 @@
 import { shiftDay } from '@toeboard/domain';
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay, formatNearDay } from '~/lib/format';
 import { useAction } from '~/lib/hooks/use-action';
 import { useToday } from '~/lib/hooks/use-today';
 import { detailPath, draftPath } from '~/lib/navigation';
-import type { Summary } from '~/models/cache';
 import { useAccess, useProject, useWorkspace } from '~/providers/workspace';
-import { useRows } from '../form/use-rows';
+import { useRowsFrom } from '../form/use-rows';
 import { StatusPill } from '../pills';
 import { Button } from '../ui/button';
 import { RowGroup } from '../ui/card';
@@ -29,11 +28,11 @@ export function DiaryDays() {
   const project = useProject();
   const today = useToday();
   const [picking, setPicking] = useState(false);
-  const isOwnDiary = useCallback(
-    (row: Summary) => row.kind === 'diary' && row.authorId === userId,
-    [userId],
+  const { rows, complete } = useRowsFrom(
+    project.id,
+    shiftDay(today, 1 - DAYS_LISTED),
+    (row) => row.kind === 'diary' && row.authorId === userId,
   );
-  const { rows, status } = useRows(project.id, isOwnDiary);
 
   const open = useAction(async (day: string) => {
     const id = await records.openDiary(project, day);
@@ -45,9 +44,7 @@ export function DiaryDays() {
   function renderDay(_: unknown, daysAgo: number) {
     const day = shiftDay(today, -daysAgo);
     const diary = rows.find(({ date }) => date === day);
-    const unstarted = status === 'ready' && (
-      <Pill icon="plus" tone="neutral" label={t('diary.notStarted')} />
-    );
+    const unstarted = complete && <Pill icon="plus" tone="neutral" label={t('diary.notStarted')} />;
     return (
       <ListRow
         key={day}

@@ -1,15 +1,14 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { Summary } from '~/models/cache';
 import { useWorkspace } from '~/providers/workspace';
 import { nameAndTag, useAssets } from '../assets/use-assets';
 import { textIn } from '../form/answers';
 import { typedAnswer } from '../form/controls';
 import { NumberField } from '../form/inputs/number-field';
 import type { FieldProps, KindParts } from '../form/kind-parts';
-import { useRows } from '../form/use-rows';
+import { useRowsFrom } from '../form/use-rows';
 import { kindIcons } from '../kind-icons';
 import { Button } from '../ui/button';
 import { Weather } from './weather';
@@ -56,11 +55,12 @@ function ClockedLabour(props: FieldProps) {
 function CheckedPlant(props: FieldProps) {
   const { t } = useTranslation();
   const { projectId, date, typed, fillIn } = useDiaryAnswer(props);
-  const isCheckThatDay = useCallback(
-    (row: Summary) => row.kind === 'assetCheck' && row.date === date,
-    [date],
+  const { rows } = useRowsFrom(
+    projectId,
+    date,
+    (row) => row.kind === 'assetCheck' && row.date === date,
   );
-  const checkedIds = new Set(useRows(projectId, isCheckThatDay).rows.map(({ assetId }) => assetId));
+  const checkedIds = new Set(rows.map(({ assetId }) => assetId));
   const unlisted = useAssets(projectId)
     .items.filter(({ id, aliases }) => [id, ...aliases].some((each) => checkedIds.has(each)))
     .map(nameAndTag)

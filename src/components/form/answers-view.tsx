@@ -3,6 +3,7 @@ import {
   isAnswered,
   isFailing,
   shownSections,
+  type Answers,
   type Field,
   type RecordWrite,
 } from '@toeboard/domain';
@@ -22,9 +23,9 @@ import { passRangeOf } from './labelling';
 import { CriticalPill, FailedPill } from './pills';
 import { useWordedFields } from './use-worded-fields';
 
-type Content = Pick<
+type Content = { answers: Answers } & Pick<
   RecordWrite,
-  'projectId' | 'kind' | 'answers' | 'remarks' | 'media' | 'attendees' | 'lines'
+  'projectId' | 'kind' | 'remarks' | 'media' | 'attendees' | 'lines'
 >;
 
 function AnswerValue({ record, field }: { record: Content; field: Field }) {

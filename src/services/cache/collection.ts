@@ -153,7 +153,7 @@ export function openCollection<T extends { id: string }>(
       return state.getState().items;
     },
     async read(buckets: string[]) {
-      return [...(await readKeys(buckets.map((bucket) => prefix + bucket))).values()].flat();
+      return [...(await bucketsAt(buckets.map((bucket) => prefix + bucket))).values()].flat();
     },
     async readLast(buckets: number) {
       return [...(await readKeys(store.keys(prefix).slice(-buckets))).values()].flat();

@@ -22,13 +22,16 @@ export const newestFirst = (a: Summary, b: Summary) =>
 const MOST_KEYWORDS = 80;
 const LONGEST_KEYWORD = 40;
 
-function keywordsOf(texts: unknown[], excerpt: string) {
-  const known = searchable(excerpt);
-  const words = searchable(texts.filter((text) => typeof text === 'string').join(' ')).split(/\s+/);
-  const others = [...new Set(words)]
+const wordsIn = (texts: unknown[]) =>
+  searchable(texts.filter((text) => typeof text === 'string').join(' ')).split(/\s+/);
+
+/** Made once, as the row is stored. Folding every row's text at the first key would freeze a search. */
+function keywordsOf(reference: number | null, shown: unknown[], freeTexts: unknown[]) {
+  const known = [...new Set(wordsIn([reference !== null && `#${reference}`, ...shown]))].join(' ');
+  const others = [...new Set(wordsIn(freeTexts))]
     .filter((word) => !known.includes(word))
     .slice(0, MOST_KEYWORDS);
-  return others.map((word) => word.slice(0, LONGEST_KEYWORD)).join(' ') || undefined;
+  return [known, ...others.map((word) => word.slice(0, LONGEST_KEYWORD))].join(' ');
 }
 
 type Progress = Pick<Summary, 'reference' | 'status' | 'syncState'>;
@@ -67,7 +70,7 @@ export function summariseRecord(record: RecordFacts, templates: readonly Templat
     authorName,
     title,
     excerpt,
-    keywords: keywordsOf(texts, excerpt),
+    keywords: keywordsOf(reference, [title, excerpt, authorName], texts),
     at: record.submittedAt,
     templateId: record.templateId ?? undefined,
     assetId: record.assetId ?? undefined,
@@ -95,7 +98,11 @@ export function summariseDefect(defect: DefectFacts, timeZone: string): Summary 
     severity,
     kind: 'defect',
     excerpt,
-    keywords: keywordsOf([defect.description, defect.locationNote], excerpt),
+    keywords: keywordsOf(
+      reference,
+      [title, excerpt, defect.createdByName, defect.assigneeName],
+      [defect.description, defect.locationNote],
+    ),
     date: dayInZone(defect.createdAt, timeZone),
     at: defect.createdAt,
     authorId: defect.createdBy,

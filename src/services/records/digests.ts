@@ -1,5 +1,6 @@
 import { lastDayDone, mayReviewRecord, mayView, needsFixing, type Access } from '@toeboard/domain';
 import type { Digest, Summary } from '~/models/cache';
+import type { ProjectCache } from '../cache/project-cache';
 import { newestFirst } from '../cache/summaries';
 import { oncePer } from '../once-per';
 import { selectRows } from './filters';
@@ -7,6 +8,8 @@ import type { Overview } from './list';
 
 /** How many rows of a group "For you" names. */
 export const NAMED_ROWS = 3;
+
+const isOpenOnPlant = (row: Summary) => Boolean(row.assetId) && needsFixing(row.status);
 
 function waitingOn(access: Access | null, rows: readonly Summary[]) {
   const visible = rows.filter(({ kind }) => mayView(access, kind));
@@ -35,9 +38,11 @@ function lastDaysOf(rows: readonly Summary[], timeZone: string): Digest['lastDay
 export function digestOf(bucket: string, rows: Summary[], access: Access | null, timeZone: string) {
   const sorted = [...rows].sort(newestFirst);
   const { returned, myDefects, toReview } = waitingOn(access, sorted);
+  const defects = new Set([...myDefects, ...sorted.filter(isOpenOnPlant)]);
   return {
     id: bucket,
-    waiting: [...returned, ...myDefects, ...toReview.slice(0, NAMED_ROWS)],
+    lastDate: sorted[0]?.date ?? '',
+    waiting: [...returned, ...defects, ...toReview.slice(0, NAMED_ROWS)],
     moreToReview: toReview.slice(NAMED_ROWS).map(({ reference }) => reference),
     lastDays: lastDaysOf(sorted, timeZone),
   } satisfies Digest;
@@ -63,6 +68,15 @@ export function forYou({ local, digests }: Overview, access: Access) {
     myDefects: group(myDefects),
     toReview: group(toReview, unnamed),
   };
+}
+
+export const openOnPlant = ({ local, digests }: Overview) =>
+  selectRows({ local, cached: waitingIn(digests) }, isOpenOnPlant);
+
+/** Reads the buckets of the list that hold any row of this day or later. */
+export async function rowsFrom({ digests, summaries }: ProjectCache, day: string) {
+  const recent = (await digests.all()).filter(({ lastDate }) => lastDate >= day);
+  return summaries.read(recent.map(({ id }) => id));
 }
 
 /** Gives the last day on which a template was done. A draft does not count. */

@@ -7,7 +7,6 @@ import {
   type Asset,
 } from '@toeboard/domain';
 import type { Summary } from '~/models/cache';
-import { oncePer } from '../once-per';
 import type { RecordList } from './list';
 
 export const listedKinds = [...recordKindSchema.options, 'defect'] as const;
@@ -54,14 +53,6 @@ export function matcherFor(query: string): (...texts: (string | null | undefined
   };
 }
 
-// Folding the text of every row again at each key is what would make a long list slow.
-const textOf = oncePer((row: Summary) => {
-  const reference = row.reference === null ? '' : `#${row.reference}`;
-  return searchable(
-    [reference, row.title, row.excerpt, row.keywords, row.authorName, row.assigneeName].join(' '),
-  );
-});
-
 function rowMatcherFor(query: string, { assets, kindName }: Viewpoint) {
   const tests = wordsOf(query).map((word) => {
     // "#12" is one item, and must not be buried under #120 and #1200.
@@ -72,7 +63,7 @@ function rowMatcherFor(query: string, { assets, kindName }: Viewpoint) {
       assets.filter(({ tag, name }) => holdsWord(tag, name)).flatMap(idsOfAsset),
     );
     return (row: Summary) =>
-      kinds.includes(row.kind) || assetIds.has(row.assetId ?? '') || textOf(row).includes(word);
+      kinds.includes(row.kind) || assetIds.has(row.assetId ?? '') || row.keywords.includes(word);
   });
   return (row: Summary) => tests.every((passes) => passes(row));
 }

@@ -177,8 +177,7 @@ export function createLists(context: Context) {
   }
 
   return {
-    overviewOf: (projectId: string): Pick<StoreApi<Overview>, 'getState' | 'subscribe'> =>
-      followed(projectId),
+    overviewOf: (projectId: string): Omit<StoreApi<Overview>, 'setState'> => followed(projectId),
     /** Asking for it starts reading the whole history, newest first. */
     listOf: (projectId: string) => {
       context.cache.project(projectId).summaries.watch();

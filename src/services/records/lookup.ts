@@ -15,6 +15,11 @@ export const indexOf = oncePer((summaries: readonly Summary[]): ReadonlyMap<stri
   return index;
 });
 
+function isAmong(ids: readonly string[]) {
+  const wanted = new Set(ids);
+  return ({ id, aliases }: Summary) => wanted.has(id) || aliases?.some((each) => wanted.has(each));
+}
+
 export interface Views {
   /** The server's row, without this phone's work. */
   summaryOf(id: string): Summary | undefined;
@@ -30,7 +35,8 @@ export async function readViews(
   summaries: readonly Summary[],
 ): Promise<Views> {
   const project = cache.project(projectId);
-  const summaryOf = (id: string) => indexOf(summaries).get(id);
+  const index = indexOf(summaries.filter(isAmong(ids)));
+  const summaryOf = (id: string) => index.get(id);
   const known = ids.flatMap((id) => summaryOf(id) ?? []);
   const bucketsOf = (defects: boolean) => [
     ...new Set(known.filter(({ kind }) => (kind === 'defect') === defects).map(bucketOfReference)),
@@ -63,7 +69,7 @@ export async function readViews(
 /** Enough of the list to find this id: usually its newest part, which is read first. */
 async function summariesFor({ summaries }: ProjectCache, id: string) {
   const { items } = summaries.watch().getState();
-  return indexOf(items).has(id) ? items : summaries.all();
+  return items.some(isAmong([id])) ? items : summaries.all();
 }
 
 export async function lookUp(context: Context, projectId: string, id: string): Promise<Views> {

@@ -19,6 +19,7 @@ import type { Draft } from '~/models/outbox';
 import type { Context } from '../context';
 import type { Drafts } from '../drafts';
 import { newId, nowIso } from '../ids';
+import { rowsFrom } from './digests';
 import { lookUp } from './lookup';
 import type { RecordView } from './view';
 
@@ -67,7 +68,7 @@ export function createRecords(context: Context, drafts: Drafts) {
   }
 
   async function findDiary(projectId: string, date: string) {
-    const summaries = await cache.project(projectId).summaries.all();
+    const summaries = await rowsFrom(cache.project(projectId), date);
     const unsent = [...outbox.items().values()].find(
       ({ kind, draft, writes, ...item }) =>
         kind === 'diary' &&
@@ -132,7 +133,12 @@ export function createRecords(context: Context, drafts: Drafts) {
     },
 
     /** Null for a record that is unknown here, or still a draft. */
-    get: async (projectId: string, id: string) => (await lookUp(context, projectId, id)).record(id),
+    get: async (projectId: string, id: string) => {
+      const draft = drafts.find('record', id);
+      // Finding that the history lacks it would take reading all of it.
+      if (draft && !draft.value.baseRevision) return null;
+      return (await lookUp(context, projectId, id)).record(id);
+    },
 
     /** An earlier version, from the server. */
     fetchRevision: (recordId: string, revision: string) =>

@@ -82,6 +82,14 @@ async function checkProject(handset: Handset, projectId: string, server: ServerV
     ),
   );
   compare(handset, 'the Records list', listed, due);
+  const digests = await app.cache.project(projectId).digests.all();
+  const isOwnToDo = ({ status, authorId, assigneeId }) =>
+    handset.person.id === { returned: authorId, open: assigneeId, inProgress: assigneeId }[status];
+  const [digested, waiting] = [
+    digests.flatMap(({ waiting }) => waiting),
+    [...visible('records'), ...visible('defects')],
+  ].map((all) => linesOf(all.filter(isOwnToDo), ['reference', 'status']));
+  compare(handset, 'what waits on them', digested, waiting);
   for (const row of visible('records')) await checkRecord(handset, row, server);
 }
 
