@@ -35,7 +35,9 @@ export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, acc
   const context = { ...base, cache, outbox };
 
   const documents = await openDocuments(context);
+  const currentProject = await openCurrentProject(context);
   const sync = await createSyncEngine(context, account, {
+    openProjectId: () => currentProject.state.getState().projectId,
     onSynced: () => void documents.refresh().catch(untilNextTime),
     onBlocked: documents.refresh,
   });
@@ -68,7 +70,7 @@ export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, acc
     plant: createPlant(context, drafts),
     rollCalls: await openRollCalls(context, () => clock.unsentPunches(outbox.items())),
     ...createLists(context),
-    currentProject: await openCurrentProject(context),
+    currentProject,
     locate: () => locate(device),
 
     async close() {

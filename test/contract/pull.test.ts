@@ -98,6 +98,22 @@ onBothServers((newSite) => {
     expect((await workmate.pull()).shiftCorrections).toEqual([]);
   });
 
+  test('the latest of a project can come early, to its members only, and comes again in turn', async () => {
+    const records = Array.from({ length: 6 }, () => make.inspection());
+    const restore = await site.backUp();
+    const { cursor: since } = await worker.pull();
+    for (const record of records) await worker.send('record', record);
+
+    const early = await worker.pull({ since, limit: 2, latestOf: projectId });
+    expect([idsOf(early.records), early.more]).toEqual([idsOf(records.slice(-2)), true]);
+    expect(idsOf((await worker.pull({ since: early.cursor })).records)).toEqual(idsOf(records));
+
+    await site.admin.removeMember({ projectId, userId: site.supervisor.id });
+    expect((await supervisor.pull({ latestOf: projectId })).records).toEqual([]);
+    await restore();
+    expect((await worker.pull({ since: early.cursor })).restored).toBe(true);
+  });
+
   test('a new version of a template leaves the old one, unpublished', async () => {
     await worker.pull();
     await site.admin.publishTemplate(site.inspection);

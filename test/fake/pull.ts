@@ -52,7 +52,10 @@ export function pull(tables: Tables, user: User, query: PullQuery, serverTime: s
         .map((row) => ({ list, row })),
     )
     .sort((a, b) => a.row.position - b.row.position);
-  const page = changes.splice(0, query.limit ?? limits.pullPageItems);
+  const { limit = limits.pullPageItems, latestOf } = query;
+  const page = latestOf
+    ? changes.filter(({ row }) => row.projectId === latestOf).slice(-limit)
+    : changes.splice(0, limit);
   const reached = changes.length > 0 ? changes[0].row.position - 1 : tables.journal.length;
 
   const lists = Object.keys(mayPull).map((name) => [

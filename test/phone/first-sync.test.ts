@@ -43,6 +43,19 @@ test('work captured while history loads does not wait for it', async () => {
   expect([site.tables.records.has(id), lastSync()]).toEqual([true, undefined]);
 });
 
+test('the latest of the open project comes ahead of its older history', async () => {
+  const { site, phone, lastSync } = await signInWith(5000, [{ delayMs: SECOND }, { on: 'pull' }]);
+  await site.clock.advance(SECOND);
+  phone.app.currentProject.choose(site.projectId);
+  await site.clock.advance(2 * SECOND);
+  const [newest] = await phone.rows(site.projectId);
+  expect([newest.reference, lastSync()]).toEqual([5000, undefined]);
+
+  await site.clock.advance(10 * SECOND);
+  expect(await phone.rows(site.projectId)).toHaveLength(5000);
+  expect(phone.link.callsTo('pull')).toHaveLength(6);
+});
+
 test('a page is halved until it fits in 20 s', async () => {
   const { site, phone } = await signInWith(
     1000,

@@ -35,6 +35,8 @@ export const pullQuerySchema = z.object({
   receipts: z.string().optional(),
   /** The most changes that the page may hold. */
   limit: z.coerce.number().int().min(1).max(limits.pullPageItems).optional(),
+  /** A project whose latest history the page should hold, in place of what comes next. */
+  latestOf: idSchema.optional(),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 

@@ -17,6 +17,8 @@ import type { Head, Heads } from './heads';
 import { Room, stage, type Lists } from './stage';
 
 const PAGE_BYTES = 1024 * 1024;
+// Few enough that their rows usually fit a page, which would otherwise leave out the newest.
+const LATEST_ENTRIES = 400;
 
 const LIST_NAMES = [
   'projects',
@@ -100,10 +102,16 @@ export class Page {
   }
 
   /** `db` must be the snapshot that the heads were read in. */
-  async fill(db: Db, items: number) {
+  async fill(db: Db, items: number, latestOf?: string) {
     const room = new Room(items, PAGE_BYTES);
     await this.addProjects(db, room);
     for (const { of, moves, read } of stages) {
+      if (latestOf && of === 'projects' && moves === 'trailing') {
+        // No mark moves, so these rows come again in their turn.
+        const latest = this.latestSpans(latestOf, Math.min(items, LATEST_ENTRIES));
+        Object.assign(this.lists, (await read(db, this.user, latest, room)).lists);
+        break;
+      }
       const wanted = this[of].map(({ head, mark }) => ({
         journalId: head.id,
         after: mark[moves],
@@ -116,6 +124,16 @@ export class Page {
       if (!finished) break;
     }
     await this.rehashMarks(db);
+  }
+
+  private latestSpans(projectId: string, entries: number) {
+    return this.projects
+      .filter(({ head }) => head.id === projectId)
+      .map(({ head, mark }) => ({
+        journalId: head.id,
+        after: Math.max(mark.trailing, head.position - entries),
+        through: head.position,
+      }));
   }
 
   private async addProjects(db: Db, room: Room) {

@@ -33,9 +33,10 @@ interface Question {
   cursor: Cursor | null;
   receipts: string[];
   limit: number;
+  latestOf?: string;
 }
 
-const readChanges = ({ pool }: Backend, { secret, cursor, receipts, limit }: Question) =>
+const readChanges = ({ pool }: Backend, { secret, cursor, receipts, limit, latestOf }: Question) =>
   snapshot(pool, async (db) => {
     // Read again, so that the heads, the caller's access and the rows are all of one moment.
     const [caller] = await readTokensWithHeads(db, [secret]);
@@ -45,7 +46,7 @@ const readChanges = ({ pool }: Backend, { secret, cursor, receipts, limit }: Que
       places.length === receipts.length &&
       (await historyHolds(db, caller.user.orgId, [...places, ...(cursor?.marks ?? [])]));
     const page = new Page(caller, intact ? cursor : null);
-    await page.fill(db, limit);
+    await page.fill(db, limit, latestOf);
     return { page, restored: !intact };
   });
 
@@ -65,7 +66,7 @@ export const pullRoutes: Routes = (app, services) => {
       const secret = bearerOf(request);
       const caller = await admit(services, secret, await readToken(secret));
       request.caller = caller;
-      const { since, limit = limits.pullPageItems } = request.query;
+      const { since, latestOf, limit = limits.pullPageItems } = request.query;
       const cursor = since ? decodeCursor(since) : null;
       const receipts = receiptsIn(request.query.receipts);
 
@@ -73,7 +74,7 @@ export const pullRoutes: Routes = (app, services) => {
       const { page, restored } =
         empty.upToDate && receipts.length === 0
           ? { page: empty, restored: false }
-          : await readChanges(services, { secret, cursor, receipts, limit });
+          : await readChanges(services, { secret, cursor, receipts, limit, latestOf });
       if (page.remaining === 0) await noteSync(services, caller);
       return sendJsonText(reply, page.toText(restored, services.time.now()));
     },

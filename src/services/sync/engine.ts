@@ -6,6 +6,7 @@ import { isUnseenConflict } from '../outbox/delivery';
 import { blockAccount, type Account } from './block';
 import { requeueRefused } from './handover';
 import { openSyncLog } from './log';
+import type { Round } from './round';
 import { createSetbacks, type Setback } from './setbacks';
 import { createSteps } from './steps';
 
@@ -32,7 +33,7 @@ export type SyncEngine = Awaited<ReturnType<typeof createSyncEngine>>;
 export async function createSyncEngine(
   context: Context,
   account: Account,
-  listener: { onSynced(): void; onBlocked(): Promise<void> },
+  app: Pick<Round, 'openProjectId'> & { onSynced(): void; onBlocked(): Promise<void> },
 ) {
   const { device, outbox } = context;
   const { time } = device;
@@ -60,7 +61,7 @@ export async function createSyncEngine(
 
   async function block(refusal: Failure) {
     await blockAccount(context.cache, account, refusal);
-    await listener.onBlocked();
+    await app.onBlocked();
   }
 
   const syncOnce = createSteps(account, block, ({ more, remaining, serverTime }: PullPage) => {
@@ -84,11 +85,12 @@ export async function createSyncEngine(
         log,
         setbacks,
         shouldYield,
+        openProjectId: app.openProjectId,
         maySend: () => true,
       });
       failures = 0;
       status.setState({ trouble: null });
-      if (finished) listener.onSynced();
+      if (finished) app.onSynced();
       else wanted = true;
     } catch (error) {
       failures++;

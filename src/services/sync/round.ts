@@ -9,6 +9,7 @@ import type { Setbacks } from './setbacks';
 export interface Round extends Context {
   log: SyncLog;
   setbacks: Setbacks;
+  openProjectId(this: void): string | null;
   /** Which writes this round may send. */
   maySend(write: QueuedWrite): boolean;
   /** True when a long step should stop early, because newer work is waiting. */
