@@ -40,7 +40,7 @@ function createSensors(hardware: Hardware, now: () => number) {
       requestPermission: async () => hardware.camera !== 'denied',
       async takePhoto() {
         if (hardware.camera === 'staysOpen') await never();
-        return hardware.camera === 'cancelled' ? null : shots(1)[0];
+        return hardware.camera === 'cancelled' ? null : shots(1)[0]!;
       },
       pickPhotos: async (limit) => shots(limit),
       async pendingPhotos() {
