@@ -53,7 +53,6 @@ function WhatIsChecked() {
 }
 
 function Findings({ project: { id }, to }: { project: VisibleProject; to?: string }) {
-  const { t } = useTranslation();
   const query = useRead('listFindings', { params: { id }, query: { to } });
   return (
     <Loaded query={query}>

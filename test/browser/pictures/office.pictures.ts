@@ -68,13 +68,14 @@ test('running a site', async ({ desk }) => {
   await button(page, 'Earlier week').click();
   await save('timesheets', row(page, 'Everyone'));
 
-  await page.goto('records?search=barriers+haul');
-  await row(page, '55%').click();
+  await page.goto('records?status=submitted&failed=true');
+  await row(page, 'Calico Wharf').first().click();
   await save('review', card(page, 'History'));
 
   await page.goto('preferences');
   await page.getByRole('radio', { name: 'Dark' }).check();
   await page.getByRole('radio', { name: 'Español' }).click();
+  await page.evaluate(() => scrollTo(0, 0));
   const atDesk = await photograph(card(page, 'Idioma'));
   await page.setViewportSize({ width: 390, height: 800 });
   await page.goto('dashboard');
