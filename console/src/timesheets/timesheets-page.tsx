@@ -17,6 +17,7 @@ import { openDialog } from '../ui/dialog-host';
 import { EmptyState } from '../ui/empty-state';
 import { FilterBar, FlagFilter, OneFilter } from '../ui/filters';
 import { Loaded } from '../ui/loaded';
+import { Notice } from '../ui/notice';
 import { CorrectionDialog } from './correction-dialog';
 import { filtersSchema, narrowingOf, type TimesheetFilters } from './filters';
 import { Timesheet } from './timesheet';
@@ -33,7 +34,8 @@ function ProjectWeek({ project, filters }: { project: VisibleProject; filters: T
   });
   const people = query.data?.people ?? [];
   const chosen = people.filter(({ id }) => id === userId);
-  const mayCorrect = !crewClockRefusal(access);
+  const refusal = crewClockRefusal(access);
+  const mayCorrect = !refusal;
   const addShift = () =>
     openDialog(
       <CorrectionDialog
@@ -93,6 +95,9 @@ function ProjectWeek({ project, filters }: { project: VisibleProject; filters: T
           )}
         </div>
       </div>
+      {refusal && refusal !== 'module_off' && narrowingOf(filters).active && (
+        <Notice tone="neutral">{t('timesheets.cannotCorrect')}</Notice>
+      )}
       <Loaded query={query}>
         {(sheet) => (
           <Timesheet project={project} sheet={sheet} filters={filters} mayCorrect={mayCorrect} />

@@ -22,7 +22,7 @@ test('signing in explains each refusal, then opens the page that was asked for',
   await signInOn(page, { ...logins.admin, password: 'not the password' });
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password.');
   await signInOn(page, 'worker');
-  await expect(page.getByRole('alert')).toContainText('Sign in on the phone app');
+  await expect(page.getByRole('alert')).toContainText('Use the phone app');
   await expectAccessible(page);
 
   await signInOn(page, 'admin');
