@@ -1,25 +1,33 @@
 import type { Audience } from '@toeboard/domain/admin';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { RouteObject } from 'react-router';
 import { SessionGate } from './auth/session-gate';
 import { BrokenPage } from './shell/broken-page';
 import { Home } from './shell/home';
 import { Restricted } from './shell/restricted';
 import { Shell } from './shell/shell';
-import { NotFound } from './ui/loaded';
+import { NotFound, Skeleton } from './ui/loaded';
 
-type Pages = Record<string, () => Promise<{ default: ComponentType }>>;
+type Load = () => Promise<{ default: ComponentType }>;
 
-const pagesFor = (who: Audience, pages: Pages): RouteObject => ({
+// React's own `lazy` would hold each page back for 300 ms, and its queries with it.
+const lazily = (load: Load) => async () => ({ Component: (await load()).default });
+
+const pagesFor = (who: Audience, pages: Record<string, Load>): RouteObject => ({
   element: <Restricted to={who} />,
   errorElement: <BrokenPage />,
-  children: Object.entries(pages).map(([path, load]) => ({ path, Component: lazy(load) })),
+  children: Object.entries(pages).map(([path, load]) => ({
+    path,
+    lazy: lazily(load),
+    HydrateFallback: Skeleton,
+  })),
 });
 
 export const routes: RouteObject[] = [
   {
     path: 'forgot-password',
-    Component: lazy(() => import('./auth/forgot-password-page')),
+    lazy: lazily(() => import('./auth/forgot-password-page')),
+    HydrateFallback: () => null,
     errorElement: <BrokenPage />,
   },
   {

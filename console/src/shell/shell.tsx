@@ -1,7 +1,7 @@
 import { mdiCloudOffOutline } from '@mdi/js';
-import { Suspense, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet, ScrollRestoration, useLocation } from 'react-router';
+import { Outlet, ScrollRestoration, useLocation, useNavigation } from 'react-router';
 import { DownloadsTray } from '../exports/downloads-tray';
 import { useOnline } from '../lib/use-online';
 import { Button } from '../ui/button';
@@ -16,6 +16,7 @@ import { usePageFocus } from './use-page-focus';
 export function Shell() {
   const { t } = useTranslation();
   const { pathname } = useLocation();
+  const awaited = useNavigation().location?.pathname ?? pathname;
   const online = useOnline();
   const main = useRef<HTMLElement>(null);
   usePageFocus(main);
@@ -44,9 +45,7 @@ export function Shell() {
           tabIndex={-1}
           className="mx-auto max-w-[92em] px-3 pb-20 pt-5 !outline-none [container-type:inline-size] tablet:px-8 tablet:pt-7 print:!p-0"
         >
-          <Suspense key={pathname} fallback={<Skeleton />}>
-            <Outlet />
-          </Suspense>
+          {awaited === pathname ? <Outlet key={pathname} /> : <Skeleton />}
         </main>
       </div>
       <DownloadsTray />
