@@ -58,7 +58,7 @@ const csvOf = <Key extends string>(
 const BUSY_WAIT_MS = 1_000;
 
 /** A rush of other PDFs must not end a pack that is half sent. */
-export async function patiently<Result>(job: () => Promise<Result>): Promise<Result> {
+async function patiently<Result>(job: () => Promise<Result>): Promise<Result> {
   try {
     return await job();
   } catch (error) {

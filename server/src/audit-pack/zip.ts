@@ -12,6 +12,12 @@ export interface Entry {
 }
 
 const ALREADY_COMPRESSED = /\.(pdf|jpg|png|webp)$/;
+// A pack holds thousands of tiny files, and each would wait on a thread to save a few bytes.
+const LEAST_COMPRESSED_BYTES = 2_048;
+
+const isWorthCompressing = ({ path, content }: Entry) =>
+  !ALREADY_COMPRESSED.test(path) &&
+  !(Buffer.isBuffer(content) && content.length < LEAST_COMPRESSED_BYTES);
 
 // Checksums are worked out on the event loop, so a large file takes several turns.
 const BYTES_PER_TURN = 256 * 1024;
@@ -40,7 +46,7 @@ export function zipWithManifest(entries: AsyncIterable<Entry>, mtime: Date, sign
       }
     }
     const source = addAbortSignal(signal, Readable.from(hashed(), { objectMode: false }));
-    zip.addReadStream(source, path, { mtime, compress: !ALREADY_COMPRESSED.test(path) });
+    zip.addReadStream(source, path, { mtime, compress: isWorthCompressing({ path, content }) });
     await finished(source);
     return hash.digest('hex');
   }

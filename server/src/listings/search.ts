@@ -9,6 +9,8 @@ import { toQuery } from './words';
 const REFERENCE = /#(\d{1,9})\b/;
 
 const RECENT_ROWS = 5_000;
+// With fewer among the recent rows, a few months are unlikely to fill a page.
+const PROMISING_MATCHES = 3;
 const MOST_PROJECTS_MERGED = 20;
 
 const newestFirst = {
@@ -74,6 +76,6 @@ export async function searchListings<Row>(db: Pool, filters: Filters, query: Pag
     from ${newest(1)} l, month_number(l.date) latest)`;
 
   let page = await read(newest(RECENT_ROWS), matches);
-  if (!page.next) page = await indexed(lately);
+  if (!page.next && page.items.length >= PROMISING_MATCHES) page = await indexed(lately);
   return page.next ? page : indexed();
 }
