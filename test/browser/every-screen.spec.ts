@@ -2,6 +2,7 @@ import { expect, test } from './support';
 import { accessFaults } from './support/phone';
 import { layoutFaults } from './tour/layout-faults';
 import { tours } from './tour/stops';
+import { pinTypeface } from './tour/typeface';
 import { visitorWith, walk } from './tour/visitor';
 
 test('the layout check finds each kind of fault', async ({ page }) => {
@@ -32,6 +33,7 @@ for (const [name, stops] of Object.entries(tours)) {
     const smallest = await phone({ locale: 'es-ES', viewport: { width: 320, height: 568 } });
     const visitor = visitorWith(smallest, server, 'es');
     const { page } = visitor;
+    await pinTypeface(page);
     await visitor.setTextSize(150);
 
     async function setSystemTheme(colorScheme: 'light' | 'dark') {

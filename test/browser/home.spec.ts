@@ -59,7 +59,7 @@ test('a launch opens the last project on Capture, with Clock in reach on a small
   await button(supervisor.page, /^Change project Calico/).click();
   await button(supervisor.page, /^Moss Lane/).click();
   await expect(heading(supervisor, 'Moss Lane')).toBeVisible();
-  await expectTiles(supervisor, ['Clock', ...SUPERVISOR_TILES, 'Roll call']);
+  await expectTiles(supervisor, ['Clock', ...SUPERVISOR_TILES]);
 
   await supervisor.setAirplaneMode(true);
   await supervisor.restart();

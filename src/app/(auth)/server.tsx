@@ -38,7 +38,7 @@ export default function ServerAddress() {
       footer={<Button label={t('auth.server.submit')} busy={busy} onPress={submit} />}
       className="w-full max-w-md self-center"
     >
-      <LanguageButton />
+      {current === '' && <LanguageButton />}
       <View className="grow justify-center gap-4">
         <Welcome title={t('auth.server.title')} intro={t('auth.server.intro')} />
         <ExactField

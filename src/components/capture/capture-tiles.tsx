@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '~/providers/workspace';
 import { kindIcons, kindTone } from '../kind-icons';
-import { RollCallTile } from '../roll-call/roll-call-tile';
 import { Section } from '../ui/card';
 import { Tile } from '../ui/tile';
 import { ClockTile } from './clock-tile';
@@ -36,7 +35,6 @@ export function CaptureTiles() {
             onPress={() => router.navigate(path)}
           />
         ))}
-      <RollCallTile />
     </Section>
   );
 }

@@ -17,6 +17,7 @@ import type { Subject } from '~/models/outbox';
 import { useWorkspace } from '~/providers/workspace';
 import { AnswersView } from '../form/answers-view';
 import { PhotoGrid } from '../media/photo-grid';
+import { SeverityPill } from '../pills';
 import { Notice } from '../ui/notice';
 import { Sheet } from '../ui/sheet';
 import { ListSkeleton } from '../ui/skeleton';
@@ -24,7 +25,8 @@ import { Text } from '../ui/text';
 import { ItemButton } from './item-button';
 
 type DefectWork = Partial<
-  Pick<DefectWrite, 'description' | 'locationNote' | 'media'> & Pick<DefectEventWrite, 'note'>
+  Pick<DefectWrite, 'severity' | 'description' | 'locationNote' | 'media'> &
+    Pick<DefectEventWrite, 'note'>
 >;
 
 function HeldRecord({ record }: { record: RecordDraft | RecordWrite }) {
@@ -51,6 +53,7 @@ function HeldDefect({ item, work }: { item: Subject; work: DefectWork }) {
   const notes = [work.description, work.locationNote, work.note].filter(Boolean);
   return (
     <>
+      {work.severity && <SeverityPill severity={work.severity} />}
       {notes.length > 0 && <Text selectable>{notes.join('\n\n')}</Text>}
       <PhotoGrid projectId={item.projectId} photos={work.media ?? []} />
     </>

@@ -7,7 +7,7 @@ import { IconButton } from './button';
 import { Overlay } from './overlay';
 import { ActionBar } from './screen';
 import { Text } from './text';
-import { MaxScale } from './text-size';
+import { BAR_SCALE, MaxScale } from './text-size';
 
 interface SheetProps {
   open: boolean;
@@ -54,7 +54,7 @@ export function Sheet({
               }}
             >
               <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
-                <Text variant="heading" numberOfLines={3} className="flex-1">
+                <Text variant="heading" numberOfLines={3} maxScale={BAR_SCALE} className="flex-1">
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -20,9 +20,9 @@ export const defects: Stop[] = [
     async ({ tap, draw }) => {
       await tap('common.cancel', 'forms.media.photoOf', 'forms.markup.open');
       await draw('forms.markup.surface', [
-        [0.8, 0.85],
-        [0.7, 0.7],
-        [0.55, 0.45],
+        [0.25, 0.2],
+        [0.35, 0.4],
+        [0.5, 0.66],
       ]);
     },
   ],

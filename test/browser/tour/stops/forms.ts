@@ -4,7 +4,7 @@ import { SIGNATURE, type Stop } from '../visitor';
 export const forms: Stop[] = [
   [
     'templates',
-    'Scaffold inspection',
+    'forms.picker.questions',
     async ({ arrive, open }) => {
       await arrive('worker');
       await open('capture.tile.form');

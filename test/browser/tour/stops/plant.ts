@@ -75,7 +75,8 @@ export const plant: Stop[] = [
   [
     'which check',
     'assets.whichCheck',
-    async ({ tap, open }) => {
+    async ({ tap, open, search }) => {
+      await search('12345');
       await open('13-tonne tracked excavator');
       await tap('readiness.check');
     },
