@@ -20,6 +20,8 @@ create table sessions (
   -- Each refresh moves it on.
   expires_at timestamptz not null,
   ended boolean not null default false,
+  -- What the phone last said that it speaks. Only a change moves the person's mail.
+  locale text,
   foreign key (user_id, device_id) references devices
 );
 create index on sessions (user_id, device_id);

@@ -24,14 +24,15 @@ const upsertDevice = statement(`
 
 // Inserts nothing if the password was reset while the old one was being checked.
 const insertSession = statement<Session>(`
-  insert into sessions (user_id, device_id, refresh_hash, created_at, expires_at)
-  select id, $3, $4, $5, $6 from users where id = $1 and password_hash = $2 for share
+  insert into sessions (user_id, device_id, refresh_hash, created_at, expires_at, locale)
+  select id, $3, $4, $5, $6, $7 from users where id = $1 and password_hash = $2 for share
   returning id, user_id, device_id`);
 
 const renewSession = statement<Session & { active: boolean; locale: string | null }>(`
-  update sessions s set expires_at = $3 from users u
+  update sessions s set expires_at = $3, locale = coalesce($4, s.locale) from users u, sessions before
   where s.refresh_hash = $1 and not s.ended and s.expires_at > $2 and u.id = s.user_id
-  returning s.id, s.user_id, s.device_id, u.active, u.locale`);
+    and before.id = s.id
+  returning s.id, s.user_id, s.device_id, u.active, before.locale`);
 
 const endSession = statement('update sessions set ended = true where refresh_hash = $1');
 
@@ -68,7 +69,7 @@ export async function signIn(backend: Backend, login: Login, locale?: string): P
   if (!user.active) throw await disabledRefusal(backend, holder, newToken());
 
   const refreshToken = newToken();
-  const columns = [holder.device_id, sha256(refreshToken), ...nowAndExpiry(backend)];
+  const columns = [holder.device_id, sha256(refreshToken), ...nowAndExpiry(backend), locale];
   const [session] = await insertSession(pool, user.id, password_hash, ...columns);
   if (!session) throw new Refusal('wrong_credentials');
   await saveLocale(pool, user.id, locale);
@@ -81,6 +82,7 @@ export async function refreshAccess(backend: Backend, refreshToken: string, loca
     backend.pool,
     sha256(refreshToken),
     ...nowAndExpiry(backend),
+    locale,
   );
   if (!session) throw new Refusal('signed_out');
   if (!session.active) throw await disabledRefusal(backend, session, refreshToken);

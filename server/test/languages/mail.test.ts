@@ -10,6 +10,7 @@ const server = await serverForFile({ time: { now: () => Date.parse(now) } });
 async function send(url, payload, tags = '') {
   const reply = await server.app.inject({ method: 'POST', url, payload, headers: accepting(tags) });
   expect(reply.statusCode, reply.body).toBe(200);
+  return reply.json();
 }
 const signIn = ({ email }, language, tags?) =>
   send('/auth/login', { email, password: PASSWORD, language }, tags);
@@ -20,7 +21,7 @@ async function nextTo({ email }) {
   return mail;
 }
 
-test('a notice is in the language that its reader last signed in or refreshed with', async () => {
+test('a notice is in the language of its reader’s phone', async () => {
   const { wendy, hire, defect } = await company(server);
   const assigner = await hire(TRICKY, 'supervisor');
   async function assigned() {
@@ -42,6 +43,25 @@ test('a notice is in the language that its reader last signed in or refreshed wi
 
   await send('/auth/refresh', { refreshToken, language: 'en' }, 'en-US');
   expect((await assigned()).text).toContain('Due: Friday, June 11, 2027');
+});
+
+test('a phone that only syncs does not undo a choice that was made elsewhere', async () => {
+  const { ada } = await office(server);
+  const { refreshToken } = await signIn(ada, 'es');
+  const afterRefresh = async (language, tags?) => {
+    await send('/auth/refresh', { refreshToken, language }, tags);
+    return (await server.pool.query('select locale from users where id = $1', [ada.id])).rows[0]
+      .locale;
+  };
+  await ada.call('setLanguage', { body: { language: 'en' } });
+  expect([
+    await afterRefresh('es'),
+    await afterRefresh(undefined),
+    await afterRefresh('es'),
+  ]).toEqual(Array(3).fill('en-GB'));
+  expect(await afterRefresh('es', 'es-MX')).toBe('es-MX');
+  await signIn(ada, 'en');
+  expect(await afterRefresh('es', 'es-MX')).toBe('en-GB');
 });
 
 test('an invitation is in the inviter’s language, which the console sets', async () => {
