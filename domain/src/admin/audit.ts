@@ -41,7 +41,6 @@ const verbsByTopic = {
     'reassessed',
     'retired',
     'restored',
-    'anonymised',
   ],
   siteAsset: ofWrite,
   serviceReturn: ofWrite,
@@ -49,25 +48,30 @@ const verbsByTopic = {
   document: ['added', 'revised', 'moved', 'withdrawn'],
   handover: ['take', 'discard'],
   apiKey: ['created', 'revoked'],
-  record: [...ofWrite, 'anonymised'],
+  record: ofWrite,
   review: ofWrite,
-  defect: [...ofWrite, 'anonymised'],
+  defect: ofWrite,
   defectEvent: ofWrite,
-  clockEvent: [...ofWrite, 'anonymised'],
-  shift: ['corrected', 'anonymised'],
-  media: ['uploaded', 'takenIn', 'anonymised'],
+  clockEvent: ofWrite,
+  shift: ['corrected'],
+  media: ['uploaded', 'takenIn'],
 } as const;
 
 export type AuditTopic = keyof typeof verbsByTopic;
 export const auditTopicSchema = z.enum(Object.keys(verbsByTopic) as AuditTopic[]);
 
-/** Everything that a journal entry can say. */
-export type JournalAction = {
+type AuditAction = {
   [Topic in AuditTopic]: `${Topic}.${(typeof verbsByTopic)[Topic][number]}`;
 }[AuditTopic];
 
+/** Anonymising adds one of these for each piece of work. The trail shows only the act itself. */
+type Redaction = `${'record' | 'defect' | 'clockEvent' | 'shift' | 'media' | 'asset'}.anonymised`;
+
+/** Everything that a journal entry can say. */
+export type JournalAction = AuditAction | Redaction;
+
 export const actionsOf = (topics: readonly AuditTopic[]) =>
-  topics.flatMap((topic) => verbsByTopic[topic].map((verb) => `${topic}.${verb}` as JournalAction));
+  topics.flatMap((topic) => verbsByTopic[topic].map((verb) => `${topic}.${verb}` as AuditAction));
 
 export const auditEntrySchema = z.object({
   /** Null in the organisation's own journal. */
