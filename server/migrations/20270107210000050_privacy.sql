@@ -10,6 +10,8 @@ create table anonymisations (
   label text not null,
   -- By these, work that arrives later is known to name them.
   name_hashes text[] not null,
+  -- The questions and records on which an admin said that the signature is theirs. Null for a visitor.
+  signings text[],
   begun_at timestamptz not null,
   finished boolean not null default false
 );
@@ -26,9 +28,9 @@ create table redactions (
   type text not null,
   anonymisation_id uuid not null references anonymisations,
   primary key (project_id, position),
-  unique (project_id, original, anonymisation_id),
   foreign key (project_id, position) references journal_entries deferrable initially deferred
 );
+create index on redactions (project_id, original);
 create index on redactions (project_id, type, position);
 create index on redactions (anonymisation_id);
 create trigger append_only before update or delete or truncate on redactions

@@ -8,7 +8,7 @@ import { useSession } from '../auth/use-session';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { openDialog } from '../ui/dialog-host';
-import { AnonymisePersonDialog } from './anonymise-dialog';
+import { AnonymisePersonDialog, KeptSignaturesDialog } from './anonymise-dialog';
 import { ExportDialog } from './export-dialog';
 
 const WATCH_EVERY_MS = 1_000;
@@ -39,6 +39,10 @@ export function PersonalData({ person, devices }: { person: Person; devices?: De
     enabled: stage === 'anonymising',
     refetchInterval: WATCH_EVERY_MS,
   });
+  const { data: kept } = useQuery({
+    ...readOf('listSignings', { params: { id: person.id } }),
+    enabled: stage === 'anonymised',
+  });
   return (
     <Card flush title={t('privacy.title')}>
       <ul className="divide-y">
@@ -63,6 +67,16 @@ export function PersonalData({ person, devices }: { person: Person; devices?: De
             </Button>
           )}
         </Act>
+        {stage === 'anonymised' && Boolean(kept?.questions.length) && (
+          <Act title={t('privacy.kept.heading')} hint={t('privacy.kept.hint')}>
+            <Button
+              icon={mdiIncognito}
+              onClick={() => openDialog(<KeptSignaturesDialog id={person.id} />)}
+            >
+              {t('privacy.kept.open')}
+            </Button>
+          </Act>
+        )}
       </ul>
     </Card>
   );

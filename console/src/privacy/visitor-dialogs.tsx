@@ -1,26 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiIncognito } from '@mdi/js';
-import { joinDetails } from '@toeboard/domain';
 import { visitorSchema, type VisitorRecords } from '@toeboard/domain/admin';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { call } from '../api/client';
-import { useSite } from '../auth/use-session';
-import { formatDay, formatReference } from '../lib/format';
 import { Button } from '../ui/button';
 import { openDialog } from '../ui/dialog-host';
 import { FormDialog } from '../ui/form-dialog';
 import { TextField } from '../ui/form-fields';
 import { Notice } from '../ui/notice';
 import { AnonymiseDialog } from './anonymise-dialog';
-
-function Visit({ kind, reference, projectId, date }: VisitorRecords['records'][number]) {
-  const site = useSite(projectId);
-  return <li>{joinDetails(formatReference(kind, reference), site.name, formatDay(date))}</li>;
-}
+import { useVisitWords } from './use-visit-words';
 
 function AnonymiseVisitorDialog({ name, total, records }: VisitorRecords & { name: string }) {
   const { t } = useTranslation();
+  const wordsFor = useVisitWords();
   return (
     <AnonymiseDialog
       who="visitor"
@@ -31,7 +25,7 @@ function AnonymiseVisitorDialog({ name, total, records }: VisitorRecords & { nam
       <Notice title={t('privacy.visitor.found', { count: total })}>
         <ul>
           {records.map((record) => (
-            <Visit key={record.id} {...record} />
+            <li key={record.id}>{wordsFor(record)}</li>
           ))}
           {total > records.length && (
             <li>{t('common.andMore', { count: total - records.length })}</li>

@@ -89,18 +89,19 @@ function Lines({ lines }: { lines: DayworkLine[] }) {
 export function RecordContent({
   content,
   template,
+  erasedMedia,
 }: {
   content: Omit<RecordWrite, 'status'>;
   template: Template | null;
+  erasedMedia: string[];
 }) {
   const { t } = useTranslation();
   const { timeZone } = useSite(content.projectId);
   const fields = fieldsOf(content.kind, template) ?? [];
   const attendees = content.attendees ?? [];
   const lines = content.lines ?? [];
-  const erased = (content.media ?? []).filter((file) => file.erased).map(({ id }) => id);
   return (
-    <ErasedMedia value={erased}>
+    <ErasedMedia value={erasedMedia}>
       {shownSections(fields, content.answers).map((section) => (
         <Card flush key={section.key} title={section.title ?? t('records.answers')}>
           <AnswerList fields={section.fields} content={content} />

@@ -14,12 +14,12 @@ import { statusLooks } from '../ui/looks';
 import { Moment, Quote, Timeline } from '../ui/timeline';
 import { RecordContent } from './record-content';
 
-type HistoryProps = Pick<RecordDetail, 'record' | 'template'>;
+type HistoryProps = Pick<RecordDetail, 'record' | 'template' | 'erasedMedia'>;
 
 function EarlierVersionDialog({
   record: { id },
-  template,
   revision,
+  ...shown
 }: HistoryProps & { revision: string }) {
   const { t } = useTranslation();
   const query = useQuery({
@@ -34,13 +34,13 @@ function EarlierVersionDialog({
       description={t('records.earlier.lead')}
     >
       <Loaded query={query}>
-        {({ content }) => <RecordContent content={content} template={template} />}
+        {({ content }) => <RecordContent content={content} {...shown} />}
       </Loaded>
     </ViewDialog>
   );
 }
 
-export function RecordHistory({ record, template }: HistoryProps) {
+export function RecordHistory({ record, ...shown }: HistoryProps) {
   const { t } = useTranslation();
   const { timeZone } = useSite(record.projectId);
   return (
@@ -61,11 +61,7 @@ export function RecordHistory({ record, template }: HistoryProps) {
                 <Button
                   onClick={() =>
                     openDialog(
-                      <EarlierVersionDialog
-                        record={record}
-                        template={template}
-                        revision={revision}
-                      />,
+                      <EarlierVersionDialog record={record} revision={revision} {...shown} />,
                     )
                   }
                 >

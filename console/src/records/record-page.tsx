@@ -24,7 +24,7 @@ import { RecordHistory } from './record-history';
 import { TakenInPill } from './record-row';
 import { ApproveDialog, ReturnDialog } from './review-dialogs';
 
-function Background({ record, template, asset, defects }: RecordDetail) {
+function Background({ record, template, asset, defects, erasedMedia }: RecordDetail) {
   const { t } = useTranslation();
   const { timeZone } = useSite(record.projectId);
   return (
@@ -58,14 +58,14 @@ function Background({ record, template, asset, defects }: RecordDetail) {
           ))}
         </Card>
       )}
-      <RecordHistory record={record} template={template} />
+      <RecordHistory record={record} template={template} erasedMedia={erasedMedia} />
     </>
   );
 }
 
 function RecordView(detail: RecordDetail) {
   const { t } = useTranslation();
-  const { record, template, missingMedia } = detail;
+  const { record, template, missingMedia, erasedMedia } = detail;
   const { kind, status } = record;
   const site = useSite(record.projectId);
   const { failedItems, score } = gistOf(record, template);
@@ -118,7 +118,7 @@ function RecordView(detail: RecordDetail) {
       )}
       <MissingMedia value={missingMedia}>
         <Columns aside={<Background {...detail} />}>
-          <RecordContent content={record} template={template} />
+          <RecordContent content={record} template={template} erasedMedia={erasedMedia} />
         </Columns>
       </MissingMedia>
     </Page>

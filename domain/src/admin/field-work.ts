@@ -79,6 +79,8 @@ const detailSchema = z.object({
   asset: namedAssetSchema,
   /** Its files that the phone has not uploaded yet. */
   missingMedia: z.array(idSchema),
+  /** Those that anonymising erased. The content's own `erased` is only what its author sent. */
+  erasedMedia: z.array(idSchema),
 });
 
 export const recordDetailSchema = detailSchema.extend({

@@ -23,10 +23,11 @@ import { LISTING_JSON, namedAssetSql, type ListingType } from './sql';
 
 /** Reads one entity as a pull would send it. It takes the entity's id and the viewer's. */
 const detailOf = <Entity>({ table, json }: Feed, type: ListingType, id: string) =>
-  statement<Pick<RecordDetail, 'asset' | 'missingMedia'> & { entity: Entity }>(`
+  statement<Pick<RecordDetail, 'asset' | 'missingMedia' | 'erasedMedia'> & { entity: Entity }>(`
     select (${json})::json as entity, ${namedAssetSql('e.asset_id')} as asset,
       array(select id from media where ${type}_id = e.id and shared and num_nonnulls(remote_key, erased_by) = 0)
-        as "missingMedia"
+        as "missingMedia",
+      array(select id from media where ${type}_id = e.id and erased_by is not null) as "erasedMedia"
     from ${table} e, (select $2::uuid as id) viewer where e.id = ${id}`);
 
 const selectRecord = detailOf<SiteRecord>(recordFeed, 'record', recordIdSql('$1'));

@@ -46,33 +46,51 @@ const blankAccount = statement(`
     select id from graphile_worker.jobs
     where $3 = any (regexp_split_to_array(lower(last_error), '[\\s<>,;:"()]+'))))`);
 
+const addSignings = statement(`
+  update anonymisations set signings = signings || $2::text[], finished = false
+  where id = $1 and not signings @> $2 returning true`);
+
+interface Order {
+  id: string;
+  abandonPhones?: boolean;
+  signings?: string[];
+}
+
 /** Blanks the account at once, and queues the job that takes the person out of the stored work. */
 export async function anonymisePerson(
   backend: Backend,
   by: Actor,
-  { id, abandonPhones }: { id: string; abandonPhones?: boolean },
+  { id, abandonPhones, signings = [] }: Order,
   words = wordsIn(),
 ) {
   if (id === by.id) throw new Refusal('own_account');
   const devices = await devicesOfPerson(backend, by.orgId, id);
   await changeSetUp(backend, by, [], async ({ db, log, at }) => {
     const { email, active, anonymised } = found((await selectAccount(db, id, by.orgId))[0]);
-    // In case the job has used up its tries.
-    if (anonymised) return void (await addJob(db, ANONYMISE_JOB, id));
+    const note = () => log(by.orgId, 'person.anonymised', id, { id, abandonPhones, signings });
+    if (anonymised) {
+      if ((await addSignings(db, id, signings)).length > 0) note();
+      // Even with nothing new, in case the job has used up its tries.
+      return void (await addJob(db, ANONYMISE_JOB, id));
+    }
     // The last admin cannot be disabled, so this covers them too.
     if (active) throw new Refusal('person_active');
     if (devices.some(({ undecided }) => undecided > 0)) throw new Refusal('work_undecided');
     if (!abandonPhones && devices.some(mayStrandWork)) throw new Refusal('work_at_risk');
 
-    const person = await seek(db, { id, org_id: by.orgId, begun_at: at });
+    const person = await seek(db, { id, org_id: by.orgId, signings, begun_at: at });
     await blankAccount(db, id, await begin(db, by, person, words), email);
     for (const throttle of [loginThrottle, resetMailThrottle]) await throttle.clear(db, email);
-    log(by.orgId, 'person.anonymised', id, { id, abandonPhones });
+    note();
   });
 }
 
 export async function seekVisitor(db: Db, { orgId }: Actor, name: string, at: Date) {
-  const visitor = await seek(db, { id: randomUUID(), org_id: orgId, begun_at: at }, name);
+  const visitor = await seek(
+    db,
+    { id: randomUUID(), org_id: orgId, signings: null, begun_at: at },
+    name,
+  );
   if (visitor.name_hashes.length === 0) throw new Refusal('visitor_has_account');
   return visitor;
 }

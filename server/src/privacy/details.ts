@@ -2,23 +2,32 @@ import {
   idSchema,
   limits,
   positionSchema,
+  signedContentHash,
+  withoutHidden,
+  type Field,
   type Position,
   type RecordWrite,
 } from '@toeboard/domain';
+import { sha256 } from '../hashing';
 import { nameHash, type Sought } from './names';
 import type { Work, WorkOf } from './work';
 
 // Where a person's details stand in a write. Everywhere else, names are looked up by id.
 
 const OPERATIVE = /[^\s,;][^\n,;]*/g;
+const CLIENT_KEYS = ['clientName', 'clientSignature'];
 const NO_POSITION = { lat: undefined, lng: undefined, accuracyM: undefined };
 
-/** Every text in a record that `partsOf` could take for a name. */
+/** Every text in a record that `partsOf` could take for the name of someone who did not write it. */
 export const namesIn = ({ attendees, lines, answers = {} }: Partial<RecordWrite>) => [
   ...(attendees ?? []).map(({ name }) => name),
   ...(lines ?? []).flatMap(({ operatives }) => operatives?.match(OPERATIVE) ?? []),
-  ...Object.values(answers).filter((answer) => typeof answer === 'string'),
+  ...[answers.clientName].filter((answer) => typeof answer === 'string'),
 ];
+
+/** A later version of the template may give the same key to another signer. */
+export const questionId = (templateId: RecordWrite['templateId'], { key, label }: Field) =>
+  sha256([templateId, key, label].join()).slice(0, 16);
 
 type Revision = Pick<WorkOf<'record'>, 'body' | 'fields' | 'author_id' | 'startedAtMs'>;
 
@@ -28,24 +37,31 @@ export function partsOf(person: Sought, { body, fields, author_id, startedAtMs }
   const isName = (text: unknown) =>
     typeof text === 'string' && hashes.includes(nameHash(person.org_id, text));
 
+  // A name alone does not show that a visitor or a client's representative is this person.
+  const isGuest = (name: unknown) => isName(name) && (person.signings?.includes(body.id) ?? true);
+  const isClient = body.kind === 'daywork' && isGuest(body.answers.clientName);
+
+  function isTheirs(field: Field) {
+    const { key, type } = field;
+    if (body.kind === 'daywork' && CLIENT_KEYS.includes(key)) return isClient;
+    if (!isAuthor) return false;
+    if (type === 'text') return isName(body.answers[key]);
+    // Only a daywork says who signed what.
+    return body.kind === 'daywork' || person.signings?.includes(questionId(body.templateId, field));
+  }
+
   const attendees = (body.attendees ?? []).filter(({ userId, name }) =>
-    userId ? userId === person.id : isName(name),
+    userId ? userId === person.id : isGuest(name),
   );
   const lines = (body.lines ?? []).filter((line) =>
     line.operatives?.match(OPERATIVE)?.some(isName),
   );
-  const named = fields.filter(({ key, type }) => type === 'text' && isName(body.answers[key]));
-  const isClient = body.kind === 'daywork' && isName(body.answers.clientName);
-  // Only a daywork says who signed what. On any other form, each signature may be its author's.
-  const signed = fields.filter(
-    ({ key, type }) =>
-      type === 'signature' &&
-      (body.kind === 'daywork' && key === 'clientSignature' ? isClient : isAuthor),
-  );
-  const signedIn = attendees.map(({ signatureMediaId }) => signatureMediaId);
-  const signatureIds = signedIn.concat(
-    signed.flatMap(({ key }) => idSchema.safeParse(body.answers[key]).data ?? []),
-  );
+  const named = fields.filter((field) => field.type === 'text' && isTheirs(field));
+  const signed = fields.filter((field) => field.type === 'signature' && isTheirs(field));
+  const signatureIds = [
+    ...attendees.map(({ signatureMediaId }) => signatureMediaId),
+    ...signed.flatMap(({ key }) => idSchema.safeParse(body.answers[key]).data ?? []),
+  ];
   return {
     isAuthor,
     isClient,
@@ -55,8 +71,6 @@ export function partsOf(person: Sought, { body, fields, author_id, startedAtMs }
     lines,
     named,
     signatureIds,
-    /** Less those of a form that several people sign. */
-    sureSignatureIds: body.kind !== 'daywork' && signed.length > 1 ? signedIn : signatureIds,
   };
 }
 
@@ -73,6 +87,18 @@ const blurred = ({ lat, lng }: Position) => ({
   lng: Math.round(lng),
   accuracyM: 80_000,
 });
+
+/** Anonymising is no edit, so whoever else signed need not sign again if the record is returned. */
+function stillSigned(body: RecordWrite, fields: Field[]): RecordWrite {
+  const shown = withoutHidden(body, fields);
+  const media = body.media?.map((file) => {
+    const field =
+      file.signs &&
+      fields.find(({ key, type }) => type === 'signature' && shown.answers[key] === file.id);
+    return field ? { ...file, signs: signedContentHash(shown, fields, field.key) } : file;
+  });
+  return { ...body, media };
+}
 
 function anonymisedRecord(person: Sought, label: string, work: Revision): RecordWrite {
   const { body } = work;
@@ -108,6 +134,7 @@ function anonymisedRecord(person: Sought, label: string, work: Revision): Record
 }
 
 export function anonymisedBody(person: Sought, label: string, work: Work): Work['body'] {
-  if (work.type === 'record') return anonymisedRecord(person, label, work);
+  if (work.type === 'record')
+    return stillSigned(anonymisedRecord(person, label, work), work.fields);
   return work.author_id === person.id ? { ...work.body, ...NO_POSITION } : work.body;
 }

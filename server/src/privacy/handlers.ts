@@ -11,13 +11,17 @@ import { readPerson } from '../people/handlers';
 import { anonymisePerson, anonymiseVisitor } from './anonymise';
 import { personEntries } from './export/entries';
 import { seek } from './names';
+import { listSignings } from './signings';
 import { findVisitor } from './visitors';
 
 export const privacyHandlers: Handlers<typeof privacyEndpoints> = (backend) => ({
-  async exportPerson({ by, caller, params, request, reply }) {
+  listSignings: ({ caller, params }) => listSignings(backend, caller, params.id),
+
+  async exportPerson({ by, caller, params, query, request, reply }) {
     const { id, name } = await readPerson(backend.pool, by, params.id);
     const at = new Date(backend.time.now());
-    const person = { name, ...(await seek(backend.pool, { id, org_id: by.orgId, begun_at: at })) };
+    const sought = { id, org_id: by.orgId, signings: query.signings ?? [], begun_at: at };
+    const person = { name, ...(await seek(backend.pool, sought)) };
     // Before the first byte, so that a download which is cut short is on record too.
     await changeSetUp(backend, by, [], ({ log }) =>
       Promise.resolve(log(by.orgId, 'person.exported', id, { id })),

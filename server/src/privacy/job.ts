@@ -14,7 +14,11 @@ export const ANONYMISE_JOB = 'anonymise';
 
 const selectAnonymisation = statement<Anonymisation>('select * from anonymisations where id = $1');
 const selectProjects = statement<{ id: string }>('select id from projects where org_id = $1');
-const markFinished = statement('update anonymisations set finished = true where id = $1');
+
+// Signatures that were ticked meanwhile wait for the next run.
+const markFinished = statement(
+  'update anonymisations set finished = true where id = $1 and signings is not distinct from $2',
+);
 
 const selectAssetsNaming = statement<{ id: string }>(`
   select id from assets e where project_id = $1 and position > $2 and position <= $3
@@ -70,5 +74,5 @@ export async function anonymiseWork(backend: FileBackend, payload: unknown, stop
   }
   await removeUnwantedFiles(backend);
   await updateListings(pool, person.org_id);
-  await markFinished(pool, person.id);
+  await markFinished(pool, person.id, person.signings);
 }

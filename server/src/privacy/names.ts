@@ -7,6 +7,8 @@ export interface Sought {
   id: string;
   org_id: string;
   name_hashes: string[];
+  /** The `Signings` that an admin ticked. Null for a visitor, who is anyone of that name. */
+  signings: string[] | null;
   /** In a record that was started after this, the name is someone else's. */
   begun_at: Date;
 }

@@ -52,11 +52,17 @@ const actions: Partial<Record<Work['type'], JournalAction>> = {
   correction: 'shift.anonymised',
 };
 
-const selectWaiting = statement<{ position: number; hash: string }>(`
-  select position, ${VOUCHED_HASH} as hash from journal_entries e
-  where journal_id = $1 and position = any ($2) and not exists (
-    select from redactions where project_id = $1 and original = e.position and anonymisation_id = $3)
-  order by position`);
+interface Past {
+  position: number;
+  vouched: string;
+  /** The person has been taken out of it before. */
+  done: boolean;
+}
+
+const selectPasts = statement<Past>(`
+  select position, ${VOUCHED_HASH} as vouched, exists (
+    select from redactions where project_id = $1 and original = e.position and anonymisation_id = $3) as done
+  from journal_entries e where journal_id = $1 and position = any ($2)`);
 
 const insertRedactions = bulkInsert('redactions');
 
@@ -87,13 +93,15 @@ const eraseSignatures = bulk(
    on conflict do nothing`,
 );
 
-const selectErasable = statement<{ id: string; sha256: string }>(`
+type Erasable = Record<'id' | 'sha256', string>;
+
+const selectErasable = statement<Erasable>(`
   select id, coalesce(sha256, repeat('0', 64)) as sha256
   from (select distinct unnest($2::uuid[]) as id) wanted left join media using (id)
   where media.kind is null or (record_id = $1 and kind = 'signature' and erased_by is null)`);
 
-async function erase({ db, log, person, projectId }: Redacting, work: Work, ids: string[]) {
-  const rows = (await selectErasable(db, work.owner_id, ids)).map((file) => ({
+async function erase({ db, log, person, projectId }: Redacting, work: Work, files: Erasable[]) {
+  const rows = files.map((file) => ({
     ...file,
     org_id: person.org_id,
     project_id: projectId,
@@ -117,10 +125,18 @@ function rewrite(person: Anonymisation, work: Work) {
 }
 
 /** The entry has phones pull it again, even where only a name that is looked up has changed. */
-async function redactOne(scope: Redacting, work: Work, action: JournalAction, vouched: string) {
+async function redactOne(
+  scope: Redacting,
+  work: Work,
+  action: JournalAction,
+  { vouched, done }: Past,
+) {
   const { db, log, person, projectId: project_id } = scope;
   const { type, owner_id, position: original } = work;
   const { body, json = work.json } = rewrite(person, work) ?? {};
+  const signatureIds = work.type === 'record' ? partsOf(person, work).signatureIds : [];
+  const files = signatureIds.length > 0 ? await selectErasable(db, owner_id, signatureIds) : [];
+  if (done && !body && files.length === 0) return;
   // Anonymising must not make good a body that was tampered with.
   const position = log(action, owner_id, sha256(work.json) === vouched ? sha256(json) : vouched);
   const moved = [owner_id, position, Math.max(0, json.length - work.json.length)];
@@ -133,7 +149,7 @@ async function redactOne(scope: Redacting, work: Work, action: JournalAction, vo
     case 'record': {
       const content = body && recordContentOf(withoutHidden(body as RecordWrite, work.fields));
       await updateRecord(db, ...moved, body?.anonymisedFrom, content);
-      return erase(scope, work, partsOf(person, work).signatureIds);
+      return erase(scope, work, files);
     }
     case 'review':
       return updateRecord(db, ...moved, null, null);
@@ -149,10 +165,10 @@ async function redactOne(scope: Redacting, work: Work, action: JournalAction, vo
 /** Takes a person out of the work at these positions, unless that has been done. */
 export async function redact(scope: Redacting, positions: number[]) {
   const { db, person, projectId } = scope;
-  const waiting = await selectWaiting(db, projectId, positions, person.id);
-  const hashes = new Map(waiting.map(({ position, hash }) => [position, hash]));
-  for (const work of await readWork(db, person.org_id, projectId, [...hashes.keys()])) {
-    const [action, vouched] = [actions[work.type], hashes.get(work.position)];
-    if (action && vouched && concerns(person, work)) await redactOne(scope, work, action, vouched);
+  const rows = await selectPasts(db, projectId, positions, person.id);
+  const pasts = new Map(rows.map((past) => [past.position, past]));
+  for (const work of await readWork(db, person.org_id, projectId, positions)) {
+    const [action, past] = [actions[work.type], pasts.get(work.position)];
+    if (action && past && concerns(person, work)) await redactOne(scope, work, action, past);
   }
 }

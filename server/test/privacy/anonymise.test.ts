@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { dayInZone, shiftDay } from '@toeboard/domain';
 import { expect, test } from 'vitest';
 import { commandOf } from '../../src/operator/commands';
+import { anonymiseWork } from '../../src/privacy/job';
 import { verifyJournal } from '../../src/verify/journals';
 import { pluck } from '../admin/support';
 import { readCsv, readPack, readPdf, sha256 } from '../exports/reading';
@@ -35,7 +36,7 @@ const before = {
     )
   ).rows[0].concat_ws,
 };
-const label = await site.anonymise();
+const label = await site.anonymise(zoe, site.signings);
 
 test('no table and no file holds their names, address, phone, positions or signatures', async () => {
   expect(before.places).toEqual(
@@ -54,9 +55,18 @@ test('no table and no file holds their names, address, phone, positions or signa
     name: label,
     status: 'anonymised',
   });
-  expect(await ada.list('listAudit', { subjectId: zoe.id, topic: ['person'] })).toContainEqual(
-    expect.objectContaining({ action: 'person.anonymised', actorName: 'Ada' }),
-  );
+});
+
+test('the audit trail shows the act once, and repeating it rewrites nothing', async () => {
+  const entries = async () => (await server.pool.query('select from redactions')).rowCount;
+  const count = await entries();
+  await ada.call('anonymisePerson', { params: zoe, body: { signings: site.signings } });
+  await anonymiseWork(server.services, zoe);
+  expect(await entries()).toBe(count);
+  const trail = await ada.list('listAudit');
+  expect(trail.filter(({ action }) => action.includes('anonymised'))).toMatchObject([
+    { action: 'person.anonymised', actorName: 'Ada' },
+  ]);
 });
 
 test('the answers, the hours and everyone else’s details stay', async () => {

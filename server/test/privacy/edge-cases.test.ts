@@ -43,10 +43,13 @@ test('unsent work must be decided on first, and what is taken in later arrives a
     { signed: signed.id },
     { lat: 53.4809876, lng: -2, media: [signed.media] },
   );
+  await zoe.write('record', inspection());
+  const signings = pluck((await ada.call('listSignings', { params: zoe })).questions, 'id');
   const writes = [heldOf(body)];
   await zoe.post('/sync/held', { drafts: 0, writes });
   await ada.call('updatePerson', { params: zoe, body: { active: false } });
-  const tries = () => ada.tries('anonymisePerson', { params: zoe, body: { abandonPhones: true } });
+  const tries = () =>
+    ada.tries('anonymisePerson', { params: zoe, body: { abandonPhones: true, signings } });
   expect(await tries()).toBe('work_undecided');
   const params = { userId: zoe.id, id: zoe.device.id };
   await ada.call('decideHandover', { params, body: { decision: 'take', writes } });
@@ -91,6 +94,26 @@ test('what an offline phone sends afterwards is accepted, without their details'
   await verify(server.services);
 });
 
+test('two people can be anonymised at once, while briefings that name both keep arriving', async () => {
+  const { sam, zoe, surname, hire, briefing, anonymise } = await officeWithZoe(server);
+  const other = await hire(newName());
+  const files = [];
+  async function brief() {
+    const signed = times(2, scrawl);
+    files.push(...signed);
+    await submit(sam, briefing([zoe, signed[0]], [other, signed[1]]), signed);
+  }
+  await Promise.all(times(30, brief));
+  let ended = false;
+  const both = Promise.all([anonymise(), anonymise(other)]).finally(() => (ended = true));
+  while (!ended) await brief();
+  await both;
+  expect(await placesHolding(server, [surname, other.name, ...pluck(files, 'content')])).toEqual(
+    [],
+  );
+  await verify(server.services);
+});
+
 test('a namesake keeps their name, whether they were there before or join later', async () => {
   const { sam, zoe, hire, briefing, daywork, anonymise, ago } = await officeWithZoe(server);
   const twin = await hire(zoe.name);
@@ -107,11 +130,11 @@ test('a namesake keeps their name, whether they were there before or join later'
 });
 
 test('a signature that belongs to another record is never erased', async () => {
-  const { sam, wendy, zoe, briefing, inspection, anonymise } = await officeWithZoe(server);
+  const { ada, sam, wendy, zoe, briefing, inspection, anonymise } = await officeWithZoe(server);
   const wendys = scrawl();
   await submit(sam, briefing([wendy, wendys]), [wendys]);
   await zoe.write('record', inspection({ signed: wendys.id }, { media: undefined }));
-  await anonymise();
+  await anonymise(zoe, pluck((await ada.call('listSignings', { params: zoe })).questions, 'id'));
   expect(await download(sam, `/media/${wendys.id}`)).toEqual(wendys.content);
 });
 

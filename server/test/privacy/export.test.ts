@@ -26,8 +26,9 @@ await submit(zoe, site.inspection({}, { kind: 'form', templateId: permit.id, ans
   holder,
 ]);
 
+const query = { signings: site.signings };
 const exported = async (params, headers = {}) =>
-  readPack((await ada.send('exportPerson', { params }, headers)).rawPayload);
+  readPack((await ada.send('exportPerson', { params, query }, headers)).rawPayload);
 const { files, manifest, trueManifest } = await exported(zoe);
 const table = (name: string) => readCsv(files[`${name}.csv`]);
 const filesAt = (pattern: RegExp) =>
@@ -51,10 +52,7 @@ test('it lists the account and everything that they did, and its README explains
       { Type: 'In', Latitude: '53.4801234', Longitude: '-2.2405678' },
       { Type: 'Out' },
     ],
-    'corrections.csv': [
-      { Reason: 'Flat battery', 'Corrected by them': 'Yes' },
-      { Reason: 'Called out', 'Their own shift': 'Yes' },
-    ],
+    'corrections.csv': [{ Reason: 'Called out' }],
     'records.csv': ['Daily', 'Ladders', 'Trial pit', 'Permit'].map((Title) => ({ Title })),
     'reviews.csv': [{ Result: 'Approved', 'Review comment': 'Well run', Reference: '1' }],
     'defects-raised.csv': [{ Title: 'Loose board' }],

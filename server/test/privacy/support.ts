@@ -6,7 +6,7 @@ import { vi } from 'vitest';
 import { office } from '../admin/support';
 import { submit } from '../exports/support';
 import type { TestServer } from '../harness';
-import { fileOf, PASSWORD, photo, post, times } from '../support';
+import { fileOf, idsOf, PASSWORD, photo, post, times } from '../support';
 
 /** Unlike any other, so that a search finds only this one. */
 export function scrawl() {
@@ -97,9 +97,9 @@ export async function officeWithZoe(server: TestServer) {
         lines: [{ type: 'labour', label: 'Groundworker', qty: 7.5, unit: 'h', operatives }],
         media: listed(files),
       }),
-    async anonymise(person = zoe) {
+    async anonymise(person = zoe, signings = []) {
       await ada.call('updatePerson', { params: person, body: { active: false } });
-      const { name } = await ada.call('anonymisePerson', { params: person, body: {} });
+      const { name } = await ada.call('anonymisePerson', { params: person, body: { signings } });
       await allAnonymised(server);
       return name;
     },
@@ -215,5 +215,6 @@ export async function career(server: TestServer) {
     ...Object.values(own).map(({ content }) => content),
   ];
   const records = { attended, unlisted, worked, check, given, claimed };
-  return { ...site, name, phone, at, own, others, photos, records, details };
+  const signings = Object.values(await ada.call('listSignings', { params: zoe })).flatMap(idsOf);
+  return { ...site, signings, name, phone, at, own, others, photos, records, details };
 }

@@ -29,9 +29,14 @@ test('an admin exports a leaver’s data, and then anonymises them @console', as
 
   await button(page, 'Export data').click();
   await expect(dialog(page)).toContainText('Read it before you hand it over');
+  await tick(page, /Inspector’s signature/)
+    .first()
+    .check();
   const { name, content } = await downloadFrom(page, () => confirm(page, 'Download ZIP'));
   expect(name).toBe('tomasz-nowak-personal-data.zip');
-  expect(readCsv(readPack(content).files['profile.csv'])).toMatchObject([{ Name: 'Tomasz Nowak' }]);
+  const { files } = readPack(content);
+  expect(readCsv(files['profile.csv'])).toMatchObject([{ Name: 'Tomasz Nowak' }]);
+  expect(Object.keys(files).join()).toMatch(/inspection-\d+\/files\/[\w-]+\.svg/);
 
   await expect(card(page, 'Personal data')).toContainText('Disable their account first');
   await expect(button(page, 'Anonymise')).toBeDisabled();
@@ -44,6 +49,7 @@ test('an admin exports a leaver’s data, and then anonymises them @console', as
   await tick(page, /cannot be undone/).check();
   await expect(button(page, 'Anonymise for good')).toBeDisabled();
   await tick(page, /1 phone of theirs is signed out/).check();
+  await expect(dialog(page)).toContainText('Which of these signatures are theirs?');
   await expectAccessible(page);
   await confirm(page, 'Anonymise for good');
 
@@ -51,6 +57,17 @@ test('an admin exports a leaver’s data, and then anonymises them @console', as
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(/^Anonymous \w{6}$/);
   await expect(page.getByRole('main')).not.toContainText(/Tomasz|Pixel|@/);
   await expectAccessible(page);
+  await button(page, 'Review signatures').click();
+  await expect(button(page, 'Erase for good')).toBeDisabled();
+  for (const kept of await dialog(page).getByRole('checkbox').all()) await kept.check();
+  await confirm(page, 'Erase for good');
+  const signaturesKept = () =>
+    server.rows(
+      `select from media where author_id = $1 and kind = 'signature' and erased_by is null`,
+      [id],
+    );
+  await expect.poll(signaturesKept, { timeout: 60_000 }).toEqual([]);
+
   await page.goto(`records/${talk.id}`);
   await expect(row(page, 'Anonymous')).toContainText('Signature removed');
   await expect(page.getByText('Personal details removed')).toBeVisible();

@@ -42,7 +42,7 @@ function note({ positions, folders }: Holding, person: Sought, work: Work) {
   const empty: Folder = { id, kind, reference, authored: false, positions: [], signatureIds: [] };
   const folder = folders.get(reference) ?? empty;
   folders.set(reference, folder);
-  if (type === 'record') folder.signatureIds.push(...partsOf(person, work).sureSignatureIds);
+  if (type === 'record') folder.signatureIds.push(...partsOf(person, work).signatureIds);
   if (work.author_id !== person.id) return;
   folder.positions.push(position);
   folder.authored ||= type !== 'defectEvent';

@@ -57,16 +57,15 @@ const clockEvents = tableOf(
   ],
 );
 
-const corrections = tableOf<'correction', { own: boolean; made: boolean }>(
+// One that they made to another's shift holds that person's hours, and often why they were away.
+const corrections = tableOf(
   ['correction'],
   [
-    { title: titled('ownShift'), value: ({ own }, words) => yesOrNo(words, own) },
-    { title: titled('ownCorrection'), value: ({ made }, words) => yesOrNo(words, made) },
     { title: 'in', value: ({ body, project }) => project.onSite(body.times?.inAt) },
     { title: 'out', value: ({ body, project }) => project.onSite(body.times?.outAt) },
     { title: 'reason', value: ({ body }) => body.reason },
   ],
-  ({ body, author_id }, { id }) => [{ own: body.userId === id, made: author_id === id }],
+  ({ body }, { id }) => (body.userId === id ? [{}] : []),
 );
 
 const reviews = tableOf(

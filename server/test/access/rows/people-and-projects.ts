@@ -74,6 +74,7 @@ export const rows: Row[] = [
   ['PATCH /admin/people/:id', owners, aPerson({ name: 'Gwen' })],
   ['POST /admin/people/:id/link', owners, aPerson({ delivery: 'link' })],
   ['POST /admin/people/:id/reset', owners, aPerson({ delivery: 'mail' })],
+  ['GET /admin/people/:id/signings', owners, async (w) => ({ params: await w.addPerson() })],
   ['GET /admin/people/:id/export', owners, async (w) => ({ params: await w.addPerson() })],
   [
     'POST /admin/people/:id/anonymise',
