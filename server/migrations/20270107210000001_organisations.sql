@@ -21,8 +21,9 @@ create function iso_instant(instant timestamptz) returns text language sql stabl
   as $$ select to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') $$;
 
 -- Joins two JSON objects without parsing them. Neither may be empty, and their keys must differ.
-create function join_objects(stored text, more json) returns text language sql stable
-  as $$ select left(stored, -1) || ',' || right(more::text, -1) $$;
+-- No JSON holds the mark that goes between them, and finding it is quicker than counting characters.
+create function join_objects(stored text, more anyelement) returns text language sql stable
+  as $$ select replace(stored || E'\x01' || more::text, E'}\x01{', ',') $$;
 
 -- Text as a search compares it: without case or accents.
 create function searchable(given text) returns text language sql immutable parallel safe

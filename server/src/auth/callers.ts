@@ -60,8 +60,9 @@ export const sharingQueries = <Found>(
   { pool }: Backend,
   read: (db: Db, secrets: string[]) => Promise<Found[]>,
 ) =>
-  batched({ lanes: 2, shareOf: () => 1 / TOKENS_PER_QUERY }, (secrets: string[]) =>
-    read(pool, secrets),
+  batched(
+    () => 1 / TOKENS_PER_QUERY,
+    (secrets: string[]) => read(pool, secrets),
   );
 
 export function bearerOf({ headers }: FastifyRequest): string {

@@ -1,11 +1,28 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { ClientBase, Pool, QueryResultRow } from 'pg';
+import pg, { type ClientBase, type Pool, type QueryConfig, type QueryResultRow } from 'pg';
 import { sha256 } from '../hashing';
 
 export type Db = Pool | ClientBase;
 
 /** A connection whose other end has vanished is closed, where the system would wait 15 minutes. */
-export const ANSWER_IN_TIME = { query_timeout: 30_000 };
+const ANSWER_IN_TIME = { query_timeout: 30_000 };
+
+const PACKET_BYTES = 16 * 1024;
+
+/**
+ * Statements that are started together share a packet, since one each costs more than most of them
+ * do. A full packet leaves at once, so that PostgreSQL works while the next is made ready.
+ */
+export function send<Row extends QueryResultRow>(db: Db, { name, text, values }: QueryConfig) {
+  const socket = db instanceof pg.Client ? db.connection.stream : undefined;
+  if (socket?.writableCorked === 0) {
+    socket.cork();
+    process.nextTick(() => socket.uncork());
+  }
+  const result = db.query<Row>({ name, text, values, ...ANSWER_IN_TIME });
+  if (socket && socket.writableLength > PACKET_BYTES) socket.uncork();
+  return result;
+}
 
 const ALREADY_FAILED = '25P02';
 
@@ -19,7 +36,7 @@ async function failInOrder(error: NodeJS.ErrnoException): Promise<never> {
 export function statement<Row extends QueryResultRow = never>(text: string) {
   const name = sha256(text).slice(0, 16);
   return async (db: Db, ...values: unknown[]): Promise<Row[]> =>
-    (await db.query<Row>({ name, text, values, ...ANSWER_IN_TIME }).catch(failInOrder)).rows;
+    (await send<Row>(db, { name, text, values }).catch(failInOrder)).rows;
 }
 
 /**

@@ -1,23 +1,13 @@
-import type { ClientBase, Pool, PoolClient } from 'pg';
-import { ANSWER_IN_TIME } from './statements';
+import type { ClientBase, Pool } from 'pg';
+import { send } from './statements';
 
 export type Work<Result> = (db: ClientBase) => Promise<Result>;
 
-/** A packet for each statement would cost more than most of our statements do. */
-function inOnePacket<Started>({ connection: { stream } }: PoolClient, start: () => Started) {
-  stream.cork();
-  try {
-    return start();
-  } finally {
-    stream.uncork();
-  }
-}
-
 async function within<Result>(begin: string, pool: Pool, work: Work<Result>): Promise<Result> {
   const client = await pool.connect();
-  const run = (text: string) => client.query({ text, ...ANSWER_IN_TIME });
+  const run = (text: string) => send(client, { text });
   try {
-    const [, result] = await inOnePacket(client, () => Promise.all([run(begin), work(client)]));
+    const [, result] = await Promise.all([run(begin), work(client)]);
     // PostgreSQL answers the commit of a failed transaction with a rollback, and no error.
     const { command } = await run('commit');
     if (command !== 'COMMIT') throw new Error('The transaction was rolled back');

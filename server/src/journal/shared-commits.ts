@@ -43,7 +43,7 @@ export function sharingCommits<Item, Result>(
     }
   }
 
-  const share = batched({ lanes: 2, shareOf }, async (lists: Item[][]) => {
+  const share = batched(shareOf, async (lists: Item[][]) => {
     const results = await commitApart(lists.flat());
     return lists.map((list) => results.splice(0, list.length));
   });

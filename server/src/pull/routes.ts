@@ -30,21 +30,24 @@ function receiptsIn(list = '') {
 
 interface Question {
   secret: string;
+  orgId: string;
   cursor: Cursor | null;
   receipts: string[];
   limit: number;
   latestOf?: string;
 }
 
-const readChanges = ({ pool }: Backend, { secret, cursor, receipts, limit, latestOf }: Question) =>
+const readChanges = ({ pool }: Backend, question: Question) =>
   snapshot(pool, async (db) => {
-    // Read again, so that the heads, the caller's access and the rows are all of one moment.
-    const [caller] = await readTokensWithHeads(db, [secret]);
-    if (!caller?.user.active) throw new Refusal('token_expired');
+    const { secret, orgId, cursor, receipts, limit, latestOf } = question;
     const places = receipts.flatMap((receipt) => placeOfReceipt(receipt) ?? []);
-    const intact =
-      places.length === receipts.length &&
-      (await historyHolds(db, caller.user.orgId, [...places, ...(cursor?.marks ?? [])]));
+    const [[caller], holds] = await Promise.all([
+      // Read again, so that the heads, the caller's access and the rows are all of one moment.
+      readTokensWithHeads(db, [secret]),
+      historyHolds(db, orgId, [...places, ...(cursor?.marks ?? [])]),
+    ]);
+    if (!caller?.user.active) throw new Refusal('token_expired');
+    const intact = holds && places.length === receipts.length;
     const page = new Page(caller, intact ? cursor : null);
     await page.fill(db, limit, latestOf);
     return { page, restored: !intact };
@@ -66,6 +69,7 @@ export const pullRoutes: Routes = (app, services) => {
       const secret = bearerOf(request);
       const caller = await admit(services, secret, await readToken(secret));
       request.caller = caller;
+      const { orgId } = caller.user;
       const { since, latestOf, limit = limits.pullPageItems } = request.query;
       const cursor = since ? decodeCursor(since) : null;
       const receipts = receiptsIn(request.query.receipts);
@@ -74,7 +78,7 @@ export const pullRoutes: Routes = (app, services) => {
       const { page, restored } =
         empty.upToDate && receipts.length === 0
           ? { page: empty, restored: false }
-          : await readChanges(services, { secret, cursor, receipts, limit, latestOf });
+          : await readChanges(services, { secret, orgId, cursor, receipts, limit, latestOf });
       if (page.remaining === 0) await noteSync(services, caller);
       return sendJsonText(reply, page.toText(restored, services.time.now()));
     },

@@ -54,9 +54,10 @@ const unread = ({ after, through }: Span) => through > after;
  */
 export function stage(...feeds: Feed[]) {
   const sizes = feeds.map(
-    (feed) => `(select e.position, ${feed.bytes} as bytes ${rowsOf(feed)} limit $11)`,
+    (feed, index) =>
+      `(select ${index} as feed, e.position, ${feed.bytes} as bytes ${rowsOf(feed)} limit $11)`,
   );
-  const selectSizes = statement<{ turn: number; position: number; bytes: number }>(`
+  const selectSizes = statement<Record<'turn' | 'feed' | 'position' | 'bytes', number>>(`
     select span.turn::integer, change.* from ${SPANS_SQL},
       lateral (select * from (${sizes.join(' union all ')}) any_feed order by position limit $11) change
     order by span.turn, change.position limit $11`);
@@ -68,16 +69,18 @@ export function stage(...feeds: Feed[]) {
   }));
 
   async function cutToFit(db: Db, viewer: unknown[], spans: Span[], room: Room) {
+    const needed = new Set<number>();
     for (const change of await selectSizes(db, ...viewer, ...spanValues(spans), room.items + 1)) {
       if (!room.fits(change.bytes)) {
         spans.slice(change.turn - 1).forEach((span, index) => {
           span.through = index === 0 ? change.position - 1 : span.after;
         });
-        return false;
+        return { needed, finished: false };
       }
       room.take(change.bytes);
+      needed.add(change.feed);
     }
-    return true;
+    return { needed, finished: true };
   }
 
   return async (db: Db, user: User, wanted: readonly Span[], room: Room) => {
@@ -86,17 +89,16 @@ export function stage(...feeds: Feed[]) {
     if (spans.length === 0) return { lists, spans, finished: true };
 
     const viewer = viewerValues(user);
-    const roomBefore = room.items;
-    const finished = await cutToFit(db, viewer, spans, room);
-    if (room.items < roomBefore) {
-      const values = [...viewer, ...spanValues(spans.filter(unread))];
-      await Promise.all(
-        readers.map(async ({ list, select }) => {
+    const { needed, finished } = await cutToFit(db, viewer, spans, room);
+    const values = [...viewer, ...spanValues(spans.filter(unread))];
+    await Promise.all(
+      readers
+        .filter((_, feed) => needed.has(feed))
+        .map(async ({ list, select }) => {
           const rows = await select(db, ...values);
           (lists[list] ??= []).push(...rows.map(({ json }) => json));
         }),
-      );
-    }
+    );
     return { lists, spans, finished };
   };
 }
