@@ -1,8 +1,10 @@
+import { readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { registeredClassName } from './scripts/native/class-name-rule.js';
 
 const TESTS = ['**/test/**'];
 
@@ -14,7 +16,7 @@ const NO_TOOLING = {
   message: 'Nothing that ships imports development or test code.',
 };
 const NO_OTHER_PART = {
-  regex: `${climbsTo('src', 'domain', 'server', 'console')}|^@toeboard/(?!domain(/admin)?$)`,
+  regex: `${climbsTo('src', 'domain', 'server', 'console')}|^@toeboard/(?!domain(/admin|/words)?$)`,
   message: 'The app, the server and the console share only @toeboard/domain.',
 };
 const NO_APP = { regex: '^~/', message: NO_OTHER_PART.message };
@@ -44,21 +46,9 @@ const restrictImports = (files, ...patterns) => ({
 });
 
 const message = 'Hermes, the JavaScript engine on a phone, lacks this.';
-const MISSING_GLOBALS = ['Buffer', 'crypto', 'Iterator', 'Temporal', 'WebAssembly'];
-const MISSING_METHODS = ['toSorted', 'toBase64', 'fromBase64', 'toHex', 'fromHex'];
-const MISSING_STATICS = {
-  Array: ['fromAsync'],
-  Map: ['groupBy'],
-  Object: ['groupBy'],
-  Intl: [
-    'DisplayNames',
-    'DurationFormat',
-    'ListFormat',
-    'Locale',
-    'RelativeTimeFormat',
-    'Segmenter',
-  ],
-};
+const lacks = JSON.parse(
+  readFileSync(new URL('scripts/native/hermes-lacks.json', import.meta.url)),
+);
 
 export default defineConfig(
   globalIgnores([
@@ -108,12 +98,17 @@ export default defineConfig(
     files: ['{src,domain/src}/**'],
     // This page runs in a WebView.
     ignores: ['src/device/viewer-page/page/**'],
+    plugins: { phone: { rules: { 'registered-class-name': registeredClassName } } },
     rules: {
-      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message }))],
+      'phone/registered-class-name': 'error',
+      'no-restricted-globals': ['error', ...lacks.globals.map((name) => ({ name, message }))],
       'no-restricted-properties': [
         'error',
-        ...MISSING_METHODS.map((property) => ({ property, message })),
-        ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
+        ...[...new Set(Object.values(lacks.methods).flat())].map((property) => ({
+          property,
+          message,
+        })),
+        ...Object.entries(lacks.statics).flatMap(([object, properties]) =>
           properties.map((property) => ({ object, property, message })),
         ),
       ],

@@ -5,6 +5,7 @@ import path from 'node:path';
 import {
   AndroidConfig,
   withAndroidManifest,
+  withAppBuildGradle,
   withDangerousMod,
   withGradleProperties,
   withPlugins,
@@ -70,6 +71,26 @@ const withStorageOnOldPhonesOnly: ConfigPlugin = (config) =>
     return mod;
   });
 
+const RELEASE_SIGNING = `
+android.buildTypes.release.signingConfig = null
+if (findProperty('TOEBOARD_KEYSTORE')) {
+    def key = android.signingConfigs.create('release')
+    key.storeFile = file(findProperty('TOEBOARD_KEYSTORE'))
+    key.storePassword = findProperty('TOEBOARD_KEYSTORE_PASSWORD')
+    key.keyPassword = key.storePassword
+    key.keyAlias = 'toeboard'
+    android.buildTypes.release.signingConfig = key
+}
+`;
+
+/** The template signs releases with a published key, with which anyone could sign an update. */
+const withOwnKey: ConfigPlugin = (config) =>
+  withAppBuildGradle(config, (mod) => {
+    mod.modResults.contents =
+      mod.modResults.contents.replace(RELEASE_SIGNING, '') + RELEASE_SIGNING;
+    return mod;
+  });
+
 /** Android apps trust no authority that a phone's owner installs, so a private one is built in. */
 const withAuthority: ConfigPlugin<string> = (config, file) => {
   // Parsing it leaves out a private key that shares the file.
@@ -89,6 +110,7 @@ const withAndroid: ConfigPlugin<{ authority?: string }> = (config, { authority }
   withPlugins(authority ? withAuthority(config, authority) : config, [
     withRoomyStorage,
     withNoTransfer,
+    withOwnKey,
     withStorageOnOldPhonesOnly,
   ]);
 
