@@ -50,19 +50,24 @@ test('Submit scrolls to a missed field at the far end of a long form', async ({ 
   await expect(textbox(page, 'Question 140')).toBeInViewport({ ratio: 1 });
 });
 
-test('a long form grows as it is scrolled, and past questions that are hidden', async ({
+test('a long form mounts only what is near, loses no answer, and leads to each problem', async ({
   onSite,
   site,
 }) => {
   const showIf = { key: 'q0', test: 'answered' as const };
   const fields = Array.from({ length: 200 }, (_, index) =>
-    field(`q${index}`, `Question ${index}`, 'text', index > 0 && index < 70 ? { showIf } : {}),
+    field(
+      `q${index}`,
+      `Question ${index}`,
+      'text',
+      index > 0 && index < 70 ? { showIf } : { required: [85, 150].includes(index) },
+    ),
   );
   const survey = await site.publish({ kind: 'form', title: 'Long survey', fields });
   const { page } = await onSite('worker');
   await startTemplate(page, survey);
   await expect(textbox(page, 'Question 70')).toBeInViewport();
-  await expect(textbox(page, 'Question 99')).toBeAttached();
+  await textbox(page, 'Question 70').fill('Kept');
   await expect(textbox(page, 'Question 199')).toBeHidden();
 
   await textbox(page, 'Question 0').hover();
@@ -70,6 +75,17 @@ test('a long form grows as it is scrolled, and past questions that are hidden', 
     await page.mouse.wheel(0, 100_000);
     await expect(textbox(page, 'Question 199')).toBeInViewport({ timeout: 200 });
   }).toPass();
+  await expect(textbox(page, 'Question 85')).toBeHidden();
+
+  await button(page, 'Submit').click();
+  await expect(textbox(page, 'Question 85')).toBeInViewport({ ratio: 1 });
+  await expect(textbox(page, 'Question 199')).toBeHidden();
+  await expect(textbox(page, 'Question 70')).toHaveValue('Kept');
+  await expect(textbox(page, 'Question 85')).toBeInViewport({ ratio: 1 });
+  await textbox(page, 'Question 85').fill('Done');
+  await expect(shown(page, '1 answer needs attention')).toBeVisible();
+  await shown(page, 'Show').click();
+  await expect(textbox(page, 'Question 150')).toBeInViewport({ ratio: 1 });
 });
 
 test('a note survives a kill with the cursor still in it, and an untouched form leaves nothing', async ({

@@ -45,6 +45,13 @@ function RecordProblem({ editor, path }: { editor: Editing; path: string }) {
   );
 }
 
+/** A problem that is in no field may be in what follows the last. */
+function firstWithProblem(fields: readonly Field[], problems: ReadonlyMap<string, unknown>) {
+  if (problems.size === 0) return undefined;
+  const keys = new Set([...problems.keys()].map((path) => path.split('.')[1]));
+  return fields.findIndex(({ key }, index) => keys.has(key) || index === fields.length - 1);
+}
+
 interface RecordFormProps extends Omit<PartProps, 'editor'> {
   draft: Draft<'record'>;
   fields: readonly Field[];
@@ -60,7 +67,7 @@ export function RecordForm({ draft, template, ...props }: RecordFormProps) {
   const standing = useStanding(editor, fields);
   const parts = partsOfKind[kind];
   const lastQuestion = useLastQuestion(editor, parts, standing);
-  const hasProblems = useStore(editor.problems, ({ size }) => size > 0);
+  const firstAtFault = useStore(editor.problems, (problems) => firstWithProblem(fields, problems));
   const kindName = t(`terms.kind.${kind}`);
   // A briefing's topic is its first heading.
   const title = (kind !== 'briefing' && template?.title) || kindName;
@@ -100,7 +107,7 @@ export function RecordForm({ draft, template, ...props }: RecordFormProps) {
       <RecordProblem editor={editor} path="answers" />
       <RecordProblem editor={editor} path="media" />
       {parts.Intro && <parts.Intro editor={editor} template={template} />}
-      <Batches items={fields} render={renderField} whole={hasProblems} className="-mb-6">
+      <Batches items={fields} render={renderField} pinned={firstAtFault} className="-mb-6">
         {parts.Outro && <parts.Outro editor={editor} template={template} />}
       </Batches>
       {lastQuestion.dialog}
