@@ -47,6 +47,7 @@ create index on listings (source_record_id) where source_record_id is not null;
 -- Some kinds are hardly ever in some statuses. The planner must know, or it reads all to find few.
 create statistics listings_states (mcv) on type, kind, status from listings;
 create index on listings (status, kind, project_id);
+create index on listings (status, kind, org_id, date);
 
 create function month_number(day date) returns integer language sql immutable parallel safe
   as $$ select (day - '1970-01-01') / 30 $$;

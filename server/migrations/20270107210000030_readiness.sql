@@ -27,6 +27,7 @@ create trigger append_only before update or delete or truncate on asset_checks
 create table check_failures (
   asset_id uuid not null references assets,
   record_id uuid not null references records,
+  template_id uuid not null,
   field_key text not null,
   label text not null,
   critical boolean not null,
@@ -62,6 +63,9 @@ create table clearances (
 create index on clearances (return_id);
 create trigger append_only before update or delete or truncate on clearances
   execute function refuse_change();
+
+-- So that an asset's mended defects are never read.
+create index on defects (asset_id) where status in ('open', 'inProgress') and asset_id is not null;
 
 -- Every setting is kept, since a register judges each day by the one that was then in force.
 create table schedule_settings (

@@ -4,7 +4,7 @@ import { statement } from '../database/statements';
 import { writeCsv } from '../exports/csv';
 import { fieldWorkExports } from '../exports/routes';
 import { countOf, pageReader, type Selected } from '../exports/selection';
-import type { Cell, Table } from '../exports/table';
+import { readingAhead, type Cell, type Table } from '../exports/table';
 import { anchorOf, readEntries, readHead } from '../journal/read';
 import type { ListingType } from '../listings/sql';
 import type { Words } from '../locales/words';
@@ -162,7 +162,7 @@ export function packEntries(
           'hash',
           'actor_name',
         ],
-        readEntries(pool, head),
+        readingAhead(readEntries(pool, head)),
       ),
     };
     const { user, oversees } = caller;

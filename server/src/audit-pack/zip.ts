@@ -14,6 +14,7 @@ export interface Entry {
 const ALREADY_COMPRESSED = /\.(pdf|jpg|png|webp)$/;
 // A pack holds thousands of tiny files, and each would wait on a thread to save a few bytes.
 const LEAST_COMPRESSED_BYTES = 2_048;
+const QUICK_COMPRESSION = 2;
 
 const isWorthCompressing = ({ path, content }: Entry) =>
   !ALREADY_COMPRESSED.test(path) &&
@@ -46,7 +47,8 @@ export function zipWithManifest(entries: AsyncIterable<Entry>, mtime: Date, sign
       }
     }
     const source = addAbortSignal(signal, Readable.from(hashed(), { objectMode: false }));
-    zip.addReadStream(source, path, { mtime, compress: isWorthCompressing({ path, content }) });
+    const compressionLevel = isWorthCompressing({ path, content }) ? QUICK_COMPRESSION : 0;
+    zip.addReadStream(source, path, { mtime, compressionLevel });
     await finished(source);
     return hash.digest('hex');
   }

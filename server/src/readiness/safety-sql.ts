@@ -19,15 +19,15 @@ const recordOf = (row: string) =>
   `lateral (select id, template_id, author_id from records where id = ${row}.record_id offset 0) r`;
 
 const STANDING_FAILURES = `
-  from check_failures f, ${recordOf('f')}
+  from check_failures f
   where f.asset_id = e.id
     and not exists (
       select from clearances
       where asset_id = e.id and record_id = f.record_id and field_key = f.field_key offset 0)
     and (f.critical or not exists (
-      select from asset_checks where asset_id = e.id and template_id = r.template_id
+      select from asset_checks where asset_id = e.id and template_id = f.template_id
         and at > coalesce(
-          (select at from asset_checks where record_id = r.id and asset_id = e.id), f.at)))`;
+          (select at from asset_checks where record_id = f.record_id and asset_id = e.id), f.at)))`;
 
 const STOPPING_DEFECTS = `
   from defects d, lateral (
@@ -43,7 +43,8 @@ export const SAFETY_JSON = `json_build_object(
       ${recordOf('c')}),
   'failures', ${listSql(
     `${checkSql('f.at')}, 'fieldKey', f.field_key, 'label', f.label, 'critical', f.critical`,
-    `${STANDING_FAILURES} order by f.critical desc, f.at, f.record_id, f.field_key`,
+    `from (select * ${STANDING_FAILURES} offset 0) f, ${recordOf('f')}
+     order by f.critical desc, f.at, f.record_id, f.field_key`,
   )},
   'cleared', ${listSql(
     `'recordId', record_id, 'fieldKey', field_key`,
