@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { createAttacher, receiveMedia } from '../src';
 import { batched } from '../src/database/batched';
 import { insertByColumn } from '../src/database/statements';
+import { transaction } from '../src/database/transactions';
 import { company, photo, serverForFile, storedFileCount } from './support';
 
 const server = await serverForFile();
@@ -87,4 +88,15 @@ test('rows that go by column keep their nulls, and a stray line break stores non
   await insert(pool, rows.slice(1));
   await expect(insert(pool, [{ id: 9, note: 'a\nb' }])).rejects.toThrow('not-null');
   expect((await pool.query('table planted order by id')).rows).toEqual(rows);
+});
+
+test.each([
+  ['in PostgreSQL', (db) => db.query('select 1 / 0'), 'division by zero'],
+  ['before it is sent', async () => new Date(NaN).toISOString(), 'Invalid time'],
+])('a commit that does not wait stores nothing if a statement fails %s', async (_, fail, why) => {
+  const attempt = transaction(pool, (db, commitAfter) =>
+    commitAfter(Promise.all([db.query('create table half_done ()'), fail(db)])),
+  );
+  await expect(attempt).rejects.toThrow(why);
+  await expect(pool.query('table half_done')).rejects.toThrow('does not exist');
 });

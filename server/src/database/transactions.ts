@@ -1,15 +1,26 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ClientBase, Pool } from 'pg';
 import { send } from './statements';
 
-export type Work<Result> = (db: ClientBase) => Promise<Result>;
+/** Sends the commit without waiting for the last statements, which must all have been started. */
+export type CommitAfter = (lastStatements: Promise<unknown>) => Promise<void>;
+
+export type Work<Result> = (db: ClientBase, commitAfter: CommitAfter) => Promise<Result>;
 
 async function within<Result>(begin: string, pool: Pool, work: Work<Result>): Promise<Result> {
   const client = await pool.connect();
   const run = (text: string) => send(client, { text });
+  let committed: ReturnType<typeof run> | undefined;
+  const commit = () => (committed ??= run('commit'));
+  const commitAfter: CommitAfter = async (lastStatements) => {
+    // PostgreSQL knows nothing of a statement that failed before it was sent. That shows in a turn.
+    await Promise.race([lastStatements, nextTurn()]);
+    await Promise.all([lastStatements, commit()]);
+  };
   try {
-    const [, result] = await Promise.all([run(begin), work(client)]);
+    const [, result] = await Promise.all([run(begin), work(client, commitAfter)]);
     // PostgreSQL answers the commit of a failed transaction with a rollback, and no error.
-    const { command } = await run('commit');
+    const { command } = await commit();
     if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
     client.release();
     return result;

@@ -46,7 +46,7 @@ export const fileRouteSchema = (summary: string) => ({
 });
 
 /** Sends JSON that is already written, without checking it against the route's schema. */
-export const sendJsonText = (reply: FastifyReply, json: string, status = 200) =>
+export const sendJsonText = (reply: FastifyReply, json: string | Buffer, status = 200) =>
   reply.code(status).type('application/json; charset=utf-8').send(json);
 
 /** A `validatorCompiler` for a route whose request schemas only describe it in OpenAPI. */

@@ -66,8 +66,8 @@ export async function tryLocking<Result>(
   work: Work<Result>,
 ) {
   const held = heldIn(pool);
-  const unlessHeld: Work<Result> = (db) =>
-    held.hasAny(ids) ? Promise.reject(new LockHeld()) : work(db);
+  const unlessHeld: Work<Result> = (...given) =>
+    held.hasAny(ids) ? Promise.reject(new LockHeld()) : work(...given);
   try {
     return await transaction(pool, unlessHeld, `${LOCK_TIMEOUT}; ${BY_INDEX}`);
   } catch (error) {

@@ -1,6 +1,7 @@
 import { captureRefusal, receiptOf, viewRefusal, type UploadReply } from '@toeboard/domain';
 import type { Author } from '../auth/callers';
 import type { Db } from '../database/statements';
+import type { CommitAfter } from '../database/transactions';
 import { newKey } from '../files/file-store';
 import { commitFile } from '../files/put-hashed';
 import { accountRefusal } from '../handover/admission';
@@ -37,6 +38,7 @@ async function attachAll(
   uploads: Upload[],
   projectIds: (string | undefined)[],
   nowMs: number,
+  commitAfter: CommitAfter,
 ) {
   const orgIds = uploads.map(({ author }) => author.user.orgId);
   const ids = uploads.map(({ id }) => id);
@@ -96,7 +98,7 @@ async function attachAll(
   for (const [index, upload] of uploads.entries()) {
     answers.push(await attach(upload, projectIds[index]).catch(refused));
   }
-  await Promise.all([saveJournals(db, journals), changes.save(db)]);
+  await commitAfter(Promise.all([saveJournals(db, journals), changes.save(db)]));
   return answers;
 }
 
@@ -112,8 +114,8 @@ export function createAttacher({ pool, time, files }: FileBackend) {
     shareOf: (uploads) => uploads.length / UPLOADS_PER_COMMIT,
     async commit(uploads) {
       const located = await locate(uploads);
-      return tryLocking(pool, journalsOf(located), (db) =>
-        attachAll(db, uploads, located.projectIds, time.now()),
+      return tryLocking(pool, journalsOf(located), (db, commitAfter) =>
+        attachAll(db, uploads, located.projectIds, time.now(), commitAfter),
       );
     },
     failed: (_upload, error) => ({ error }),

@@ -10,7 +10,7 @@ type Arrived = Pick<WriteRow, 'project_id' | 'position' | 'author_id' | 'taken_i
 const NAMES_OTHERS = /"kind":"(briefing|daywork)"/;
 
 /** An anonymised person's own work can only be taken in. */
-const mayHoldDetails = ({ taken_in, body }: Arrived) => taken_in || NAMES_OTHERS.test(body);
+export const mayHoldDetails = ({ taken_in, body }: Arrived) => taken_in || NAMES_OTHERS.test(body);
 
 const selectOrganisations = statement<{ id: string; org_id: string }>(`
   select id, org_id from projects p

@@ -80,7 +80,8 @@ export const pullRoutes: Routes = (app, services) => {
           ? { page: empty, restored: false }
           : await readChanges(services, { secret, orgId, cursor, receipts, limit, latestOf });
       if (page.remaining === 0) await noteSync(services, caller);
-      return sendJsonText(reply, page.toText(restored, services.time.now()));
+      // As text, a full page would be measured once more on its way out.
+      return sendJsonText(reply, Buffer.from(page.toText(restored, services.time.now())));
     },
   );
 };

@@ -95,7 +95,8 @@ export function stage(...feeds: Feed[]) {
       readers
         .filter((_, feed) => needed.has(feed))
         .map(async ({ list, select }) => {
-          const rows = await select(db, ...values);
+          // pg's result lingers until a full garbage collection, and would keep its rows until then.
+          const rows = (await select(db, ...values)).splice(0);
           (lists[list] ??= []).push(...rows.map(({ json }) => json));
         }),
     );

@@ -1,11 +1,12 @@
 import { trustedTime, type WriteResult, type WriteType } from '@toeboard/domain';
 import type { JournalAction } from '@toeboard/domain/admin';
 import { lookupById, type Db } from '../database/statements';
+import type { CommitAfter } from '../database/transactions';
 import { accountRefusal, describeWrite } from '../handover/admission';
 import { tryLocking } from '../journal/held-locks';
 import { lockedJournal, lockJournals, saveJournals } from '../journal/journal';
 import { openClaims } from '../media/claims';
-import { anonymiseArrivals } from '../privacy/arrivals';
+import { anonymiseArrivals, mayHoldDetails } from '../privacy/arrivals';
 import { findStandings } from '../projects/sql';
 import { Refusal, refuseIf } from '../refusal';
 import type { Backend } from '../services';
@@ -28,8 +29,8 @@ function actionOf(type: WriteType, { takenIn }: Admitted, { conflict }: Verdict)
 }
 
 /**
- * Judges and stores any number of writes, from any number of people, in three round trips: lock
- * and read, write, commit.
+ * Judges and stores any number of writes, from any number of people, in two round trips: lock
+ * and read, then write and commit.
  */
 export function createCommitter<Body extends AnyBody>(backend: Backend, subject: Subject<Body>) {
   const { type, singleUseTable } = subject;
@@ -42,6 +43,7 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
     items: Item<Body>[],
     projectIds: (string | undefined)[],
     journalIds: string[],
+    commitAfter: CommitAfter,
   ): Promise<WriteResult[]> {
     const orgIds = items.map(({ author }) => author.user.orgId);
     const ids = items.map(({ body }) => body.id);
@@ -141,7 +143,7 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
         return () => refused;
       }
     });
-    const [results] = await Promise.all([
+    const saving = Promise.all([
       // Vouchers are signed once the statements have gone, while the database works.
       Promise.resolve().then(() => answers.map((answer) => answer())),
       saveJournals(db, journals),
@@ -149,6 +151,8 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
       batch.save(db),
       claims.save(db),
     ]);
+    if (!writes.some(mayHoldDetails)) await commitAfter(saving);
+    const [results] = await saving;
     await anonymiseArrivals(db, writes, backend.time.now());
     return results;
   }
@@ -157,6 +161,8 @@ export function createCommitter<Body extends AnyBody>(backend: Backend, subject:
     const bodies = items.map(({ body }) => body);
     const located = await subject.locate(backend.pool, bodies);
     const ids = journalsOf(located);
-    return tryLocking(backend.pool, ids, (db) => settleAll(db, items, located.projectIds, ids));
+    return tryLocking(backend.pool, ids, (db, commitAfter) =>
+      settleAll(db, items, located.projectIds, ids, commitAfter),
+    );
   };
 }
