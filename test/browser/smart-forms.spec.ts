@@ -41,8 +41,7 @@ test('a dangerous reading is recorded and leads to more questions, and hidden on
   await textbox(page, `Note: ${WINCH}`).fill('New rope');
   await option(page, FENCED, 'N/A').click();
   await sign(page, 'Top person’s signature');
-  await expect(shown(page, '10 of 10')).toBeVisible();
-  await expect(shown(page, 'Score 62%')).toBeVisible();
+  await expect(shown(page, '10 of 10 · Score 62%')).toBeVisible();
   await button(page, 'Submit').click();
   await expect(shown(page, /^Enter a 24-hour time/)).toBeInViewport();
   await worker.expectAccessible();
