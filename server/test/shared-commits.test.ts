@@ -1,8 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { createAttacher, receiveMedia } from '../src';
 import { batched } from '../src/database/batched';
-import { insertByColumn } from '../src/database/statements';
+import { insertByColumn, statement } from '../src/database/statements';
 import { transaction } from '../src/database/transactions';
+import { sharingCommits } from '../src/journal/shared-commits';
+import { Refusal } from '../src/refusal';
 import { company, photo, serverForFile, storedFileCount } from './support';
 
 const server = await serverForFile();
@@ -70,6 +73,28 @@ test('uploads that share a commit each get the answer that they would get alone'
   expect((await pool.query(commits)).rows).toHaveLength(1);
 });
 
+// An upload that is refused has its file removed, so a stored one must never hear a refusal.
+test.each(['first', 'last'])(
+  'when a commit is halved and its %s half fails, the half that was stored is told so',
+  async (failing) => {
+    const share = sharingCommits<string, string>(pool, {
+      journalIds: async () => [],
+      shareOf: () => 0.1,
+      async commit(items) {
+        if (items.length > 1) await pool.query('select 1 / 0');
+        if (items.includes(failing)) throw new Refusal('unavailable');
+        return items;
+      },
+      failed: () => 'failed',
+    });
+    const halves = ['first', 'last'];
+    const answers = await Promise.all(
+      halves.map((half) => share([half]).catch(({ code }) => code)),
+    );
+    expect(answers).toEqual(halves.map((half) => (half === failing ? 'unavailable' : [half])));
+  },
+);
+
 test('text that looks like the separators of a statement or a page comes back as it was sent', async () => {
   const { wendy, inspection } = await company(server);
   const texts = ['one\ntwo\r\n', '\\n\\', '}\u0001{', '"},{"', 'NULL', 'día 🦺\u2028'];
@@ -99,4 +124,18 @@ test.each([
   );
   await expect(attempt).rejects.toThrow(why);
   await expect(pool.query('table half_done')).rejects.toThrow('does not exist');
+});
+
+test('a statement that starts after its commit has gone is refused, since it holds no lock', async () => {
+  const [wait, late] = ['select pg_advisory_xact_lock(1)', 'create table late ()'].map(statement);
+  const holder = await pool.connect();
+  await holder.query('select pg_advisory_lock(1)');
+  const attempt = transaction(pool, async (db, commitAfter) => {
+    const committed = commitAfter(wait(db).then(() => late(db)));
+    await nextTurn();
+    holder.release(true);
+    return committed;
+  });
+  await expect(attempt).rejects.toThrow('after its commit');
+  await expect(pool.query('table late')).rejects.toThrow('does not exist');
 });

@@ -32,11 +32,16 @@ async function failInOrder(error: NodeJS.ErrnoException): Promise<never> {
   throw error;
 }
 
+/** Connections whose commit has gone ahead. A statement now would run alone, and hold no lock. */
+export const committing = new WeakSet<Db>();
+
 /** A query that each connection prepares once. It must take less than 30 seconds. */
 export function statement<Row extends QueryResultRow = never>(text: string) {
   const name = sha256(text).slice(0, 16);
-  return async (db: Db, ...values: unknown[]): Promise<Row[]> =>
-    (await send<Row>(db, { name, text, values }).catch(failInOrder)).rows;
+  return async (db: Db, ...values: unknown[]): Promise<Row[]> => {
+    if (committing.has(db)) throw new Error('A statement was started after its commit');
+    return (await send<Row>(db, { name, text, values }).catch(failInOrder)).rows;
+  };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ClientBase, Pool } from 'pg';
-import { send } from './statements';
+import { committing, send } from './statements';
 
 /** Sends the commit without waiting for the last statements, which must all have been started. */
 export type CommitAfter = (lastStatements: Promise<unknown>) => Promise<void>;
@@ -15,7 +15,8 @@ async function within<Result>(begin: string, pool: Pool, work: Work<Result>): Pr
   const commitAfter: CommitAfter = async (lastStatements) => {
     // PostgreSQL knows nothing of a statement that failed before it was sent. That shows in a turn.
     await Promise.race([lastStatements, nextTurn()]);
-    await Promise.all([lastStatements, commit()]);
+    committing.add(client);
+    await Promise.all([lastStatements, commit()]).finally(() => committing.delete(client));
   };
   try {
     const [, result] = await Promise.all([run(begin), work(client, commitAfter)]);

@@ -14,6 +14,13 @@ interface Committer<Item, Result> {
   failed(item: Item, error: unknown): Result;
 }
 
+type Settled<Result> = { result: Result } | { error: unknown };
+
+function resultOf<Result>(settled: Settled<Result>) {
+  if ('error' in settled) throw settled.error;
+  return settled.result;
+}
+
 // Bad data, a broken constraint, a deadlock or a value too large, as against an outage.
 const DATA_FAULT = /^(22|23|40|54)/;
 
@@ -27,19 +34,20 @@ export function sharingCommits<Item, Result>(
   pool: pg.Pool,
   { journalIds, shareOf, commit, failed }: Committer<Item, Result>,
 ) {
-  /** Halves a commit that fails, until the item at fault fails alone. */
-  async function commitApart(items: Item[], retried = false): Promise<Result[]> {
+  /** Halves a commit that fails, until the item at fault fails alone. Each half has its own fate. */
+  async function commitApart(items: Item[], retried = false): Promise<Settled<Result>[]> {
     try {
-      return await commit(items);
+      return (await commit(items)).map((result) => ({ result }));
     } catch (error) {
-      if (!mayBeOneItemsFault(error)) throw error;
+      if (!mayBeOneItemsFault(error)) return items.map(() => ({ error }));
       if (items.length > 1) {
         const half = Math.ceil(items.length / 2);
         const first = await commitApart(items.slice(0, half));
         return first.concat(await commitApart(items.slice(half)));
       }
       // It may have raced a write on another project for an id, which a second look will show.
-      return retried ? items.map((item) => failed(item, error)) : commitApart(items, true);
+      if (!retried) return commitApart(items, true);
+      return items.map((item) => ({ result: failed(item, error) }));
     }
   }
 
@@ -53,6 +61,6 @@ export function sharingCommits<Item, Result>(
     whenUnlocked(
       pool,
       () => journalIds(items),
-      () => share(items),
+      async () => (await share(items)).map(resultOf),
     );
 }
