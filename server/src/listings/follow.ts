@@ -28,9 +28,18 @@ const selectBehind = statement<{ org_id: string }>(`select distinct org_id ${UNR
 const lockListings = statement(`
   select pg_advisory_xact_lock(hashtextextended($1, 0)), set_config('synchronous_commit', 'off', true)`);
 
-const renamedSql = (action: JournalAction, named: string) => `
+// A name can change in the same step as the account's state.
+const RENAMING: JournalAction[] = [
+  'person.updated',
+  'person.disabled',
+  'person.enabled',
+  'person.anonymised',
+];
+
+const renamedSql = (actions: JournalAction[], named: string) => `
   select type, id from listings l
-  where e.action = '${action}' and (${named}) and names_hash <> ${hashSql(namesSql('l', 'l.assignee_id'))}`;
+  where e.action = any ('{${actions.join()}}') and (${named})
+    and names_hash <> ${hashSql(namesSql('l', 'l.assignee_id'))}`;
 
 // Another process may have taken in some of these meanwhile.
 const takeStretches = statement<{ type: ListingType; ids: string[] }>(`
@@ -48,8 +57,8 @@ const takeStretches = statement<{ type: ListingType; ids: string[] }>(`
   lateral (
     select 'record' as type, e.subject_id as id where split_part(e.action, '.', 1) in ('record', 'review')
     union all select 'defect', e.subject_id where split_part(e.action, '.', 1) in ('defect', 'defectEvent')
-    union all ${renamedSql('asset.updated', 'asset_id = e.subject_id')}
-    union all ${renamedSql('person.updated', 'author_id = e.subject_id or assignee_id = e.subject_id')}
+    union all ${renamedSql(['asset.updated'], 'asset_id = e.subject_id')}
+    union all ${renamedSql(RENAMING, 'author_id = e.subject_id or assignee_id = e.subject_id')}
     offset 0) touched
   group by touched.type`);
 

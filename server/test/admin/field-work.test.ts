@@ -51,6 +51,13 @@ test('a search finds the starts of words in any script, and people and assets by
     '',
     '2',
   ]);
+  for (const body of [
+    { name: 'Olwen', active: false },
+    { name: 'Bronwen', active: true },
+  ]) {
+    await ada.call('updatePerson', { params: wendy, body });
+    expect(await search(body.name), body.name).toBe('1');
+  }
 });
 
 test('paging through a long history, while more arrives, repeats and misses nothing', async () => {
