@@ -4,8 +4,8 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { keysMarkedBy, markOf, MARKS, newKey, type FileStore } from './file-store';
 
-// Large enough to move a photo in a call or two.
-const BUFFER_BYTES = 512 * 1024;
+// Takes a photo in a write or two. Reads keep the default, since a slow download holds two buffers.
+const WRITE_BUFFER_BYTES = 512 * 1024;
 
 /** Makes the names in a folder durable. Windows cannot flush a folder, and NTFS journals them. */
 async function flushFolder(path: string) {
@@ -42,7 +42,7 @@ export function diskFileStore(root: string): FileStore {
       await writeFile(join(root, markOf(key)), '', { flag: 'wx', mode: 0o600 });
       try {
         const fd = await open(path, 'wx', 0o600);
-        const options = { fd, flush: true, highWaterMark: BUFFER_BYTES };
+        const options = { fd, flush: true, highWaterMark: WRITE_BUFFER_BYTES };
         await pipeline(content, createWriteStream(path, options));
         await flushFolder(dirname(path));
         return key;
@@ -51,8 +51,7 @@ export function diskFileStore(root: string): FileStore {
         throw error;
       }
     },
-    read: async (key, range) =>
-      (await open(join(root, key))).createReadStream({ ...range, highWaterMark: BUFFER_BYTES }),
+    read: async (key, range) => (await open(join(root, key))).createReadStream(range),
     keep,
     remove,
     pendingKeys: () => prepare(marks).then(async () => keysMarkedBy(await readdir(marks))),
