@@ -38,10 +38,9 @@ function useSourcePath({ sourceId = '', held }: Reason) {
   return row && (draft ? draftPath(draft) : detailPath(row));
 }
 
-function ReasonRow({ reason, linked }: { reason: Reason; linked: boolean }) {
+function ReasonRow({ reason, path }: { reason: Reason; path?: string }) {
   const { t } = useTranslation();
   const today = useToday();
-  const path = useSourcePath(reason);
   const { code, label, byName, day, held } = reason;
   const name = t(`terms.reason.${code}`);
   const dated =
@@ -56,11 +55,16 @@ function ReasonRow({ reason, linked }: { reason: Reason; linked: boolean }) {
         label && joinDetails(name, byName, formatNearDay(day, today)),
         dated && t(`readiness.when.${code}`, { day: formatDay(day) }),
       )}
-      onPress={linked && path ? () => router.navigate(path) : undefined}
+      onPress={path ? () => router.navigate(path) : undefined}
     >
       {held && <Pill {...heldLooks[held]} label={t(`readiness.held.${held}`)} />}
     </ListRow>
   );
+}
+
+/** Finding the source reads the project's history, which a check that is only due can do without. */
+function LinkedReasonRow({ reason }: { reason: Reason }) {
+  return <ReasonRow reason={reason} path={useSourcePath(reason)} />;
 }
 
 /** What decides the status, and then what is only worth knowing. */
@@ -74,9 +78,10 @@ export function Reasons({ reasons, linked }: { reasons: Reason[]; linked: boolea
       own.length > 0 && (
         <Section key={group} title={t(`readiness.${group}`)}>
           <RowGroup>
-            {own.map((reason) => (
-              <ReasonRow key={reason.key} reason={reason} linked={linked} />
-            ))}
+            {own.map((reason) => {
+              const Row = linked && reason.sourceId ? LinkedReasonRow : ReasonRow;
+              return <Row key={reason.key} reason={reason} />;
+            })}
           </RowGroup>
         </Section>
       )
