@@ -2,7 +2,16 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mergeInto } from '~/services/cache/merge';
 import { forYou, lastDayFinder } from '~/services/records/digests';
-import { inspect, projectOf, recordOn, review, syncInTurn, writeDiary } from '../support/capture';
+import {
+  inspect,
+  projectOf,
+  raiseDefect,
+  recordOn,
+  review,
+  stepDefect,
+  syncInTurn,
+  writeDiary,
+} from '../support/capture';
 import { atEachWrite } from '../support/each-write';
 import { addHistory } from '../support/history';
 import { openSite } from '../support/site';
@@ -42,6 +51,35 @@ test('reviews count once, whether unsent or synced, and however old the record',
   expect((await overviewOn(phone, site)).toReview.count).toBe(1297);
   await phone.setOnline(true);
   expect((await overviewOn(phone, site)).toReview.count).toBe(1297);
+});
+
+test('after a launch, plant is not judged before an old defect’s unsent reopening is known', async () => {
+  const site = await openSite();
+  const phone = await site.phoneOf(site.supervisor);
+  const id = await raiseDefect(phone, { assigneeId: site.supervisor.id });
+  for (const action of ['start', 'resolve']) await stepDefect(phone, id, action);
+  await phone.settle();
+  await phone.setOnline(false);
+  // One row in each of many buckets takes as many reads as a long history.
+  const [row] = await phone.rows(site.projectId);
+  await phone.app.cache
+    .project(site.projectId)
+    .summaries.put(
+      Array.from({ length: 100 }, (_, nth) => ({
+        ...row,
+        id: `${nth}`,
+        reference: 1000 * (nth + 1),
+      })),
+    );
+  await stepDefect(phone, id, 'reopen');
+  await phone.launch();
+
+  const judgedOn = new Set();
+  phone.app.overviewOf(site.projectId).subscribe(({ overviewStatus, local }) => {
+    if (overviewStatus === 'ready') judgedOn.add(local[0]?.status);
+  });
+  await phone.settle();
+  expect([...judgedOn]).toEqual(['open']);
 });
 
 test('a Return shows after a launch, though the record still waits on a photo', async () => {

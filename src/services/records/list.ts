@@ -135,15 +135,13 @@ function followList(context: Context, projectId: string): StoreApi<RecordList> {
     const items = [...outbox.items().values()].filter(
       (item) => item.projectId === projectId && item.kind !== 'clock',
     );
-    const needed = items.some(followsEarlierWork) && project.summaries.watch().getState().status;
+    const needsHistory = items.some(followsEarlierWork);
+    if (needsHistory) project.summaries.watch();
     const { items: cached, status } = project.summaries.state.getState();
     const { items: digests, status: digested } = project.digests.watch().getState();
-    const overviewStatus =
-      needed === 'loading' || needed === 'failed'
-        ? needed
-        : digested === 'partial'
-          ? 'loading'
-          : digested;
+    const awaited = needsHistory && status !== 'ready' ? status : digested;
+    // With part of the history, plant whose old defect was reopened here would look fit for use.
+    const overviewStatus = awaited === 'partial' ? 'loading' : awaited;
     return { status, overviewStatus, cached, digests, local: await localRows(items) };
   }
 
