@@ -79,7 +79,7 @@ const detailSchema = z.object({
   asset: namedAssetSchema,
   /** Its files that the phone has not uploaded yet. */
   missingMedia: z.array(idSchema),
-  /** Those that anonymising erased. The content's own `erased` is only what its author sent. */
+  /** Those that anonymising erased. */
   erasedMedia: z.array(idSchema),
 });
 

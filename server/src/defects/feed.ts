@@ -1,11 +1,11 @@
-import { contentWithMediaSql } from '../media/sql';
+import { contentWithMediaSql, withTrueErasuresSql } from '../media/sql';
 import { nameSql } from '../people/sql';
 import type { Feed } from '../pull/feeds';
 
 const EVENTS = `(
   select coalesce(json_agg(step.json order by step.received_at, v.position), '[]')
   from defect_events v, lateral (
-    select w.received_at, join_objects(w.body, json_build_object(
+    select w.received_at, join_objects(${withTrueErasuresSql('w.body')}, json_build_object(
       'actorId', w.author_id, 'actorName', ${nameSql('w.author_id')},
       'assigneeName', ${nameSql('v.assignee_id')}, 'applied', v.applied))::json as json
     from writes w where w.project_id = v.project_id and w.position = v.position offset 0) step

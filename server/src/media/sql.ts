@@ -110,9 +110,23 @@ export const selectTakenWrite = statement(`
     and w.body::jsonb -> 'media' @> jsonb_build_array(jsonb_build_object('id', $3::text))
   limit 1`);
 
+/**
+ * SQL for a stored body, less any `erased` that only its author claimed. A write keeps the flag,
+ * since its hash covers it, and after a restore an honest phone can send one that is not yet true.
+ */
+export const withTrueErasuresSql = (body: string) => `
+  case when strpos(${body}, '"erased":true') = 0 then ${body}
+    when not ${body}::jsonb @> '{"media":[{"erased":true}]}' then ${body}
+    else jsonb_set(${body}::jsonb, '{media}', (
+      select jsonb_agg(
+        case when (select erased_by from media where id = (file ->> 'id')::uuid) is null
+          then file - 'erased' else file end order by place)
+      from jsonb_array_elements(${body}::jsonb -> 'media') with ordinality named (file, place)))::text
+  end`;
+
 /** SQL for `e.content`, with the uploaded files as its `media` where the client sent no list. */
 export const contentWithMediaSql = (ownerColumn: 'record_id' | 'defect_id') => `
-  case when e.lists_media then e.content else join_objects(e.content, (
+  case when e.lists_media then ${withTrueErasuresSql('e.content')} else join_objects(e.content, (
     select json_build_object('media', coalesce(json_agg(json_strip_nulls(json_build_object(
       'id', id, 'kind', kind, 'mime', mime, 'bytes', bytes, 'sha256', sha256, 'erased', erased_by > 0
     )) order by position), '[]'))

@@ -1,5 +1,5 @@
 import { objectSql, quotedSql } from '../database/json-sql';
-import { contentWithMediaSql } from '../media/sql';
+import { contentWithMediaSql, withTrueErasuresSql } from '../media/sql';
 import { nameSql } from '../people/sql';
 import type { Feed } from '../pull/feeds';
 
@@ -9,7 +9,7 @@ const instantSql = (instant: string) => quotedSql(`iso_instant(${instant})`);
 export const COPY_JSON = objectSql({
   revision: quotedSql('w.hash'),
   receivedAt: instantSql('w.received_at'),
-  content: 'w.body',
+  content: withTrueErasuresSql('w.body'),
 });
 
 const HISTORY_ENTRY = objectSql({

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { builtInFields, signedContentHash } from '@toeboard/domain';
 import { expect, test } from 'vitest';
 import { verify } from '../../src/verify/verify';
@@ -123,16 +124,53 @@ test('a daywork that named them can be returned and sent again with the signatur
   expect([status, again.status]).toEqual(['returned', 200]);
 });
 
-test('an author cannot make the console say that a signature was erased', async () => {
+test('an author cannot make the console or a phone say that a signature was erased', async () => {
   const { ada, sam, zoe, wendy, briefing, anonymise } = await officeWithZoe(server);
   const body = briefing([zoe, scrawl()], [wendy, scrawl()]);
   const [zoes, wendys] = body.media;
-  await sam.write('record', { ...body, media: [zoes, { ...wendys, erased: true }] });
+  const { revision } = await sam.write('record', {
+    ...body,
+    media: [zoes, { ...wendys, erased: true }],
+  });
   await anonymise();
   expect(await ada.call('getRecord', { params: body })).toMatchObject({
     erasedMedia: [zoes.id],
     missingMedia: [wendys.id],
   });
+  const copy = (await sam.get(`/records/${body.id}/revisions/${revision}`)).json();
+  for (const { media } of [await sam.record(body.id), copy.content])
+    expect(pluck(media, 'erased')).toEqual([true, undefined]);
+});
+
+test('an author cannot hide the photo of a defect, or of a step, by calling it erased', async () => {
+  const { sam, zoe, briefing } = await officeWithZoe(server);
+  const { projectId, createdAt, media } = briefing([zoe, scrawl()], [zoe, scrawl()]);
+  const [before, after] = media.map((file) => [
+    { ...file, kind: 'photo', mime: 'image/jpeg', erased: true },
+  ]);
+  const id = randomUUID();
+  await sam.write('defect', {
+    id,
+    projectId,
+    createdAt,
+    title: 'Gap',
+    severity: 'low',
+    assigneeId: sam.id,
+    media: before,
+  });
+  await sam.write('defectEvent', {
+    id: randomUUID(),
+    defectId: id,
+    at: createdAt,
+    action: 'start',
+    media: after,
+  });
+
+  const defect = await sam.defect(id);
+  expect(pluck([...defect.media, ...defect.events[0].media], 'erased')).toEqual([
+    undefined,
+    undefined,
+  ]);
 });
 
 test('another organisation keeps a visitor of the same name, in stored work and in late work', async () => {
