@@ -46,7 +46,6 @@ export async function openWorkspace(base: Omit<Context, 'cache' | 'outbox'>, acc
   const photos = createPhotos(context, drafts, media);
   const clock = createClock(context, drafts);
 
-  await photos.recover().catch(untilNextTime);
   await clock.finishLastTap().catch(untilNextTime);
   const cancelSweep = device.time.after(
     SWEEP_AFTER_MS,

@@ -104,7 +104,7 @@ export function createPhotos(
       }
     },
 
-    /** Runs at launch, before any form is open. */
+    /** Runs as the screens open, before any form is open. */
     async recover() {
       const target = await store.get<PhotoTarget>(keys.photoTarget);
       if (!target) return;

@@ -37,6 +37,9 @@ export interface SessionOptions extends Pick<ClientOptions, 'language'> {
 
 export type Session = ReturnType<typeof createSession>;
 
+// Its failure must not keep anyone from their work.
+const recoverPhoto = ({ photos }: Workspace) => photos.recover().catch(() => undefined);
+
 /** The app's root service: which server, who is signed in, and their workspace. */
 export function createSession({
   device,
@@ -51,6 +54,7 @@ export function createSession({
   let install: OpenInstall | null = null;
   let connection: Connection | null = null;
   let current: { workspace: Workspace; credentials: Credentials } | null = null;
+  let hasScreens = false;
 
   function ready() {
     if (!install || !connection) throw new Failure('unexpected');
@@ -80,6 +84,8 @@ export function createSession({
         },
       },
     );
+    // What became of a photo is told once, so a background run must leave it for the screens.
+    if (hasScreens) await recoverPhoto(workspace);
     return { workspace, credentials };
   }
 
@@ -125,9 +131,10 @@ export function createSession({
     /** Opens the phone's storage. Call it as the screens mount, and again to retry after `unreadable`. */
     start: () =>
       inTurn(async () => {
+        hasScreens = true;
         if (!current) return resumeOrExplain();
         // Android can end the screens behind the camera, and leave this session running.
-        await current.workspace.photos.recover().catch(() => undefined);
+        await recoverPhoto(current.workspace);
       }),
 
     /** Uses the screens' own engine, or opens the one that they will use. Resolves with whether all went well. */
