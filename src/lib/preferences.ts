@@ -38,6 +38,8 @@ export async function openPreferences(phone: Phone) {
     .then(([row]) => preferencesSchema.parse(JSON.parse(row?.[1] ?? '{}')))
     .catch(() => defaults);
   await apply(phone, stored);
+  // Android changes its language without restarting the app.
+  phone.system.subscribeToForeground(() => void apply(phone, {}));
 }
 
 /** The change shows at once, and holds until the app closes even if it cannot be saved. */

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { nativeColours } from '~/components/ui/native-colours';
 import { i18n } from '~/lib/i18n';
 import { changePreferences, openPreferences, preferences } from '~/lib/preferences';
@@ -11,7 +11,7 @@ function phoneIn(locales: string[], stored: string | null = null) {
     multiGet: async ([key]) => [[key, stored]],
     multiSet: async ([[, value]]) => void (stored = value),
   };
-  return { system: { locales }, storage };
+  return { system: { locales, subscribeToForeground: vi.fn() }, storage };
 }
 
 afterEach(() => openPreferences(phoneIn(['en-GB'])));
@@ -30,6 +30,14 @@ test('the language follows the phone until someone chooses one', async () => {
   await openPreferences(phone);
   expect(i18n.language).toBe('es-US');
   expect(preferences.getState()).toEqual({ language: 'es', textPercent: 100, theme: 'dark' });
+});
+
+test('a language changed in the phone’s settings shows on coming back', async () => {
+  const phone = phoneIn(['en-US']);
+  await openPreferences(phone);
+  phone.system.locales = ['es-MX'];
+  for (const [listener] of phone.system.subscribeToForeground.mock.calls) listener(true);
+  await expect.poll(() => i18n.language).toBe('es-MX');
 });
 
 test.each(['{"lang', '{"textPercent":9000}', 'null'])('%s is passed over', async (stored) => {
