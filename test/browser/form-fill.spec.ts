@@ -50,7 +50,7 @@ test('Submit scrolls to a missed field at the far end of a long form', async ({ 
   await expect(textbox(page, 'Question 140')).toBeInViewport({ ratio: 1 });
 });
 
-test('a long form mounts only what is near, loses no answer, and leads to each problem', async ({
+test('a long form mounts only what is near, loses no answer or cursor, and leads to each problem', async ({
   onSite,
   site,
 }) => {
@@ -67,7 +67,8 @@ test('a long form mounts only what is near, loses no answer, and leads to each p
   const { page } = await onSite('worker');
   await startTemplate(page, survey);
   await expect(textbox(page, 'Question 70')).toBeInViewport();
-  await textbox(page, 'Question 70').fill('Kept');
+  await textbox(page, 'Question 80').fill('Kept');
+  await textbox(page, 'Question 70').focus();
   await expect(textbox(page, 'Question 199')).toBeHidden();
 
   await textbox(page, 'Question 0').hover();
@@ -76,11 +77,12 @@ test('a long form mounts only what is near, loses no answer, and leads to each p
     await expect(textbox(page, 'Question 199')).toBeInViewport({ timeout: 200 });
   }).toPass();
   await expect(textbox(page, 'Question 85')).toBeHidden();
+  await expect(textbox(page, 'Question 70')).toBeFocused();
 
   await button(page, 'Submit').click();
   await expect(textbox(page, 'Question 85')).toBeInViewport({ ratio: 1 });
   await expect(textbox(page, 'Question 199')).toBeHidden();
-  await expect(textbox(page, 'Question 70')).toHaveValue('Kept');
+  await expect(textbox(page, 'Question 80')).toHaveValue('Kept');
   await expect(textbox(page, 'Question 85')).toBeInViewport({ ratio: 1 });
   await textbox(page, 'Question 85').fill('Done');
   await expect(shown(page, '1 answer needs attention')).toBeVisible();

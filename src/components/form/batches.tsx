@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { cn } from '~/lib/cn';
 import { ListSkeleton } from '../ui/skeleton';
@@ -34,14 +34,17 @@ export function Batches<Item>({ className, pinned = -1, children, ...batch }: Ba
   const total = Math.ceil(batch.items.length / BATCH_SIZE);
   const pinnedBatch = Math.floor(pinned / BATCH_SIZE);
   const { page, noteHeight, behind, mounted, mounting } = useBatchWindow(total, pinnedBatch + 1);
+  // Unmounting it would close the keyboard, and a failing number would never offer its defect.
+  const [focusedBatch, setFocusedBatch] = useState(-1);
 
   function renderBatch(_: unknown, index: number) {
-    const height = index === pinnedBatch ? undefined : behind[index];
+    const height = index === pinnedBatch || index === focusedBatch ? undefined : behind[index];
     if (height !== undefined) return <View key={`behind ${index}`} style={{ height }} />;
     return (
       <View
         key={index}
         className={BROWSER_BATCH}
+        onFocus={() => setFocusedBatch(index)}
         onLayout={({ nativeEvent }) => noteHeight(index, nativeEvent.layout.height)}
       >
         <Batch from={index * BATCH_SIZE} {...batch} />

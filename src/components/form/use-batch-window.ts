@@ -28,8 +28,11 @@ export function useBatchWindow(total: number, needed: number) {
     if (!isLong) return;
     page.current?.measureInWindow((_left, top, width) => {
       const { heights, ...before } = measured.current;
+      const window = Dimensions.get('window');
+      // The longer side, so that turning the phone to sign does not unmount the pad's question.
+      const screenLength = Math.max(window.width, window.height);
       let bottom = top;
-      const bottoms = heights.map((height) => (bottom += height) / Dimensions.get('window').height);
+      const bottoms = heights.map((height) => (bottom += height) / screenLength);
       const passed = bottoms.filter((screens) => screens < -SCREENS_BEHIND).length;
       const reached = bottoms.filter((screens) => screens < SCREENS_AHEAD).length;
       if (!width || (passed === before.passed && reached === before.reached)) return;
