@@ -19,8 +19,6 @@ interface Options {
   onMail?: (mail: CaughtMail) => void;
 }
 
-export type MailCatcher = Awaited<ReturnType<typeof startMailCatcher>>;
-
 /** An SMTP server on loopback that keeps every message and delivers none. */
 export async function startMailCatcher({ port = 0, onMail }: Options = {}) {
   const messages: CaughtMail[] = [];

@@ -30,8 +30,6 @@ export interface Act {
 /** What may be found in a draft's place: a version of it, the act that ended it, or nothing. */
 export type DraftState = { mark: string; files: string[] } | { act: Act } | null;
 
-export type Ledger = ReturnType<typeof createLedger>;
-
 export const describe = ({ person, type, kind, mark, handset }: Act) =>
   `${person.name}’s ${type} (${kind}) ${mark} from ${handset.name}`;
 

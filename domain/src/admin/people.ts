@@ -18,8 +18,7 @@ export type PersonDetails = z.infer<typeof personDetailsSchema>;
 
 export const personChangesSchema = personDetailsSchema.extend({ active: z.boolean() }).partial();
 
-export const membershipSchema = z.object({ projectId: idSchema, grants: grantsSchema });
-export type Membership = z.infer<typeof membershipSchema>;
+const membershipSchema = z.object({ projectId: idSchema, grants: grantsSchema });
 
 /** `invited` is someone who has not chosen a password yet, and `reset`, not since a reset. */
 export const personStatusSchema = z.enum([

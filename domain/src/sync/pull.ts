@@ -40,7 +40,7 @@ export const pullQuerySchema = z.object({
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
-export const removalSchema = z.object({
+const removalSchema = z.object({
   type: z.enum(['asset', 'document']),
   projectId: idSchema,
   id: idSchema,

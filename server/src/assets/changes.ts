@@ -8,8 +8,6 @@ import { findAssets, updateAssets, type AssetRow } from './sql';
 export const projectsHolding = async (db: Db, assetIds: MaybeIds) =>
   [...(await findAssets(db, assetIds)).values()].map((asset) => asset.project_id);
 
-export type AssetChanges = ReturnType<typeof assetChanges>;
-
 /** Has phones pull an asset again, through the journal of whichever project has it now. */
 export function assetChanges() {
   const changed = new Set<AssetRow>();

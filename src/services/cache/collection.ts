@@ -20,8 +20,6 @@ export interface CollectionRules<T> {
   compare?(this: void, a: T, b: T): number;
 }
 
-export type Collection<T extends { id: string }> = ReturnType<typeof openCollection<T>>;
-
 const FIRST_BUCKETS = 2;
 const BUCKETS_PER_READ = 4;
 

@@ -22,8 +22,6 @@ const lockMs = (failures: number) =>
     ? 0
     : Math.min(FIRST_LOCK_MS * 2 ** (failures - FREE_ATTEMPTS), LONGEST_LOCK_MS);
 
-export type Verifiers = ReturnType<typeof createVerifiers>;
-
 export function createVerifiers(
   { crypto, time }: Device,
   vault: Vault,
