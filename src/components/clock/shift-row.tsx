@@ -39,8 +39,8 @@ export function ShiftRow({ shift, nowMs }: { shift: OwnWorkedShift; nowMs: numbe
 
   return (
     <View testID="shift" className="gap-2 px-4 py-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <View className="grow basis-1/2">
           <Text variant="label">{formatNearDay(shift.date, dayInZone(nowMs, timeZone))}</Text>
           {(span || elsewhere) && (
             <Text variant="detail">{joinDetails(span, elsewhere && name)}</Text>
