@@ -62,9 +62,18 @@ test('a failing number prompts once it is typed, even if Submit comes next', asy
   // On a phone, pressing a button leaves the cursor where it is.
   await button(page, 'Submit').evaluate((submit: HTMLElement) => submit.click());
   await expect(prompt).toContainText('failed on “Rear”');
-  await button(page, 'Not now').click();
-  await button(page, 'Submit').click();
-  await expect.poll(site.records).toMatchObject([{ answers: { front: 2, rear: 12 } }]);
+  await button(prompt, 'Raise defect').click();
+  await expect(textbox(page, 'Title')).toHaveValue('Failed check: Rear');
+  await button(page, 'Raise defect').click();
+  const raised = button(page, /^Defect raised/);
+  await expect(raised).toBeVisible();
+
+  // It has its defect, so failing again asks nothing and must not hold Submit back.
+  await textbox(page, 'Rear').fill('40');
+  await expect(raised).toBeHidden();
+  await textbox(page, 'Rear').fill('14');
+  await button(page, 'Submit').evaluate((submit: HTMLElement) => submit.click());
+  await expect.poll(site.records).toMatchObject([{ answers: { front: 2, rear: 14 } }]);
 });
 
 test('a passed and signed check of n items takes at most n + 3 taps after the scan', async ({

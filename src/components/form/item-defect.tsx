@@ -1,6 +1,6 @@
 import { joinDetails, limits, mayCapture } from '@toeboard/domain';
 import { router, useNavigation } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/lib/hooks/use-action';
 import { detailPath, draftPath } from '~/lib/navigation';
@@ -20,9 +20,10 @@ import { useRows } from './use-rows';
 interface ItemDefectProps extends FieldProps {
   /** The offer opens as a question. */
   prompts: boolean;
+  onDefect: (fieldKey: string) => void;
 }
 
-function ItsDefect({ editor, field, prompts }: ItemDefectProps) {
+function ItsDefect({ editor, field, prompts, onDefect }: ItemDefectProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { defects, drafts, media } = useWorkspace();
@@ -38,6 +39,9 @@ function ItsDefect({ editor, field, prompts }: ItemDefectProps) {
   );
   const [defect] = useRows(projectId, isRaisedHere).rows;
   if (defect && !answered) setAnswered(true);
+  useEffect(() => {
+    if (defect) onDefect(sourceFieldKey);
+  }, [defect, onDefect, sourceFieldKey]);
 
   /** The title already says all that a yes or a no does. */
   function finding() {

@@ -55,6 +55,7 @@ function ShownQuestion({ standing, parts, ...props }: QuestionProps) {
           {...props}
           // Only a new failure interrupts, and never a number that may be half typed.
           prompts={kind === 'assetCheck' && !failedBefore && settled}
+          onDefect={standing.noteDefect}
         />
       )}
       {parts.AfterField && <parts.AfterField {...props} />}

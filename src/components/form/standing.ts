@@ -31,8 +31,10 @@ function createStanding({ form }: RecordEditor, fields: readonly Field[]) {
   const first = judgeNow();
   // `settled` holds the failed answers that are no longer being typed.
   const store = createStore(() => ({ ...first, settled: first.failed }));
+  const withDefect = new Set<string>();
   return {
     ...store,
+    noteDefect: (key: string) => void withDefect.add(key),
     pause() {
       const now = judgeNow();
       store.setState(({ settled }) => ({
@@ -40,11 +42,11 @@ function createStanding({ form }: RecordEditor, fields: readonly Field[]) {
         settled: new Set([...settled].filter((key) => now.failed.has(key))),
       }));
     },
-    /** For when the person has moved on. Returns whether that leaves a new failure. */
+    /** For when the person has moved on. Returns whether a new failure has no defect yet. */
     settle() {
       const [now, { settled }] = [judgeNow(), store.getState()];
       store.setState({ ...now, settled: now.failed });
-      return [...now.failed].some((key) => !settled.has(key));
+      return [...now.failed].some((key) => !settled.has(key) && !withDefect.has(key));
     },
   };
 }
