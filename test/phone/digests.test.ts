@@ -62,15 +62,13 @@ test('after a launch, plant is not judged before an old defect’s unsent reopen
   await phone.setOnline(false);
   // One row in each of many buckets takes as many reads as a long history.
   const [row] = await phone.rows(site.projectId);
-  await phone.app.cache
-    .project(site.projectId)
-    .summaries.put(
-      Array.from({ length: 100 }, (_, nth) => ({
-        ...row,
-        id: `${nth}`,
-        reference: 1000 * (nth + 1),
-      })),
-    );
+  await phone.app.cache.project(site.projectId).summaries.put(
+    Array.from({ length: 100 }, (_, nth) => ({
+      ...row,
+      id: `${nth}`,
+      reference: 1000 * (nth + 1),
+    })),
+  );
   await stepDefect(phone, id, 'reopen');
   await phone.launch();
 
