@@ -79,6 +79,14 @@ describe('the score', () => {
     [{ a: 'na', information: 'no', unscored: 'no' }, null],
   ])('of %j', (answers, score) => expect(scoreOf(fields, answers)).toEqual(score));
 
+  test.each(['N/A', 'na', 'No aplica', 'No aplicable', 'no procede', 'No corresponde'])(
+    'leaves out a choice of “%s”',
+    (option) => {
+      const choice = field('q', 'choice', { options: ['Bien', 'Mal', option], failOn: ['Mal'] });
+      expect(scoreOf([choice], { q: option })).toBeNull();
+    },
+  );
+
   test('never rounds a failure up to 100', () => {
     const many = Array.from({ length: 1000 }, (_, index) => field(`q${index}`, 'yesNoNa'));
     const answers = Object.fromEntries(many.map(({ key }) => [key, 'yes']));

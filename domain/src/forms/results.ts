@@ -7,7 +7,7 @@ export const failedFields = (fields: readonly Field[], answers: Answers) =>
   shownFields(fields, answers).filter((field) => isFailing(field, answers[field.key]));
 
 // A choice has no N/A of its own, so an option that says so stands for it.
-const NOT_APPLICABLE = /^(n\/?a|not applicable)$/i;
+const NOT_APPLICABLE = /^(n\/?a|not applicable|no (aplica(ble)?|procede|corresponde))$/i;
 
 const isAssessed = ({ type }: Field, answer: Answer | undefined) =>
   type === 'number'
