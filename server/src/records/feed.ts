@@ -12,17 +12,28 @@ export const COPY_JSON = objectSql({
   content: withTrueErasuresSql('w.body'),
 });
 
-const HISTORY_ENTRY = objectSql({
-  action: quotedSql(`coalesce(v.decision, 'submitted')`),
-  revision: quotedSql('coalesce(v.revision, w.hash)'),
-  actorId: quotedSql('w.author_id'),
-  actorName: `to_json(${nameSql('w.author_id')})`,
-  at: instantSql('w.acted_at'),
-  comment: 'to_json(v.comment)',
-});
+const entrySql = (action: string, revision: string, actorId: string, at: string, comment: string) =>
+  objectSql({
+    action: quotedSql(action),
+    revision: quotedSql(revision),
+    actorId: quotedSql(actorId),
+    actorName: `to_json(${nameSql(actorId)})`,
+    at: instantSql(at),
+    comment,
+  });
+
+const ONLY_ENTRY = entrySql('e.status', 'e.revision', 'e.author_id', 'e.submitted_at', 'null');
+
+const HISTORY_ENTRY = entrySql(
+  `coalesce(v.decision, 'submitted')`,
+  'coalesce(v.revision, w.hash)',
+  'w.author_id',
+  'w.acted_at',
+  'to_json(v.comment)',
+);
 
 // A review follows its own revision, even when it was resent after a later one.
-const HISTORY = `(
+const SORTED_HISTORY = `(
   select '[' || string_agg(${HISTORY_ENTRY}, ','
     order by coalesce(v.revision_position, w.position), w.position) || ']'
   from writes w
@@ -31,6 +42,11 @@ const HISTORY = `(
       as revision_position
     from reviews where w.type = 'review' and id = w.id offset 0) v on true
   where w.owner_id = e.id and w.type in ('record', 'review') and w.conflict is null)`;
+
+// Starting a sort is the dearest part of a history, and one write needs none.
+const HISTORY = `
+  case when e.status = 'submitted' and (select count(*) from writes where owner_id = e.id) = 1
+    then '[' || ${ONLY_ENTRY} || ']' else ${SORTED_HISTORY} end`;
 
 const CONFLICTS = `
   case when e.author_id = viewer.id and cardinality(e.losing_revisions) > 0 then (
