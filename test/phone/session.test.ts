@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { readServerAddress } from '~/services/session/server-address';
 import { inspect, punch, startInspection } from '../support/capture';
 import { codeOf } from '../support/code-of';
+import { atEachWrite } from '../support/each-write';
 import { DAY, drainPromises, HOUR, MINUTE, SECOND } from '../support/manual-clock';
 import { createPhone } from '../support/phone';
 import { openSite } from '../support/site';
@@ -29,6 +30,23 @@ describe('with no signal', () => {
     await phone.setOnline(true);
     expect(site.tables.records.size).toBe(1);
   });
+
+  test('a sign-in that fails at any write leaves nothing behind to remove the next one’s photos', () =>
+    atEachWrite(async (nth) => {
+      const { site, phone } = await signedOutOffline();
+      phone.disk.plan(nth, () => {
+        throw new Error('No space left on device');
+      });
+      await codeOf(phone.signIn(site.worker));
+      if (phone.disk.cancelPlan()) return false;
+
+      await phone.signIn(site.worker);
+      await inspect(phone, { photos: 1 });
+      await site.clock.advance(MINUTE);
+      await phone.setOnline(true);
+      expect([phone.counts.unsynced, site.tables.records.size]).toEqual([0, 1]);
+      return true;
+    }));
 
   test('five wrong passwords lock sign-in for a minute, then two, across launches', async () => {
     const { site, phone, guess } = await signedOutOffline();

@@ -163,12 +163,18 @@ export function createSession({
           password,
         });
         const opened = await open(known);
-        if (known.disabled) {
-          await opened.workspace.sync.block(known.disabled);
-          // A disabled account gets as far as the blocked screen only to hand over unsent work.
-          if (countOutbox(opened.workspace.outbox.items()).unsynced === 0) throw known.disabled;
+        try {
+          if (known.disabled) {
+            await opened.workspace.sync.block(known.disabled);
+            // A disabled account gets as far as the blocked screen only to hand over unsent work.
+            if (countOutbox(opened.workspace.outbox.items()).unsynced === 0) throw known.disabled;
+          }
+          await ready().install.update({ scope: known.scope });
+        } catch (error) {
+          // Left open, it would take the next sign-in's photos for strays, and sweep them away.
+          await opened.workspace.close();
+          throw error;
         }
-        await ready().install.update({ scope: known.scope });
         enter(opened);
       }),
 
